@@ -1,0 +1,3 @@
+export const chatEndpoints = {};
+export interface ChatClientEvents {}
+export interface ChatServerEvents {}

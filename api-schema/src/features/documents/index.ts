@@ -1,0 +1,2 @@
+export const documentEndpoints = {};
+export interface DocumentServerEvents {}
