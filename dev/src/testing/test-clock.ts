@@ -1,0 +1,22 @@
+import type { Clock } from '@paraph/server/infrastructure/clock';
+
+/** Runs at the speed of the system clock from wherever it was moved to, so that timestamps keep their order. */
+export class TestClock implements Clock {
+  private offsetMs = 0;
+
+  getCurrentTime(): Date {
+    return new Date(Date.now() + this.offsetMs);
+  }
+
+  setTime(time: Date | string): void {
+    this.offsetMs = new Date(time).getTime() - Date.now();
+  }
+
+  advanceTime(durationMs: number): void {
+    this.offsetMs += durationMs;
+  }
+
+  resetTime(): void {
+    this.offsetMs = 0;
+  }
+}

@@ -1,0 +1,86 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createServer, type ServerDependencies } from '@paraph/server/create-server';
+import { jobHandlers } from '@paraph/server/features';
+import type { ServiceContext } from '@paraph/server/infrastructure/context';
+import { createJobRunnerOptions } from '@paraph/server/infrastructure/jobs/job-runner';
+import type { Mailer } from '@paraph/server/infrastructure/mailer/mailer';
+import { closeDependencies } from '@paraph/server/start-server';
+import { runOnce } from 'graphile-worker';
+import { afterAll, afterEach, inject } from 'vitest';
+
+import type { ServerHandle } from '../api-actors';
+import { Mailbox } from '../mailbox';
+import { createTemporaryDatabase, dropDatabase } from '../postgres';
+import { createDevDependencies } from '../server-dependencies';
+import { TestClock } from './test-clock';
+
+export interface TestServer extends ServerHandle {
+  clock: TestClock;
+  mailbox: Mailbox;
+  services: ServiceContext;
+  /** Runs every queued job, including those that wait for a retry. No job runs by itself in a test. */
+  runJobs(): Promise<void>;
+}
+
+export interface TestServerOptions {
+  environment?: Record<string, string>;
+  dependencies?: Partial<ServerDependencies>;
+}
+
+/** Starts a server with its own database for one test file. Await it at the top level of the file. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'paraph-test-'));
+  const clock = new TestClock();
+  const mailbox = new Mailbox();
+  const dependencies: ServerDependencies = {
+    ...createDevDependencies({
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: 'smtp://127.0.0.1',
+      PUBLIC_URL: 'https://paraph.example',
+      PORT: '0',
+      STORAGE_DIRECTORY: storageDirectory,
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+      ...options.environment,
+    }),
+    clock,
+    mailer: createMemoryMailer(mailbox),
+    ...options.dependencies,
+  };
+  const server = createServer(dependencies);
+  const port = await server.listen();
+
+  afterEach(() => clock.resetTime());
+  afterAll(async () => {
+    await server.close();
+    await closeDependencies(dependencies);
+    await dropDatabase(databaseUrl);
+    await rm(storageDirectory, { recursive: true });
+  });
+
+  return {
+    baseUrl: `http://127.0.0.1:${port}`,
+    clock,
+    mailbox,
+    services: server.services,
+    getSignInCode: (email) => mailbox.getLatestCode(email),
+    async runJobs() {
+      await dependencies.pool.query(
+        'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs',
+      );
+      await runOnce(createJobRunnerOptions(dependencies.pool, server.services, jobHandlers));
+    },
+  };
+}
+
+function createMemoryMailer(mailbox: Mailbox): Mailer {
+  return {
+    sendEmail(email) {
+      mailbox.emails.push(email);
+      return Promise.resolve();
+    },
+  };
+}

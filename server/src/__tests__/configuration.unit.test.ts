@@ -1,0 +1,33 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseConfiguration } from '#configuration';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://localhost/paraph',
+  SMTP_URL: 'smtp://localhost:25',
+  MAIL_FROM: 'paraph@paraph.example',
+  PUBLIC_URL: 'https://paraph.example/',
+  SECRET_KEY: 'ab'.repeat(32),
+};
+
+describe('parseConfiguration', () => {
+  it.each(Object.keys(REQUIRED_VARIABLES))('names %s when it is missing', (name) => {
+    expect(() => parseConfiguration({ ...REQUIRED_VARIABLES, [name]: undefined })).toThrow(`${name}: is required`);
+  });
+
+  it.each([
+    ['SECRET_KEY', 'secret'],
+    ['SMTP_URL', 'mail.paraph.example'],
+    ['PORT', 'eighty'],
+  ])('names %s when it is %s', (name, value) => {
+    expect(() => parseConfiguration({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name}: must be`);
+  });
+
+  it('uses the default of a variable that is empty', () => {
+    expect(parseConfiguration({ ...REQUIRED_VARIABLES, PORT: '' }).PORT).toBe(3000);
+  });
+
+  it('removes the trailing slash of PUBLIC_URL', () => {
+    expect(parseConfiguration(REQUIRED_VARIABLES).PUBLIC_URL).toBe('https://paraph.example');
+  });
+});

@@ -1,0 +1,51 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+const commaSeparatedListSchema = z
+  .string()
+  .default('')
+  .transform((value) =>
+    value
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean),
+  );
+
+const configurationSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be a URL that starts with smtp:// or smtps://' }),
+  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be a URL that starts with https:// or http://' })
+    .transform((url) => url.replace(/\/+$/, '')),
+  SECRET_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits; generate it with `openssl rand -hex 32`'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+  STORAGE_DIRECTORY: z
+    .string()
+    .default('storage')
+    .transform((directory) => path.resolve(directory)),
+  TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  WORKSPACE_CREATOR_EMAILS: commaSeparatedListSchema,
+});
+
+export type Configuration = z.infer<typeof configurationSchema>;
+
+export class ConfigurationError extends Error {
+  override readonly name = 'ConfigurationError';
+}
+
+/** Validates environment variables. An empty value counts as unset. */
+export function parseConfiguration(environment: Record<string, string | undefined>): Configuration {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configurationSchema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const lines = result.error.issues.map((issue) => {
+    const name = String(issue.path[0]);
+    return `  ${name}: ${name in variables ? issue.message : 'is required'}`;
+  });
+  throw new ConfigurationError(['Invalid configuration:', ...lines].join('\n'));
+}

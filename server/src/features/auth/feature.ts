@@ -1,0 +1,16 @@
+import { endpoints } from '@paraph/api-schema';
+
+import type { Feature } from '#infrastructure/feature';
+import { defineRoute } from '#infrastructure/http/route';
+
+import { requestSignInCode } from './request-sign-in-code';
+import { signOut } from './sessions';
+import { verifySignInCode } from './verify-sign-in-code';
+
+export const authFeature: Feature = {
+  routes: [
+    defineRoute(endpoints.requestSignInCode, requestSignInCode),
+    defineRoute(endpoints.verifySignInCode, verifySignInCode),
+    defineRoute(endpoints.signOut, signOut),
+  ],
+};

@@ -1,0 +1,18 @@
+import { ApiError, idSchema, WORKSPACE_HEADER } from '@paraph/api-schema';
+import sql from 'sql-template-tag';
+
+import type { CurrentMember, UserContext } from '#infrastructure/context';
+
+export async function requireMembership(
+  { database, session }: UserContext,
+  workspaceId: string | undefined,
+): Promise<CurrentMember> {
+  if (!idSchema.safeParse(workspaceId).success) {
+    throw new ApiError('invalid_input', `Choose a workspace: ${WORKSPACE_HEADER} must be its id.`);
+  }
+  const member = await database.queryOptionalRow<CurrentMember>(sql`
+    SELECT id, workspace_id, role FROM members
+    WHERE user_id = ${session.userId} AND workspace_id = ${workspaceId} AND status = 'active'`);
+  if (!member) throw new ApiError('membership_inactive', 'You are not a member of this workspace.');
+  return member;
+}

@@ -1,0 +1,25 @@
+import type { Input, Member } from '@paraph/api-schema';
+import sql from 'sql-template-tag';
+
+import type { MemberContext } from '#infrastructure/context';
+
+import { publishMemberChange } from './member-events';
+import { lockWorkspaceMembers, requireMember } from './member-queries';
+import { assertManagerAssignable, assertRoleAssignable } from './member-rules';
+
+export function updateMember(context: MemberContext, input: Input<'updateMember'>): Promise<Member> {
+  const { workspaceId } = context.member;
+  return context.database.runTransaction(async (transaction) => {
+    await lockWorkspaceMembers(transaction, workspaceId);
+    const member = await requireMember(transaction, workspaceId, input.memberId);
+    const { role = member.role, managerId = member.managerId } = input;
+
+    if (role !== member.role) await assertRoleAssignable(transaction, member, role);
+    if (managerId && managerId !== member.managerId) await assertManagerAssignable(transaction, member, managerId);
+
+    await transaction.executeStatement(sql`
+      UPDATE members SET role = ${role}, manager_id = ${managerId} WHERE id = ${member.id}`);
+    await publishMemberChange(context, transaction, member.id);
+    return { ...member, role, managerId };
+  });
+}

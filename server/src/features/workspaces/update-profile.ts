@@ -1,0 +1,16 @@
+import type { Input, Member } from '@paraph/api-schema';
+import sql from 'sql-template-tag';
+
+import type { MemberContext } from '#infrastructure/context';
+
+import { publishMemberChange } from './member-events';
+import { requireMember } from './member-queries';
+
+export function updateProfile(context: MemberContext, { displayName }: Input<'updateProfile'>): Promise<Member> {
+  const { database, member } = context;
+  return database.runTransaction(async (transaction) => {
+    await transaction.executeStatement(sql`UPDATE members SET display_name = ${displayName} WHERE id = ${member.id}`);
+    await publishMemberChange(context, transaction, member.id);
+    return requireMember(transaction, member.workspaceId, member.id);
+  });
+}

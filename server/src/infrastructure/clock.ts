@@ -1,0 +1,15 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The only source of time for use cases. SQL takes its value as a parameter and never calls `now()`. */
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export const systemClock: Clock = { getCurrentTime: () => new Date() };
+
+/** Returns the current time plus `offsetMs`, which may be negative. */
+export function getOffsetTime(clock: Clock, offsetMs: number): Date {
+  return new Date(clock.getCurrentTime().getTime() + offsetMs);
+}

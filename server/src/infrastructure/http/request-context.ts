@@ -1,0 +1,30 @@
+import { type AccessLevel, ApiError, hasAccess, type MemberAccessLevel, WORKSPACE_HEADER } from '@paraph/api-schema';
+import type { Request } from 'express';
+
+import type { Authenticator, MemberContext, PublicContext, ServiceContext, UserContext } from '#infrastructure/context';
+
+const FORBIDDEN_MESSAGES: Record<MemberAccessLevel, string> = {
+  member: 'Only members of this workspace can do this.',
+  staff: 'This is not available to partners.',
+  manager: 'Only managers and admins can do this.',
+  admin: 'Only an admin can do this.',
+};
+
+/** Authenticates `request` as far as `accessLevel` requires. */
+export async function createRequestContext(
+  services: ServiceContext,
+  authenticator: Authenticator,
+  accessLevel: AccessLevel,
+  request: Request,
+): Promise<PublicContext & (ServiceContext | UserContext | MemberContext)> {
+  const client = { ipAddress: request.ip ?? '', userAgent: request.get('User-Agent') ?? '' };
+  if (accessLevel === 'public') return { ...services, client };
+
+  const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
+  const userContext = { ...services, client, session: await authenticator.requireSession(services, token) };
+  if (accessLevel === 'user') return userContext;
+
+  const member = await authenticator.requireMembership(userContext, request.get(WORKSPACE_HEADER));
+  if (!hasAccess(member.role, accessLevel)) throw new ApiError('forbidden', FORBIDDEN_MESSAGES[accessLevel]);
+  return { ...userContext, member };
+}

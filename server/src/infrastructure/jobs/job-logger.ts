@@ -1,0 +1,10 @@
+import { Logger as JobLogger } from 'graphile-worker';
+import type { Logger } from 'pino';
+
+const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
+export function createJobLogger(logger: Logger): JobLogger {
+  return new JobLogger(
+    (scope) => (level, message) => logger[LOG_LEVELS[level]]({ job: scope.taskIdentifier }, message),
+  );
+}

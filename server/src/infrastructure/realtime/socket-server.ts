@@ -1,0 +1,72 @@
+import type { Acknowledgement } from '@paraph/api-schema';
+import type { Server, Socket } from 'socket.io';
+import { z } from 'zod';
+
+import type { Authenticator, MemberContext, ServiceContext } from '#infrastructure/context';
+import { convertToApiError, parseInput } from '#infrastructure/errors';
+
+import { getMemberRoom, getSessionRoom } from './realtime';
+import type { SocketHandler } from './socket-handler';
+
+type SocketIdentity = Pick<MemberContext, 'session' | 'member'>;
+
+const credentialsSchema = z.object({ token: z.string().optional(), workspaceId: z.string().optional() });
+
+export function registerSocketHandlers(
+  io: Server,
+  services: ServiceContext,
+  authenticator: Authenticator,
+  handlers: SocketHandler[],
+): void {
+  io.use((socket, next) => {
+    authenticateSocket(services, authenticator, socket).then(
+      (identity) => {
+        socket.data = identity;
+        next();
+      },
+      (error: unknown) => {
+        // The client receives `data`, an ErrorBody, with its connect_error event.
+        const apiError = convertToApiError(error, services.logger);
+        next(Object.assign(apiError, { data: apiError.toBody() }));
+      },
+    );
+  });
+
+  io.on('connection', (socket) => {
+    const context: MemberContext = { ...services, ...(socket.data as SocketIdentity) };
+    void socket.join([getMemberRoom(context.member.id), getSessionRoom(context.session.id)]);
+
+    for (const handler of handlers) {
+      socket.on(handler.eventName, (...eventArguments: unknown[]) => {
+        const acknowledge = eventArguments.find(isAcknowledgementCallback);
+        void runSocketHandler(handler, context, eventArguments[0]).then(acknowledge);
+      });
+    }
+  });
+}
+
+async function authenticateSocket(
+  services: ServiceContext,
+  authenticator: Authenticator,
+  socket: Socket,
+): Promise<SocketIdentity> {
+  const { token, workspaceId } = parseInput(credentialsSchema, socket.handshake.auth);
+  const session = await authenticator.requireSession(services, token);
+  return { session, member: await authenticator.requireMembership({ ...services, session }, workspaceId) };
+}
+
+function isAcknowledgementCallback(value: unknown): value is (acknowledgement: Acknowledgement<unknown>) => void {
+  return typeof value === 'function';
+}
+
+async function runSocketHandler(
+  handler: SocketHandler,
+  context: MemberContext,
+  payload: unknown,
+): Promise<Acknowledgement<unknown>> {
+  try {
+    return { result: await handler.handleEvent(context, payload) };
+  } catch (error) {
+    return convertToApiError(error, context.logger).toBody();
+  }
+}

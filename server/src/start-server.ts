@@ -1,0 +1,54 @@
+import type { Configuration } from '#configuration';
+import { systemClock } from '#infrastructure/clock';
+import { migrateDatabase } from '#infrastructure/database/migrations';
+import { createPool } from '#infrastructure/database/pool';
+import { createFileProcessor } from '#infrastructure/file-processing/file-processor';
+import { startJobRunner } from '#infrastructure/jobs/job-runner';
+import { createLogger } from '#infrastructure/logger';
+import { createSmtpMailer } from '#infrastructure/mailer/mailer';
+import { createDiskFileStorage } from '#infrastructure/storage/disk-file-storage';
+
+import { createServer, type ServerDependencies } from './create-server';
+import { jobHandlers } from './features';
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests and jobs in progress, then closes the dependencies. */
+  stop(): Promise<void>;
+}
+
+/** Builds the real dependencies. `fileWorkerUrl` is the script of the worker threads that parse files. */
+export function createDependencies(configuration: Configuration, fileWorkerUrl: URL): ServerDependencies {
+  const logger = createLogger(configuration.LOG_LEVEL);
+  return {
+    configuration,
+    logger,
+    clock: systemClock,
+    pool: createPool(configuration.DATABASE_URL, logger),
+    mailer: createSmtpMailer(configuration),
+    fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
+    fileProcessor: createFileProcessor(fileWorkerUrl),
+  };
+}
+
+export async function closeDependencies({ fileProcessor, pool }: ServerDependencies): Promise<void> {
+  await fileProcessor.close();
+  await pool.end();
+}
+
+/** Migrates the database, then serves requests and runs jobs. */
+export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
+  await migrateDatabase(dependencies.pool, dependencies.logger);
+  const server = createServer(dependencies);
+  const port = await server.listen();
+  const jobRunner = await startJobRunner(dependencies.pool, server.services, jobHandlers);
+
+  return {
+    port,
+    async stop() {
+      await server.close();
+      await jobRunner.stop();
+      await closeDependencies(dependencies);
+    },
+  };
+}
