@@ -7,6 +7,7 @@ import { inboxEndpoints } from './features/inbox';
 import { memberRemovalEndpoints } from './features/member-removal';
 import { memberEndpoints } from './features/members';
 import { searchEndpoints } from './features/search';
+import { signingEndpoints } from './features/signing';
 import { systemEndpoints } from './features/system';
 import { workspaceEndpoints } from './features/workspaces';
 
@@ -18,6 +19,7 @@ export const endpoints = {
   ...memberEndpoints,
   ...chatEndpoints,
   ...documentEndpoints,
+  ...signingEndpoints,
   ...inboxEndpoints,
   ...searchEndpoints,
   ...memberRemovalEndpoints,

@@ -15,6 +15,7 @@ export * from './features/inbox';
 export * from './features/member-removal';
 export * from './features/members';
 export * from './features/search';
+export * from './features/signing';
 export * from './features/system';
 export * from './features/workspaces';
 export * from './socket-events';

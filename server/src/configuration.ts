@@ -12,13 +12,13 @@ const commaSeparatedListSchema = z
       .filter(Boolean),
   );
 
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be a URL that starts with https:// or http://' });
+
 const configurationSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be a URL that starts with smtp:// or smtps://' }),
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'must be a URL that starts with https:// or http://' })
-    .transform((url) => url.replace(/\/+$/, '')),
+  PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
   SECRET_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits; generate it with `openssl rand -hex 32`'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
@@ -29,6 +29,7 @@ const configurationSchema = z.object({
   TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   WORKSPACE_CREATOR_EMAILS: commaSeparatedListSchema,
+  TIMESTAMP_AUTHORITY_URL: httpUrlSchema.optional(),
 });
 
 export type Configuration = z.infer<typeof configurationSchema>;

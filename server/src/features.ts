@@ -5,6 +5,7 @@ import { documentsFeature } from '#features/documents/feature';
 import { inboxFeature } from '#features/inbox/feature';
 import { memberRemovalFeature } from '#features/member-removal/feature';
 import { searchFeature } from '#features/search/feature';
+import { signingFeature } from '#features/signing/feature';
 import { systemFeature } from '#features/system/feature';
 import { workspacesFeature } from '#features/workspaces/feature';
 import type { Feature } from '#infrastructure/feature';
@@ -16,6 +17,7 @@ const features: Feature[] = [
   attachmentsFeature,
   chatFeature,
   documentsFeature,
+  signingFeature,
   inboxFeature,
   searchFeature,
   memberRemovalFeature,
