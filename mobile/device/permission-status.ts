@@ -1,0 +1,2 @@
+/** `undetermined`: the system has not asked the user yet. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
