@@ -1,5 +1,9 @@
 import type { Email } from '@paraph/server/infrastructure/mailer/mailer';
 
+export interface ReceivedEmail extends Email {
+  receivedAt: Date;
+}
+
 /** Returns the code in the subject of `email`, if it has one. */
 export function extractCode(email: Pick<Email, 'subject'>): string | undefined {
   return /^\d{6}\b/.exec(email.subject)?.[0];
@@ -7,9 +11,13 @@ export function extractCode(email: Pick<Email, 'subject'>): string | undefined {
 
 /** Holds the e-mails that the server sent, oldest first. */
 export class Mailbox {
-  readonly emails: Email[] = [];
+  readonly emails: ReceivedEmail[] = [];
 
-  getEmails(recipient: string): Email[] {
+  addEmail(email: Email): void {
+    this.emails.push({ ...email, receivedAt: new Date() });
+  }
+
+  getEmails(recipient: string): ReceivedEmail[] {
     return this.emails.filter((email) => email.to === recipient);
   }
 

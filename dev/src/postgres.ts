@@ -3,22 +3,10 @@ import { userInfo } from 'node:os';
 
 import pg from 'pg';
 
+import { SetupError } from './setup-error';
+
 const CONNECTION_TIMEOUT_MS = 5000;
-
-export class PostgresUnavailableError extends Error {
-  override readonly name = 'PostgresUnavailableError';
-
-  constructor(url: URL, cause: unknown) {
-    const { message, code } = cause as NodeJS.ErrnoException;
-    super(
-      [
-        `Cannot connect to PostgreSQL at ${url.host} as "${url.username}": ${message || code}`,
-        'Start PostgreSQL 15 or later, or set DATABASE_URL to a server whose user may create databases, for example:',
-        '  export DATABASE_URL=postgres://user:password@localhost:5432/paraph_dev',
-      ].join('\n'),
-    );
-  }
-}
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 /** DATABASE_URL, or else `paraph_dev` on localhost. */
 export function getDevDatabaseUrl(): string {
@@ -44,9 +32,36 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`);
 }
 
+export async function assertPostgresAvailable(): Promise<void> {
+  await runAdminQuery('SELECT');
+}
+
+/** Runs one statement on a connection of its own. */
+export async function runQuery(databaseUrl: string, text: string, values: unknown[] = []): Promise<pg.QueryResult> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  try {
+    await client.connect();
+  } catch (error) {
+    throw createConnectionError(client, error as NodeJS.ErrnoException);
+  }
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
 async function createDatabase(databaseName: string, templateName = 'template0'): Promise<void> {
   const [database, template] = [databaseName, templateName].map(pg.escapeIdentifier);
-  await runAdminQuery(`CREATE DATABASE ${database} TEMPLATE ${template} ENCODING 'UTF8'`);
+  try {
+    await runAdminQuery(`CREATE DATABASE ${database} TEMPLATE ${template} ENCODING 'UTF8'`);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE_CODE) throw error;
+    throw new SetupError(
+      `Cannot create the database ${database}: ${error.message}`,
+      'Run `ALTER ROLE <user> CREATEDB` as a superuser, or set DATABASE_URL to a user who may create databases.',
+    );
+  }
 }
 
 function getDatabaseName(databaseUrl: string): string {
@@ -59,17 +74,14 @@ function buildDatabaseUrl(databaseName: string): URL {
   return url;
 }
 
-async function runAdminQuery(text: string, values: unknown[] = []): Promise<pg.QueryResult> {
-  const adminUrl = buildDatabaseUrl('postgres');
-  const client = new pg.Client({ connectionString: adminUrl.href, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
-  try {
-    await client.connect();
-  } catch (error) {
-    throw new PostgresUnavailableError(adminUrl, error);
-  }
-  try {
-    return await client.query(text, values);
-  } finally {
-    await client.end();
-  }
+function runAdminQuery(text: string, values: unknown[] = []): Promise<pg.QueryResult> {
+  return runQuery(buildDatabaseUrl('postgres').href, text, values);
+}
+
+function createConnectionError(client: pg.Client, { message, code }: NodeJS.ErrnoException): SetupError {
+  return new SetupError(
+    `Cannot connect to PostgreSQL at ${client.host}:${client.port} as "${client.user}": ${message || code}`,
+    'Start PostgreSQL 15 or later, or set DATABASE_URL to a server whose user may create databases, for example:',
+    '  export DATABASE_URL=postgres://user:password@localhost:5432/paraph_dev',
+  );
 }

@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { createServer, type ServerDependencies } from '@paraph/server/create-server';
 import { jobHandlers } from '@paraph/server/features';
 import type { ServiceContext } from '@paraph/server/infrastructure/context';
@@ -13,7 +9,7 @@ import { afterAll, afterEach, inject } from 'vitest';
 
 import type { ServerHandle } from '../api-actors';
 import { Mailbox } from '../mailbox';
-import { createTemporaryDatabase, dropDatabase } from '../postgres';
+import { createTemporaryData, deleteData } from '../server-data';
 import { createDevDependencies } from '../server-dependencies';
 import { TestClock } from './test-clock';
 
@@ -32,17 +28,16 @@ export interface TestServerOptions {
 
 /** Starts a server with its own database for one test file. Await it at the top level of the file. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
-  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'paraph-test-'));
+  const data = await createTemporaryData({ databaseUrl: inject('templateDatabaseUrl') });
   const clock = new TestClock();
   const mailbox = new Mailbox();
   const dependencies: ServerDependencies = {
     ...createDevDependencies({
-      DATABASE_URL: databaseUrl,
+      DATABASE_URL: data.databaseUrl,
       SMTP_URL: 'smtp://127.0.0.1',
       PUBLIC_URL: 'https://paraph.example',
       PORT: '0',
-      STORAGE_DIRECTORY: storageDirectory,
+      STORAGE_DIRECTORY: data.storageDirectory,
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
       ...options.environment,
     }),
@@ -57,8 +52,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   afterAll(async () => {
     await server.close();
     await closeDependencies(dependencies);
-    await dropDatabase(databaseUrl);
-    await rm(storageDirectory, { recursive: true });
+    await deleteData(data);
   });
 
   return {
@@ -79,7 +73,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 function createMemoryMailer(mailbox: Mailbox): Mailer {
   return {
     sendEmail(email) {
-      mailbox.emails.push(email);
+      mailbox.addEmail(email);
       return Promise.resolve();
     },
   };

@@ -1,0 +1,73 @@
+import { fileURLToPath } from 'node:url';
+
+import type { Email } from '@paraph/server/infrastructure/mailer/mailer';
+import { startServer } from '@paraph/server/start-server';
+
+import type { ServerHandle } from './api-actors';
+import { type PreviewSource, startGateway } from './gateway';
+import { waitForJobs } from './job-queue';
+import { startSmtpServer } from './mail/smtp-server';
+import { Mailbox } from './mailbox';
+import { buildLoopbackUrl, findFreePort } from './network';
+import type { ServerData } from './server-data';
+import { createDevDependencies } from './server-dependencies';
+import { TestClock } from './testing/test-clock';
+
+const EXPORTED_PREVIEW: PreviewSource = { directory: fileURLToPath(new URL('../preview/dist', import.meta.url)) };
+
+/** By default everything listens on a free loopback port, and the gateway serves the exported preview. */
+export interface DevStackOptions {
+  apiPort?: number;
+  previewPort?: number;
+  preview?: PreviewSource;
+  /** Overrides of the server's configuration. */
+  environment?: Record<string, string>;
+  onEmail?(email: Email): void;
+}
+
+export interface DevStack extends ServerHandle {
+  previewUrl: string;
+  clock: TestClock;
+  mailbox: Mailbox;
+  /** Resolves when the queued jobs have run, so that their e-mails are in `mailbox`. */
+  waitForJobs(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Starts the real server on `data`, the fakes of the services that it calls, and the preview's gateway. */
+export async function startDevStack(data: ServerData, options: DevStackOptions = {}): Promise<DevStack> {
+  const clock = new TestClock();
+  const mailbox = new Mailbox();
+  const smtpServer = await startSmtpServer((email) => {
+    mailbox.addEmail(email);
+    options.onEmail?.(email);
+  });
+
+  const apiPort = options.apiPort ?? (await findFreePort());
+  const baseUrl = buildLoopbackUrl(apiPort);
+  const dependencies = createDevDependencies({
+    DATABASE_URL: data.databaseUrl,
+    STORAGE_DIRECTORY: data.storageDirectory,
+    SMTP_URL: buildLoopbackUrl(smtpServer.port, 'smtp'),
+    PORT: String(apiPort),
+    PUBLIC_URL: baseUrl,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    ...options.environment,
+  });
+  const server = await startServer({ ...dependencies, clock });
+  const gateway = await startGateway(baseUrl, options.preview ?? EXPORTED_PREVIEW, options.previewPort);
+
+  return {
+    baseUrl,
+    previewUrl: buildLoopbackUrl(gateway.port),
+    clock,
+    mailbox,
+    getSignInCode: (email) => mailbox.getLatestCode(email),
+    waitForJobs: () => waitForJobs(dependencies.pool),
+    async stop() {
+      await gateway.close();
+      await server.stop();
+      await smtpServer.close();
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { createServer } from 'node:http';
+import type { Socket } from 'node:net';
+
+import express, { type Router } from 'express';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+
+import { type Listener, startListener } from './network';
+
+export const API_PATH_PREFIX = '/api';
+
+/** The exported preview, or the Metro server that bundles it on demand. */
+export type PreviewSource = { directory: string } | { metroUrl: string };
+
+/** Serves the browser preview and the API from one origin, so that the server needs no CORS. */
+export function startGateway(apiUrl: string, preview: PreviewSource, port?: number): Promise<Listener> {
+  const app = express();
+  const server = createServer(app);
+  const apiProxy = createProxyMiddleware({
+    target: apiUrl,
+    pathFilter: isApiPath,
+    pathRewrite: (path) => path.slice(API_PATH_PREFIX.length),
+  });
+  const proxies = [apiProxy];
+  if ('metroUrl' in preview) {
+    proxies.push(createProxyMiddleware({ target: preview.metroUrl, pathFilter: (path) => !isApiPath(path) }));
+  }
+
+  for (const proxy of proxies) {
+    app.use(proxy);
+    server.on('upgrade', (request, socket: Socket, head) => proxy.upgrade(request, socket, head));
+  }
+  if ('directory' in preview) app.use(createSinglePageRouter(preview.directory));
+  return startListener(server, port);
+}
+
+export function isApiPath(path: string): boolean {
+  return path.startsWith(`${API_PATH_PREFIX}/`);
+}
+
+function createSinglePageRouter(directory: string): Router {
+  return express
+    .Router()
+    .use(express.static(directory))
+    .use((_request, response) => response.sendFile('index.html', { root: directory }));
+}

@@ -1,0 +1,38 @@
+import { buffer } from 'node:stream/consumers';
+
+import type { Email } from '@paraph/server/infrastructure/mailer/mailer';
+import PostalMime from 'postal-mime';
+import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
+
+import { type Listener, startListener } from '../network';
+
+/** Accepts every message on a free loopback port, delivers none, and calls `onEmail` once for each recipient. */
+export function startSmtpServer(onEmail: (email: Email) => void): Promise<Listener> {
+  async function receiveMessage(stream: SMTPServerDataStream, { envelope }: SMTPServerSession): Promise<void> {
+    const message = await parseMessage(await buffer(stream));
+    for (const recipient of envelope.rcptTo) onEmail({ ...message, to: recipient.address });
+  }
+
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream, session, callback) => receiveMessage(stream, session).then(() => callback(), callback),
+  });
+  smtpServer.on('error', (error) => console.warn(`Fake SMTP server: ${error.message}`));
+  return startListener(smtpServer.server);
+}
+
+async function parseMessage(source: Buffer): Promise<Omit<Email, 'to'>> {
+  const { subject = '', text = '', html = '', replyTo, attachments } = await PostalMime.parse(source);
+  return {
+    subject,
+    text,
+    html,
+    replyTo: replyTo?.[0]?.address,
+    attachments: attachments.map(({ filename, mimeType, content }) => ({
+      filename: filename ?? 'attachment',
+      contentType: mimeType,
+      content: Buffer.from(content as ArrayBuffer),
+    })),
+  };
+}
