@@ -1,1 +1,11 @@
-export {};
+import type { FileOperation, FileTask } from '#infrastructure/file-processing/file-operation';
+
+/** Every operation that `FileProcessor.runOperation` accepts. */
+const operations: FileOperation<never, unknown>[] = [];
+
+export default async function runFileTask({ operationName, input }: FileTask): Promise<unknown> {
+  const operation = operations.find(({ name }) => name === operationName);
+  if (!operation) throw new Error(`operationName ${operationName} is not listed in file-worker.ts`);
+  const runHandler = await operation.loadHandler();
+  return runHandler(input as never);
+}

@@ -5,6 +5,118 @@ import { emptySchema, idSchema } from '../core/fields';
 
 export const MAX_ATTACHMENT_BYTES = 104_857_600;
 
+export const FILE_REFUSAL_MESSAGES = {
+  empty: 'This file is empty.',
+  tooLarge: 'Files can be up to 100 MB.',
+  unsupportedType: 'Only PDFs, images, Office documents and audio can be shared.',
+};
+
+export type AttachmentKind = 'pdf' | 'image' | 'office' | 'audio';
+
+/** Maps each accepted MIME type to its file name extensions, the usual one first. */
+const EXTENSIONS_BY_MIME_TYPE = new Map([
+  ['application/pdf', ['pdf']],
+  ['image/jpeg', ['jpg', 'jpeg', 'jfif']],
+  ['image/png', ['png']],
+  ['image/gif', ['gif']],
+  ['image/webp', ['webp']],
+  ['image/heic', ['heic', 'heif']],
+  ['image/heif', ['heif', 'heic']],
+  ['image/avif', ['avif']],
+  ['image/tiff', ['tiff', 'tif']],
+  ['image/bmp', ['bmp']],
+  ['application/vnd.openxmlformats-officedocument.wordprocessingml.document', ['docx']],
+  ['application/vnd.openxmlformats-officedocument.wordprocessingml.template', ['dotx']],
+  ['application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', ['xlsx']],
+  ['application/vnd.openxmlformats-officedocument.spreadsheetml.template', ['xltx']],
+  ['application/vnd.openxmlformats-officedocument.presentationml.presentation', ['pptx']],
+  ['application/vnd.openxmlformats-officedocument.presentationml.slideshow', ['ppsx']],
+  ['application/vnd.openxmlformats-officedocument.presentationml.template', ['potx']],
+  ['application/vnd.ms-word.document.macroenabled.12', ['docm']],
+  ['application/vnd.ms-excel.sheet.macroenabled.12', ['xlsm']],
+  ['application/vnd.ms-powerpoint.presentation.macroenabled.12', ['pptm']],
+  ['application/msword', ['doc', 'dot']],
+  ['application/vnd.ms-excel', ['xls', 'xlt']],
+  ['application/vnd.ms-powerpoint', ['ppt', 'pps']],
+  ['application/rtf', ['rtf', 'doc']],
+  ['application/vnd.oasis.opendocument.text', ['odt']],
+  ['application/vnd.oasis.opendocument.spreadsheet', ['ods']],
+  ['application/vnd.oasis.opendocument.presentation', ['odp']],
+  ['audio/mp4', ['m4a', 'm4b', 'mp4']],
+  ['audio/mpeg', ['mp3']],
+  ['audio/aac', ['aac']],
+  ['audio/wav', ['wav']],
+  ['audio/aiff', ['aiff', 'aif']],
+  ['audio/flac', ['flac']],
+  ['audio/ogg', ['ogg', 'oga', 'opus']],
+  ['audio/webm', ['webm', 'weba']],
+  ['audio/3gpp', ['3gp', '3ga', 'm4a']],
+  ['audio/amr', ['amr']],
+]);
+
+export const ACCEPTED_MIME_TYPES = [...EXTENSIONS_BY_MIME_TYPE.keys()];
+
+/** Returns no extension for a `mimeType` that is not accepted. */
+export function getMimeTypeExtensions(mimeType: string): string[] {
+  return EXTENSIONS_BY_MIME_TYPE.get(mimeType) ?? [];
+}
+
+/** Returns the extension in lower case without its dot, or an empty string. */
+export function getFileExtension(fileName: string): string {
+  return /\.([^.]+)$/.exec(fileName)?.[1]?.toLowerCase() ?? '';
+}
+
+/** Returns `undefined` for a `mimeType` that is not accepted. */
+export function getAttachmentKind(mimeType: string): AttachmentKind | undefined {
+  if (!EXTENSIONS_BY_MIME_TYPE.has(mimeType)) return undefined;
+  if (mimeType.startsWith('image/')) return 'image';
+  if (mimeType.startsWith('audio/')) return 'audio';
+  return mimeType === 'application/pdf' ? 'pdf' : 'office';
+}
+
+/** What a file picker reports. A picker may know neither the type nor the size. */
+export interface DeclaredFile {
+  fileName: string;
+  mimeType?: string | null;
+  sizeBytes?: number | null;
+}
+
+/** Returns the message for a file that is not worth uploading. The server decides again, from the content. */
+export function getFileRefusal(file: DeclaredFile): string | undefined {
+  if (!hasAcceptedType(file)) return FILE_REFUSAL_MESSAGES.unsupportedType;
+  if (file.sizeBytes === 0) return FILE_REFUSAL_MESSAGES.empty;
+  if (file.sizeBytes && file.sizeBytes > MAX_ATTACHMENT_BYTES) return FILE_REFUSAL_MESSAGES.tooLarge;
+  return undefined;
+}
+
+function hasAcceptedType({ fileName, mimeType }: DeclaredFile): boolean {
+  const declaredType = mimeType?.split(';')[0]?.toLowerCase() || 'application/octet-stream';
+  if (EXTENSIONS_BY_MIME_TYPE.has(declaredType)) return true;
+  if (declaredType.startsWith('video/')) return false;
+
+  const extension = getFileExtension(fileName);
+  if (!extension) return declaredType === 'application/octet-stream';
+  return ACCEPTED_MIME_TYPES.flatMap(getMimeTypeExtensions).includes(extension);
+}
+
+/** Why a file has no text or no preview. */
+export const unreadableCauseSchema = z.enum([
+  'password_protected',
+  'damaged',
+  'too_large',
+  'no_text',
+  'unsupported_type',
+]);
+export type UnreadableCause = z.infer<typeof unreadableCauseSchema>;
+
+export const UNREADABLE_FILE_MESSAGES: Record<UnreadableCause, string> = {
+  password_protected: 'This file needs a password to open.',
+  damaged: 'This file is damaged and can’t be read.',
+  too_large: 'This file is too large or complex to read.',
+  no_text: 'No readable text was found in this file.',
+  unsupported_type: 'Paraph can’t read this type of file.',
+};
+
 export const attachmentSchema = z.object({
   id: idSchema,
   fileName: z.string(),
@@ -12,9 +124,9 @@ export const attachmentSchema = z.object({
   mimeType: z.string(),
   sizeBytes: z.int(),
   uploadedBy: idSchema,
-  /** Set for a PDF that opens without a password. */
+  /** Set for a PDF of up to 10 MB that opens without a password. */
   pageCount: z.int().nullable(),
-  /** Set for a decodable image: its size in pixels after EXIF orientation. */
+  /** Set for a decodable image of up to 10 MB: its size in pixels after EXIF orientation. */
   width: z.int().nullable(),
   height: z.int().nullable(),
 });
@@ -49,6 +161,18 @@ export const attachmentEndpoints = {
     transfer: 'download',
     input: z.object({ attachmentId: idSchema }),
     output: z.void(),
+    recordTypes: [],
+  }),
+};
+
+export const attachmentMetadataEndpoints = {
+  getAttachment: defineEndpoint({
+    method: 'GET',
+    path: '/attachments/:attachmentId/metadata',
+    summary: 'Get the name, type and size of a file',
+    access: 'member',
+    input: z.object({ attachmentId: idSchema }),
+    output: attachmentSchema,
     recordTypes: [],
   }),
 };

@@ -1,3 +1,21 @@
-import type { Feature } from '#infrastructure/feature';
+import { attachmentEndpoints, attachmentMetadataEndpoints, attachmentSchema } from '@paraph/api-schema';
 
-export const attachmentsFeature: Feature = { routes: [] };
+import type { Feature } from '#infrastructure/feature';
+import { defineRawRoute, defineRoute } from '#infrastructure/http/route';
+
+import { requireReadableAttachment } from './attachment-queries';
+import { sendAttachment } from './send-attachment';
+import { uploadAttachment } from './upload-attachment';
+
+export const attachmentsFeature: Feature = {
+  routes: [
+    defineRawRoute(attachmentEndpoints.uploadAttachment, uploadAttachment),
+    defineRawRoute(attachmentEndpoints.downloadAttachment, async (context, { attachmentId }, exchange) => {
+      const attachment = await requireReadableAttachment(context.database, context.member.id, attachmentId);
+      await sendAttachment(context, exchange, attachment);
+    }),
+    defineRoute(attachmentMetadataEndpoints.getAttachment, async (context, { attachmentId }) =>
+      attachmentSchema.parse(await requireReadableAttachment(context.database, context.member.id, attachmentId)),
+    ),
+  ],
+};

@@ -1,0 +1,72 @@
+import { createHash } from 'node:crypto';
+
+import { ApiError, FILE_REFUSAL_MESSAGES, getAttachmentKind } from '@paraph/api-schema';
+import { fileTypeFromStream } from 'file-type/node';
+import sql from 'sql-template-tag';
+
+import { DAY_MS, getOffsetTime } from '#infrastructure/clock';
+import type { ServiceContext } from '#infrastructure/context';
+import type { FileStorage } from '#infrastructure/storage/file-storage';
+
+import { STORED_ATTACHMENT_COLUMNS, type StoredAttachment } from './attachment-queries';
+import { generateObjectKey, getKeyPrefix } from './object-keys';
+
+const UNUSED_ATTACHMENT_LIFETIME_MS = 7 * DAY_MS;
+
+export type AttachmentOwner = Pick<StoredAttachment, 'workspaceId' | 'uploadedBy'>;
+export type StoredObject = Pick<StoredAttachment, 'objectKey' | 'sizeBytes' | 'sha256'>;
+export type StoredFile = StoredObject & { fileName: string };
+
+/** Calls `writeFile` with a new key, checks the file and inserts its row. Any failure deletes the object. */
+export async function createAttachment(
+  context: ServiceContext,
+  owner: AttachmentOwner,
+  writeFile: (objectKey: string) => Promise<StoredFile>,
+): Promise<StoredAttachment> {
+  const objectKey = generateObjectKey();
+  try {
+    return await insertAttachment(context, owner, await writeFile(objectKey));
+  } catch (error) {
+    await context.fileStorage.deleteObjects(getKeyPrefix(objectKey));
+    throw error;
+  }
+}
+
+/** Streams `content` to storage, computing its size and hash on the way. */
+export async function writeHashedObject(
+  fileStorage: FileStorage,
+  objectKey: string,
+  content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+): Promise<StoredObject> {
+  const hash = createHash('sha256');
+  let sizeBytes = 0;
+  async function* hashChunks(): AsyncGenerator<Uint8Array> {
+    for await (const chunk of content) {
+      hash.update(chunk);
+      sizeBytes += chunk.length;
+      yield chunk;
+    }
+  }
+  await fileStorage.writeObject(objectKey, hashChunks());
+  return { objectKey, sizeBytes, sha256: hash.digest('hex') };
+}
+
+async function insertAttachment(
+  context: ServiceContext,
+  owner: AttachmentOwner,
+  file: StoredFile,
+): Promise<StoredAttachment> {
+  if (file.sizeBytes === 0) throw new ApiError('invalid_input', FILE_REFUSAL_MESSAGES.empty);
+  const mimeType = (await fileTypeFromStream(await context.fileStorage.readObject(file.objectKey)))?.mime;
+  if (!mimeType || !getAttachmentKind(mimeType)) {
+    throw new ApiError('unsupported_file_type', FILE_REFUSAL_MESSAGES.unsupportedType);
+  }
+
+  return context.database.queryRow(sql`
+    INSERT INTO attachments (workspace_id, uploaded_by, object_key, file_name, mime_type, size_bytes, sha256,
+      created_at, expires_at)
+    VALUES (${owner.workspaceId}, ${owner.uploadedBy}, ${file.objectKey}, ${file.fileName}, ${mimeType},
+      ${file.sizeBytes}, ${file.sha256}, ${context.clock.getCurrentTime()},
+      ${getOffsetTime(context.clock, UNUSED_ATTACHMENT_LIFETIME_MS)})
+    RETURNING ${STORED_ATTACHMENT_COLUMNS}`);
+}

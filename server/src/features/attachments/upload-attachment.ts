@@ -1,0 +1,52 @@
+import { addAbortSignal } from 'node:stream';
+
+import { ApiError, attachmentSchema, FILE_REFUSAL_MESSAGES, MAX_ATTACHMENT_BYTES } from '@paraph/api-schema';
+import multer, { MulterError, type StorageEngine } from 'multer';
+import { z } from 'zod';
+
+import type { MemberContext } from '#infrastructure/context';
+import type { HttpExchange } from '#infrastructure/http/route';
+
+import { createAttachment, type StoredFile, type StoredObject, writeHashedObject } from './create-attachment';
+
+const MULTIPART_LIMITS = { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 10, fieldSize: 4096 };
+
+const formFieldsSchema = z.object({ fileName: z.string().min(1) });
+
+export async function uploadAttachment(context: MemberContext, _input: object, exchange: HttpExchange): Promise<void> {
+  const owner = { workspaceId: context.member.workspaceId, uploadedBy: context.member.id };
+  const attachment = await createAttachment(context, owner, (objectKey) => receiveFile(context, exchange, objectKey));
+  exchange.response.json(attachmentSchema.parse(attachment));
+}
+
+/** Streams the multipart field `file` to `objectKey`. It settles only after the write has ended, also on failure. */
+async function receiveFile(context: MemberContext, exchange: HttpExchange, objectKey: string): Promise<StoredFile> {
+  const { request } = exchange;
+  const abortController = new AbortController();
+  let pendingWrite: Promise<StoredObject> | undefined;
+
+  const parseError = await parseMultipartBody(exchange, {
+    _handleFile(_request, { stream }, callback) {
+      pendingWrite = writeHashedObject(context.fileStorage, objectKey, addAbortSignal(abortController.signal, stream));
+      pendingWrite.then(() => callback(), callback);
+    },
+    _removeFile: (_request, _file, callback) => callback(null),
+  });
+  abortController.abort();
+  const storedObject = await pendingWrite;
+
+  if (parseError instanceof MulterError && parseError.code === 'LIMIT_FILE_SIZE') {
+    throw new ApiError('payload_too_large', FILE_REFUSAL_MESSAGES.tooLarge);
+  }
+  if (parseError || !storedObject || !request.file) {
+    throw new ApiError('invalid_input', 'The upload did not contain one complete file. Try again.');
+  }
+  const fileName = formFieldsSchema.safeParse(request.body).data?.fileName ?? request.file.originalname;
+  return { ...storedObject, fileName };
+}
+
+/** Resolves with multer's error, or with `undefined`. */
+function parseMultipartBody({ request, response }: HttpExchange, storage: StorageEngine): Promise<unknown> {
+  const runMiddleware = multer({ storage, limits: MULTIPART_LIMITS, defParamCharset: 'utf8' }).single('file');
+  return new Promise((resolve) => runMiddleware(request, response, resolve));
+}
