@@ -1,1 +1,62 @@
-export const searchEndpoints = {};
+import { z } from 'zod';
+
+import { defineEndpoint } from '../core/endpoint';
+import { createTextSchema, idSchema, timestampSchema } from '../core/fields';
+import { createPageSchema, pageInputSchema } from '../core/pagination';
+import { attachmentSchema } from './attachments';
+import { memberSchema } from './members';
+
+export const MAX_SEARCH_QUERY_LENGTH = 200;
+
+/** UTF-16 offsets; `end` is exclusive. */
+const textRangeSchema = z.object({ start: z.int(), end: z.int() });
+export type TextRange = z.infer<typeof textRangeSchema>;
+
+/** `highlights` are in ascending order and do not overlap. */
+const highlightedTextSchema = z.object({ text: z.string(), highlights: z.array(textRangeSchema) });
+export type HighlightedText = z.infer<typeof highlightedTextSchema>;
+
+export const searchTypeSchema = z.enum(['member', 'conversation', 'message', 'file']);
+export type SearchType = z.infer<typeof searchTypeSchema>;
+
+/** `id` is unique among the results of one type. `excerpt` is the name or the passage that matched. */
+const baseResultSchema = z.object({ id: z.string(), excerpt: highlightedTextSchema });
+
+const messageResultSchema = baseResultSchema.extend({
+  messageId: idSchema,
+  parentId: idSchema.nullable(),
+  authorId: idSchema.nullable(),
+  createdAt: timestampSchema,
+  conversationId: idSchema,
+  /** Null in a direct chat, which is named after `peerMemberId`. */
+  conversationTitle: z.string().nullable(),
+  peerMemberId: idSchema.nullable(),
+});
+
+const searchResultSchema = z.discriminatedUnion('type', [
+  baseResultSchema.extend({ type: z.literal('member'), member: memberSchema }),
+  baseResultSchema.extend({ type: z.literal('conversation') }),
+  messageResultSchema.extend({ type: z.literal('message') }),
+  messageResultSchema.extend({ type: z.literal('file'), attachment: attachmentSchema }),
+]);
+export type SearchResult<TType extends SearchType = SearchType> = Extract<
+  z.infer<typeof searchResultSchema>,
+  { type: TType }
+>;
+
+export const searchEndpoints = {
+  search: defineEndpoint({
+    method: 'GET',
+    path: '/search',
+    summary: 'Search one record type page by page; without type, return up to limit results of every type',
+    access: 'member',
+    input: pageInputSchema.extend({
+      query: createTextSchema(MAX_SEARCH_QUERY_LENGTH),
+      type: searchTypeSchema.optional(),
+      /** Restricts the search to the messages and files of one conversation. */
+      conversationId: idSchema.optional(),
+    }),
+    output: createPageSchema(searchResultSchema),
+    recordTypes: [],
+  }),
+};

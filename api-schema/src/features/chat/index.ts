@@ -1,3 +1,21 @@
-export const chatEndpoints = {};
-export interface ChatClientEvents {}
-export interface ChatServerEvents {}
+import { conversationEndpoints } from './conversations';
+import { messageEndpoints } from './message-endpoints';
+import { readPositionEndpoints } from './read-position';
+import { threadEndpoints } from './threads';
+import { timelineEndpoints } from './timeline';
+
+export * from './conversations';
+export * from './events';
+export * from './mentions';
+export * from './message';
+export * from './read-position';
+export * from './threads';
+export * from './timeline';
+
+export const chatEndpoints = {
+  ...conversationEndpoints,
+  ...timelineEndpoints,
+  ...messageEndpoints,
+  ...threadEndpoints,
+  ...readPositionEndpoints,
+};

@@ -1,0 +1,73 @@
+// PostgreSQL's own parser depends on the database's locale and does not segment CJK, so lexemes are made here.
+
+const MAX_LEXEME_LENGTH = 64;
+
+/** Scripts that put no space between words, or between a word and its particle. */
+const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ーｰﾞﾟ\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}`;
+const UNSPACED_RUN = String.raw`(?:(?=[\p{L}\p{N}])[${UNSPACED_SCRIPTS}]\p{M}*)+`;
+const WORD = String.raw`(?:(?![${UNSPACED_SCRIPTS}])[\p{L}\p{N}]\p{M}*)+`;
+const SEGMENT_PATTERN = new RegExp(`(?<unspacedRun>${UNSPACED_RUN})|${WORD}`, 'gu');
+
+/** A base character with its combining marks, half-width voicing marks, or decomposed Hangul vowel and final. */
+const CHARACTER_PATTERN = /.[\p{M}\u1160-\u11FFﾞﾟ]*/gu;
+/** Accents of Latin, Greek and Cyrillic, and the vowel points of Hebrew and Arabic. */
+const OPTIONAL_MARK_PATTERN = /[\u0300-\u036F]|[\u0591-\u05C7]|[\u064B-\u065F]/g;
+const NON_WORD_PATTERN = /[^\p{L}\p{N}\p{M}]/gu;
+
+/** Letters that Unicode does not decompose into a base letter and a mark. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+};
+
+export interface Token {
+  lexeme: string;
+  /** The source of `lexeme`, which begins at the UTF-16 offset `start`. */
+  sourceText: string;
+  start: number;
+}
+
+/** Removes letter case, accents and width. The result has only letters, digits and marks, so it needs no escaping. */
+export function convertToLexeme(word: string): string {
+  const baseText = word.normalize('NFKD').toLowerCase().replace(OPTIONAL_MARK_PATTERN, '');
+  const letters = [...baseText.replace(NON_WORD_PATTERN, '').normalize('NFC')].slice(0, MAX_LEXEME_LENGTH);
+  return letters.map((letter) => LETTER_REPLACEMENTS[letter] ?? letter).join('');
+}
+
+export function splitCharacters(text: string): string[] {
+  return text.match(CHARACTER_PATTERN) ?? [];
+}
+
+/** Returns a token per word. In an unspaced script, each character starts a token that includes the next one. */
+export function tokenizeText(text: string): Token[] {
+  return [...text.matchAll(SEGMENT_PATTERN)]
+    .flatMap(({ 0: segment, index, groups }) =>
+      groups?.unspacedRun ? createBigramTokens(segment, index) : [createToken(segment, index)],
+    )
+    .filter(({ lexeme }) => lexeme !== '');
+}
+
+export function extractLexemes(text: string): string[] {
+  return [...new Set(tokenizeText(text).map(({ lexeme }) => lexeme))];
+}
+
+function createToken(sourceText: string, start: number): Token {
+  return { lexeme: convertToLexeme(sourceText), sourceText, start };
+}
+
+function createBigramTokens(run: string, runStart: number): Token[] {
+  const characters = [...run.matchAll(CHARACTER_PATTERN)];
+  return characters.map(({ 0: character, index: offset }, characterIndex) => {
+    const nextCharacter = characters[characterIndex + 1]?.[0] ?? '';
+    return createToken(character + nextCharacter, runStart + offset);
+  });
+}
