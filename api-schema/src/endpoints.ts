@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { attachmentMetadataEndpoints } from './features/attachments';
 import { authEndpoints } from './features/auth';
 import { chatEndpoints } from './features/chat';
 import { documentEndpoints } from './features/documents';
@@ -17,6 +18,7 @@ export const endpoints = {
   ...authEndpoints,
   ...workspaceEndpoints,
   ...memberEndpoints,
+  ...attachmentMetadataEndpoints,
   ...chatEndpoints,
   ...documentEndpoints,
   ...signingEndpoints,
