@@ -1,0 +1,71 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format, parseISO } from 'date-fns';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Button, Platform, View } from 'react-native';
+
+import type { DatePickerProps } from '../date-picker';
+
+export function NativeDatePicker(props: DatePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <AndroidDateDialog {...props} /> : <IosCalendar {...props} />;
+}
+
+/** The library's component reopens the dialog, and resets its selection, whenever a callback prop changes. */
+function AndroidDateDialog(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...parsePickerDates(props),
+      mode: 'date',
+      onValueChange: (_event, date) => props.onChange(formatCalendarDate(date)),
+      onDismiss: props.onDismiss,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+/** UIDatePicker reports a change for the month wheel but none for a tap on the selected day, so Done confirms. */
+function IosCalendar(props: DatePickerProps): ReactElement {
+  const { value, ...range } = parsePickerDates(props);
+  const [selectedDate, setSelectedDate] = useState(value);
+  return (
+    <View className="items-center">
+      <DateTimePicker
+        {...range}
+        testID="date-picker"
+        mode="date"
+        display="inline"
+        value={selectedDate}
+        onValueChange={(_event, date) => setSelectedDate(date)}
+      />
+      <View className="flex-row justify-between self-stretch">
+        <Button title="Cancel" onPress={props.onDismiss} />
+        <Button title="Done" onPress={() => props.onChange(formatCalendarDate(selectedDate))} />
+      </View>
+    </View>
+  );
+}
+
+interface PickerDates {
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
+/** `parseISO` reads `YYYY-MM-DD` as local midnight; `new Date` would read it as UTC and shift the day. */
+function parsePickerDates({ value, minimumDate, maximumDate }: DatePickerProps): PickerDates {
+  let initialDate = value ?? formatCalendarDate(new Date());
+  if (minimumDate && initialDate < minimumDate) initialDate = minimumDate;
+  if (maximumDate && initialDate > maximumDate) initialDate = maximumDate;
+  return {
+    value: parseISO(initialDate),
+    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+    maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
+  };
+}
+
+function formatCalendarDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}

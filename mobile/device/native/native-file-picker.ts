@@ -1,0 +1,64 @@
+import { format } from 'date-fns';
+import * as DocumentPicker from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+
+import { getFileExtension } from '@/lib/attachments/file-names';
+
+import type { FilePicker, PickOptions, PickResult } from '../file-picker';
+import type { LocalFile } from '../local-file';
+
+const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 0.85 };
+
+export const nativeFilePicker: FilePicker = {
+  pickFiles(source, options) {
+    if (source === 'documents') return pickDocuments(options);
+    return source === 'photoLibrary' ? pickPhotos(options) : takePhoto();
+  },
+};
+
+async function pickDocuments({ maxFileCount, mimeTypes }: PickOptions): Promise<PickResult> {
+  const result = await DocumentPicker.getDocumentAsync({
+    type: mimeTypes,
+    multiple: maxFileCount > 1,
+    // Without the copy Android returns a content:// URI whose read grant is temporary.
+    copyToCacheDirectory: true,
+  });
+  if (result.canceled) return { status: 'cancelled' };
+  return { status: 'picked', files: result.assets.map((asset) => convertAsset(asset, asset.name)) };
+}
+
+/** The system's photo picker needs no permission on either platform. */
+async function pickPhotos({ maxFileCount }: PickOptions): Promise<PickResult> {
+  const result = await ImagePicker.launchImageLibraryAsync({
+    ...PHOTO_OPTIONS,
+    allowsMultipleSelection: maxFileCount > 1,
+    selectionLimit: maxFileCount,
+    orderedSelection: true,
+    // iOS then converts HEIC to JPEG, which every recipient can open.
+    preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  return convertPhotoResult(result);
+}
+
+async function takePhoto(): Promise<PickResult> {
+  const permission = await ImagePicker.requestCameraPermissionsAsync();
+  if (!permission.granted) return { status: 'denied' };
+  return convertPhotoResult(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
+}
+
+/** `asset.fileName` is null for the iOS camera and a UUID or media id on Android, so photos are named by time. */
+function convertPhotoResult(result: ImagePicker.ImagePickerResult): PickResult {
+  if (result.canceled) return { status: 'cancelled' };
+  const baseName = `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}`;
+  const files = result.assets.map((asset, index) => {
+    const suffix = index === 0 ? '' : ` (${index + 1})`;
+    return convertAsset(asset, baseName + suffix + getFileExtension(asset.uri));
+  });
+  return { status: 'picked', files };
+}
+
+/** The pickers' own size fields are optional, so the size is read from the copy. */
+function convertAsset({ uri, mimeType }: { uri: string; mimeType?: string | null }, fileName: string): LocalFile {
+  return { uri, fileName, mimeType: mimeType ?? 'application/octet-stream', sizeBytes: new File(uri).size };
+}

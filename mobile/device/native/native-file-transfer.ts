@@ -1,0 +1,79 @@
+import { type Attachment, type HttpRequest, NetworkError, parseErrorResponse } from '@paraph/api-schema';
+import { Directory, File, UploadType } from 'expo-file-system';
+
+import { deduplicateDownloads } from '@/lib/attachments/deduplicate-downloads';
+import { sanitizePathSegment } from '@/lib/attachments/file-names';
+
+import type { DownloadTarget, FileTransfer, ProgressHandler, UploadOptions } from '../file-transfer';
+import type { LocalFile } from '../local-file';
+import { deleteIfExists, encodeDirectoryName, getDownloadDirectory } from './scope-directories';
+
+export const nativeFileTransfer: FileTransfer = { uploadFile, downloadFile: deduplicateDownloads(downloadFile) };
+
+async function uploadFile(request: HttpRequest, file: LocalFile, options: UploadOptions = {}): Promise<Attachment> {
+  const { onProgress, signal } = options;
+  const response = await new File(file.uri)
+    .upload(request.url, {
+      headers: request.headers,
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: file.mimeType,
+      // The file part carries the name on disk, which is a generated id.
+      parameters: { fileName: file.fileName },
+      // iOS's default background session waits for an unreachable server instead of failing.
+      sessionType: 'foreground',
+      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(calculateProgress(bytesSent, totalBytes)),
+      signal,
+    })
+    .catch((error: unknown) => {
+      throw signal?.aborted ? error : new NetworkError(error);
+    });
+  if (response.status >= 400) throw parseErrorResponse(response.status, response.body);
+  return JSON.parse(response.body) as Attachment;
+}
+
+async function downloadFile(
+  request: HttpRequest,
+  target: DownloadTarget,
+  onProgress: ProgressHandler,
+): Promise<string> {
+  const scopeDirectory = getDownloadDirectory(target.scopeId);
+  const entryName = encodeDirectoryName(target.cacheKey);
+  const cachedFile = new File(scopeDirectory, entryName, sanitizePathSegment(target.fileName));
+  if (cachedFile.exists) return cachedFile.uri;
+
+  // Android streams into the destination, so an interrupted download would look like a cached file.
+  const partialFile = new File(scopeDirectory, `${entryName}.partial`);
+  try {
+    new Directory(scopeDirectory, entryName).create({ intermediates: true, idempotent: true });
+    await File.downloadFileAsync(request.url, partialFile, {
+      headers: request.headers,
+      idempotent: true,
+      onProgress: ({ bytesWritten, totalBytes }) => onProgress(calculateProgress(bytesWritten, totalBytes)),
+    });
+    await partialFile.move(cachedFile);
+    return cachedFile.uri;
+  } catch (error) {
+    deleteIfExists(partialFile);
+    throw isStatusError(error) ? await fetchResponseError(request) : new NetworkError(error);
+  }
+}
+
+function isStatusError(error: unknown): boolean {
+  return error instanceof Error && error.message.includes('response has status');
+}
+
+/** `downloadFileAsync` discards an error response's body, so this repeats the request for one byte. */
+async function fetchResponseError({ url, headers }: HttpRequest): Promise<Error> {
+  try {
+    const response = await fetch(url, { headers: { ...headers, Range: 'bytes=0-0' } });
+    return parseErrorResponse(response.status, await response.text());
+  } catch (error) {
+    return new NetworkError(error);
+  }
+}
+
+/** `totalBytes` is -1 without a Content-Length header. */
+function calculateProgress(transferredBytes: number, totalBytes: number): number {
+  return totalBytes > 0 ? transferredBytes / totalBytes : 0;
+}
