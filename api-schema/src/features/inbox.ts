@@ -1,1 +1,30 @@
-export const inboxEndpoints = {};
+import { z } from 'zod';
+
+import { defineEndpoint } from '../core/endpoint';
+import { emptySchema } from '../core/fields';
+import { documentSummarySchema } from './documents';
+
+export const INBOX_PREVIEW_SIZE = 3;
+
+/** `items` holds the first INBOX_PREVIEW_SIZE of `count` documents. */
+const documentPreviewSchema = z.object({ count: z.int(), items: z.array(documentSummarySchema) });
+
+const inboxSchema = z.object({
+  /** Longest wait first. */
+  pendingApprovals: documentPreviewSchema,
+  returnedDocuments: documentPreviewSchema,
+  unreadChatCount: z.int(),
+});
+export type Inbox = z.infer<typeof inboxSchema>;
+
+export const inboxEndpoints = {
+  getInbox: defineEndpoint({
+    method: 'GET',
+    path: '/inbox',
+    summary: 'Get everything that waits for the caller',
+    access: 'member',
+    input: emptySchema,
+    output: inboxSchema,
+    recordTypes: ['document', 'conversation'],
+  }),
+};

@@ -1,2 +1,28 @@
-export const documentEndpoints = {};
-export interface DocumentServerEvents {}
+import { documentActionEndpoints } from './action-endpoints';
+import { approvalTemplateEndpoints } from './approval-templates';
+import { delegationEndpoints } from './delegation';
+import type { DocumentState } from './document';
+import { documentReadEndpoints } from './read-endpoints';
+import { versionTextEndpoints } from './version-text';
+
+export * from '../../core/money';
+export * from './action-endpoints';
+export * from './approval-templates';
+export * from './delegation';
+export * from './document';
+export * from './history';
+export * from './read-endpoints';
+export * from './version-text';
+
+export const documentEndpoints = {
+  ...documentReadEndpoints,
+  ...documentActionEndpoints,
+  ...versionTextEndpoints,
+  ...approvalTemplateEndpoints,
+  ...delegationEndpoints,
+};
+
+export interface DocumentServerEvents {
+  /** Sent to the staff who see the document, after each history event. */
+  'approval:changed': (change: { documentId: string; state: DocumentState }) => void;
+}

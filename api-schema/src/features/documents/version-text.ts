@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { defineEndpoint } from '../../core/endpoint';
+import { documentIdSchema, MAX_DOCUMENT_VERSIONS } from './document';
+
+export const MAX_TEXT_PREVIEW_LENGTH = 100_000;
+export const MAX_CHANGED_PASSAGES = 200;
+
+const versionInputSchema = documentIdSchema.extend({
+  versionNumber: z.coerce.number<number>().int().min(1).max(MAX_DOCUMENT_VERSIONS),
+});
+
+/** `processing` ends with a `record:changed` event for the document. */
+const missingTextSchemas = [
+  z.object({ status: z.literal('processing') }),
+  z.object({ status: z.literal('unavailable'), reason: z.string() }),
+] as const;
+
+const versionTextSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('ready'), text: z.string(), isTruncated: z.boolean() }),
+  ...missingTextSchemas,
+]);
+export type VersionText = z.infer<typeof versionTextSchema>;
+
+const textSegmentSchema = z.object({ type: z.enum(['unchanged', 'added', 'removed']), text: z.string() });
+export type TextSegment = z.infer<typeof textSegmentSchema>;
+
+const versionChangesSchema = z.discriminatedUnion('status', [
+  /** A passage is a run of nearby changes with a few unchanged words on each side. */
+  z.object({ status: z.literal('ready'), passages: z.array(z.array(textSegmentSchema)), isTruncated: z.boolean() }),
+  ...missingTextSchemas,
+]);
+export type VersionChanges = z.infer<typeof versionChangesSchema>;
+
+export const versionTextEndpoints = {
+  getVersionText: defineEndpoint({
+    method: 'GET',
+    path: '/documents/:documentId/versions/:versionNumber/text',
+    summary: 'Get the extracted text of a version',
+    access: 'member',
+    input: versionInputSchema,
+    output: versionTextSchema,
+    recordTypes: ['document'],
+  }),
+  getVersionChanges: defineEndpoint({
+    method: 'GET',
+    path: '/documents/:documentId/versions/:versionNumber/changes',
+    summary: 'Compare the text of a version with the version before it',
+    access: 'staff',
+    input: versionInputSchema,
+    output: versionChangesSchema,
+    recordTypes: ['document'],
+  }),
+};
