@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { documentSummarySchema } from './documents';
 import { defineEndpoint } from '../core/endpoint';
 import { emptySchema } from '../core/fields';
-import { documentSummarySchema } from './documents';
 
 export const INBOX_PREVIEW_SIZE = 3;
 
@@ -25,6 +25,6 @@ export const inboxEndpoints = {
     access: 'member',
     input: emptySchema,
     output: inboxSchema,
-    recordTypes: ['document', 'conversation'],
+    recordTypes: ['document', 'conversation', 'message'],
   }),
 };

@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-import { defineEndpoint, type Endpoint } from '../../core/endpoint';
-import { idempotencyKeySchema, idSchema } from '../../core/fields';
-import { moneySchema } from '../../core/money';
 import {
   approverIdsSchema,
   commentSchema,
@@ -11,6 +8,9 @@ import {
   documentSchema,
   documentTitleSchema,
 } from './document';
+import { defineEndpoint, type Endpoint } from '../../core/endpoint';
+import { idempotencyKeySchema, idSchema } from '../../core/fields';
+import { moneySchema } from '../../core/money';
 
 export const documentFieldsSchema = z.object({
   title: documentTitleSchema,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { documentKindSchema, MAX_APPROVAL_STEPS } from './document';
 import { defineEndpoint } from '../../core/endpoint';
 import { emptySchema, idSchema } from '../../core/fields';
 import { currencyCodeSchema, moneySchema } from '../../core/money';
-import { documentKindSchema, MAX_APPROVAL_STEPS } from './document';
 
 const templateStepSchema = z.object({
   /** Null stands for the owner's manager. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from '../../core/fields';
 import { documentStateSchema } from './document';
+import { idSchema, timestampSchema } from '../../core/fields';
 
 export const historyEventSchema = z.object({
   id: idSchema,

@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-import { defineEndpoint } from '../../core/endpoint';
-import { createTextSchema, idSchema } from '../../core/fields';
-import { createPageSchema, pageInputSchema } from '../../core/pagination';
 import {
   documentIdSchema,
   documentKindSchema,
@@ -12,6 +9,9 @@ import {
   partnerDocumentSchema,
 } from './document';
 import { historyEventSchema } from './history';
+import { defineEndpoint } from '../../core/endpoint';
+import { createTextSchema, idSchema } from '../../core/fields';
+import { createPageSchema, pageInputSchema } from '../../core/pagination';
 
 export const MAX_DOCUMENT_QUERY_LENGTH = 200;
 export const MAX_SOURCE_MESSAGE_IDS = 100;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { defineEndpoint } from '../../core/endpoint';
 import { documentIdSchema, MAX_DOCUMENT_VERSIONS } from './document';
+import { defineEndpoint } from '../../core/endpoint';
 
 export const MAX_TEXT_PREVIEW_LENGTH = 100_000;
 export const MAX_CHANGED_PASSAGES = 200;

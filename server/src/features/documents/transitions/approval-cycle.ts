@@ -11,20 +11,18 @@ export function startApprovalCycle(
   environment: Environment,
 ): Transition {
   const route = resolveApprovalRoute(document.ownerId, document.amount, environment);
-  const steps = combineApprovers(document.ownerId, route, approverIds).map(
-    (approverId, index): ApprovalStep => ({
-      id: environment.generateId(),
-      versionNumber: document.currentVersion,
-      order: index + 1,
-      approverId,
-      delegatorId: null,
-      isFromTemplate: route.templateApproverIds.includes(approverId),
-      status: 'queued',
-      comment: null,
-      pendingSince: null,
-      decidedAt: null,
-    }),
-  );
+  const steps = combineApprovers(document.ownerId, route, approverIds).map((approverId, index): ApprovalStep => ({
+    id: environment.generateId(),
+    versionNumber: document.currentVersion,
+    order: index + 1,
+    approverId,
+    delegatorId: null,
+    isFromTemplate: route.templateApproverIds.includes(approverId),
+    status: 'queued',
+    comment: null,
+    pendingSince: null,
+    decidedAt: null,
+  }));
   return advanceApproval({ ...document, cycleNumber: document.cycleNumber + 1, steps }, environment);
 }
 

@@ -43,3 +43,7 @@ function getPreviousApproverIds({ steps, ownerId, amount }: DocumentSnapshot, en
     .map((step) => step.delegatorId ?? step.approverId)
     .filter((approverId) => approverId !== ownerId && !environment.removedApproverIds.includes(approverId));
 }
+
+function describeChange(label: string, previous: string | null, next: string | null): string | undefined {
+  return previous === next ? undefined : `${label}: ${previous ?? 'none'} → ${next ?? 'none'}`;
+}

@@ -37,24 +37,22 @@ export function requestSignatures(
   const lastEnvelopeNumber = Math.max(0, ...document.signatureRequests.map((request) => request.envelopeNumber));
   const envelopeNumber = document.state === 'signing' ? lastEnvelopeNumber : lastEnvelopeNumber + 1;
   const envelope = getEnvelope(document, envelopeNumber);
-  assertSignersValid(envelope, signers);
+  assertSignersValid(document, envelope, signers);
 
   const lastSignOrder = Math.max(0, ...envelope.map((request) => request.signOrder));
   const activeSignOrder = getActiveRequests(document)[0]?.signOrder ?? 1;
-  const newRequests = signers.map(
-    (signer, index): SignatureRequest => ({
-      ...signer,
-      id: environment.generateId(),
-      versionNumber: document.currentVersion,
-      envelopeNumber,
-      signOrder: isOrdered ? lastSignOrder + index + 1 : activeSignOrder,
-      status: 'requested',
-      expiryReason: null,
-      declineComment: null,
-      activatedAt: null,
-      closedAt: null,
-    }),
-  );
+  const newRequests = signers.map((signer, index): SignatureRequest => ({
+    ...signer,
+    id: environment.generateId(),
+    versionNumber: document.currentVersion,
+    envelopeNumber,
+    signOrder: isOrdered ? lastSignOrder + index + 1 : activeSignOrder,
+    status: 'requested',
+    expiryReason: null,
+    declineComment: null,
+    activatedAt: null,
+    closedAt: null,
+  }));
   const signatureRequests = [...document.signatureRequests, ...newRequests];
   return {
     document: advanceEnvelope({ ...document, signatureRequests }, environment),
@@ -109,12 +107,18 @@ export function expireOpenRequests(
   return expireRequests(document, getOpenRequests(document), expiryReason, environment);
 }
 
-function assertSignersValid(envelope: Signer[], signers: Signer[]): void {
-  const emails = [...envelope, ...signers].map((signer) => signer.email);
+function assertSignersValid(document: DocumentSnapshot, envelope: Signer[], signers: Signer[]): void {
   if (signers.length === 0) throw createFieldError('signers', 'Add at least one signer.');
-  if (new Set(emails).size < emails.length) throw createFieldError('signers', 'Each person can be asked only once.');
-  if (emails.length > MAX_ENVELOPE_SIGNERS) {
-    throw createFieldError('signers', `Up to ${MAX_ENVELOPE_SIGNERS} people can be asked to sign at a time.`);
+  if (envelope.length + signers.length > MAX_ENVELOPE_SIGNERS) {
+    throw new ApiError('conflict', `Up to ${MAX_ENVELOPE_SIGNERS} people can be asked to sign at a time.`);
+  }
+  const emails = new Set(signers.map((signer) => signer.email));
+  if (emails.size < signers.length) throw createFieldError('signers', 'Each person can be asked only once.');
+
+  for (const { email, name, status, versionNumber } of document.signatureRequests) {
+    if (versionNumber !== document.currentVersion || !emails.has(email)) continue;
+    if (status === 'signed') throw new ApiError('conflict', `${name} has already signed this version.`);
+    if (status === 'requested') throw new ApiError('conflict', `${name} has already been asked to sign.`);
   }
 }
 
@@ -145,14 +149,12 @@ function expireRequests(
 ): Transition {
   return {
     document: updateRequests(document, requests, { status: 'expired', expiryReason, closedAt: currentTime }),
-    events: requests.map(
-      ({ name, versionNumber }): EventDraft => ({
-        action: 'signature_expired',
-        actor: { kind: 'system' },
-        detail: name,
-        versionNumber,
-      }),
-    ),
+    events: requests.map(({ name, versionNumber }): EventDraft => ({
+      action: 'signature_expired',
+      actor: { kind: 'system' },
+      detail: name,
+      versionNumber,
+    })),
   };
 }
 

@@ -55,9 +55,7 @@ export interface DocumentSnapshot extends DocumentFields {
 
 /** `admin` is a member who acts with admin rights, which only the removal of a member needs. */
 export type Actor =
-  | { kind: 'member' | 'admin'; memberId: string }
-  | { kind: 'link_signer'; name: string }
-  | { kind: 'system' };
+  { kind: 'member' | 'admin'; memberId: string } | { kind: 'link_signer'; name: string } | { kind: 'system' };
 
 export type Command =
   | { type: 'edit'; fields: Partial<DocumentFields> }
