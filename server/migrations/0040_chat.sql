@@ -64,13 +64,13 @@ CREATE TABLE messages (
   deleted boolean NOT NULL DEFAULT false,
   UNIQUE (workspace_id, id),
   UNIQUE (conversation_id, sequence_number),
-  UNIQUE (conversation_id, revision),
   UNIQUE (author_id, idempotency_key),
   FOREIGN KEY (workspace_id, conversation_id) REFERENCES conversations (workspace_id, id),
   FOREIGN KEY (workspace_id, parent_id) REFERENCES messages (workspace_id, id),
   FOREIGN KEY (workspace_id, author_id) REFERENCES members (workspace_id, id),
   CHECK ((author_kind = 'member') = (author_id IS NOT NULL))
 );
+CREATE INDEX ON messages (conversation_id, revision);
 CREATE INDEX messages_replies_idx ON messages (parent_id, sequence_number) WHERE parent_id IS NOT NULL;
 CREATE INDEX messages_pinned_idx ON messages (conversation_id, sequence_number) WHERE pinned_at IS NOT NULL;
 CREATE INDEX messages_mentions_idx ON messages (conversation_id, sequence_number) WHERE mentions <> '[]';

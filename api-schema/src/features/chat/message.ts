@@ -60,7 +60,7 @@ export const sendMessageInputSchema = z.object({
   parentId: idSchema.nullish(),
   /** May be empty when there is an attachment. */
   text: messageTextSchema.default(''),
-  /** Files that the sender uploaded. */
+  /** Files that the sender can read. */
   attachmentIds: z
     .array(idSchema)
     .max(MAX_MESSAGE_ATTACHMENTS, `A message can have up to ${MAX_MESSAGE_ATTACHMENTS} files.`)

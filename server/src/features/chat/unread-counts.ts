@@ -1,0 +1,71 @@
+import { MAX_UNREAD_COUNT, type Output } from '@paraph/api-schema';
+import sql, { type Sql } from 'sql-template-tag';
+
+import type { MemberContext } from '#infrastructure/context';
+import type { Queryable } from '#infrastructure/database/database';
+
+// Counts are derived from read positions on every request, so devices cannot disagree. In the fragments below,
+// `viewer` is a row of conversation_members and `thread` a row of thread_members.
+
+/** Messages from before the viewer joined, or followed the thread, count as read. */
+export const LAST_READ_SEQUENCE_NUMBER = sql`greatest(viewer.last_read_sequence_number, viewer.joined_revision)`;
+export const LAST_READ_REPLY_SEQUENCE_NUMBER = sql`greatest(thread.last_read_sequence_number, thread.followed_revision)`;
+
+const IS_INCOMING = sql`NOT messages.deleted AND messages.author_id IS DISTINCT FROM viewer.member_id`;
+
+/** The first condition selects messages_mentions_idx. */
+export const MENTIONS_VIEWER = sql`
+  messages.mentions <> '[]' AND messages.mentions @> jsonb_build_array(jsonb_build_object('targetId', viewer.member_id))`;
+
+/** The first two conditions select thread_members_unread_idx. */
+export const IS_UNREAD_REPLY = sql`
+  thread.is_following AND thread.last_reply_sequence_number > thread.last_read_sequence_number
+  AND messages.parent_id = thread.root_id AND messages.sequence_number > ${LAST_READ_REPLY_SEQUENCE_NUMBER}
+  AND ${IS_INCOMING}`;
+
+const UNREAD_ROOTS = sql`
+  SELECT FROM messages
+  WHERE messages.conversation_id = viewer.conversation_id AND messages.parent_id IS NULL
+    AND messages.sequence_number > ${LAST_READ_SEQUENCE_NUMBER} AND ${IS_INCOMING}`;
+
+const UNREAD_REPLIES = sql`
+  SELECT FROM thread_members thread JOIN messages ON ${IS_UNREAD_REPLY}
+  WHERE thread.member_id = viewer.member_id AND thread.conversation_id = viewer.conversation_id`;
+
+const UNREAD_MENTIONS = sql`${UNREAD_ROOTS} AND ${MENTIONS_VIEWER} UNION ALL ${UNREAD_REPLIES} AND ${MENTIONS_VIEWER}`;
+
+export const HAS_UNREAD_MESSAGES = sql`EXISTS (${UNREAD_ROOTS} UNION ALL ${UNREAD_REPLIES})`;
+
+/** Counts at most MAX_UNREAD_COUNT rows of `query`, so that a long backlog costs no more than a short one. */
+export function selectCappedCount(query: Sql): Sql {
+  return sql`(SELECT count(*) FROM (${query} LIMIT ${MAX_UNREAD_COUNT}) capped)`;
+}
+
+export const UNREAD_COUNT_COLUMNS = sql`
+  ${selectCappedCount(UNREAD_ROOTS)} AS unread_count,
+  ${selectCappedCount(UNREAD_REPLIES)} AS unread_reply_count,
+  ${selectCappedCount(UNREAD_MENTIONS)} AS mention_count`;
+
+/** A muted chat counts only while it has an unread mention. */
+export async function countUnreadChats(database: Queryable, memberId: string): Promise<number> {
+  const { count } = await database.queryRow<{ count: number }>(sql`
+    SELECT count(*) FROM conversation_members viewer
+    WHERE viewer.member_id = ${memberId}
+      AND CASE WHEN viewer.is_muted THEN EXISTS (${UNREAD_MENTIONS}) ELSE ${HAS_UNREAD_MESSAGES} END`);
+  return count;
+}
+
+async function countUnreadThreads(database: Queryable, memberId: string): Promise<number> {
+  const { count } = await database.queryRow<{ count: number }>(sql`
+    SELECT count(*)
+    FROM thread_members thread JOIN conversation_members viewer USING (conversation_id, member_id)
+    WHERE member_id = ${memberId} AND EXISTS (SELECT FROM messages WHERE ${IS_UNREAD_REPLY})`);
+  return count;
+}
+
+export async function getUnreadCounts({ database, member }: MemberContext): Promise<Output<'getUnreadCounts'>> {
+  return {
+    unreadChatCount: await countUnreadChats(database, member.id),
+    unreadThreadCount: await countUnreadThreads(database, member.id),
+  };
+}
