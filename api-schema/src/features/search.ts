@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { attachmentSchema } from './attachments';
+import { memberSchema } from './members';
 import { defineEndpoint } from '../core/endpoint';
 import { createTextSchema, idSchema, timestampSchema } from '../core/fields';
 import { createPageSchema, pageInputSchema } from '../core/pagination';
-import { attachmentSchema } from './attachments';
-import { memberSchema } from './members';
 
 export const MAX_SEARCH_QUERY_LENGTH = 200;
 

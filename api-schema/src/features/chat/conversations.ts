@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { messageSchema } from './message';
 import { defineEndpoint } from '../../core/endpoint';
 import { createTextSchema, emptySchema, idempotencyKeySchema, idSchema, timestampSchema } from '../../core/fields';
 import { createPageSchema, pageInputSchema } from '../../core/pagination';
-import { messageSchema } from './message';
 
 export const MAX_GROUP_MEMBERS = 2000;
 export const MAX_GROUP_TITLE_LENGTH = 80;

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 
-import type { Acknowledgement } from '../../core/errors';
-import type { EmptyOutput } from '../../core/fields';
 import type { Message, SendMessageInput } from './message';
 import { type ReadInput, readInputSchema } from './read-position';
+import type { Acknowledgement } from '../../core/errors';
+import type { EmptyOutput } from '../../core/fields';
 
 /** The minimum time between two `typing` events of one composer. */
 export const TYPING_INTERVAL_MS = 3000;

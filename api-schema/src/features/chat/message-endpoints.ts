@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { emojiSchema, messageSchema, messageTextSchema, sendMessageInputSchema } from './message';
 import { defineEndpoint } from '../../core/endpoint';
 import { idSchema } from '../../core/fields';
-import { emojiSchema, messageSchema, messageTextSchema, sendMessageInputSchema } from './message';
 
 const messageIdSchema = z.object({ messageId: idSchema });
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { messageSchema } from './message';
 import { defineEndpoint } from '../../core/endpoint';
 import { idSchema, timestampSchema } from '../../core/fields';
 import { createPageSchema, pageInputSchema } from '../../core/pagination';
-import { messageSchema } from './message';
 
 const threadSchema = z.object({
   root: messageSchema,

@@ -1,5 +1,4 @@
 import type { Input, Message } from '@paraph/api-schema';
-import pg from 'pg';
 import sql from 'sql-template-tag';
 
 import type { MemberContext, ServiceContext } from '#infrastructure/context';
@@ -8,9 +7,7 @@ import type { Database } from '#infrastructure/database/database';
 import { GroupCommitQueue } from './group-commit';
 import { insertMessages } from './insert-messages';
 import type { MessageDraft } from './message-draft';
-import { createMessageNotFoundError, selectVisibleMessages } from './message-queries';
-
-const IDEMPOTENCY_CONSTRAINT = 'messages_author_id_idempotency_key_key';
+import { selectVisibleMessages } from './message-queries';
 
 const queuesByDatabase = new WeakMap<Database, GroupCommitQueue<MessageDraft, Message>>();
 
@@ -19,10 +16,10 @@ export async function sendMessage(context: MemberContext, input: Input<'sendMess
   try {
     return await getQueue(context).commitItem({ ...input, author: { kind: 'member', id: context.member.id } });
   } catch (error) {
-    // A retry is rare, so the unique constraint detects it in place of a lookup before every insert.
-    const isRetry = error instanceof pg.DatabaseError && error.constraint === IDEMPOTENCY_CONSTRAINT;
-    if (!isRetry) throw error;
-    return requireStoredMessage(context, input.idempotencyKey);
+    // A repeated idempotencyKey fails on its unique constraint. Retries are rare, so no lookup precedes the insert.
+    const storedMessage = await findStoredMessage(context, input.idempotencyKey);
+    if (!storedMessage) throw error;
+    return storedMessage;
   }
 }
 
@@ -37,9 +34,7 @@ function getQueue(context: ServiceContext): GroupCommitQueue<MessageDraft, Messa
   return queue;
 }
 
-async function requireStoredMessage({ database, member }: MemberContext, idempotencyKey: string): Promise<Message> {
-  const message = await database.queryOptionalRow<Message>(sql`
+function findStoredMessage({ database, member }: MemberContext, idempotencyKey: string): Promise<Message | undefined> {
+  return database.queryOptionalRow(sql`
     ${selectVisibleMessages(member.id)} AND author_id = ${member.id} AND idempotency_key = ${idempotencyKey}`);
-  if (!message) throw createMessageNotFoundError();
-  return message;
 }
