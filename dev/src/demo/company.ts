@@ -42,8 +42,13 @@ export async function createDemoCompany(stack: DevStack): Promise<DemoCompany> {
 }
 
 /** Signs in every member of a company that is already seeded. */
-export function signInDemoCompany(stack: DevStack, workspaceId: string): Promise<DemoCompany> {
-  return buildDemoCompany(stack, async ({ email }) => enterWorkspace(await signInUser(stack, email), workspaceId));
+export function signInDemoCompany(stack: DevStack): Promise<DemoCompany> {
+  return buildDemoCompany(stack, async ({ email }) => {
+    const user = await signInUser(stack, email);
+    const { memberships } = await user.api.getAccount({});
+    if (!memberships[0]) throw new Error(`email ${email} has no membership`);
+    return enterWorkspace(user, memberships[0].workspace.id);
+  });
 }
 
 async function buildDemoCompany(

@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions } from './support/chromium';
+
+const screenshotProject = { testDir: 'screenshots', testMatch: '*.ts' };
+
+export default defineConfig({
+  globalSetup: './support/global-setup.ts',
+  outputDir: 'test-results',
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  retries: 0,
+  // Each worker runs a server beside its browser, which already occupies two cores.
+  workers: 1,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: getLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'tests', testDir: 'tests' },
+    { ...screenshotProject, name: 'screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      ...screenshotProject,
+      name: 'narrow-screenshots',
+      use: { deviceScaleFactor: 2, viewport: { width: 320, height: 693 } },
+    },
+  ],
+});

@@ -1,0 +1,58 @@
+import type { UserActor } from '@paraph/dev/api-actors';
+import { type DevStack, startDevStack } from '@paraph/dev/dev-stack';
+import { createTemporaryData, deleteData, type ServerData } from '@paraph/dev/server-data';
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { createPhonePage } from './phone';
+
+interface Fixtures {
+  /** The real server with a database for this test alone. */
+  stack: DevStack;
+  /** Opens the app at `path` on a new phone, signed in as `actor` or else signed out. */
+  openPhone(actor?: UserActor, path?: string): Promise<Page>;
+  /** As `openPhone`, but the app starts only with `page.goto`, so that its first requests can be intercepted. */
+  createPhone(actor?: UserActor): Promise<Page>;
+}
+
+interface WorkerFixtures {
+  /** What the data of each `stack` is copied from. Without it, a stack starts empty. */
+  templateData: ServerData | undefined;
+}
+
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  templateData: [undefined, { scope: 'worker' }],
+
+  async stack({ templateData }, provide) {
+    const data = await createTemporaryData(templateData);
+    try {
+      const stack = await startDevStack(data);
+      await provide(stack);
+      await stack.stop();
+    } finally {
+      await deleteData(data);
+    }
+  },
+
+  async createPhone({ browser, stack }, provide) {
+    const pages: Page[] = [];
+    const pageErrors: string[] = [];
+    await provide(async (actor) => {
+      const page = await createPhonePage(browser, stack.previewUrl, actor);
+      page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
+      pages.push(page);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.close()));
+    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+
+  async openPhone({ createPhone }, provide) {
+    await provide(async (actor, path = '/') => {
+      const page = await createPhone(actor);
+      await page.goto(path);
+      return page;
+    });
+  },
+});
+
+export { expect };
