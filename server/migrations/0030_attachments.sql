@@ -10,6 +10,8 @@ CREATE TABLE attachments (
   page_count integer,
   width integer,
   height integer,
+  -- The UnreadableCause of a failed thumbnail, so that the file is not parsed again for every viewer.
+  thumbnail_failure text,
   created_at timestamptz NOT NULL,
   -- The attachment is deleted after expires_at unless a foreign key references it; expires_at then becomes NULL.
   expires_at timestamptz,

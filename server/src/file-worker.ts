@@ -1,7 +1,8 @@
 import type { FileOperation, FileTask } from '#infrastructure/file-processing/file-operation';
+import { commonFileOperations } from '#infrastructure/file-processing/operations';
 
 /** Every operation that `FileProcessor.runOperation` accepts. */
-const operations: FileOperation<never, unknown>[] = [];
+const operations: FileOperation<never, unknown>[] = [...commonFileOperations];
 
 export default async function runFileTask({ operationName, input }: FileTask): Promise<unknown> {
   const operation = operations.find(({ name }) => name === operationName);

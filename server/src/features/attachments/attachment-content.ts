@@ -1,9 +1,11 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { ServiceContext } from '#infrastructure/context';
+import type { PdfInspection } from '#infrastructure/file-processing/file-results';
+import { inspectPdfOperation } from '#infrastructure/file-processing/operations';
+import { readObjectBytes } from '#infrastructure/storage/file-storage';
 
 import type { StoredAttachment } from './attachment-queries';
 import { type AttachmentOwner, createAttachment, writeHashedObject } from './create-attachment';
+import { parseStoredFile } from './parse-stored-file';
 
 export interface NewAttachment extends AttachmentOwner {
   fileName: string;
@@ -24,9 +26,14 @@ export function storeAttachment(
   }));
 }
 
-export async function readAttachmentContent(
+export function readAttachmentContent(
   context: ServiceContext,
   { objectKey }: Pick<StoredAttachment, 'objectKey'>,
 ): Promise<Buffer> {
-  return buffer(await context.fileStorage.readObject(objectKey));
+  return readObjectBytes(context.fileStorage, objectKey);
+}
+
+/** Unlike `Attachment.pageCount`, this covers a PDF of any size and gives the cause of a failure. */
+export function inspectPdfAttachment(context: ServiceContext, attachment: StoredAttachment): Promise<PdfInspection> {
+  return parseStoredFile(context, attachment, inspectPdfOperation, {});
 }

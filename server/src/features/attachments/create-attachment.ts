@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { ApiError, FILE_REFUSAL_MESSAGES, getAttachmentKind } from '@paraph/api-schema';
-import { fileTypeFromStream } from 'file-type/node';
+import { ApiError, FILE_REFUSAL_MESSAGES } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { DAY_MS, getOffsetTime } from '#infrastructure/clock';
@@ -9,7 +8,10 @@ import type { ServiceContext } from '#infrastructure/context';
 import type { FileStorage } from '#infrastructure/storage/file-storage';
 
 import { STORED_ATTACHMENT_COLUMNS, type StoredAttachment } from './attachment-queries';
+import { normalizeFileName } from './file-name';
+import { detectMimeType } from './file-type/detect-mime-type';
 import { generateObjectKey, getKeyPrefix } from './object-keys';
+import { measureFile } from './parse-stored-file';
 
 const UNUSED_ATTACHMENT_LIFETIME_MS = 7 * DAY_MS;
 
@@ -57,16 +59,16 @@ async function insertAttachment(
   file: StoredFile,
 ): Promise<StoredAttachment> {
   if (file.sizeBytes === 0) throw new ApiError('invalid_input', FILE_REFUSAL_MESSAGES.empty);
-  const mimeType = (await fileTypeFromStream(await context.fileStorage.readObject(file.objectKey)))?.mime;
-  if (!mimeType || !getAttachmentKind(mimeType)) {
-    throw new ApiError('unsupported_file_type', FILE_REFUSAL_MESSAGES.unsupportedType);
-  }
+  const mimeType = await detectMimeType(context.fileStorage, file);
+  if (!mimeType) throw new ApiError('unsupported_file_type', FILE_REFUSAL_MESSAGES.unsupportedType);
+  const fileName = normalizeFileName(file.fileName, mimeType);
+  const { pageCount, width, height } = await measureFile(context, { ...file, mimeType });
 
   return context.database.queryRow(sql`
     INSERT INTO attachments (workspace_id, uploaded_by, object_key, file_name, mime_type, size_bytes, sha256,
-      created_at, expires_at)
-    VALUES (${owner.workspaceId}, ${owner.uploadedBy}, ${file.objectKey}, ${file.fileName}, ${mimeType},
-      ${file.sizeBytes}, ${file.sha256}, ${context.clock.getCurrentTime()},
+      page_count, width, height, created_at, expires_at)
+    VALUES (${owner.workspaceId}, ${owner.uploadedBy}, ${file.objectKey}, ${fileName}, ${mimeType}, ${file.sizeBytes},
+      ${file.sha256}, ${pageCount}, ${width}, ${height}, ${context.clock.getCurrentTime()},
       ${getOffsetTime(context.clock, UNUSED_ATTACHMENT_LIFETIME_MS)})
     RETURNING ${STORED_ATTACHMENT_COLUMNS}`);
 }

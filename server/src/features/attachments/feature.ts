@@ -2,8 +2,11 @@ import { attachmentEndpoints, attachmentMetadataEndpoints, attachmentSchema } fr
 
 import type { Feature } from '#infrastructure/feature';
 import { defineRawRoute, defineRoute } from '#infrastructure/http/route';
+import { defineJobHandler } from '#infrastructure/jobs/job';
 
+import { sendThumbnail } from './attachment-images';
 import { requireReadableAttachment } from './attachment-queries';
+import { deleteUnusedAttachments, deleteUnusedAttachmentsJob } from './delete-unused-attachments';
 import { sendAttachment } from './send-attachment';
 import { uploadAttachment } from './upload-attachment';
 
@@ -14,8 +17,13 @@ export const attachmentsFeature: Feature = {
       const attachment = await requireReadableAttachment(context.database, context.member.id, attachmentId);
       await sendAttachment(context, exchange, attachment);
     }),
+    defineRawRoute(attachmentEndpoints.downloadThumbnail, async (context, { attachmentId }, exchange) => {
+      const attachment = await requireReadableAttachment(context.database, context.member.id, attachmentId);
+      await sendThumbnail(context, exchange, attachment);
+    }),
     defineRoute(attachmentMetadataEndpoints.getAttachment, async (context, { attachmentId }) =>
       attachmentSchema.parse(await requireReadableAttachment(context.database, context.member.id, attachmentId)),
     ),
   ],
+  jobHandlers: [defineJobHandler(deleteUnusedAttachmentsJob, deleteUnusedAttachments)],
 };

@@ -1,4 +1,4 @@
-import { addAbortSignal } from 'node:stream';
+import { addAbortSignal, type Readable } from 'node:stream';
 
 import { ApiError, attachmentSchema, FILE_REFUSAL_MESSAGES, MAX_ATTACHMENT_BYTES } from '@paraph/api-schema';
 import multer, { MulterError, type StorageEngine } from 'multer';
@@ -10,6 +10,7 @@ import type { HttpExchange } from '#infrastructure/http/route';
 import { createAttachment, type StoredFile, type StoredObject, writeHashedObject } from './create-attachment';
 
 const MULTIPART_LIMITS = { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 10, fieldSize: 4096 };
+const INCOMPLETE_UPLOAD_MESSAGE = 'The upload did not contain one complete file. Try again.';
 
 const formFieldsSchema = z.object({ fileName: z.string().min(1) });
 
@@ -27,20 +28,27 @@ async function receiveFile(context: MemberContext, exchange: HttpExchange, objec
 
   const parseError = await parseMultipartBody(exchange, {
     _handleFile(_request, { stream }, callback) {
-      pendingWrite = writeHashedObject(context.fileStorage, objectKey, addAbortSignal(abortController.signal, stream));
+      const chunks = readFilePart(addAbortSignal(abortController.signal, stream));
+      pendingWrite = writeHashedObject(context.fileStorage, objectKey, chunks);
       pendingWrite.then(() => callback(), callback);
     },
     _removeFile: (_request, _file, callback) => callback(null),
   });
+  // After an error multer can leave the file stream open, and the write would wait for it forever.
   abortController.abort();
-  const storedObject = await pendingWrite;
+  const storedObject = await pendingWrite?.catch((error: unknown) => {
+    if (error instanceof ApiError) throw error;
+    context.logger.error({ err: error, objectKey }, 'file storage write failed');
+    throw new ApiError(
+      'service_unavailable',
+      'The server can’t save files right now. Try again later, or tell your admin.',
+    );
+  });
 
   if (parseError instanceof MulterError && parseError.code === 'LIMIT_FILE_SIZE') {
     throw new ApiError('payload_too_large', FILE_REFUSAL_MESSAGES.tooLarge);
   }
-  if (parseError || !storedObject || !request.file) {
-    throw new ApiError('invalid_input', 'The upload did not contain one complete file. Try again.');
-  }
+  if (parseError || !storedObject || !request.file) throw new ApiError('invalid_input', INCOMPLETE_UPLOAD_MESSAGE);
   const fileName = formFieldsSchema.safeParse(request.body).data?.fileName ?? request.file.originalname;
   return { ...storedObject, fileName };
 }
@@ -49,4 +57,13 @@ async function receiveFile(context: MemberContext, exchange: HttpExchange, objec
 function parseMultipartBody({ request, response }: HttpExchange, storage: StorageEngine): Promise<unknown> {
   const runMiddleware = multer({ storage, limits: MULTIPART_LIMITS, defParamCharset: 'utf8' }).single('file');
   return new Promise((resolve) => runMiddleware(request, response, resolve));
+}
+
+/** Reports a truncated or aborted request as `ApiError`, which tells it apart from a storage failure. */
+async function* readFilePart(stream: Readable): AsyncGenerator<Uint8Array> {
+  try {
+    yield* stream;
+  } catch {
+    throw new ApiError('invalid_input', INCOMPLETE_UPLOAD_MESSAGE);
+  }
 }

@@ -1,5 +1,5 @@
-/** Each queue has its own threads, so minutes of OCR in `background` never delay a request in `interactive`. */
-export type FileQueueName = 'interactive' | 'background';
+/** Each queue has its own threads, so slow operations never delay a request that waits for `interactive`. */
+export type FileQueueName = 'interactive' | 'background' | 'ocr';
 
 /** A function that runs in a worker thread. List it in `file-worker.ts`. */
 export interface FileOperation<TInput, TOutput> {

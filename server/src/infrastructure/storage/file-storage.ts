@@ -16,3 +16,8 @@ export interface FileStorage {
   /** Deletes every object whose key starts with `keyPrefix` and a slash. */
   deleteObjects(keyPrefix: string): Promise<void>;
 }
+
+export async function readObjectBytes(fileStorage: FileStorage, key: string, range?: ByteRange): Promise<Buffer> {
+  const stream = await fileStorage.readObject(key, range);
+  return Buffer.concat((await stream.toArray()) as Buffer[]);
+}
