@@ -1,8 +1,13 @@
+import { buildSearchVectorOperation, compareTextsOperation } from '#features/documents/version-text/operations';
 import type { FileOperation, FileTask } from '#infrastructure/file-processing/file-operation';
 import { commonFileOperations } from '#infrastructure/file-processing/operations';
 
 /** Every operation that `FileProcessor.runOperation` accepts. */
-const operations: FileOperation<never, unknown>[] = [...commonFileOperations];
+const operations: FileOperation<never, unknown>[] = [
+  ...commonFileOperations,
+  buildSearchVectorOperation,
+  compareTextsOperation,
+];
 
 export default async function runFileTask({ operationName, input }: FileTask): Promise<unknown> {
   const operation = operations.find(({ name }) => name === operationName);

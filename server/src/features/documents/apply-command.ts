@@ -5,11 +5,13 @@ import sql from 'sql-template-tag';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 
+import { getParticipantIds, updateDiscussion } from './discussion';
 import { assertActiveStaff } from './document-access';
 import { publishDocumentChange } from './document-events';
 import { appendHistoryEvent } from './history';
 import { loadRoutingData } from './routing-data';
 import { saveSnapshot } from './save-snapshot';
+import { indexDocumentTitle } from './search-index';
 import { enqueueSignatureJobs } from './signature-jobs';
 import { type Actor, type Command, computeTransition, type DocumentSnapshot, type Environment } from './transitions';
 
@@ -34,6 +36,8 @@ export async function applyCommand(
     const fromState = index === 0 ? document.state : next.state;
     await appendHistoryEvent(transaction, next, { actor, ...event, fromState, at: environment.currentTime });
   }
+  if (next.title !== document.title) await indexDocumentTitle(transaction, next.id);
+  if (isDiscussionAffected(document, next)) await updateDiscussion(context, transaction, next);
 
   await enqueueSignatureJobs(transaction, document, next);
   await publishDocumentChange(context, transaction, next.id);
@@ -58,4 +62,10 @@ async function assertApproversEligible(transaction: Transaction, workspaceId: st
   if ('approverIds' in command && command.approverIds) {
     await assertActiveStaff(transaction, workspaceId, 'approverIds', command.approverIds);
   }
+}
+
+function isDiscussionAffected(previous: DocumentSnapshot, next: DocumentSnapshot): boolean {
+  const previousIds = getParticipantIds(previous);
+  const hasNewParticipant = getParticipantIds(next).some((memberId) => !previousIds.includes(memberId));
+  return hasNewParticipant || next.kind !== previous.kind || next.cycleNumber !== previous.cycleNumber;
 }

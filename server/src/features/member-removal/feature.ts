@@ -1,3 +1,13 @@
-import type { Feature } from '#infrastructure/feature';
+import { endpoints } from '@paraph/api-schema';
 
-export const memberRemovalFeature: Feature = { routes: [] };
+import type { Feature } from '#infrastructure/feature';
+import { defineRoute } from '#infrastructure/http/route';
+
+import { getMemberWorkload, removeMember } from './remove-member';
+
+export const memberRemovalFeature: Feature = {
+  routes: [
+    defineRoute(endpoints.getMemberWorkload, getMemberWorkload),
+    defineRoute(endpoints.removeMember, removeMember),
+  ],
+};
