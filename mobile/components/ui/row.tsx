@@ -1,0 +1,87 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, View } from 'react-native';
+
+import { useAsyncAction } from '@/hooks/use-async-action';
+
+import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
+import { Text } from './text';
+
+/** `separatorInset` values that align a group's separators with the titles of its rows. */
+export const ROW_INSETS = { icon: 50, avatar: 68, tile: 72 };
+
+export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
+  title: string;
+  subtitle?: string;
+  /** Muted text at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  /** An avatar or an icon tile. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Marks a row that is an action. */
+  color?: 'primary' | 'danger';
+  /** May return a promise, as for `Button`. */
+  onPress?: () => unknown;
+  /** By default a pressable row has a chevron, unless it has `color` or `trailing`. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  color,
+  onPress,
+  hasChevron,
+  isDisabled,
+  ...accessibilityProps
+}: RowProps): ReactNode {
+  const { runAction, isPending } = useAsyncAction(onPress);
+  const isChevronVisible = hasChevron ?? Boolean(onPress && !color && !trailing);
+  const className = clsx('min-h-12 flex-row items-center gap-3 px-4 py-2.5', isDisabled && 'opacity-50');
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={color} /> : leading}
+      <View className="flex-1">
+        <Text variant="label" weight={leading ? 'semibold' : 'regular'} color={color} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="muted" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="muted" numberOfLines={2} className="max-w-[60%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {isPending ? <Spinner /> : trailing}
+      {isChevronVisible && (
+        <View className="-mx-1.5">
+          <Icon name="chevron-right" />
+        </View>
+      )}
+    </>
+  );
+
+  if (!onPress) return <View className={className}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={runAction}
+      className={clsx(className, 'active:opacity-60')}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, type RefreshControlProps, ScrollView, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useColors } from '@/hooks/use-colors';
+
+import { OfflineBanner } from './offline-banner';
+
+const FOOTER_PADDING = 10;
+
+/** The root of every screen: background, top safe area and the offline banner. */
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <OfflineBanner />
+      {children}
+    </View>
+  );
+}
+
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const colors = useColors();
+  const { runAction, isPending } = useAsyncAction(onRefresh);
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isPending}
+      onRefresh={runAction}
+      tintColor={colors.muted}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}
+
+interface ScrollContentProps {
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A scrolling column with the screen margin, which ends above the home indicator. */
+export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      className="flex-1"
+      contentContainerClassName="grow"
+    >
+      <View className="grow gap-3 px-4" style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** The bar at the bottom of a screen that holds its main actions. */
+export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="gap-2 border-t border-control bg-card px-4"
+      style={{ paddingTop: FOOTER_PADDING, paddingBottom: insets.bottom + FOOTER_PADDING }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { clsx } from 'clsx';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { Card } from './card';
+
+const PULSE_DURATION_MS = 900;
+
+/** Pulses its `SkeletonBlock`s, and announces them as one loading indicator. */
+export function Skeleton({ children, className }: { children: ReactNode; className?: string }): ReactNode {
+  const opacity = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={animatedStyle}>
+      <View className={className}>{children}</View>
+    </Animated.View>
+  );
+}
+
+export function SkeletonBlock({ className }: { className: string }): ReactNode {
+  return <View className={clsx('bg-control', className)} />;
+}
+
+function SkeletonRow(): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      <SkeletonBlock className="h-11 w-11 rounded-full" />
+      <View className="flex-1 gap-2">
+        <SkeletonBlock className="h-3.5 w-1/2 rounded-full" />
+        <SkeletonBlock className="h-3 w-4/5 rounded-full" />
+      </View>
+    </View>
+  );
+}
+
+export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode {
+  return (
+    <Skeleton className="px-4">
+      <Card>
+        {Array.from({ length: rowCount }, (_value, index) => (
+          <SkeletonRow key={index} />
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
+export function CardsSkeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
+  return (
+    <Skeleton className="gap-3 px-4">
+      {Array.from({ length: cardCount }, (_value, index) => (
+        <Card key={index} className="pb-4 pt-1">
+          <SkeletonRow />
+          <SkeletonBlock className="mx-4 mt-2 h-10 rounded-field" />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+
+const DEFAULT_DELAY_MS = 200;
+
+export function useDebouncedValue<TValue>(value: TValue, delayMs = DEFAULT_DELAY_MS): TValue {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}

@@ -1,0 +1,21 @@
+import { ApiError, NetworkError } from '@paraph/api-schema';
+
+/**
+ * What a screen does after a failed read:
+ * - `offline`: keeps cached content; the read repeats on reconnect.
+ * - `inaccessible`: hides cached content and offers a way back, because a retry cannot help.
+ * - `retryable`: keeps cached content and offers Retry.
+ */
+export type FailureKind = 'offline' | 'inaccessible' | 'retryable';
+
+const INACCESSIBLE_STATUSES = [400, 403, 404];
+
+export function classifyFailure(error: unknown): FailureKind {
+  if (error instanceof NetworkError) return 'offline';
+  return error instanceof ApiError && INACCESSIBLE_STATUSES.includes(error.status) ? 'inaccessible' : 'retryable';
+}
+
+export function getErrorMessage(error: unknown): string {
+  const hasUserMessage = error instanceof ApiError || error instanceof NetworkError;
+  return hasUserMessage ? error.message : 'Something went wrong. Try again.';
+}

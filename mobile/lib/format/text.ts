@@ -1,0 +1,41 @@
+const MAX_BADGE_COUNT = 99;
+
+/** `formatCount(2, 'reply', 'replies')` gives "2 replies". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
+/** Joins the parts that are present: "Contract · Version 2". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getInitials(name: string): string {
+  const nameParts = name.normalize('NFC').match(/[\p{L}\p{N}][^\s]*/gu) ?? [name];
+  // Destructuring reads a whole code point, where charAt would split a surrogate pair.
+  const initials = nameParts.slice(0, 2).map(([firstCharacter]) => firstCharacter);
+  return initials.join('').toUpperCase();
+}
+
+/** True when `text` contains every term of `query`, ignoring case and accents. */
+export function matchesQuery(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  return foldText(query)
+    .split(/\s+/)
+    .every((term) => foldedText.includes(term));
+}
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+
+function foldText(text: string): string {
+  const unaccentedText = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+  return Array.from(unaccentedText, (character) => BASE_LETTERS[character] ?? character).join('');
+}
