@@ -1,0 +1,38 @@
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ProfileRow } from '@/components/account/profile-row';
+import { TabHeader } from '@/components/ui/headers';
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Row, ROW_INSETS } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Screen, ScrollContent } from '@/components/ui/screen';
+import type { Tone } from '@/constants/theme';
+
+export default function MoreScreen(): ReactNode {
+  return (
+    <Screen>
+      <TabHeader title="More" />
+      <ScrollContent>
+        <RowGroup>
+          <ProfileRow />
+        </RowGroup>
+        <RowGroup separatorInset={ROW_INSETS.tile}>
+          <DestinationRow href="/settings" icon="settings" tone="neutral" title="Settings" />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+interface DestinationRowProps {
+  href: Href;
+  icon: IconName;
+  tone: Tone;
+  title: string;
+}
+
+function DestinationRow({ href, icon, tone, title }: DestinationRowProps): ReactNode {
+  return <Row leading={<IconTile icon={icon} tone={tone} />} title={title} onPress={() => router.push(href)} />;
+}

@@ -1,0 +1,33 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { WorkspaceProvider } from '@/components/app/workspace-provider';
+import { useSessionState } from '@/hooks/use-app-services';
+import { usePendingLinkScreen } from '@/hooks/use-pending-link';
+import { getCurrentMembership } from '@/lib/session/session';
+
+/** A screen that is opened by a link has the tabs beneath it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function WorkspaceLayout(): ReactNode {
+  const sessionState = useSessionState();
+  const membership = getCurrentMembership(sessionState);
+  if (sessionState.status !== 'signedIn' || !membership) return null;
+
+  return (
+    <WorkspaceProvider key={membership.member.id} token={sessionState.token} membership={membership}>
+      <WorkspaceStack />
+    </WorkspaceProvider>
+  );
+}
+
+function WorkspaceStack(): ReactNode {
+  usePendingLinkScreen();
+  // A sheet's content is rendered by the nearest provider, so this one gives it the workspace's contexts.
+  return (
+    <BottomSheetModalProvider>
+      <Stack screenOptions={{ headerShown: false }} />
+    </BottomSheetModalProvider>
+  );
+}

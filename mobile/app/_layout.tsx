@@ -1,0 +1,48 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { NavigationTheme } from '@/components/app/navigation-theme';
+import { ToastHost } from '@/components/ui/toast-host';
+import { useSessionState } from '@/hooks/use-app-services';
+import { usePendingLinkWorkspace } from '@/hooks/use-pending-link';
+import { getCurrentMembership } from '@/lib/session/session';
+
+export { CrashScreen as ErrorBoundary } from '@/components/app/crash-screen';
+
+export default function RootLayout(): ReactNode {
+  const sessionState = useSessionState();
+  usePendingLinkWorkspace();
+  if (sessionState.status === 'restoring') return null;
+
+  // When a guard closes, the router opens the first screen that is still allowed.
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <NavigationTheme>
+          <BottomSheetModalProvider>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Protected guard={getCurrentMembership(sessionState) !== undefined}>
+                <Stack.Screen name="(workspace)" />
+              </Stack.Protected>
+              <Stack.Protected guard={sessionState.status === 'signedIn'}>
+                <Stack.Screen name="workspaces/index" />
+                <Stack.Screen name="workspaces/new" />
+                <Stack.Screen name="invitations/[memberId]" />
+              </Stack.Protected>
+              <Stack.Protected guard={sessionState.status === 'signedOut'}>
+                <Stack.Screen name="sign-in/index" />
+                <Stack.Screen name="sign-in/code" />
+              </Stack.Protected>
+            </Stack>
+          </BottomSheetModalProvider>
+        </NavigationTheme>
+      </KeyboardProvider>
+      <ToastHost />
+      <StatusBar />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactNode, useEffect } from 'react';
+
+import { NoWorkspaceMessage } from '@/components/account/no-workspace-message';
+import { SignOutRow } from '@/components/account/sign-out-row';
+import { WorkspaceList } from '@/components/account/workspace-list';
+import { StackHeader, TabHeader } from '@/components/ui/headers';
+import { RowGroup } from '@/components/ui/row-group';
+import { Screen, ScrollContent } from '@/components/ui/screen';
+import { useAppServices, useSessionState } from '@/hooks/use-app-services';
+
+export default function WorkspacePickerScreen(): ReactNode {
+  const { session } = useAppServices();
+  const sessionState = useSessionState();
+  useEffect(() => session.refreshAccountInBackground(), [session]);
+  if (sessionState.status !== 'signedIn') return null;
+
+  const { account, workspaceId } = sessionState;
+  const Header = workspaceId ? StackHeader : TabHeader;
+  const isEmpty = account.memberships.length + account.invitations.length === 0;
+  const refreshAccount = (): Promise<void> => session.refreshAccount();
+  return (
+    <Screen>
+      <Header title="Workspaces" subtitle={`Signed in as ${account.email}`} />
+      <ScrollContent onRefresh={refreshAccount}>
+        {isEmpty ? (
+          <NoWorkspaceMessage account={account} onRefresh={refreshAccount} />
+        ) : (
+          <WorkspaceList account={account} />
+        )}
+        <RowGroup>
+          <SignOutRow />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { endpoints, type Member, type MemberWorkload } from '@paraph/api-schema';
+import { type ReactNode, useState } from 'react';
+
+import { SubmitButton } from '@/components/ui/form-screen';
+import { navigateBack } from '@/components/ui/headers';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { FormSelectField } from '@/components/ui/select-field';
+import { Sheet } from '@/components/ui/sheet';
+import { useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { useValidatedForm } from '@/hooks/use-validated-form';
+import { formatCount, joinDetails } from '@/lib/format/text';
+import { isActiveStaff } from '@/lib/members/member-directory';
+import { showToast } from '@/stores/toast-store';
+
+import { useMemberOptions } from './member-options';
+
+const removalFormSchema = endpoints.removeMember.input.pick({ successorId: true });
+
+export function MemberRemoval({ member }: { member: Member }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { data: workload } = useApiQuery('getMemberWorkload', { memberId: member.id });
+  const successorOptions = useMemberOptions((candidate) => candidate.id !== member.id && isActiveStaff(candidate));
+  const removeMember = useApiMutation('removeMember');
+  const form = useValidatedForm({
+    schema: removalFormSchema,
+    defaultValues: {},
+    async onSubmit({ successorId }) {
+      await removeMember({ memberId: member.id, successorId });
+      showToast(`${member.displayName} was removed`);
+      navigateBack();
+    },
+  });
+
+  return (
+    <>
+      <RowGroup>
+        <Row icon="person-remove" title="Remove from workspace" color="danger" onPress={() => setIsOpen(true)} />
+      </RowGroup>
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={`Remove ${member.displayName}?`}
+        description="They lose access at once. Their messages and decisions stay."
+      >
+        {member.role !== 'partner' && (
+          <FormSelectField
+            control={form.control}
+            name="successorId"
+            label="Who takes over their work?"
+            hint={workload && describeWorkload(workload)}
+            options={successorOptions}
+          />
+        )}
+        <SubmitButton form={form} label="Remove" variant="danger" />
+      </Sheet>
+    </>
+  );
+}
+
+function describeWorkload({ documentCount, approvalStepCount }: MemberWorkload): string {
+  const description = joinDetails(
+    documentCount > 0 && formatCount(documentCount, 'document'),
+    approvalStepCount > 0 && formatCount(approvalStepCount, 'approval step'),
+  );
+  return description || 'They have nothing to hand over.';
+}

@@ -1,0 +1,63 @@
+import type { RecordChange } from '@paraph/api-schema';
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { invalidateRecordTypes } from '@/lib/queries/query-client';
+import { maintainConnection } from '@/lib/realtime/workspace-socket';
+import type { WorkspaceRuntime } from '@/lib/session/workspace-runtime';
+import { useConnectionStore } from '@/stores/connection-store';
+
+import { useAppServices } from './use-app-services';
+
+/** Keeps the socket connected, the connection store current and the queries fresh while a workspace is open. */
+export function useWorkspaceConnection({ socket, queryClient }: WorkspaceRuntime): void {
+  const { session } = useAppServices();
+
+  useEffect(() => {
+    const disconnect = maintainConnection(socket, {
+      onConnected() {
+        useConnectionStore.setState({ isOnline: true });
+        session.refreshAccountInBackground();
+        void queryClient.invalidateQueries();
+      },
+      onDisconnected: () => useConnectionStore.setState({ disconnectedAt: Date.now() }),
+      onUnreachable: () => useConnectionStore.setState({ isOnline: false }),
+      onRejected: () => session.refreshAccountInBackground(),
+    });
+    return () => {
+      disconnect();
+      useConnectionStore.setState(useConnectionStore.getInitialState());
+    };
+  }, [queryClient, session, socket]);
+
+  useEffect(() => {
+    function handleRecordChange({ recordType }: RecordChange): void {
+      void invalidateRecordTypes(queryClient, [recordType]);
+      if (recordType === 'member') session.refreshAccountInBackground();
+    }
+    socket.on('record:changed', handleRecordChange);
+    return () => void socket.off('record:changed', handleRecordChange);
+  }, [queryClient, session, socket]);
+
+  useEffect(() => {
+    // A new attempt succeeds or fails at once, where Socket.IO would wait for its backoff or its ping timeout.
+    const restartConnection = (): void => void socket.disconnect().connect();
+
+    let previousNetwork: string | undefined;
+    const unsubscribeFromNetwork = NetInfo.addEventListener(({ type, isConnected }) => {
+      const network = `${type}:${isConnected}`;
+      if (previousNetwork && network !== previousNetwork) restartConnection();
+      previousNetwork = network;
+    });
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      if (socket.connected) void queryClient.invalidateQueries();
+      else restartConnection();
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+    };
+  }, [queryClient, socket]);
+}

@@ -1,0 +1,28 @@
+import { type ApiClient, createApiClient } from '@paraph/api-schema';
+
+import type { DeviceServices } from '@/device/device-services';
+import { createKeyValueStore, type StringStorage } from '@/lib/storage/key-value-store';
+import { createScopes, type Scopes } from '@/lib/storage/scopes';
+
+import { Session } from './session';
+
+/** What an entry point passes in. */
+export interface AppOptions {
+  apiUrl: string;
+  deviceServices: DeviceServices;
+}
+
+export interface AppServices extends AppOptions {
+  /** A client for public and user-level endpoints. */
+  createApi(token?: string): ApiClient;
+  scopes: Scopes;
+  session: Session;
+}
+
+export function createAppServices({ apiUrl, deviceServices }: AppOptions, deviceStorage: StringStorage): AppServices {
+  const createApi = (token?: string): ApiClient => createApiClient({ baseUrl: apiUrl, token });
+  const scopes = createScopes(deviceStorage, deviceServices.fileStore);
+  const storage = createKeyValueStore(deviceStorage, 'session');
+  const session = new Session({ createApi, scopes, storage, tokenStorage: deviceServices.tokenStorage });
+  return { apiUrl, deviceServices, createApi, scopes, session };
+}

@@ -1,0 +1,156 @@
+import { type Account, type ApiClient, ApiError, type Membership } from '@paraph/api-schema';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { TokenStorage } from '@/device/token-storage';
+import type { KeyValueStore } from '@/lib/storage/key-value-store';
+import type { Scopes } from '@/lib/storage/scopes';
+
+/** A screen to open, from an e-mail or a notification. */
+export interface AppLink {
+  workspaceId: string;
+  path: string;
+}
+
+export type SessionState =
+  | { status: 'restoring' }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedIn'; token: string; account: Account; workspaceId: string | null };
+
+export interface SessionDependencies {
+  createApi(token: string): Pick<ApiClient, 'getAccount' | 'signOut'>;
+  scopes: Scopes;
+  storage: KeyValueStore;
+  tokenStorage: TokenStorage;
+}
+
+interface StoredSelection {
+  userId: string;
+  workspaceId: string | null;
+}
+
+const SELECTION_KEY = 'selection';
+
+export function getCurrentMembership(state: SessionState): Membership | undefined {
+  return state.status === 'signedIn' ? findMembership(state.account, state.workspaceId) : undefined;
+}
+
+/** Tracks who is signed in and which workspace is open, and erases local data when either ends. */
+export class Session {
+  readonly store: StoreApi<SessionState> = createStore<SessionState>(() => ({ status: 'restoring' }));
+  /** Holds a link until its workspace is open, which can be after a sign-in. */
+  readonly pendingLinkStore: StoreApi<AppLink | null> = createStore<AppLink | null>(() => null);
+  private readonly dependencies: SessionDependencies;
+  private latestRefreshId = 0;
+
+  constructor(dependencies: SessionDependencies) {
+    this.dependencies = dependencies;
+  }
+
+  /** Opens the stored session without a request, so that a cold start works offline. */
+  async restoreSession(): Promise<void> {
+    const { storage, tokenStorage } = this.dependencies;
+    try {
+      const [token, selection] = await Promise.all([
+        tokenStorage.getToken(),
+        storage.readValue<StoredSelection>(SELECTION_KEY),
+      ]);
+      const account = selection && (await storage.readValue<Account>(getAccountKey(selection.userId)));
+      if (!token) this.setState({ status: 'signedOut', hasExpired: false });
+      else if (account) this.setState({ status: 'signedIn', token, account, workspaceId: selection.workspaceId });
+      // The iOS keychain keeps the token when the app is reinstalled.
+      else await this.signIn(token);
+    } catch {
+      this.setState({ status: 'signedOut', hasExpired: false });
+    }
+  }
+
+  async signIn(token: string): Promise<void> {
+    const account = await this.dependencies.createApi(token).getAccount({});
+    await this.dependencies.tokenStorage.setToken(token);
+    const hasOneChoice = account.memberships.length + account.invitations.length === 1;
+    await this.applyAccount(token, account, hasOneChoice ? account.memberships[0]?.workspace.id : null);
+  }
+
+  /** Reloads the memberships, then opens `workspaceId` or else stays in the current workspace. */
+  async refreshAccount(workspaceId?: string): Promise<void> {
+    const initialState = this.store.getState();
+    if (initialState.status !== 'signedIn') return;
+    const refreshId = ++this.latestRefreshId;
+    const account = await this.fetchAccount(initialState.token);
+
+    const state = this.store.getState();
+    const isSuperseded = refreshId !== this.latestRefreshId && !workspaceId;
+    if (isSuperseded || state.status !== 'signedIn' || state.token !== initialState.token) return;
+    if (account) await this.applyAccount(state.token, account, workspaceId ?? state.workspaceId);
+    else await this.expireSession(state.account);
+  }
+
+  /** For callers with nowhere to show a failure. The next connection refreshes again. */
+  refreshAccountInBackground(): void {
+    this.refreshAccount().catch(() => undefined);
+  }
+
+  async selectWorkspace(workspaceId: string): Promise<void> {
+    const state = this.store.getState();
+    if (state.status === 'signedIn') await this.applyAccount(state.token, state.account, workspaceId);
+  }
+
+  async signOut(): Promise<void> {
+    const state = this.store.getState();
+    if (state.status !== 'signedIn') return;
+    const { createApi, scopes, storage, tokenStorage } = this.dependencies;
+    await tokenStorage.deleteToken();
+    this.setState({ status: 'signedOut', hasExpired: false });
+    // Offline the server cannot revoke the token, but the phone no longer has it.
+    createApi(state.token)
+      .signOut({})
+      .catch(() => undefined);
+    await Promise.all(getScopeIds(state.account).map((scopeId) => scopes.eraseScope(scopeId)));
+    await Promise.all([storage.deleteValue(getAccountKey(state.account.userId)), storage.deleteValue(SELECTION_KEY)]);
+  }
+
+  /** Keeps the outbox, the drafts and their files until the same user signs in again. */
+  private async expireSession(account: Account): Promise<void> {
+    this.setState({ status: 'signedOut', hasExpired: true });
+    await this.dependencies.tokenStorage.deleteToken();
+    await Promise.all(getScopeIds(account).map((scopeId) => this.dependencies.scopes.eraseCache(scopeId)));
+  }
+
+  /** Returns null when `token` is no longer valid. */
+  private async fetchAccount(token: string): Promise<Account | null> {
+    try {
+      return await this.dependencies.createApi(token).getAccount({});
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'unauthenticated') return null;
+      throw error;
+    }
+  }
+
+  private async applyAccount(token: string, account: Account, requestedWorkspaceId?: string | null): Promise<void> {
+    const { scopes, storage } = this.dependencies;
+    const workspaceId = findMembership(account, requestedWorkspaceId)?.workspace.id ?? null;
+    this.setState({ status: 'signedIn', token, account, workspaceId });
+
+    const previousAccount = await storage.readValue<Account>(getAccountKey(account.userId));
+    const endedScopeIds = getScopeIds(previousAccount).filter((scopeId) => !getScopeIds(account).includes(scopeId));
+    await Promise.all(endedScopeIds.map((scopeId) => scopes.eraseScope(scopeId)));
+    await storage.writeValue(getAccountKey(account.userId), account);
+    await storage.writeValue(SELECTION_KEY, { userId: account.userId, workspaceId } satisfies StoredSelection);
+  }
+
+  private setState(state: SessionState): void {
+    this.store.setState(state, true);
+  }
+}
+
+export function findMembership(account: Account, workspaceId?: string | null): Membership | undefined {
+  return account.memberships.find(({ workspace }) => workspace.id === workspaceId);
+}
+
+function getAccountKey(userId: string): string {
+  return `account:${userId}`;
+}
+
+function getScopeIds(account: Account | undefined): string[] {
+  return account?.memberships.map(({ member }) => member.id) ?? [];
+}
