@@ -1,7 +1,6 @@
 import type { DeviceServices } from '@/device/device-services';
 import type { LocalFile } from '@/device/local-file';
 
-import { createScriptedPushService } from '../../device-fakes/scripted-push-service';
 import { browserAudioPlayer } from './browser-audio-player';
 import { browserAuthSession } from './browser-auth-session';
 import { BrowserDatePicker } from './browser-date-picker';
@@ -10,6 +9,7 @@ import { browserFileStore } from './browser-file-store';
 import { browserFileTransfer } from './browser-file-transfer';
 import { BrowserPdfView } from './browser-pdf-view';
 import { browserVoiceRecorder } from './browser-voice-recorder';
+import { createScriptedPushService } from '../../device-fakes/scripted-push-service';
 
 const TOKEN_KEY = 'paraph.session-token';
 

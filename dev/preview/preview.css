@@ -1,0 +1,9 @@
+/* Linux has neither San Francisco nor Roboto, so the preview uses Inter. Icon fonts are set inline and keep priority. */
+#root :is([dir], input, textarea) {
+  font-family: -apple-system, Inter, Roboto, 'Segoe UI', system-ui, sans-serif;
+}
+
+/* A phone's scroll indicators take no width. */
+* {
+  scrollbar-width: none;
+}

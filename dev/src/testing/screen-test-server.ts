@@ -1,0 +1,24 @@
+// The child process that Jest forks. Test workers read each address's latest code from a file in codeDirectory.
+import { once } from 'node:events';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { startDevStack } from '../dev-stack';
+import { extractCode } from '../mailbox';
+import { createTemporaryData, deleteData } from '../server-data';
+
+const data = await createTemporaryData();
+const codeDirectory = path.join(data.storageDirectory, 'codes');
+mkdirSync(codeDirectory);
+
+const stack = await startDevStack(data, {
+  onEmail(email) {
+    const code = extractCode(email);
+    if (code) writeFileSync(path.join(codeDirectory, email.to), code);
+  },
+});
+process.send?.(JSON.stringify({ baseUrl: stack.baseUrl, codeDirectory }));
+
+await Promise.race([once(process, 'disconnect'), once(process, 'SIGINT')]);
+await stack.stop();
+await deleteData(data);

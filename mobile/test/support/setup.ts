@@ -1,0 +1,17 @@
+import 'react-native-css-interop/dist/runtime/components';
+import '@/global.css';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { useToastStore } from '@/stores/toast-store';
+
+globalThis.fetch = globalThis.nodeFetch;
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  // Responses and socket events from the real server arrive outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  useToastStore.setState({ toasts: [] });
+  await AsyncStorage.clear();
+});
