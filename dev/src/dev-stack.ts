@@ -1,7 +1,9 @@
 import { fileURLToPath } from 'node:url';
 
+import { createLogger } from '@paraph/server/infrastructure/logger';
 import type { Email } from '@paraph/server/infrastructure/mailer/mailer';
 import { startServer } from '@paraph/server/start-server';
+import createPrettyStream from 'pino-pretty';
 
 import type { ServerHandle } from './api-actors';
 import { type PreviewSource, startGateway } from './gateway';
@@ -14,6 +16,8 @@ import { createDevDependencies } from './server-dependencies';
 import { TestClock } from './testing/test-clock';
 
 const EXPORTED_PREVIEW: PreviewSource = { directory: fileURLToPath(new URL('../preview/dist', import.meta.url)) };
+
+const logStream = createPrettyStream({ sync: true, ignore: 'pid,hostname' });
 
 /** By default everything listens on a free loopback port, and the gateway serves the exported preview. */
 export interface DevStackOptions {
@@ -54,7 +58,8 @@ export async function startDevStack(data: ServerData, options: DevStackOptions =
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     ...options.environment,
   });
-  const server = await startServer({ ...dependencies, clock });
+  const logger = createLogger(dependencies.configuration.LOG_LEVEL, logStream);
+  const server = await startServer({ ...dependencies, clock, logger });
   const gateway = await startGateway(baseUrl, options.preview ?? EXPORTED_PREVIEW, options.previewPort);
 
   return {

@@ -2,7 +2,7 @@ import { createServer } from 'node:http';
 import type { Socket } from 'node:net';
 
 import express, { type Router } from 'express';
-import { createProxyMiddleware } from 'http-proxy-middleware';
+import { createProxyMiddleware, type Options, type RequestHandler } from 'http-proxy-middleware';
 
 import { type Listener, startListener } from './network';
 
@@ -15,14 +15,14 @@ export type PreviewSource = { directory: string } | { metroUrl: string };
 export function startGateway(apiUrl: string, preview: PreviewSource, port?: number): Promise<Listener> {
   const app = express();
   const server = createServer(app);
-  const apiProxy = createProxyMiddleware({
+  const apiProxy = createProxy({
     target: apiUrl,
     pathFilter: isApiPath,
     pathRewrite: (path) => path.slice(API_PATH_PREFIX.length),
   });
   const proxies = [apiProxy];
   if ('metroUrl' in preview) {
-    proxies.push(createProxyMiddleware({ target: preview.metroUrl, pathFilter: (path) => !isApiPath(path) }));
+    proxies.push(createProxy({ target: preview.metroUrl, pathFilter: (path) => !isApiPath(path) }));
   }
 
   for (const proxy of proxies) {
@@ -35,6 +35,16 @@ export function startGateway(apiUrl: string, preview: PreviewSource, port?: numb
 
 export function isApiPath(path: string): boolean {
   return path.startsWith(`${API_PATH_PREFIX}/`);
+}
+
+function createProxy(options: Options): RequestHandler {
+  return createProxyMiddleware({
+    ...options,
+    on: {
+      // Otherwise the upstream connection outlives an aborted WebSocket, and delays the server's shutdown by 30 seconds.
+      proxyReqWs: (proxyRequest, _request, socket) => socket.on('close', () => proxyRequest.socket?.destroy()),
+    },
+  });
 }
 
 function createSinglePageRouter(directory: string): Router {

@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer, type Server, type Socket } from 'node:net';
 import { networkInterfaces } from 'node:os';
 
+import { SetupError } from './setup-error';
+
 export const LOOPBACK_HOST = '127.0.0.1';
+export const WILDCARD_HOST = '0.0.0.0';
 
 export interface Listener {
   port: number;
@@ -37,6 +40,22 @@ export async function findFreePort(): Promise<number> {
   const listener = await startListener(createServer());
   await listener.close();
   return listener.port;
+}
+
+export async function assertPortAvailable(port: number, serviceName: string): Promise<void> {
+  // macOS binds either of these addresses even when another process has bound the other.
+  for (const host of [LOOPBACK_HOST, WILDCARD_HOST]) {
+    try {
+      const listener = await startListener(createServer(), port, host);
+      await listener.close();
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+      throw new SetupError(
+        `Port ${port} (${serviceName}) is already in use.`,
+        `Stop the process that listens on it; \`lsof -i :${port}\` shows which one.`,
+      );
+    }
+  }
 }
 
 /** The address at which a phone reaches this machine. Metro reads the same variable. */

@@ -8,3 +8,9 @@ export class SetupError extends Error {
     this.stack = `${this.name}: ${this.message}`;
   }
 }
+
+/** Ends a command-line script. Only an unexpected error is printed with its stack. */
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+}

@@ -23,7 +23,7 @@ export function getLaunchOptions(): LaunchOptions {
   };
 }
 
-function findChromium(): string {
+export function findChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
   const candidates = configuredPath ? [configuredPath] : EXECUTABLE_NAMES;
   const executablePath = candidates.map((candidate) => which.sync(candidate, { nothrow: true })).find(Boolean);
