@@ -2,6 +2,7 @@ import type { Membership } from '@paraph/api-schema';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
+import { ChatProvider } from '@/components/conversation/chat-provider';
 import { useAppServices } from '@/hooks/use-app-services';
 import { MemberDirectoryContext, useMembersQuery } from '@/hooks/use-members';
 import { MembershipContext, WorkspaceRuntimeContext } from '@/hooks/use-workspace';
@@ -27,7 +28,9 @@ export function WorkspaceProvider({ token, membership, children }: WorkspaceProv
     <WorkspaceRuntimeContext value={runtime}>
       <MembershipContext value={membership}>
         <QueryClientProvider client={runtime.queryClient}>
-          <MemberDirectoryProvider>{children}</MemberDirectoryProvider>
+          <MemberDirectoryProvider>
+            <ChatProvider>{children}</ChatProvider>
+          </MemberDirectoryProvider>
         </QueryClientProvider>
       </MembershipContext>
     </WorkspaceRuntimeContext>

@@ -1,0 +1,97 @@
+import type { Message } from '@paraph/api-schema';
+
+import type { ChatContext } from './chat-context';
+import { deliverEntry, isPermanentRefusal } from './outbox-delivery';
+import type { OutboxEntry, OutgoingMessage } from './outbox-entry';
+import { OutboxQueue } from './outbox-queue';
+import { type CancelTimer, ignoreError } from './scheduling';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+interface Attempt {
+  idempotencyKey: string;
+  abortController: AbortController;
+}
+
+/** Sends queued messages, one at a time per conversation. */
+export class Outbox {
+  private readonly context: ChatContext;
+  private readonly queue: OutboxQueue;
+  private readonly onDelivered: (message: Message) => void;
+  /** Both maps are keyed by conversation id. */
+  private readonly attempts = new Map<string, Attempt>();
+  private readonly retryTimers = new Map<string, CancelTimer>();
+  /** Additions are chained, so that a text never overtakes an earlier message whose files are being copied. */
+  private lastAddition: Promise<void>;
+
+  constructor(context: ChatContext, onDelivered: (message: Message) => void) {
+    this.context = context;
+    this.queue = new OutboxQueue(context);
+    this.onDelivered = onDelivered;
+    this.lastAddition = this.queue.restoreEntries().then(() => this.flushEntries(), ignoreError);
+    context.stopSignal.addEventListener('abort', () => {
+      this.attempts.forEach(({ abortController }) => abortController.abort());
+    });
+  }
+
+  /** Resolves once the message is stored on the phone, and rejects when it could not be stored. */
+  async enqueueMessage(message: OutgoingMessage): Promise<void> {
+    const addition = this.lastAddition.then(() => this.queue.addEntry(message));
+    this.lastAddition = addition.catch(ignoreError);
+    await addition;
+    void this.sendNextEntry(message.conversationId);
+  }
+
+  /** Starts sending in every conversation, without waiting for a backoff. */
+  flushEntries(): void {
+    for (const { conversationId } of this.queue.getEntries()) void this.sendNextEntry(conversationId);
+  }
+
+  retryEntry(idempotencyKey: string): void {
+    this.queue.updateEntry(idempotencyKey, { errorMessage: null });
+    this.flushEntries();
+  }
+
+  /** Also cancels the entry's upload. A message that has already reached the server stays sent. */
+  removeEntry(idempotencyKey: string): void {
+    this.queue.removeEntry(idempotencyKey);
+    for (const attempt of this.attempts.values()) {
+      if (attempt.idempotencyKey === idempotencyKey) attempt.abortController.abort();
+    }
+  }
+
+  private async sendNextEntry(conversationId: string, failureCount = 0): Promise<void> {
+    if (this.attempts.has(conversationId) || this.context.stopSignal.aborted) return;
+    this.retryTimers.get(conversationId)?.();
+    const entry = this.queue
+      .getEntries()
+      .find((candidate) => candidate.conversationId === conversationId && candidate.errorMessage === null);
+    if (!entry) return;
+
+    const abortController = new AbortController();
+    this.attempts.set(conversationId, { idempotencyKey: entry.idempotencyKey, abortController });
+    const outcome = await this.attemptDelivery(entry, abortController.signal);
+    this.attempts.delete(conversationId);
+
+    if (outcome === 'retry') this.scheduleRetry(conversationId, failureCount + 1);
+    else void this.sendNextEntry(conversationId);
+  }
+
+  private async attemptDelivery(entry: OutboxEntry, signal: AbortSignal): Promise<'finished' | 'retry'> {
+    try {
+      this.onDelivered(await deliverEntry({ ...this.context, queue: this.queue, signal }, entry));
+      this.queue.removeEntry(entry.idempotencyKey);
+    } catch (error) {
+      if (isPermanentRefusal(error)) this.queue.updateEntry(entry.idempotencyKey, { errorMessage: error.message });
+      else if (!signal.aborted) return 'retry';
+    }
+    return 'finished';
+  }
+
+  private scheduleRetry(conversationId: string, failureCount: number): void {
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+    const retrySending = (): void => void this.sendNextEntry(conversationId, failureCount);
+    this.retryTimers.set(conversationId, this.context.clock.startTimer(retrySending, delayMs));
+  }
+}
