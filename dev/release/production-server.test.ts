@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { attachmentEndpoints, createApiClient } from '@paraph/api-schema';
 import { execa } from 'execa';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { createWorkspace, fetchEndpoint, inviteMember, type ServerHandle, uploadFile } from '../src/api-actors';
 import { createPdf } from '../src/fixtures/pdf';
@@ -13,18 +13,35 @@ import { createTemporaryData, deleteData } from '../src/server-data';
 
 const START_TIMEOUT_MS = 60_000;
 
-const data = await createTemporaryData();
 const mailbox = new Mailbox();
-const smtpServer = await startSmtpServer((email) => mailbox.addEmail(email));
 const port = await findFreePort();
 const server: ServerHandle = {
   baseUrl: buildLoopbackUrl(port),
   getSignInCode: (email) => mailbox.getLatestCode(email),
 };
 
-const subprocess = execa('npm', ['start'], {
-  cwd: new URL('../..', import.meta.url),
-  env: {
+/** Runs `npm start`, and returns the function that stops it. */
+function startProductionServer(environment: Record<string, string>): () => Promise<void> {
+  const subprocess = execa('npm', ['start'], {
+    cwd: new URL('../..', import.meta.url),
+    env: environment,
+    // The pipe stays open until the server, which is a descendant of npm, has exited.
+    stdout: ['pipe', 'inherit'],
+    stderr: 'inherit',
+    // The shell between npm and the server forwards no signal, so the signal goes to a process group.
+    detached: true,
+    reject: false,
+  });
+  return async () => {
+    if (subprocess.pid && subprocess.exitCode === null) process.kill(-subprocess.pid, 'SIGTERM');
+    await subprocess;
+  };
+}
+
+beforeAll(async () => {
+  const data = await createTemporaryData();
+  const smtpServer = await startSmtpServer((email) => mailbox.addEmail(email));
+  const stopServer = startProductionServer({
     DATABASE_URL: data.databaseUrl,
     SMTP_URL: buildLoopbackUrl(smtpServer.port, 'smtp'),
     MAIL_FROM: 'paraph@paraph.example',
@@ -34,23 +51,15 @@ const subprocess = execa('npm', ['start'], {
     STORAGE_DIRECTORY: data.storageDirectory,
     WORKSPACE_CREATOR_EMAILS: 'paraph.example',
     LOG_LEVEL: 'warn',
-  },
-  // The pipe stays open until the server, which is a descendant of npm, has exited.
-  stdout: ['pipe', 'inherit'],
-  stderr: 'inherit',
-  // The shell between npm and the server forwards no signal, so the signal goes to a process group.
-  detached: true,
-  reject: false,
+  });
+  return async () => {
+    await stopServer();
+    await smtpServer.close();
+    await deleteData(data);
+  };
 });
 
 beforeAll(() => vi.waitFor(() => createApiClient(server).getHealth({}), START_TIMEOUT_MS));
-
-afterAll(async () => {
-  if (subprocess.pid && subprocess.exitCode === null) process.kill(-subprocess.pid, 'SIGTERM');
-  await subprocess;
-  await smtpServer.close();
-  await deleteData(data);
-});
 
 describe('npm start on an empty database', () => {
   it('creates a workspace for a user who signs in with a mailed code', async () => {
