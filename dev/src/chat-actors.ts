@@ -1,8 +1,10 @@
 import type { Conversation, Message, SendMessageInput } from '@paraph/api-schema';
 
 import { type MemberActor, uploadFile } from './api-actors';
+import { createWav } from './fixtures/audio';
 
 type MessageContent = string | Partial<SendMessageInput>;
+type FileMessage = { fileName: string; content: Uint8Array } & Partial<SendMessageInput>;
 
 export function createGroup(
   owner: MemberActor,
@@ -32,10 +34,16 @@ export function sendReply(author: MemberActor, root: Message, text = 'Agreed'): 
 export async function sendFile(
   author: MemberActor,
   conversation: { id: string },
-  { fileName, content, ...fields }: { fileName: string; content: Uint8Array } & Partial<SendMessageInput>,
+  { fileName, content, ...fields }: FileMessage,
 ): Promise<Message> {
   const attachment = await uploadFile(author, fileName, content);
   return sendMessage(author, conversation, { attachmentIds: [attachment.id], ...fields });
+}
+
+/** The argument of `sendFile` for a voice message. */
+export function createVoiceMessage(voiceDurationSec: number): FileMessage {
+  const voiceWaveform = Array.from({ length: 40 }, (_, index) => 20 + ((index * index * 37) % 79));
+  return { fileName: 'Voice message.wav', content: createWav(voiceDurationSec), voiceDurationSec, voiceWaveform };
 }
 
 /** Marks `message` and everything before it in its timeline as read. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { attachmentSchema } from './attachments';
+import { documentKindSchema, documentStateSchema } from './documents';
 import { memberSchema } from './members';
 import { defineEndpoint } from '../core/endpoint';
 import { createTextSchema, idSchema, timestampSchema } from '../core/fields';
@@ -16,8 +17,11 @@ export type TextRange = z.infer<typeof textRangeSchema>;
 const highlightedTextSchema = z.object({ text: z.string(), highlights: z.array(textRangeSchema) });
 export type HighlightedText = z.infer<typeof highlightedTextSchema>;
 
-export const searchTypeSchema = z.enum(['member', 'conversation', 'message', 'file']);
+export const searchTypeSchema = z.enum(['member', 'conversation', 'document', 'message', 'file']);
 export type SearchType = z.infer<typeof searchTypeSchema>;
+
+/** The types that a search within one conversation returns. */
+export const CONVERSATION_SEARCH_TYPES: SearchType[] = ['message', 'file'];
 
 /** `id` is unique among the results of one type. `excerpt` is the name or the passage that matched. */
 const baseResultSchema = z.object({ id: z.string(), excerpt: highlightedTextSchema });
@@ -36,6 +40,14 @@ const messageResultSchema = baseResultSchema.extend({
 const searchResultSchema = z.discriminatedUnion('type', [
   baseResultSchema.extend({ type: z.literal('member'), member: memberSchema }),
   baseResultSchema.extend({ type: z.literal('conversation') }),
+  baseResultSchema.extend({
+    type: z.literal('document'),
+    kind: documentKindSchema,
+    state: documentStateSchema,
+    updatedAt: timestampSchema,
+    /** The query matched the text of the file, and not the title or the registration number alone. */
+    isContentMatch: z.boolean(),
+  }),
   messageResultSchema.extend({ type: z.literal('message') }),
   messageResultSchema.extend({ type: z.literal('file'), attachment: attachmentSchema }),
 ]);

@@ -31,6 +31,8 @@ const CONDITIONS_BY_FILTER: Record<ConversationFilter, Sql> = {
   partners: HAS_PARTNER,
 };
 
+export const IS_LISTED = sql`(conversations.revision > 0 OR NOT conversations.is_hidden_while_empty)`;
+
 export const timeAndIdSchema = z.tuple([timestampSchema, idSchema]);
 
 /** The other member when the current row of `conversations` is a direct chat, or else NULL. */
@@ -44,7 +46,7 @@ export async function listConversations(
 ): Promise<Page<ConversationSummary>> {
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
   const condition = sql`
-    (conversations.revision > 0 OR NOT conversations.is_hidden_while_empty) AND ${CONDITIONS_BY_FILTER[filter]}
+    ${IS_LISTED} AND ${CONDITIONS_BY_FILTER[filter]}
     ${lastSortKey ? sql`AND (${LAST_MESSAGE_AT}, conversations.id) < (${join(lastSortKey)})` : empty}`;
   const summaries = await querySummaries(context, condition, limit + 1);
   return createPage(summaries, limit, (summary) => [summary.lastMessageAt, summary.id]);

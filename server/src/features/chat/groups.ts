@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 
 import type { MemberContext, ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
+import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 
 import { lockConversation, type LockedConversation } from './conversation-lock';
 import { addConversationMembers, publishConversationChange, removeConversationMember } from './conversation-members';
@@ -24,9 +25,10 @@ export interface NewGroup {
 export async function insertGroup(context: ServiceContext, transaction: Transaction, group: NewGroup): Promise<string> {
   const { workspaceId, createdBy, title, memberIds, isHiddenWhileEmpty = false, idempotencyKey = null } = group;
   const [conversationId] = await transaction.queryColumn<string>(sql`
-    INSERT INTO conversations (workspace_id, type, title, is_hidden_while_empty, created_by, idempotency_key, created_at)
-    VALUES (${workspaceId}, 'group', ${title}, ${isHiddenWhileEmpty}, ${createdBy}, ${idempotencyKey},
-      ${context.clock.getCurrentTime()})
+    INSERT INTO conversations
+      (workspace_id, type, title, search_vector, is_hidden_while_empty, created_by, idempotency_key, created_at)
+    VALUES (${workspaceId}, 'group', ${title}, ${buildSearchVector(title)}, ${isHiddenWhileEmpty}, ${createdBy},
+      ${idempotencyKey}, ${context.clock.getCurrentTime()})
     ON CONFLICT (created_by, idempotency_key) DO NOTHING
     RETURNING id`);
   if (!conversationId) {
@@ -52,7 +54,9 @@ export async function renameGroup(
 ): Promise<Conversation> {
   await context.database.runTransaction(async (transaction) => {
     const { participants } = await lockGroup(transaction, context.member.id, conversationId);
-    await transaction.executeStatement(sql`UPDATE conversations SET title = ${title} WHERE id = ${conversationId}`);
+    await transaction.executeStatement(sql`
+      UPDATE conversations SET title = ${title}, search_vector = ${buildSearchVector(title)}
+      WHERE id = ${conversationId}`);
     publishConversationChange(context, transaction, conversationId, getRecipientIds(participants));
   });
   return getConversation(context, { conversationId });

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 
 import type { UserContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
+import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 
 import { deriveDisplayName } from './display-name';
 
@@ -26,8 +27,9 @@ export function createWorkspace(context: UserContext, input: Input<'createWorksp
       RETURNING id, name, country, created_at`);
     const displayName = input.displayName ?? deriveDisplayName(session.email);
     await transaction.executeStatement(sql`
-      INSERT INTO members (workspace_id, user_id, display_name, role, status, created_at)
-      VALUES (${workspace.id}, ${session.userId}, ${displayName}, 'admin', 'active', ${workspace.createdAt})`);
+      INSERT INTO members (workspace_id, user_id, display_name, search_vector, role, status, created_at)
+      VALUES (${workspace.id}, ${session.userId}, ${displayName}, ${buildSearchVector(displayName)}, 'admin', 'active',
+        ${workspace.createdAt})`);
     return workspace;
   });
 }

@@ -12,6 +12,7 @@ import { upsertUser } from '#features/auth/users';
 import { type Clock, DAY_MS, getOffsetTime } from '#infrastructure/clock';
 import type { MemberContext, UserContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
+import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 import { enqueueJob } from '#infrastructure/jobs/job';
 
 import { deactivateMember } from './deactivate-member';
@@ -29,11 +30,12 @@ export function inviteMembers(context: MemberContext, input: Input<'inviteMember
 
     for (const email of new Set(input.emails)) {
       const userId = await upsertUser(transaction, email, clock.getCurrentTime());
+      const displayName = deriveDisplayName(email);
       const invitee = await transaction.queryOptionalRow<{ id: string }>(sql`
-        INSERT INTO members
-          (workspace_id, user_id, display_name, role, status, invited_by, invitation_expires_at, created_at)
-        VALUES (${inviter.workspaceId}, ${userId}, ${deriveDisplayName(email)}, ${input.role}, 'invited',
-          ${inviter.id}, ${getExpiryTime(clock)}, ${clock.getCurrentTime()})
+        INSERT INTO members (workspace_id, user_id, display_name, search_vector, role, status, invited_by,
+          invitation_expires_at, created_at)
+        VALUES (${inviter.workspaceId}, ${userId}, ${displayName}, ${buildSearchVector(displayName)}, ${input.role},
+          'invited', ${inviter.id}, ${getExpiryTime(clock)}, ${clock.getCurrentTime()})
         ON CONFLICT DO NOTHING
         RETURNING id`);
       if (invitee) {
@@ -78,7 +80,8 @@ export function acceptInvitation(context: UserContext, input: Input<'acceptInvit
   return database.runTransaction(async (transaction) => {
     // An active row matches too, so that a retry after a lost response succeeds.
     const membership = await transaction.queryOptionalRow<{ workspaceId: string }>(sql`
-      UPDATE members SET status = 'active', display_name = ${input.displayName}, invitation_expires_at = NULL
+      UPDATE members SET status = 'active', invitation_expires_at = NULL, display_name = ${input.displayName},
+        search_vector = ${buildSearchVector(input.displayName)}
       WHERE id = ${input.memberId} AND user_id = ${session.userId}
         AND (status = 'active' OR invitation_expires_at > ${clock.getCurrentTime()})
       RETURNING workspace_id`);

@@ -1,0 +1,125 @@
+import type { RequestInput } from '@paraph/api-schema';
+import { addMember, createWorkspace, type MemberActor, uploadFile } from '@paraph/dev/api-actors';
+import { createGroup, sendFile, sendMessage, sendReply } from '@paraph/dev/chat-actors';
+import { createPdf } from '@paraph/dev/fixtures/pdf';
+import { startTestServer } from '@paraph/dev/testing/test-server';
+import { describe, expect, it } from 'vitest';
+
+import { addPartner, createTestGroup } from '#features/chat/__tests__/test-group';
+import { DAY_MS } from '#infrastructure/clock';
+
+const server = await startTestServer();
+
+async function searchExcerpts({ api }: MemberActor, input: RequestInput<'search'>): Promise<string[]> {
+  return (await api.search(input)).items.map(({ excerpt }) => excerpt.text);
+}
+
+describe('matching', async () => {
+  const { author, group } = await createTestGroup(server);
+  const texts = ['Payment terms', 'Café in Zürich', 'ДОГОВОР поставки', '明日の契約書を確認', "Ask O'Brien & Co"];
+  for (const text of texts) await sendMessage(author, group, text);
+
+  it.each([
+    ['prefixes in any order and case', 'TER pay', ['Payment terms']],
+    ['text without its accents', 'cafe zurich', ['Café in Zürich']],
+    ['Cyrillic in another case', 'догов', ['ДОГОВОР поставки']],
+    ['a word inside Japanese text', '契約', ['明日の契約書を確認']],
+    ['the last character of Japanese text', '認', ['明日の契約書を確認']],
+    ['query operators as punctuation', "!o'brien & (co:* \\", ["Ask O'Brien & Co"]],
+    ['nothing unless every word occurs', 'payment zurich', []],
+    ['nothing for punctuation alone', "&|!'", []],
+  ])('finds %s', async (_description, query, expectedTexts) => {
+    expect(await searchExcerpts(author, { query, type: 'message' })).toEqual(expectedTexts);
+  });
+});
+
+describe('message search', () => {
+  it('returns what the app needs to open a reply', async () => {
+    const { author, reader, group, conversationId } = await createTestGroup(server);
+    const reply = await sendReply(author, await sendMessage(author, group), 'New warranty');
+
+    expect((await reader.api.search({ query: 'warr' })).items).toMatchObject([
+      {
+        messageId: reply.id,
+        parentId: reply.parentId,
+        conversationId,
+        conversationTitle: 'Supply deal',
+        excerpt: { text: 'New warranty', highlights: [{ start: 4, end: 8 }] },
+      },
+    ]);
+  });
+
+  it('pages newest first across periods', async () => {
+    const { author, group } = await createTestGroup(server);
+    for (const dayCount of [400, 30, 1]) {
+      server.clock.setTime(new Date(Date.now() - dayCount * DAY_MS));
+      await sendMessage(author, group, `Order ${dayCount}`);
+    }
+    const input = { query: 'order', type: 'message', limit: 2 } as const;
+
+    const { items, nextCursor } = await author.api.search(input);
+
+    expect(items.map(({ excerpt }) => excerpt.text)).toEqual(['Order 1', 'Order 30']);
+    expect(await searchExcerpts(author, { ...input, cursor: nextCursor ?? undefined })).toEqual(['Order 400']);
+  });
+
+  it('follows an edit', async () => {
+    const { author, group } = await createTestGroup(server);
+    await author.api.editMessage({ messageId: (await sendMessage(author, group, 'Monday')).id, text: 'Friday' });
+
+    expect(await searchExcerpts(author, { query: 'monday' })).toEqual([]);
+    expect(await searchExcerpts(author, { query: 'friday' })).toEqual(['Friday']);
+  });
+
+  it('finds neither the text nor the file of a deleted message', async () => {
+    const { author, group } = await createTestGroup(server);
+    const message = await sendFile(author, group, { text: 'Offer', fileName: 'offer.pdf', content: await createPdf() });
+
+    await author.api.deleteMessage({ messageId: message.id });
+
+    expect(await searchExcerpts(author, { query: 'offer' })).toEqual([]);
+  });
+});
+
+describe('a word that occurs in every record type', async () => {
+  const admin = await createWorkspace(server);
+  const outsider = await addMember(server, admin);
+  await outsider.api.updateProfile({ displayName: 'Łucja Halden' });
+  const group = await createGroup(admin, [await addMember(server, admin)], 'Halden deal');
+  await sendFile(admin, group, { text: 'From Halden', fileName: 'offer_halden.pdf', content: await createPdf() });
+  const attachment = await uploadFile(admin, 'contract.pdf', await createPdf());
+  await admin.api.createDocument({ title: 'Halden contract', kind: 'contract', attachmentId: attachment.id });
+  const partner = await addPartner(server, admin, group);
+
+  it('returns the results of each type', async () => {
+    expect(await searchExcerpts(admin, { query: 'halden' })).toEqual([
+      'Łucja Halden',
+      'Halden deal',
+      'Halden contract',
+      'From Halden',
+      'offer_halden.pdf',
+    ]);
+  });
+
+  it('returns only messages and files of conversationId', async () => {
+    const otherGroup = await createGroup(admin, [outsider]);
+
+    expect(await searchExcerpts(admin, { query: 'halden', conversationId: group.id })).toEqual([
+      'From Halden',
+      'offer_halden.pdf',
+    ]);
+    expect(await searchExcerpts(admin, { query: 'halden', conversationId: otherGroup.id })).toEqual([]);
+  });
+
+  it('returns nothing to staff outside the conversation and the document', async () => {
+    expect(await searchExcerpts(outsider, { query: 'halden' })).toEqual([]);
+  });
+
+  it('returns only the group to a partner who joined later', async () => {
+    expect(await searchExcerpts(partner, { query: 'halden' })).toEqual(['Halden deal']);
+  });
+
+  it('returns nothing in another workspace', async () => {
+    expect(await searchExcerpts(await createWorkspace(server), { query: 'halden' })).toEqual([]);
+  });
+});
