@@ -28,7 +28,8 @@ async function seedCompanyChat({ members, setClockDaysAgo }: DemoCompany): Promi
     content: await createJpeg(),
     text: 'The new prototype did 118 km on one charge today.',
   });
-  for (const { api } of [ingrid, sofia, bram]) await api.setReaction({ messageId: photo.id, emoji: '🎉', isSelected: true });
+  for (const { api } of [ingrid, sofia, bram])
+    await api.setReaction({ messageId: photo.id, emoji: '🎉', isSelected: true });
   setClockDaysAgo(3, '15:34');
   await sendMessage(bram, chat, 'With the wind or against it?');
   await sendMessage(yuki, chat, 'Both. It was a loop 🙂');
@@ -86,7 +87,10 @@ async function seedDirectChats({ members, setClockDaysAgo, setClockMinutesAgo }:
   const { ingrid, omar, bram } = members;
   setClockDaysAgo(4, '17:10');
   const directorChat = await ingrid.api.openDirectConversation({ memberId: omar.id });
-  await markRead(omar, await sendMessage(ingrid, directorChat, 'Could you bring the delivery figures to the board meeting?'));
+  await markRead(
+    omar,
+    await sendMessage(ingrid, directorChat, 'Could you bring the delivery figures to the board meeting?'),
+  );
   setClockDaysAgo(4, '17:18');
   await markRead(ingrid, await sendMessage(omar, directorChat, 'Yes, I’ll have them ready.'));
 

@@ -1,0 +1,22 @@
+import { type ConversationSummary, MAX_GROUP_TITLE_LENGTH } from '@paraph/api-schema';
+
+const MAX_SUGGESTED_NAMES = 3;
+
+/** A group's title, or the name of the other person in a direct chat. */
+export function getConversationTitle(
+  { title, peerMemberId }: Pick<ConversationSummary, 'title' | 'peerMemberId'>,
+  getMemberName: (memberId: string) => string,
+): string {
+  return peerMemberId ? getMemberName(peerMemberId) : (title ?? '');
+}
+
+export function getFirstName(displayName: string): string {
+  return displayName.split(' ')[0] ?? displayName;
+}
+
+/** "Ada, Ben, Cleo +2" */
+export function suggestGroupTitle(displayNames: string[]): string {
+  const listedNames = displayNames.slice(0, MAX_SUGGESTED_NAMES).map(getFirstName).join(', ');
+  const remainingCount = displayNames.length - MAX_SUGGESTED_NAMES;
+  return (remainingCount > 0 ? `${listedNames} +${remainingCount}` : listedNames).slice(0, MAX_GROUP_TITLE_LENGTH);
+}
