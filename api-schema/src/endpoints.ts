@@ -1,15 +1,24 @@
 import type { z } from 'zod';
 
+import { agentEndpoints } from './features/agents';
+import { assistantEndpoints } from './features/assistant';
 import { attachmentMetadataEndpoints } from './features/attachments';
 import { authEndpoints } from './features/auth';
+import { calendarEndpoints } from './features/calendar';
 import { chatEndpoints } from './features/chat';
 import { documentEndpoints } from './features/documents';
 import { inboxEndpoints } from './features/inbox';
+import { mailEndpoints } from './features/mail';
 import { memberRemovalEndpoints } from './features/member-removal';
 import { memberEndpoints } from './features/members';
+import { notificationEndpoints } from './features/notifications';
+import { processEndpoints } from './features/processes';
 import { searchEndpoints } from './features/search';
 import { signingEndpoints } from './features/signing';
+import { ssoEndpoints } from './features/sso';
 import { systemEndpoints } from './features/system';
+import { taskEndpoints } from './features/tasks';
+import { trackerEndpoints } from './features/tracker';
 import { workspaceEndpoints } from './features/workspaces';
 
 /** Every endpoint that takes and returns JSON. File transfers are exported by their features. */
@@ -24,6 +33,15 @@ export const endpoints = {
   ...signingEndpoints,
   ...inboxEndpoints,
   ...searchEndpoints,
+  ...ssoEndpoints,
+  ...notificationEndpoints,
+  ...taskEndpoints,
+  ...mailEndpoints,
+  ...calendarEndpoints,
+  ...processEndpoints,
+  ...trackerEndpoints,
+  ...agentEndpoints,
+  ...assistantEndpoints,
   ...memberRemovalEndpoints,
 };
 

@@ -1,4 +1,20 @@
-export type RecordType = 'account' | 'member' | 'conversation' | 'message' | 'document' | 'approval_setting';
+export type RecordType =
+  | 'account'
+  | 'member'
+  | 'conversation'
+  | 'message'
+  | 'document'
+  | 'approval_setting'
+  | 'task'
+  | 'process'
+  | 'notification'
+  | 'mail'
+  | 'calendar'
+  | 'sign_on_provider'
+  | 'agent_setting'
+  | 'agent_run'
+  | 'policy'
+  | 'assistant_message';
 
 /** Payload of `record:changed`. It has no content, so the recipient refetches under its own access rights. */
 export interface RecordChange {

@@ -1,5 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { RenderParameters } from 'pdfjs-dist/types/src/display/api';
 import sharp, { type Sharp } from 'sharp';
 
 import type { Size } from '../file-results';
@@ -15,7 +16,8 @@ export async function rasterizePdfPage(pdf: PDFDocumentProxy, pageNumber: number
   const height = Math.max(1, Math.round(viewport.height));
 
   const canvas = createCanvas(width, height);
-  await page.render({ canvas, viewport }).promise;
+  // pdf.js supports this canvas in Node, but declares only the browser's.
+  await page.render({ canvas: canvas as unknown as RenderParameters['canvas'], viewport }).promise;
   page.cleanup();
   const { data } = canvas.getContext('2d').getImageData(0, 0, width, height);
   return sharp(data, { raw: { width, height, channels: 4 } });
