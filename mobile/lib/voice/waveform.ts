@@ -1,7 +1,8 @@
+import { MAX_WAVEFORM_LEVEL } from '@paraph/api-schema';
+
 /** A quiet room measures about this many decibels below full scale. */
 const SILENCE_DECIBELS = -50;
 const WAVEFORM_LENGTH = 40;
-export const MAX_WAVEFORM_VALUE = 100;
 
 /** Maps dBFS to a level from 0 to 1. */
 export function convertDecibelsToLevel(decibels: number): number {
@@ -18,9 +19,9 @@ export function resampleValues(values: number[], length: number): number[] {
   });
 }
 
-/** Scales the loudest part to `MAX_WAVEFORM_VALUE`, so a quiet speaker's clip has a visible shape too. */
+/** Scales the loudest part to `MAX_WAVEFORM_LEVEL`, so a quiet speaker's clip has a visible shape too. */
 export function createWaveform(levels: number[]): number[] {
   const meanLevels = resampleValues(levels, WAVEFORM_LENGTH);
   const maxLevel = Math.max(...meanLevels) || 1;
-  return meanLevels.map((level) => Math.round((level / maxLevel) * MAX_WAVEFORM_VALUE));
+  return meanLevels.map((level) => Math.round((level / maxLevel) * MAX_WAVEFORM_LEVEL));
 }
