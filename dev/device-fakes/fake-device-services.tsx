@@ -31,6 +31,7 @@ export interface FakeDeviceServices extends DeviceServices {
   audioPlayer: FakeAudioPlayer;
   pushService: ScriptedPushService;
   sharedFiles: LocalFile[];
+  openedFiles: LocalFile[];
   systemSettingsOpenCount: number;
 }
 
@@ -49,9 +50,13 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     PdfView: FakePdfView,
     DatePicker: FakeDatePicker,
     sharedFiles: [],
+    openedFiles: [],
     systemSettingsOpenCount: 0,
     async shareFile(file) {
       deviceServices.sharedFiles.push(file);
+    },
+    async openFile(file) {
+      deviceServices.openedFiles.push(file);
     },
     async openSystemSettings() {
       deviceServices.systemSettingsOpenCount += 1;

@@ -26,8 +26,10 @@ export interface DeviceServices {
   authSession: AuthSession;
   PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
-  /** Opens the system share sheet, which also offers "Open in…" and saving. */
+  /** Opens the system share sheet. */
   shareFile(file: LocalFile): Promise<void>;
+  /** "Open in…": offers the apps that can show the file. */
+  openFile(file: LocalFile): Promise<void>;
   /** Opens this app's page in the system settings, where a refused permission can be granted. */
   openSystemSettings(): Promise<void>;
 }

@@ -16,6 +16,7 @@ export type Unsubscribe = () => void;
 export interface PushService {
   /** Prepares the Android channel and, the first time, asks for the permission. */
   register(): Promise<PermissionStatus>;
+  /** Android 13 and later report `denied` until `register` has asked. */
   getPermissionStatus(): Promise<PermissionStatus>;
   /** Raises a local notification. */
   showNotification(notification: PushNotification): Promise<void>;

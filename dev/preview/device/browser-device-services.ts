@@ -31,6 +31,7 @@ export function createBrowserDeviceServices(): DeviceServices {
     PdfView: BrowserPdfView,
     DatePicker: BrowserDatePicker,
     shareFile: saveToDownloads,
+    openFile: saveToDownloads,
     openSystemSettings: async () =>
       alert('On a phone this opens Settings. Here, use the site settings in the address bar.'),
   };

@@ -1,7 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format, parseISO } from 'date-fns';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { Button, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { useColors } from '@/hooks/use-colors';
 
 import type { DatePickerProps } from '../date-picker';
 
@@ -28,21 +31,24 @@ function AndroidDateDialog(props: DatePickerProps): null {
 
 /** UIDatePicker reports a change for the month wheel but none for a tap on the selected day, so Done confirms. */
 function IosCalendar(props: DatePickerProps): ReactElement {
+  const colors = useColors();
   const { value, ...range } = parsePickerDates(props);
   const [selectedDate, setSelectedDate] = useState(value);
   return (
-    <View className="items-center">
+    <View>
       <DateTimePicker
         {...range}
         testID="date-picker"
+        style={{ alignSelf: 'center' }}
         mode="date"
         display="inline"
+        accentColor={colors.primary}
         value={selectedDate}
         onValueChange={(_event, date) => setSelectedDate(date)}
       />
-      <View className="flex-row justify-between self-stretch">
-        <Button title="Cancel" onPress={props.onDismiss} />
-        <Button title="Done" onPress={() => props.onChange(formatCalendarDate(selectedDate))} />
+      <View className="flex-row justify-between">
+        <Button label="Cancel" variant="plain" isCompact onPress={props.onDismiss} />
+        <Button label="Done" variant="tinted" isCompact onPress={() => props.onChange(formatCalendarDate(selectedDate))} />
       </View>
     </View>
   );

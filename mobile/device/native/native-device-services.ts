@@ -1,6 +1,5 @@
 import * as Device from 'expo-device';
 import * as Linking from 'expo-linking';
-import * as Sharing from 'expo-sharing';
 
 import type { DeviceServices } from '../device-services';
 import { nativeAudioPlayer } from './native-audio-player';
@@ -11,6 +10,7 @@ import { nativeFileStore } from './native-file-store';
 import { nativeFileTransfer } from './native-file-transfer';
 import { NativePdfView } from './native-pdf-view';
 import { createNativePushService } from './native-push-service';
+import { openFile, shareFile } from './native-sharing';
 import { nativeTokenStorage } from './native-token-storage';
 import { nativeVoiceRecorder } from './native-voice-recorder';
 
@@ -28,7 +28,8 @@ export function createNativeDeviceServices(): DeviceServices {
     authSession: createNativeAuthSession(),
     PdfView: NativePdfView,
     DatePicker: NativeDatePicker,
-    shareFile: ({ uri, mimeType, fileName }) => Sharing.shareAsync(uri, { mimeType, dialogTitle: fileName }),
+    shareFile,
+    openFile,
     openSystemSettings: Linking.openSettings,
   };
 }

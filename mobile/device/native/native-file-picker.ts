@@ -3,7 +3,7 @@ import * as DocumentPicker from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import { getFileExtension } from '@/lib/attachments/file-names';
+import { getFileSuffix } from '@/lib/attachments/file-names';
 
 import type { FilePicker, PickOptions, PickResult } from '../file-picker';
 import type { LocalFile } from '../local-file';
@@ -52,8 +52,8 @@ function convertPhotoResult(result: ImagePicker.ImagePickerResult): PickResult {
   if (result.canceled) return { status: 'cancelled' };
   const baseName = `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}`;
   const files = result.assets.map((asset, index) => {
-    const suffix = index === 0 ? '' : ` (${index + 1})`;
-    return convertAsset(asset, baseName + suffix + getFileExtension(asset.uri));
+    const counter = index === 0 ? '' : ` (${index + 1})`;
+    return convertAsset(asset, baseName + counter + getFileSuffix(asset.uri));
   });
   return { status: 'picked', files };
 }

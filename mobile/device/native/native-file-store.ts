@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 
-import { getFileExtension } from '@/lib/attachments/file-names';
+import { getFileSuffix } from '@/lib/attachments/file-names';
 
 import type { FileStore, StoredFile } from '../file-store';
 import { deleteIfExists, getDownloadDirectory, getOutboxDirectory } from './scope-directories';
@@ -29,5 +29,5 @@ export const nativeFileStore: FileStore = {
 
 /** The name keeps its extension, from which AVPlayer decides the format. */
 function locateFile({ scopeId, fileId, fileName }: StoredFile): File {
-  return new File(getOutboxDirectory(scopeId), fileId + getFileExtension(fileName));
+  return new File(getOutboxDirectory(scopeId), fileId + getFileSuffix(fileName));
 }

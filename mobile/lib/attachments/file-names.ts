@@ -1,9 +1,12 @@
+import { getFileExtension } from '@paraph/api-schema';
+
 /** At up to 4 UTF-8 bytes a character, this keeps a name below the file systems' limit of 255 bytes. */
 const MAX_BASE_NAME_LENGTH = 60;
 
-/** Includes the dot; empty when `fileName` has no extension. */
-export function getFileExtension(fileName: string): string {
-  return /\.[a-z0-9]{1,5}$/i.exec(fileName)?.[0] ?? '';
+/** Returns the extension with its dot, or an empty string when `fileName` has none that is safe in a path. */
+export function getFileSuffix(fileName: string): string {
+  const extension = getFileExtension(fileName);
+  return /^[a-z0-9]{1,5}$/.test(extension) ? `.${extension}` : '';
 }
 
 /**
@@ -11,7 +14,9 @@ export function getFileExtension(fileName: string): string {
  * expo-file-system on Android, and `%`, which react-native-pdf decodes twice on iOS.
  */
 export function sanitizePathSegment(name: string): string {
-  const extension = getFileExtension(name);
-  const baseName = name.slice(0, name.length - extension.length).replace(/^\.+|[^\w .,()+&'\u00a0-\uffff-]/g, '_');
-  return ([...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('') || '_') + extension;
+  const suffix = getFileSuffix(name);
+  const baseName = name
+    .slice(0, name.length - suffix.length)
+    .replace(/^\.+|[^\w .,()+&'\u00a0-\uffff-]/g, '_');
+  return ([...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('') || '_') + suffix;
 }

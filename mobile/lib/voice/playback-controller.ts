@@ -28,6 +28,7 @@ export class PlaybackController {
   private playback: Playback | null = null;
   /** Changes with every stop, so a download that finishes late can tell that it was superseded. */
   private generation = 0;
+  private isSuspended = false;
 
   /** Starts `clip`, or pauses or resumes it when it is the active clip. A second call while it loads cancels. */
   async toggleClip(clip: PlayableClip): Promise<void> {
@@ -58,7 +59,17 @@ export class PlaybackController {
     this.store.setState({ activeClip: null });
   }
 
+  /** Stops the playback, and starts none until the returned function is called. */
+  suspendPlayback(): () => void {
+    this.stopPlayback();
+    this.isSuspended = true;
+    return () => {
+      this.isSuspended = false;
+    };
+  }
+
   private async startClip(clip: PlayableClip, positionMs: number): Promise<void> {
+    if (this.isSuspended) return;
     this.stopPlayback();
     const { generation } = this;
     this.store.setState({ activeClip: { id: clip.id, isLoading: true, isPlaying: false, positionMs, durationMs: 0 } });

@@ -7,9 +7,9 @@ import type { VoiceClip } from './voice-clip';
 import { createWaveform } from './waveform';
 
 /** Android's MediaRecorder writes no valid file when it is stopped right after the start. */
-const MIN_DURATION_MS = 500;
+export const MIN_DURATION_MS = 500;
 
-export type StopReason = 'stopped' | 'interrupted' | 'limitReached';
+export type StopReason = 'stopped' | 'interrupted' | 'limitReached' | 'sendFailed';
 export type RecordingFailure = 'permissionDenied' | 'microphoneUnavailable' | 'tooShort' | 'saveFailed';
 
 export type RecordingState =
@@ -59,10 +59,14 @@ export class RecordingController {
     return null;
   }
 
-  /** Keeps the clip until the user sends or discards it. */
   async stopRecording(reason: StopReason): Promise<void> {
     const clip = await this.finishRecording();
-    if (clip) this.setState({ phase: 'review', clip, reason });
+    if (clip) this.keepClip(clip, reason);
+  }
+
+  /** Keeps `clip` until the user sends or discards it. */
+  keepClip(clip: VoiceClip, reason: StopReason): void {
+    this.setState({ phase: 'review', clip, reason });
   }
 
   /** Returns the running or kept recording as a clip, at most once. */

@@ -65,6 +65,15 @@ it('has no active clip after the end', async () => {
   expect(controller.store.getState().activeClip).toBeNull();
 });
 
+it('starts no clip while it is suspended for a recording', async () => {
+  const { controller, playbacks, createClip } = createController();
+  controller.suspendPlayback();
+
+  await controller.toggleClip(createClip('first'));
+
+  expect(playbacks).toEqual([]);
+});
+
 it('reports a failed download', async () => {
   const { controller, createClip } = createController();
   const clip = { ...createClip('first'), createPlayback: () => Promise.reject(new NetworkError()) };

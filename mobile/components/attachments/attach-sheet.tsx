@@ -1,0 +1,74 @@
+import { MAX_ATTACHMENT_BYTES } from '@paraph/api-schema';
+import { type ReactNode, useState } from 'react';
+
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
+import { Row, ROW_INSETS } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import type { SheetStateProps } from '@/components/ui/sheet-modal';
+import type { Tone } from '@/constants/theme';
+import type { FileSource, PickOptions } from '@/device/file-picker';
+import type { LocalFile } from '@/device/local-file';
+import { useDeviceServices } from '@/hooks/use-app-services';
+import { formatFileSize } from '@/lib/attachments/file-details';
+import { FILE_COUNT_REFUSAL, selectFiles } from '@/lib/attachments/file-selection';
+
+const SOURCES: { source: FileSource; title: string; subtitle: string; icon: IconName; tone: Tone }[] = [
+  { source: 'documents', title: 'Document', subtitle: `A file of up to ${formatFileSize(MAX_ATTACHMENT_BYTES)}`, icon: 'description', tone: 'info' },
+  { source: 'photoLibrary', title: 'Photo library', subtitle: 'Photos and screenshots', icon: 'photo-library', tone: 'agent' },
+  { source: 'camera', title: 'Camera', subtitle: 'Take a photo now', icon: 'photo-camera', tone: 'success' },
+];
+
+interface AttachSheetProps extends SheetStateProps, PickOptions {
+  /** Receives only files within the limits; the sheet explains the others. */
+  onPick: (files: LocalFile[]) => void;
+}
+
+export function AttachSheet({ isOpen, ...props }: AttachSheetProps): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} onClose={props.onClose} title="Attach">
+      <SourceList {...props} />
+    </Sheet>
+  );
+}
+
+function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 'isOpen'>): ReactNode {
+  const { filePicker, openSystemSettings } = useDeviceServices();
+  const isFull = pickOptions.maxFileCount < 1;
+  const [refusalMessages, setRefusalMessages] = useState(isFull ? [FILE_COUNT_REFUSAL] : []);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const acceptsPhotos = pickOptions.mimeTypes?.includes('image/jpeg') ?? true;
+
+  async function pickFiles(source: FileSource): Promise<void> {
+    const result = await filePicker.pickFiles(source, pickOptions);
+    setIsCameraDenied(result.status === 'denied');
+    if (result.status !== 'picked') return;
+    const selection = selectFiles(result.files, pickOptions);
+    setRefusalMessages(selection.refusalMessages);
+    if (selection.acceptedFiles.length > 0) onPick(selection.acceptedFiles);
+    if (selection.refusalMessages.length === 0) onClose();
+  }
+
+  return (
+    <>
+      {refusalMessages.map((message) => (
+        <Notice key={message} tone="danger" message={message} />
+      ))}
+      {isCameraDenied && (
+        <Notice
+          tone="warning"
+          icon="no-photography"
+          message="Paraph isn’t allowed to use the camera."
+          action={{ label: 'Open Settings', onPress: openSystemSettings }}
+        />
+      )}
+      <RowGroup separatorInset={ROW_INSETS.tile}>
+        {SOURCES.filter(({ source }) => acceptsPhotos || source === 'documents').map(({ source, icon, tone, ...texts }) => (
+          <Row key={source} {...texts} leading={<IconTile icon={icon} tone={tone} />} isDisabled={isFull} onPress={() => pickFiles(source)} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Attachment } from '@paraph/api-schema';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { ProgressHandler } from '@/device/file-transfer';
+import { createFileLoader, type FileLoader, type FileReference, type FileVariant, getFileKey } from '@/lib/attachments/file-loader';
+
+import { useDeviceServices } from './use-app-services';
+import { useWorkspaceRuntime } from './use-workspace';
+
+export function useFileLoader(): FileLoader {
+  const { connection, scopeId } = useWorkspaceRuntime();
+  const { fileStore, fileTransfer } = useDeviceServices();
+  return createFileLoader({ connection, scopeId, fileStore, fileTransfer });
+}
+
+/** The local URI of `file`, which is downloaded first unless it is cached. */
+export function useFileUri(file: FileReference, variant: FileVariant, onProgress?: ProgressHandler): UseQueryResult<string> {
+  const loadFile = useFileLoader();
+  return useQuery({
+    queryKey: ['fileUri', getFileKey(file), variant],
+    queryFn: () => loadFile(file, variant, onProgress),
+    // Content never changes, but a failed download repeats on reconnect.
+    staleTime: (query) => (query.state.data ? 'static' : 0),
+    meta: { isPersisted: false },
+  });
+}
+
+/** Returns a function that downloads `attachment` if necessary and opens the share sheet. */
+export function useShareAttachment(): (attachment: Attachment) => Promise<void> {
+  const loadFile = useFileLoader();
+  const { shareFile } = useDeviceServices();
+  return async (attachment) => shareFile({ ...attachment, uri: await loadFile(attachment, 'original') });
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { RecordingController, type RecordingState } from '@/lib/voice/recording-controller';
+import { playbackController } from '@/stores/voice-playback';
+
+import { useDeviceServices } from './use-app-services';
+
+export function useVoiceRecording(): { controller: RecordingController; state: RecordingState } {
+  const navigation = useNavigation();
+  const { voiceRecorder } = useDeviceServices();
+  const [controller] = useState(() => new RecordingController(voiceRecorder));
+  const state = useStore(controller.store);
+  const isMicrophoneInUse = state.phase === 'starting' || state.phase === 'recording';
+  const isInReview = state.phase === 'review';
+
+  useEffect(() => navigation.addListener('blur', () => void controller.stopRecording('stopped')), [navigation, controller]);
+  useEffect(() => () => void controller.discardRecording(), [controller]);
+
+  // On iOS, starting a playback switches the audio session and ends the recording.
+  useEffect(() => {
+    if (isMicrophoneInUse) return playbackController.suspendPlayback();
+  }, [isMicrophoneInUse]);
+
+  // The kept clip's player disappears when the clip is sent or discarded.
+  useEffect(() => {
+    if (isInReview) return () => playbackController.stopPlayback();
+  }, [isInReview]);
+
+  return { controller, state };
+}

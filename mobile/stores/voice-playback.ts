@@ -1,0 +1,3 @@
+import { PlaybackController } from '@/lib/voice/playback-controller';
+
+export const playbackController = new PlaybackController();
