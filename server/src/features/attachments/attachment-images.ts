@@ -25,7 +25,7 @@ export async function sendThumbnail(
   exchange: HttpExchange,
   attachment: StoredAttachment,
 ): Promise<void> {
-  sendImage(exchange, attachment, await getThumbnail(context, attachment));
+  sendImage(exchange, attachment, await pendingRenders.runOnce(attachment.id, () => getThumbnail(context, attachment)));
 }
 
 /** Responds with one page of a PDF, or with an image as page 1. The caller has checked access and `pageNumber`. */

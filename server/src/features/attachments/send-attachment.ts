@@ -1,12 +1,15 @@
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import type { Request } from 'express';
+import type { Request, Response } from 'express';
 
 import type { ServiceContext } from '#infrastructure/context';
 import type { HttpExchange } from '#infrastructure/http/route';
 import type { ByteRange } from '#infrastructure/storage/file-storage';
 
 import type { StoredAttachment } from './attachment-queries';
+
+const CONNECTION_CLOSED_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
 
 /** Responds with the file, or with the part named by the Range header. The caller has checked access. */
 export async function sendAttachment(
@@ -27,15 +30,23 @@ export async function sendAttachment(
     return;
   }
 
-  const body = request.method === 'HEAD' ? [] : await context.fileStorage.readObject(attachment.objectKey, range);
+  const body =
+    request.method === 'HEAD' ? undefined : await context.fileStorage.readObject(attachment.objectKey, range);
   if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
   response.attachment(attachment.fileName).type(attachment.mimeType);
   response.set('Content-Length', String(range ? range.end - range.start + 1 : sizeBytes));
+  if (body) await streamBody(body, response);
+  else response.end();
+}
+
+async function streamBody(body: Readable, response: Response): Promise<void> {
   try {
     await pipeline(body, response);
   } catch (error) {
     // Audio players and cancelled downloads close the connection early, which is not a server error.
-    if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    if (!CONNECTION_CLOSED_CODES.includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
+  } finally {
+    body.destroy();
   }
 }
 

@@ -1,0 +1,43 @@
+import { describe, expect, it } from 'vitest';
+
+import { type DeclaredFile, getAttachmentKind, getFileRefusal } from '../attachments';
+
+describe('getFileRefusal', () => {
+  it.each<DeclaredFile>([
+    { fileName: 'contract.pdf', mimeType: 'application/pdf', sizeBytes: 104_857_600 },
+    { fileName: 'IMG_0042.HEIC', mimeType: null, sizeBytes: null },
+    { fileName: 'memo.m4a', mimeType: 'audio/x-m4a' },
+    { fileName: 'voice', mimeType: 'audio/webm;codecs=opus' },
+    { fileName: 'budget.xlsx', mimeType: 'application/octet-stream' },
+    { fileName: 'scan', mimeType: '' },
+  ])('accepts $fileName declared as $mimeType', (file) => {
+    expect(getFileRefusal(file)).toBeUndefined();
+  });
+
+  it.each<DeclaredFile>([
+    { fileName: 'logo.svg', mimeType: 'image/svg+xml' },
+    { fileName: 'clip.mp4', mimeType: 'video/mp4' },
+    { fileName: 'contract.pdf.zip' },
+    { fileName: 'README', mimeType: 'text/plain' },
+  ])('refuses $fileName declared as $mimeType', (file) => {
+    expect(getFileRefusal(file)).toBe('Only PDFs, images, Office documents and audio can be shared.');
+  });
+
+  it('refuses one byte over the limit', () => {
+    expect(getFileRefusal({ fileName: 'scan.pdf', sizeBytes: 104_857_601 })).toBe('Files can be up to 100 MB.');
+  });
+
+  it('refuses an empty file', () => {
+    expect(getFileRefusal({ fileName: 'scan.pdf', sizeBytes: 0 })).toBe('This file is empty.');
+  });
+});
+
+it.each([
+  ['application/pdf', 'pdf'],
+  ['image/heic', 'image'],
+  ['application/msword', 'office'],
+  ['audio/mp4', 'audio'],
+  ['image/svg+xml', undefined],
+])('getAttachmentKind maps %s to %s', (mimeType, expectedKind) => {
+  expect(getAttachmentKind(mimeType)).toBe(expectedKind);
+});
