@@ -2,7 +2,13 @@ import type { Attachment } from '@paraph/api-schema';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ProgressHandler } from '@/device/file-transfer';
-import { createFileLoader, type FileLoader, type FileReference, type FileVariant, getFileKey } from '@/lib/attachments/file-loader';
+import {
+  createFileLoader,
+  type FileLoader,
+  type FileReference,
+  type FileVariant,
+  getFileKey,
+} from '@/lib/attachments/file-loader';
 
 import { useDeviceServices } from './use-app-services';
 import { useWorkspaceRuntime } from './use-workspace';
@@ -14,7 +20,11 @@ export function useFileLoader(): FileLoader {
 }
 
 /** The local URI of `file`, which is downloaded first unless it is cached. */
-export function useFileUri(file: FileReference, variant: FileVariant, onProgress?: ProgressHandler): UseQueryResult<string> {
+export function useFileUri(
+  file: FileReference,
+  variant: FileVariant,
+  onProgress?: ProgressHandler,
+): UseQueryResult<string> {
   const loadFile = useFileLoader();
   return useQuery({
     queryKey: ['fileUri', getFileKey(file), variant],

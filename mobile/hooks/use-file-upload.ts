@@ -1,4 +1,4 @@
-import { type Attachment, buildHttpRequest, endpoints } from '@paraph/api-schema';
+import { type Attachment, buildHttpRequest, attachmentEndpoints } from '@paraph/api-schema';
 import { useEffect, useRef, useState } from 'react';
 
 import type { LocalFile } from '@/device/local-file';
@@ -39,7 +39,7 @@ export function useFileUpload(onUploaded: (attachment: Attachment) => void): Fil
 
     updateUpload({ status: 'uploading', file, progress: 0 });
     fileTransfer
-      .uploadFile(buildHttpRequest(connection, endpoints.uploadAttachment), file, {
+      .uploadFile(buildHttpRequest(connection, attachmentEndpoints.uploadAttachment), file, {
         signal,
         onProgress: (progress) => updateUpload({ status: 'uploading', file, progress }),
       })

@@ -23,7 +23,9 @@ export function useVoicePlayback(file: FileReference): VoicePlayback {
   const { audioPlayer } = useDeviceServices();
   const loadFile = useFileLoader();
   const id = getFileKey(file);
-  const activeClip = useStore(playbackController.store, (state) => (state.activeClip?.id === id ? state.activeClip : null));
+  const activeClip = useStore(playbackController.store, (state) =>
+    state.activeClip?.id === id ? state.activeClip : null,
+  );
   const rate = useStore(playbackController.store, (state) => state.rate);
 
   const clip: PlayableClip = {

@@ -15,7 +15,10 @@ export function useVoiceRecording(): { controller: RecordingController; state: R
   const isMicrophoneInUse = state.phase === 'starting' || state.phase === 'recording';
   const isInReview = state.phase === 'review';
 
-  useEffect(() => navigation.addListener('blur', () => void controller.stopRecording('stopped')), [navigation, controller]);
+  useEffect(
+    () => navigation.addListener('blur', () => void controller.stopRecording('stopped')),
+    [navigation, controller],
+  );
   useEffect(() => () => void controller.discardRecording(), [controller]);
 
   // On iOS, starting a playback switches the audio session and ends the recording.

@@ -16,8 +16,20 @@ import { formatFileSize } from '@/lib/attachments/file-details';
 import { FILE_COUNT_REFUSAL, selectFiles } from '@/lib/attachments/file-selection';
 
 const SOURCES: { source: FileSource; title: string; subtitle: string; icon: IconName; tone: Tone }[] = [
-  { source: 'documents', title: 'Document', subtitle: `A file of up to ${formatFileSize(MAX_ATTACHMENT_BYTES)}`, icon: 'description', tone: 'info' },
-  { source: 'photoLibrary', title: 'Photo library', subtitle: 'Photos and screenshots', icon: 'photo-library', tone: 'agent' },
+  {
+    source: 'documents',
+    title: 'Document',
+    subtitle: `A file of up to ${formatFileSize(MAX_ATTACHMENT_BYTES)}`,
+    icon: 'description',
+    tone: 'info',
+  },
+  {
+    source: 'photoLibrary',
+    title: 'Photo library',
+    subtitle: 'Photos and screenshots',
+    icon: 'photo-library',
+    tone: 'agent',
+  },
   { source: 'camera', title: 'Camera', subtitle: 'Take a photo now', icon: 'photo-camera', tone: 'success' },
 ];
 
@@ -65,9 +77,17 @@ function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 
         />
       )}
       <RowGroup separatorInset={ROW_INSETS.tile}>
-        {SOURCES.filter(({ source }) => acceptsPhotos || source === 'documents').map(({ source, icon, tone, ...texts }) => (
-          <Row key={source} {...texts} leading={<IconTile icon={icon} tone={tone} />} isDisabled={isFull} onPress={() => pickFiles(source)} />
-        ))}
+        {SOURCES.filter(({ source }) => acceptsPhotos || source === 'documents').map(
+          ({ source, icon, tone, ...texts }) => (
+            <Row
+              key={source}
+              {...texts}
+              leading={<IconTile icon={icon} tone={tone} />}
+              isDisabled={isFull}
+              onPress={() => pickFiles(source)}
+            />
+          ),
+        )}
       </RowGroup>
     </>
   );

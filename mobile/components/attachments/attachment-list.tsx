@@ -26,9 +26,17 @@ export function AttachmentList({ attachments, onLongPress }: AttachmentListProps
   return (
     <View className="max-w-full gap-0.5">
       {images.length > 0 && (
-        <View className="my-1 max-w-full flex-row flex-wrap gap-0.5 overflow-hidden rounded-field" style={{ width: GRID_WIDTH }}>
+        <View
+          className="my-1 max-w-full flex-row flex-wrap gap-0.5 overflow-hidden rounded-field"
+          style={{ width: GRID_WIDTH }}
+        >
           {images.map((image) => (
-            <FileItem key={getFileKey(image)} file={image} onLongPress={onLongPress} style={getCellStyle(image, images.length)}>
+            <FileItem
+              key={getFileKey(image)}
+              file={image}
+              onLongPress={onLongPress}
+              style={getCellStyle(image, images.length)}
+            >
               <AttachmentThumbnail attachment={image} className="flex-1" />
             </FileItem>
           ))}

@@ -43,15 +43,27 @@ export function FileField({ value, onChange, onUploadingChange, mimeTypes, ...fi
             <View className="flex-1 py-2">
               <View className="-mr-2.5 flex-row items-center">
                 <FileSummary file={file} />
-                {upload.status === 'failed' && <IconButton icon="refresh" label="Retry upload" onPress={() => startUpload(upload.file)} />}
-                {!isUploading && <IconButton icon="close" label={`Remove ${file.fileName}`} color="muted" onPress={removeFile} />}
+                {upload.status === 'failed' && (
+                  <IconButton icon="refresh" label="Retry upload" onPress={() => startUpload(upload.file)} />
+                )}
+                {!isUploading && (
+                  <IconButton icon="close" label={`Remove ${file.fileName}`} color="muted" onPress={removeFile} />
+                )}
               </View>
-              {isUploading && <UploadProgress progress={upload.progress} sizeBytes={file.sizeBytes} onCancel={cancelUpload} />}
+              {isUploading && (
+                <UploadProgress progress={upload.progress} sizeBytes={file.sizeBytes} onCancel={cancelUpload} />
+              )}
             </View>
           </View>
         </Field>
       ) : (
-        <ButtonField {...fieldProps} valueText={undefined} placeholder="Choose a file" icon="attach-file" onPress={() => setIsSheetOpen(true)} />
+        <ButtonField
+          {...fieldProps}
+          valueText={undefined}
+          placeholder="Choose a file"
+          icon="attach-file"
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       <AttachSheet
         isOpen={isSheetOpen}

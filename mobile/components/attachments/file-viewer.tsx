@@ -23,7 +23,10 @@ import { ZoomableImage } from './zoomable-image';
 
 const NO_PREVIEW_TEXTS = {
   otherType: { title: 'Ready to open', description: 'Choose an app on this phone to read or edit this file.' },
-  passwordRequired: { title: 'Password required', description: `${UNREADABLE_FILE_MESSAGES.password_protected} Enter it in another app.` },
+  passwordRequired: {
+    title: 'Password required',
+    description: `${UNREADABLE_FILE_MESSAGES.password_protected} Enter it in another app.`,
+  },
   unreadable: { title: 'No preview', description: 'Paraph can’t show this file. Another app may be able to open it.' },
 };
 

@@ -22,7 +22,10 @@ export function PdfViewer({ onPageChange, ...props }: PdfViewProps): ReactNode {
     <View className="flex-1 bg-control">
       <PdfView {...props} onPageChange={handlePageChange} />
       {pageText ? (
-        <View className="pointer-events-none absolute right-4 rounded-badge bg-tab-bar px-2.5 py-1" style={{ bottom: insets.bottom + SCREEN_MARGIN }}>
+        <View
+          className="pointer-events-none absolute right-4 rounded-badge bg-tab-bar px-2.5 py-1"
+          style={{ bottom: insets.bottom + SCREEN_MARGIN }}
+        >
           <Text aria-label={`Page ${pageText}`} variant="secondary" weight="semibold" color="on-fill">
             {pageText}
           </Text>

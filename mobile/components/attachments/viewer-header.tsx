@@ -16,7 +16,13 @@ export function ViewerHeader({ attachment }: { attachment: Attachment | undefine
       {attachment && (
         <>
           <View className="flex-1">
-            <Text role="heading" variant="label" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <Text
+              role="heading"
+              variant="label"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {attachment.fileName}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>

@@ -23,7 +23,8 @@ export function ZoomableImage({ file, onError }: ZoomableImageProps): ReactNode 
 
   const toggleZoom = (x: number, y: number): void => {
     'worklet';
-    const target = zoom.get().scale > 1 ? INITIAL_ZOOM : scaleZoom(INITIAL_ZOOM, DOUBLE_TAP_SCALE, { x, y }, viewport.get());
+    const target =
+      zoom.get().scale > 1 ? INITIAL_ZOOM : scaleZoom(INITIAL_ZOOM, DOUBLE_TAP_SCALE, { x, y }, viewport.get());
     zoom.set(withTiming(constrainZoom(target, viewport.get(), aspectRatio.get()), { duration: ANIMATION_DURATION_MS }));
   };
 

@@ -28,12 +28,21 @@ export function RecordingBar({ state, onStop, onDiscard }: RecordingBarProps): R
       {!isHeld && <IconButton icon="delete-outline" label="Discard voice message" color="danger" onPress={onDiscard} />}
       {state.phase === 'review' ? (
         <View className="flex-1 rounded-full bg-nested pl-1 pr-3">
-          <VoicePlayer source={state.clip.file} durationSec={state.clip.durationSec} waveform={state.clip.waveform} isFullWidth />
+          <VoicePlayer
+            source={state.clip.file}
+            durationSec={state.clip.durationSec}
+            waveform={state.clip.waveform}
+            isFullWidth
+          />
         </View>
       ) : (
         <View className="h-11 flex-1 flex-row items-center gap-2 rounded-full bg-nested pl-4">
           <LevelMeter {...(state.phase === 'recording' ? state : { durationMs: 0, levels: [] })} />
-          {isHeld ? <CancelHint /> : <IconButton icon="stop-circle" label="Stop recording" color="danger" onPress={onStop} />}
+          {isHeld ? (
+            <CancelHint />
+          ) : (
+            <IconButton icon="stop-circle" label="Stop recording" color="danger" onPress={onStop} />
+          )}
         </View>
       )}
     </View>
@@ -44,7 +53,12 @@ function LevelMeter({ durationMs, levels }: { durationMs: number; levels: number
   return (
     <>
       <View className="h-2.5 w-2.5 rounded-full bg-danger" />
-      <DurationText role="timer" weight="semibold" color={durationMs >= LIMIT_WARNING_MS ? 'danger' : 'foreground'} durationMs={durationMs} />
+      <DurationText
+        role="timer"
+        weight="semibold"
+        color={durationMs >= LIMIT_WARNING_MS ? 'danger' : 'foreground'}
+        durationMs={durationMs}
+      />
       <View className="h-11 flex-1 flex-row justify-end overflow-hidden">
         <WaveformBars levels={levels.slice(-METER_BAR_COUNT)} highlightedCount={METER_BAR_COUNT} />
       </View>

@@ -9,7 +9,12 @@ import { Notice } from '@/components/ui/notice';
 import { useDeviceServices } from '@/hooks/use-app-services';
 import { useStopPlaybackOnBlur } from '@/hooks/use-voice-playback';
 import { useVoiceRecording } from '@/hooks/use-voice-recording';
-import { MIN_DURATION_MS, type RecordingFailure, type RecordingState, type StopReason } from '@/lib/voice/recording-controller';
+import {
+  MIN_DURATION_MS,
+  type RecordingFailure,
+  type RecordingState,
+  type StopReason,
+} from '@/lib/voice/recording-controller';
 import type { VoiceClip } from '@/lib/voice/voice-clip';
 
 import { RecordButton } from './record-button';
@@ -55,7 +60,15 @@ export function VoiceComposer({ onSend, action, children }: VoiceComposerProps):
     if (state.phase === 'idle' && action) return action;
     if (state.phase === 'review' || (state.phase !== 'idle' && state.isLocked)) {
       const hasAudio = state.phase === 'review' || (state.phase === 'recording' && state.durationMs >= MIN_DURATION_MS);
-      return <IconButton icon="send" label="Send voice message" isFilled isDisabled={!hasAudio} onPress={() => controller.takeClip().then(sendClip)} />;
+      return (
+        <IconButton
+          icon="send"
+          label="Send voice message"
+          isFilled
+          isDisabled={!hasAudio}
+          onPress={() => controller.takeClip().then(sendClip)}
+        />
+      );
     }
     return (
       <RecordButton
@@ -78,7 +91,11 @@ export function VoiceComposer({ onSend, action, children }: VoiceComposerProps):
           </View>
           {state.phase !== 'idle' && (
             <View className="absolute inset-0 justify-end bg-card">
-              <RecordingBar state={state} onStop={() => controller.stopRecording('stopped')} onDiscard={discardRecording} />
+              <RecordingBar
+                state={state}
+                onStop={() => controller.stopRecording('stopped')}
+                onDiscard={discardRecording}
+              />
             </View>
           )}
         </View>

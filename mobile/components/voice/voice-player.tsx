@@ -58,10 +58,17 @@ export function VoicePlayer({ source, durationSec, waveform, isFullWidth, onLong
               {rate}×
             </Text>
           </View>
-          <DurationText variant="caption" color="muted" durationMs={activeClip.positionMs} className="min-w-9 text-center" />
+          <DurationText
+            variant="caption"
+            color="muted"
+            durationMs={activeClip.positionMs}
+            className="min-w-9 text-center"
+          />
         </Pressable>
       ) : (
-        durationSec !== null && <DurationText variant="secondary" color="muted" durationMs={durationMs} className="min-w-11 text-right" />
+        durationSec !== null && (
+          <DurationText variant="secondary" color="muted" durationMs={durationMs} className="min-w-11 text-right" />
+        )
       )}
     </View>
   );

@@ -48,7 +48,12 @@ function IosCalendar(props: DatePickerProps): ReactElement {
       />
       <View className="flex-row justify-between">
         <Button label="Cancel" variant="plain" isCompact onPress={props.onDismiss} />
-        <Button label="Done" variant="tinted" isCompact onPress={() => props.onChange(formatCalendarDate(selectedDate))} />
+        <Button
+          label="Done"
+          variant="tinted"
+          isCompact
+          onPress={() => props.onChange(formatCalendarDate(selectedDate))}
+        />
       </View>
     </View>
   );

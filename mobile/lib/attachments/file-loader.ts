@@ -1,4 +1,4 @@
-import { type ApiConnection, type Attachment, buildHttpRequest, endpoints } from '@paraph/api-schema';
+import { type ApiConnection, type Attachment, buildHttpRequest, attachmentEndpoints } from '@paraph/api-schema';
 
 import type { FileStore, StoredFile } from '@/device/file-store';
 import type { FileTransfer, ProgressHandler } from '@/device/file-transfer';
@@ -37,7 +37,7 @@ export function createFileLoader({ connection, scopeId, fileStore, fileTransfer 
     if ('fileId' in file) return resolveStoredFile(file);
 
     const isOriginal = variant === 'original';
-    const endpoint = isOriginal ? endpoints.downloadAttachment : endpoints.downloadThumbnail;
+    const endpoint = isOriginal ? attachmentEndpoints.downloadAttachment : attachmentEndpoints.downloadThumbnail;
     const request = buildHttpRequest(connection, endpoint, { attachmentId: file.id });
     const fileName = isOriginal ? file.fileName : 'thumbnail.jpg';
     return fileTransfer.downloadFile(request, { scopeId, cacheKey: `${file.id}-${variant}`, fileName }, onProgress);

@@ -15,8 +15,6 @@ export function getFileSuffix(fileName: string): string {
  */
 export function sanitizePathSegment(name: string): string {
   const suffix = getFileSuffix(name);
-  const baseName = name
-    .slice(0, name.length - suffix.length)
-    .replace(/^\.+|[^\w .,()+&'\u00a0-\uffff-]/g, '_');
+  const baseName = name.slice(0, name.length - suffix.length).replace(/^\.+|[^\w .,()+&'\u00a0-\uffff-]/g, '_');
   return ([...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('') || '_') + suffix;
 }

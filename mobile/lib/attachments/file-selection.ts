@@ -24,7 +24,9 @@ export function selectFiles(files: LocalFile[], { maxFileCount, mimeTypes }: Pic
     else acceptedFiles.push(file);
   }
   const refusalMessages = Array.from(fileNamesByRefusal, ([refusal, fileNames]) =>
-    fileNames.length === 1 ? `“${fileNames[0]}” wasn’t added. ${refusal}` : `${fileNames.length} files weren’t added. ${refusal}`,
+    fileNames.length === 1
+      ? `“${fileNames[0]}” wasn’t added. ${refusal}`
+      : `${fileNames.length} files weren’t added. ${refusal}`,
   );
   return { acceptedFiles, refusalMessages };
 }

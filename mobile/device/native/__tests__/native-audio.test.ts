@@ -56,7 +56,10 @@ describe('nativeVoiceRecorder', () => {
   it('records mono AAC in an m4a file', async () => {
     await startRecording();
 
-    const expectedFormat = Platform.select({ ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4', audioEncoder: 'aac' } });
+    const expectedFormat = Platform.select({
+      ios: { outputFormat: 'aac ' },
+      android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
+    });
     expect(AudioModule.AudioRecorder).toHaveBeenCalledWith(
       expect.objectContaining({ ...expectedFormat, extension: '.m4a', numberOfChannels: 1 }),
     );
@@ -99,7 +102,12 @@ describe('nativeVoiceRecorder', () => {
   it('returns the file on stop', async () => {
     const { recording } = await startRecording();
 
-    expect(await recording.stop()).toEqual({ uri: RECORDING_URI, fileName: 'Voice message.m4a', mimeType: 'audio/mp4', sizeBytes: 5 });
+    expect(await recording.stop()).toEqual({
+      uri: RECORDING_URI,
+      fileName: 'Voice message.m4a',
+      mimeType: 'audio/mp4',
+      sizeBytes: 5,
+    });
   });
 
   it('deletes the file on cancel', async () => {

@@ -18,7 +18,11 @@ jest.mock('expo-image-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({ android: { actionViewIntent: jest.fn() } }));
 
-const REQUEST = { method: 'GET', url: 'https://paraph.test/attachments', headers: { Authorization: 'Bearer t' } } as const;
+const REQUEST = {
+  method: 'GET',
+  url: 'https://paraph.test/attachments',
+  headers: { Authorization: 'Bearer t' },
+} as const;
 const TARGET = { scopeId: 'user:workspace', cacheKey: 'a', fileName: '[Draft] Contract.pdf' };
 
 function createPickedFile() {
@@ -81,14 +85,19 @@ describe('uploadFile', () => {
     await nativeFileTransfer.uploadFile(REQUEST, createPickedFile());
 
     expect(upload.mock.calls).toMatchObject([
-      [REQUEST.url, { uploadType: 1, fieldName: 'file', headers: REQUEST.headers, parameters: { fileName: 'Договор "A".pdf' } }],
+      [
+        REQUEST.url,
+        { uploadType: 1, fieldName: 'file', headers: REQUEST.headers, parameters: { fileName: 'Договор "A".pdf' } },
+      ],
     ]);
   });
 
   it('rejects with the ApiError of a refusal', async () => {
     jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 413, body: '', headers: {} });
 
-    await expect(nativeFileTransfer.uploadFile(REQUEST, createPickedFile())).rejects.toMatchObject({ code: 'payload_too_large' });
+    await expect(nativeFileTransfer.uploadFile(REQUEST, createPickedFile())).rejects.toMatchObject({
+      code: 'payload_too_large',
+    });
   });
 
   it('rejects with NetworkError when no response arrives', async () => {
@@ -136,7 +145,9 @@ describe('downloadFile', () => {
   });
 
   it('rejects with the ApiError of an error response', async () => {
-    jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('Unable to download a file: response has status 404'));
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockRejectedValue(new Error('Unable to download a file: response has status 404'));
     const error = { code: 'not_found', message: 'This file is not available.' };
     jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(JSON.stringify({ error }), { status: 404 }));
 
@@ -159,7 +170,10 @@ describe('nativeFilePicker', () => {
     jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset, asset] });
 
     expect(await nativeFilePicker.pickFiles('photoLibrary', { maxFileCount: 2 })).toMatchObject({
-      files: [{ fileName: expect.stringMatching(/^Photo [\d .-]+\.jpg$/) }, { fileName: expect.stringMatching(/ \(2\)\.jpg$/) }],
+      files: [
+        { fileName: expect.stringMatching(/^Photo [\d .-]+\.jpg$/) },
+        { fileName: expect.stringMatching(/ \(2\)\.jpg$/) },
+      ],
     });
   });
 
@@ -171,7 +185,12 @@ describe('nativeFilePicker', () => {
 });
 
 describe('openFile', () => {
-  const file = { uri: 'file:///cache/Q1%20plan.doc', fileName: 'Q1 plan.doc', mimeType: 'application/msword', sizeBytes: 5 };
+  const file = {
+    uri: 'file:///cache/Q1%20plan.doc',
+    fileName: 'Q1 plan.doc',
+    mimeType: 'application/msword',
+    sizeBytes: 5,
+  };
   const actionViewIntent = jest.mocked(ReactNativeBlobUtil.android.actionViewIntent);
 
   if (Platform.OS === 'android') {

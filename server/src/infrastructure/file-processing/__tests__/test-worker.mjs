@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 const CHUNK_BYTES = 64 * 1024 * 1024;
 
 export default function runFileTask({ operationName, input }) {

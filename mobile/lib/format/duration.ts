@@ -1,0 +1,4 @@
+/** "0:42" or "12:05" */
+export function formatDuration(durationSec: number): string {
+  return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
+}
