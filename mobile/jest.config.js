@@ -13,7 +13,8 @@ function createProject(platform) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/$1',
-      // Metro loads gesture-handler from its source; its CommonJS build breaks the worklets plugin.
+      // Metro loads these from their source; the worklets plugin does not recognize their CommonJS builds.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
