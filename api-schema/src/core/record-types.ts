@@ -8,6 +8,7 @@ export type RecordType =
   | 'task'
   | 'process'
   | 'notification'
+  | 'notification_setting'
   | 'mail'
   | 'calendar'
   | 'sign_on_provider'

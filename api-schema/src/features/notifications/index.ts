@@ -1,1 +1,7 @@
-export const notificationEndpoints = {};
+import { notificationListEndpoints } from './notification';
+import { notificationSettingEndpoints } from './settings';
+
+export * from './notification';
+export * from './settings';
+
+export const notificationEndpoints = { ...notificationListEndpoints, ...notificationSettingEndpoints };
