@@ -19,6 +19,9 @@ function createProject(platform) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@gorhom|'),
+    ),
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': ['babel-jest', { caller: { ...babelOptions.caller, supportsReactCompiler: true } }],
