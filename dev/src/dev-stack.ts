@@ -6,6 +6,7 @@ import { startServer } from '@paraph/server/start-server';
 import createPrettyStream from 'pino-pretty';
 
 import type { ServerHandle } from './api-actors';
+import { createFakeNetwork } from './fake-network';
 import { type PreviewSource, startGateway } from './gateway';
 import { waitForJobs } from './job-queue';
 import { startSmtpServer } from './mail/smtp-server';
@@ -26,11 +27,14 @@ export interface DevStackOptions {
   preview?: PreviewSource;
   /** Overrides of the server's configuration. */
   environment?: Record<string, string>;
+  /** Lets users connect real mail, calendar and sign-on servers beside the fakes. */
+  usesDns?: boolean;
   onEmail?(email: Email): void;
 }
 
 export interface DevStack extends ServerHandle {
   previewUrl: string;
+  databaseUrl: string;
   clock: TestClock;
   mailbox: Mailbox;
   /** Resolves when the queued jobs have run, so that their e-mails are in `mailbox`. */
@@ -42,6 +46,7 @@ export interface DevStack extends ServerHandle {
 export async function startDevStack(data: ServerData, options: DevStackOptions = {}): Promise<DevStack> {
   const clock = new TestClock();
   const mailbox = new Mailbox();
+  const network = await createFakeNetwork({ usesDns: options.usesDns });
   const smtpServer = await startSmtpServer((email) => {
     mailbox.addEmail(email);
     options.onEmail?.(email);
@@ -49,22 +54,25 @@ export async function startDevStack(data: ServerData, options: DevStackOptions =
 
   const apiPort = options.apiPort ?? (await findFreePort());
   const baseUrl = buildLoopbackUrl(apiPort);
+  const gateway = await startGateway(baseUrl, options.preview ?? EXPORTED_PREVIEW, options.previewPort);
+  const previewUrl = buildLoopbackUrl(gateway.port);
   const dependencies = createDevDependencies({
     DATABASE_URL: data.databaseUrl,
     STORAGE_DIRECTORY: data.storageDirectory,
     SMTP_URL: buildLoopbackUrl(smtpServer.port, 'smtp'),
     PORT: String(apiPort),
     PUBLIC_URL: baseUrl,
+    SIGN_ON_REDIRECT_URLS: `${previewUrl}/sso`,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     ...options.environment,
   });
   const logger = createLogger(dependencies.configuration.LOG_LEVEL, logStream);
-  const server = await startServer({ ...dependencies, clock, logger });
-  const gateway = await startGateway(baseUrl, options.preview ?? EXPORTED_PREVIEW, options.previewPort);
+  const server = await startServer({ ...dependencies, clock, logger, outbound: network.outbound });
 
   return {
     baseUrl,
-    previewUrl: buildLoopbackUrl(gateway.port),
+    previewUrl,
+    databaseUrl: data.databaseUrl,
     clock,
     mailbox,
     getSignInCode: (email) => mailbox.getLatestCode(email),

@@ -38,6 +38,7 @@ async function main(): Promise<void> {
     previewPort: PORTS.preview,
     preview: { metroUrl: `http://localhost:${previewMetroPort}` },
     environment: { HOST: WILDCARD_HOST, PUBLIC_URL: `http://${lanHost}:${PORTS.api}` },
+    usesDns: true,
     onEmail: printCode,
   });
   const mailPage = await startMailPage(stack.mailbox, PORTS.mail);

@@ -29,6 +29,8 @@ const configurationSchema = z.object({
   TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   WORKSPACE_CREATOR_EMAILS: commaSeparatedListSchema,
+  OUTBOUND_ALLOWED_HOSTS: commaSeparatedListSchema,
+  SIGN_ON_REDIRECT_URLS: commaSeparatedListSchema,
   TIMESTAMP_AUTHORITY_URL: httpUrlSchema.optional(),
 });
 

@@ -6,6 +6,8 @@ import { createFileProcessor } from '#infrastructure/file-processing/file-proces
 import { startJobRunner } from '#infrastructure/jobs/job-runner';
 import { createLogger } from '#infrastructure/logger';
 import { createSmtpMailer } from '#infrastructure/mailer/mailer';
+import { createOutboundPolicy } from '#infrastructure/outbound/outbound-policy';
+import { resolveHostWithDns } from '#infrastructure/outbound/resolve-target';
 import { createDiskFileStorage } from '#infrastructure/storage/disk-file-storage';
 
 import { createServer, type ServerDependencies } from './create-server';
@@ -26,6 +28,10 @@ export function createDependencies(configuration: Configuration, fileWorkerUrl: 
     clock: systemClock,
     pool: createPool(configuration.DATABASE_URL, logger),
     mailer: createSmtpMailer(configuration),
+    outbound: createOutboundPolicy({
+      allowedHosts: configuration.OUTBOUND_ALLOWED_HOSTS,
+      resolveHost: resolveHostWithDns,
+    }),
     fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
     fileProcessor: createFileProcessor(fileWorkerUrl),
   };

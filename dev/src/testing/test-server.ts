@@ -8,6 +8,7 @@ import { runOnce } from 'graphile-worker';
 import { afterAll, afterEach, inject } from 'vitest';
 
 import type { ServerHandle } from '../api-actors';
+import { createFakeNetwork, type FakeNetwork } from '../fake-network';
 import { Mailbox } from '../mailbox';
 import { createTemporaryData, deleteData } from '../server-data';
 import { createDevDependencies } from '../server-dependencies';
@@ -16,6 +17,7 @@ import { TestClock } from './test-clock';
 export interface TestServer extends ServerHandle {
   clock: TestClock;
   mailbox: Mailbox;
+  network: FakeNetwork;
   services: ServiceContext;
   /** Runs every queued job, including those that wait for a retry. No job runs by itself in a test. */
   runJobs(): Promise<void>;
@@ -31,6 +33,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const data = await createTemporaryData({ databaseUrl: inject('templateDatabaseUrl') });
   const clock = new TestClock();
   const mailbox = new Mailbox();
+  const network = await createFakeNetwork();
   const dependencies: ServerDependencies = {
     ...createDevDependencies({
       DATABASE_URL: data.databaseUrl,
@@ -43,6 +46,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     }),
     clock,
     mailer: createMemoryMailer(mailbox),
+    outbound: network.outbound,
     ...options.dependencies,
   };
   const server = createServer(dependencies);
@@ -59,6 +63,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     baseUrl: `http://127.0.0.1:${port}`,
     clock,
     mailbox,
+    network,
     services: server.services,
     getSignInCode: (email) => mailbox.getLatestCode(email),
     async runJobs() {

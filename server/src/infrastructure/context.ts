@@ -7,6 +7,7 @@ import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { FileProcessor } from './file-processing/file-processor';
 import type { Mailer } from './mailer/mailer';
+import type { OutboundPolicy } from './outbound/outbound-policy';
 import type { RateLimiter } from './rate-limiter';
 import type { Realtime } from './realtime/realtime';
 import type { FileStorage } from './storage/file-storage';
@@ -20,6 +21,7 @@ export interface ServiceContext {
   fileStorage: FileStorage;
   logger: Logger;
   mailer: Mailer;
+  outbound: OutboundPolicy;
   rateLimiter: RateLimiter;
   realtime: Realtime;
 }
