@@ -1,4 +1,11 @@
-import { type DocumentKind, type DocumentState, type DocumentSummary, formatMoney } from '@paraph/api-schema';
+import {
+  type DocumentKind,
+  documentKindSchema,
+  type DocumentState,
+  documentStateSchema,
+  type DocumentSummary,
+  formatMoney,
+} from '@paraph/api-schema';
 
 import { joinDetails } from '@/lib/format/text';
 
@@ -22,6 +29,16 @@ export const DOCUMENT_STATE_LABELS: Record<DocumentState, string> = {
   sent: 'Sent',
   archived: 'Archived',
 };
+
+export const DOCUMENT_KIND_OPTIONS = documentKindSchema.options.map((value) => ({
+  value,
+  label: DOCUMENT_KIND_LABELS[value],
+}));
+
+export const DOCUMENT_STATE_OPTIONS = documentStateSchema.options.map((value) => ({
+  value,
+  label: DOCUMENT_STATE_LABELS[value],
+}));
 
 /** "Contract · Mira Kovač", or "€18,420.00 · Mira Kovač" for a document with an amount. */
 export function describeDocument({ kind, amount }: DocumentSummary, ownerName: string): string {
