@@ -15,7 +15,7 @@ export function normalizeSignInCode(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '');
 }
 
-const signInCodeSchema = z
+export const signInCodeSchema = z
   .string(INVALID_CODE_MESSAGE)
   .overwrite(normalizeSignInCode)
   .length(SIGN_IN_CODE_LENGTH, INVALID_CODE_MESSAGE);
