@@ -1,4 +1,5 @@
 import { buildSearchVectorOperation, compareTextsOperation } from '#features/documents/version-text/operations';
+import { inspectSealsOperation, sealPdfOperation } from '#features/signing/pdf/operations';
 import type { FileOperation, FileTask } from '#infrastructure/file-processing/file-operation';
 import { commonFileOperations } from '#infrastructure/file-processing/operations';
 
@@ -7,6 +8,8 @@ const operations: FileOperation<never, unknown>[] = [
   ...commonFileOperations,
   buildSearchVectorOperation,
   compareTextsOperation,
+  sealPdfOperation,
+  inspectSealsOperation,
 ];
 
 export default async function runFileTask({ operationName, input }: FileTask): Promise<unknown> {

@@ -1,0 +1,37 @@
+import sql from 'sql-template-tag';
+
+import type { Queryable } from '#infrastructure/database/database';
+
+export interface VersionKey {
+  documentId: string;
+  versionNumber: number;
+}
+
+/** What e-mails, public pages and certificates say about the version being signed. The sender is the owner. */
+export interface VersionDetails {
+  workspaceName: string;
+  workspaceCountry: string;
+  documentTitle: string;
+  versionNumber: number;
+  attachmentId: string;
+  fileName: string;
+  fileSha256: string;
+  senderId: string;
+  senderName: string;
+  senderEmail: string;
+}
+
+export function getVersionDetails(database: Queryable, key: VersionKey): Promise<VersionDetails> {
+  return database.queryRow(sql`
+    SELECT workspaces.name AS workspace_name, workspaces.country AS workspace_country,
+      documents.title AS document_title, version.number AS version_number,
+      version.attachment_id, attachments.file_name, version.sha256 AS file_sha256, sender.id AS sender_id,
+      sender.display_name AS sender_name, users.email AS sender_email
+    FROM document_versions version
+    JOIN attachments ON attachments.id = version.attachment_id
+    JOIN documents ON documents.id = version.document_id
+    JOIN workspaces ON workspaces.id = documents.workspace_id
+    JOIN members sender ON sender.id = documents.owner_id
+    JOIN users ON users.id = sender.user_id
+    WHERE version.document_id = ${key.documentId} AND version.number = ${key.versionNumber}`);
+}
