@@ -47,6 +47,8 @@ const searchResultSchema = z.discriminatedUnion('type', [
     updatedAt: timestampSchema,
     /** The query matched the text of the file, and not the title or the registration number alone. */
     isContentMatch: z.boolean(),
+    /** The first passage that matched. Null when it is far into a long file, or the title alone matched. */
+    contentExcerpt: highlightedTextSchema.nullable(),
   }),
   messageResultSchema.extend({ type: z.literal('message') }),
   messageResultSchema.extend({ type: z.literal('file'), attachment: attachmentSchema }),

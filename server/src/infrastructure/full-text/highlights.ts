@@ -1,7 +1,7 @@
 import type { HighlightedText, TextRange } from '@paraph/api-schema';
 
 import type { SearchQuery } from './search-query';
-import { convertToLexeme, splitCharacters, type Token, tokenizeText } from './tokenizer';
+import { convertToLexeme, foldText, splitCharacters, type Token, tokenizeText } from './tokenizer';
 
 const EXCERPT_LENGTH = 160;
 /** Short enough that the first match is on the first line of a phone's row. */
@@ -33,6 +33,17 @@ export function createExcerpt(text: string, query: SearchQuery): HighlightedText
 
   const excerpt = [start > 0 ? '…' : '', line.slice(start, end).trimEnd(), end < line.length ? '…' : ''].join('');
   return highlightText(excerpt, query);
+}
+
+/** `createExcerpt` for a long text, or null without a match. It tokenizes only the lines that contain a term. */
+export function findExcerpt(text: string, query: SearchQuery): HighlightedText | null {
+  const lines = text.split(/\n+/);
+  const lineIndex = lines.findIndex((line) => {
+    const foldedLine = foldText(line);
+    return query.terms.some((term) => foldedLine.includes(term)) && highlightText(line, query).highlights.length > 0;
+  });
+  // A PDF breaks lines inside a sentence, so the excerpt continues on the next one.
+  return lineIndex === -1 ? null : createExcerpt(lines.slice(lineIndex, lineIndex + 2).join(' '), query);
 }
 
 /** A lexeme can be longer or shorter than its source: "ß" becomes "ss", and a combining accent disappears. */

@@ -28,6 +28,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
 };
+const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 export interface Token {
   lexeme: string;
@@ -36,11 +37,15 @@ export interface Token {
   start: number;
 }
 
-/** Removes letter case, accents and width. The result has only letters, digits and marks, so it needs no escaping. */
+/** Removes letter case, accents and width. */
+export function foldText(text: string): string {
+  const baseText = text.normalize('NFKD').toLowerCase().replace(OPTIONAL_MARK_PATTERN, '').normalize('NFC');
+  return baseText.replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+/** The result has only letters, digits and marks, so it needs no escaping. */
 export function convertToLexeme(word: string): string {
-  const baseText = word.normalize('NFKD').toLowerCase().replace(OPTIONAL_MARK_PATTERN, '');
-  const letters = [...baseText.replace(NON_WORD_PATTERN, '').normalize('NFC')].slice(0, MAX_LEXEME_LENGTH);
-  return letters.map((letter) => LETTER_REPLACEMENTS[letter] ?? letter).join('');
+  return [...foldText(word).replace(NON_WORD_PATTERN, '')].slice(0, MAX_LEXEME_LENGTH).join('');
 }
 
 export function splitCharacters(text: string): string[] {

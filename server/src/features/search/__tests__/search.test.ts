@@ -1,6 +1,8 @@
 import type { RequestInput } from '@paraph/api-schema';
 import { addMember, createWorkspace, type MemberActor, uploadFile } from '@paraph/dev/api-actors';
 import { createGroup, sendFile, sendMessage, sendReply } from '@paraph/dev/chat-actors';
+import { createDraft } from '@paraph/dev/document-actors';
+import { createDocx } from '@paraph/dev/fixtures/office';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { describe, expect, it } from 'vitest';
@@ -30,6 +32,20 @@ describe('matching', async () => {
     ['nothing for punctuation alone', "&|!'", []],
   ])('finds %s', async (_description, query, expectedTexts) => {
     expect(await searchExcerpts(author, { query, type: 'message' })).toEqual(expectedTexts);
+  });
+
+  it.each([
+    ['TER pay', ['Pay', 'ter']],
+    ['cafe zur', ['Café', 'Zür']],
+    ['догов', ['ДОГОВ']],
+    ['契約書', ['契約書']],
+  ])('highlights the source text of %s', async (query, expectedTexts) => {
+    const { items } = await author.api.search({ query, type: 'message' });
+
+    const highlightedTexts = items.flatMap(({ excerpt }) =>
+      excerpt.highlights.map(({ start, end }) => excerpt.text.slice(start, end)),
+    );
+    expect(highlightedTexts).toEqual(expectedTexts);
   });
 });
 
@@ -78,6 +94,29 @@ describe('message search', () => {
     await author.api.deleteMessage({ messageId: message.id });
 
     expect(await searchExcerpts(author, { query: 'offer' })).toEqual([]);
+  });
+});
+
+describe('document search', async () => {
+  const owner = await createWorkspace(server);
+  const content = createDocx(['Quay warehouse rules', 'The Żywiec house gives a warranty.']);
+  await createDraft(owner, { title: 'Supply agreement', fileName: 'agreement.docx', content });
+  await server.runJobs();
+
+  it('returns the passage in which a word of the content begins with the query', async () => {
+    expect((await owner.api.search({ query: 'house' })).items).toMatchObject([
+      { contentExcerpt: { text: 'The Żywiec house gives a warranty.', highlights: [{ start: 11, end: 16 }] } },
+    ]);
+  });
+
+  it('matches one term in the title and another in the content', async () => {
+    expect(await searchExcerpts(owner, { query: 'supply zywiec' })).toEqual(['Supply agreement']);
+  });
+
+  it('returns no passage when the title alone matches', async () => {
+    expect((await owner.api.search({ query: 'supply' })).items).toMatchObject([
+      { isContentMatch: false, contentExcerpt: null },
+    ]);
   });
 });
 
