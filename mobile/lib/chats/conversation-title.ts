@@ -1,14 +1,6 @@
-import { type ConversationSummary, MAX_GROUP_TITLE_LENGTH } from '@paraph/api-schema';
+import { MAX_GROUP_TITLE_LENGTH } from '@paraph/api-schema';
 
 const MAX_SUGGESTED_NAMES = 3;
-
-/** A group's title, or the name of the other person in a direct chat. */
-export function getConversationTitle(
-  { title, peerMemberId }: Pick<ConversationSummary, 'title' | 'peerMemberId'>,
-  getMemberName: (memberId: string) => string,
-): string {
-  return peerMemberId ? getMemberName(peerMemberId) : (title ?? '');
-}
 
 export function getFirstName(displayName: string): string {
   return displayName.split(' ')[0] ?? displayName;

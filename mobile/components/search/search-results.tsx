@@ -1,0 +1,53 @@
+import { MAX_SEARCH_QUERY_LENGTH, type SearchType } from '@paraph/api-schema';
+import type { ReactNode } from 'react';
+
+import { ItemList } from '@/components/ui/item-list';
+import { Row, ROW_INSETS } from '@/components/ui/row';
+import { useApiList } from '@/hooks/use-api';
+import { buildSearchListItems, SEARCH_TYPE_LABELS, type SearchListItem } from '@/lib/search/search-list';
+
+import { SearchMessage } from './search-message';
+import { SearchResultRow } from './search-result-row';
+
+const PAGE_SIZE = 20;
+const OVERVIEW_RESULT_COUNT = 3;
+
+interface SearchResultsProps {
+  query: string;
+  /** Without it, the first results of every type are shown. */
+  type?: SearchType;
+  conversationId?: string;
+  onSelectType: (type: SearchType) => void;
+}
+
+export function SearchResults({ query, type, conversationId, onSelectType }: SearchResultsProps): ReactNode {
+  const input = { query: query.slice(0, MAX_SEARCH_QUERY_LENGTH), type, conversationId };
+  const limit = type ? PAGE_SIZE : OVERVIEW_RESULT_COUNT + 1;
+  const results = useApiList('search', { ...input, limit }, { isTransient: true });
+
+  function renderItem({ type: itemType, result }: SearchListItem): ReactNode {
+    if (result) return <SearchResultRow result={result} />;
+    const title = `Show all ${SEARCH_TYPE_LABELS[itemType].toLowerCase()}`;
+    return <Row title={title} color="primary" hasChevron onPress={() => onSelectType(itemType)} />;
+  }
+
+  return (
+    <ItemList
+      query={{
+        ...results,
+        data: results.data && buildSearchListItems(results.data, type ? Infinity : OVERVIEW_RESULT_COUNT),
+      }}
+      getSectionTitle={type ? undefined : (item) => SEARCH_TYPE_LABELS[item.type]}
+      separatorInset={ROW_INSETS.tile}
+      renderItem={renderItem}
+      emptyState={
+        <SearchMessage
+          icon="search-off"
+          tone="neutral"
+          title="No results"
+          description="Check the spelling, or try fewer words."
+        />
+      }
+    />
+  );
+}
