@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NavigationTheme } from '@/components/app/navigation-theme';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useSessionState } from '@/hooks/use-app-services';
+import { useNotificationCenter } from '@/hooks/use-notification-center';
 import { usePendingLinkWorkspace } from '@/hooks/use-pending-link';
 import { getCurrentMembership } from '@/lib/session/session';
 
@@ -15,6 +16,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/app/crash-screen';
 
 export default function RootLayout(): ReactNode {
   const sessionState = useSessionState();
+  useNotificationCenter();
   usePendingLinkWorkspace();
   if (sessionState.status === 'restoring') return null;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { documentSummarySchema } from './documents';
 import { defineEndpoint } from '../core/endpoint';
-import { emptySchema } from '../core/fields';
+import { timeZoneSchema } from '../core/fields';
 
 export const INBOX_PREVIEW_SIZE = 3;
 
@@ -14,6 +14,7 @@ const inboxSchema = z.object({
   pendingApprovals: documentPreviewSchema,
   returnedDocuments: documentPreviewSchema,
   unreadChatCount: z.int(),
+  unreadNotificationCount: z.int(),
 });
 export type Inbox = z.infer<typeof inboxSchema>;
 
@@ -23,8 +24,8 @@ export const inboxEndpoints = {
     path: '/inbox',
     summary: 'Get everything that waits for the caller',
     access: 'member',
-    input: emptySchema,
+    input: z.object({ timeZone: timeZoneSchema.default('UTC') }),
     output: inboxSchema,
-    recordTypes: ['document', 'conversation', 'message'],
+    recordTypes: ['document', 'conversation', 'message', 'notification'],
   }),
 };

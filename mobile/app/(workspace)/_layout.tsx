@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { WorkspaceProvider } from '@/components/app/workspace-provider';
+import { NotificationListener } from '@/components/notifications/notification-listener';
 import { useSessionState } from '@/hooks/use-app-services';
 import { usePendingLinkScreen } from '@/hooks/use-pending-link';
 import { getCurrentMembership } from '@/lib/session/session';
@@ -28,6 +29,7 @@ function WorkspaceStack(): ReactNode {
   return (
     <BottomSheetModalProvider>
       <Stack screenOptions={{ headerShown: false }} />
+      <NotificationListener />
     </BottomSheetModalProvider>
   );
 }

@@ -12,6 +12,7 @@ import { ProfileRow } from './profile-row';
 import { SignOutRow } from './sign-out-row';
 
 export function SettingsMenu(): ReactNode {
+  const isStaff = useHasAccess('staff');
   const isAdmin = useHasAccess('admin');
   return (
     <ScrollContent>
@@ -19,11 +20,25 @@ export function SettingsMenu(): ReactNode {
         <ProfileRow />
       </RowGroup>
       <RowGroup title="Account" separatorInset={ROW_INSETS.icon}>
+        <Row icon="notifications" title="Notifications" onPress={() => router.push('/settings/notifications')} />
         <Row icon="domain" title="Workspaces" onPress={() => router.push('/workspaces')} />
       </RowGroup>
+      {isStaff && (
+        <RowGroup title="Work" separatorInset={ROW_INSETS.icon}>
+          <Row icon="mail" title="Mailbox" onPress={() => router.push('/settings/mailbox')} />
+          <Row icon="event" title="Calendar" onPress={() => router.push('/settings/calendar')} />
+          <Row icon="swap-horiz" title="Delegate while away" onPress={() => router.push('/settings/delegation')} />
+        </RowGroup>
+      )}
       {isAdmin && (
         <RowGroup title="Admin" separatorInset={ROW_INSETS.icon}>
           <Row icon="group" title="Members" onPress={() => router.push('/settings/members')} />
+          <Row
+            icon="alt-route"
+            title="Approval templates"
+            onPress={() => router.push('/settings/approval-templates')}
+          />
+          <Row icon="vpn-key" title="Company sign-on" onPress={() => router.push('/settings/sign-on')} />
         </RowGroup>
       )}
       <RowGroup>

@@ -9,8 +9,10 @@ import { Row, ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import type { Tone } from '@/constants/theme';
+import { useHasAccess } from '@/hooks/use-workspace';
 
 export default function MoreScreen(): ReactNode {
+  const isManager = useHasAccess('manager');
   return (
     <Screen>
       <TabHeader title="More" />
@@ -19,6 +21,13 @@ export default function MoreScreen(): ReactNode {
           <ProfileRow />
         </RowGroup>
         <RowGroup separatorInset={ROW_INSETS.tile}>
+          <DestinationRow href="/documents" icon="description" tone="info" title="Documents" />
+          <DestinationRow href="/tasks" icon="task-alt" tone="success" title="Tasks" />
+          <DestinationRow href="/mail" icon="mail" tone="primary" title="Mail" />
+          <DestinationRow href="/calendar" icon="event" tone="agent" title="Calendar" />
+          {isManager && <DestinationRow href="/tracker" icon="insights" tone="warning" title="Work Tracker" />}
+        </RowGroup>
+        <RowGroup>
           <DestinationRow href="/settings" icon="settings" tone="neutral" title="Settings" />
         </RowGroup>
       </ScrollContent>

@@ -1,0 +1,11 @@
+import type { Inbox } from '@paraph/api-schema';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { getTimeZone } from '@/lib/format/time-zone';
+
+import { useApiQuery } from './use-api';
+
+/** The Inbox, the tab badges and the bell share this query. */
+export function useInbox(): UseQueryResult<Inbox> {
+  return useApiQuery('getInbox', { timeZone: getTimeZone() });
+}
