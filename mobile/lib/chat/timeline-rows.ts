@@ -1,5 +1,5 @@
 import type { Message } from '@paraph/api-schema';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { OutboxEntry } from './outbox-entry';
 import type { Timeline } from './timeline';

@@ -1,0 +1,123 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+
+import { useChatEngine } from '@/hooks/use-chat';
+import { usePageLoader } from '@/hooks/use-page-loader';
+import { useReadMarking } from '@/hooks/use-read-marking';
+import type { TimelineState } from '@/hooks/use-timeline';
+import { findInitialRowIndex, type TimelineRow } from '@/lib/chat/timeline-rows';
+
+import { JumpButton } from './jump-button';
+import { PageIndicator } from './page-indicator';
+import { RowHighlight } from './row-highlight';
+import { TimelineRowView } from './timeline-row-view';
+
+/** Within this fraction of the list's height from its end, the list follows new messages and the keyboard. */
+const FOLLOW_THRESHOLD = 0.3;
+/** The next page is requested this many list heights before an edge. */
+const PAGING_THRESHOLD = 2;
+const CONTENT_STYLE = { paddingBottom: 6 };
+
+export interface MessageListHandle {
+  scrollToLatest(): void;
+}
+
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  timelineState: TimelineState;
+  rows: TimelineRow[];
+}
+
+export function MessageList({ ref, timelineState, rows }: MessageListProps): ReactNode {
+  const { address, timeline, error, refetch, clearAnchor } = timelineState;
+  const { timelines } = useChatEngine();
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const [initialRowIndex] = useState(() => findInitialRowIndex(rows, address.anchorId));
+  const [highlightedId, setHighlightedId] = useState(address.anchorId);
+  const [isNearEnd, setIsNearEnd] = useState(true);
+  const [lastVisibleSequenceNumber, setLastVisibleSequenceNumber] = useState(0);
+  const olderPage = usePageLoader(() => timelines.loadOlderMessages(address));
+  const newerPage = usePageLoader(() => timelines.loadNewerMessages(address));
+  const hasLayoutRef = useRef(false);
+  const hasNewer = timeline?.hasNewer ?? false;
+  const isAtLatest = isNearEnd && !hasNewer;
+
+  function scrollToLatest(): void {
+    if (hasNewer) clearAnchor();
+    else listRef.current?.scrollToEnd({ animated: true });
+  }
+
+  useReadMarking(address, lastVisibleSequenceNumber);
+  useImperativeHandle(ref, () => ({ scrollToLatest }));
+
+  /** Keeps the last message in view while the keyboard or a growing composer shrinks the list. */
+  function handleLayout(): void {
+    if (hasLayoutRef.current && isAtLatest) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    hasLayoutRef.current = true;
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsNearEnd(distanceFromEnd <= FOLLOW_THRESHOLD * layoutMeasurement.height);
+  }
+
+  function handleViewableRows({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }): void {
+    const sequenceNumbers = viewableItems.map(({ item }) =>
+      item?.type === 'message' ? item.message.sequenceNumber : 0,
+    );
+    setLastVisibleSequenceNumber((previous) => Math.max(previous, ...sequenceNumbers));
+  }
+
+  function clearHighlight(): void {
+    setHighlightedId(null);
+  }
+
+  function renderRow({ item: row }: { item: TimelineRow }): ReactElement {
+    const isHighlighted = row.type === 'message' && row.message.id === highlightedId;
+    return (
+      <>
+        {isHighlighted && <RowHighlight onEnd={clearHighlight} />}
+        <TimelineRowView row={row} />
+      </>
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!timeline) return <PageIndicator hasFailed={Boolean(error)} onRetry={refetch} />;
+    return hasNewer ? <PageIndicator hasFailed={newerPage.hasFailed} onRetry={newerPage.retryLoading} /> : null;
+  }
+
+  return (
+    <View className="flex-1" onLayout={handleLayout}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.type}
+        initialScrollIndex={initialRowIndex}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
+        }}
+        ListHeaderComponent={
+          timeline?.hasOlder ? <PageIndicator hasFailed={olderPage.hasFailed} onRetry={olderPage.retryLoading} /> : null
+        }
+        ListFooterComponent={renderFooter()}
+        onStartReached={olderPage.loadPage}
+        onStartReachedThreshold={PAGING_THRESHOLD}
+        onEndReached={hasNewer ? newerPage.loadPage : undefined}
+        onEndReachedThreshold={PAGING_THRESHOLD}
+        onScroll={handleScroll}
+        onViewableItemsChanged={handleViewableRows}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isAtLatest && <JumpButton address={address} onPress={scrollToLatest} />}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Member } from '@paraph/api-schema';
+import { useState } from 'react';
+import type { TextInputSelectionChangeEvent } from 'react-native';
+
+import { findMentionQuery, insertMention, suggestMentions } from '@/lib/chat/mention-query';
+
+import { useMemberDirectory } from './use-members';
+import { useCurrentMember } from './use-workspace';
+
+export interface MentionPickerState {
+  suggestions: Member[];
+  selectSuggestion: (member: Member) => void;
+  handleSelectionChange: (event: TextInputSelectionChangeEvent) => void;
+}
+
+/** Suggests those of `memberIds` whose name is being typed after an "@" at the cursor. */
+export function useMentionPicker(
+  memberIds: string[],
+  text: string,
+  setText: (text: string) => void,
+): MentionPickerState {
+  const directory = useMemberDirectory();
+  const currentMember = useCurrentMember();
+  // Null stands for the end of the text, until the field reports its cursor.
+  const [cursorIndex, setCursorIndex] = useState<number | null>(null);
+  const otherMemberIds = new Set(memberIds.filter((memberId) => memberId !== currentMember.id));
+  const members = [...directory.values()].filter(({ id }) => otherMemberIds.has(id));
+  const query = findMentionQuery(text, cursorIndex ?? text.length);
+
+  return {
+    suggestions: query ? suggestMentions(query, members) : [],
+    selectSuggestion(member) {
+      if (query) setText(insertMention(text, query, member));
+      setCursorIndex(null);
+    },
+    handleSelectionChange: ({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end),
+  };
+}
