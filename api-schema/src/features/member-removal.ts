@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../core/endpoint';
 import { emptySchema, idSchema } from '../core/fields';
 
-const memberWorkloadSchema = z.object({ documentCount: z.int(), approvalStepCount: z.int() });
+const memberWorkloadSchema = z.object({ documentCount: z.int(), approvalStepCount: z.int(), openTaskCount: z.int() });
 export type MemberWorkload = z.infer<typeof memberWorkloadSchema>;
 
 export const memberRemovalEndpoints = {
@@ -14,7 +14,7 @@ export const memberRemovalEndpoints = {
     access: 'admin',
     input: z.object({ memberId: idSchema }),
     output: memberWorkloadSchema,
-    recordTypes: ['document'],
+    recordTypes: ['document', 'task'],
   }),
   removeMember: defineEndpoint({
     method: 'POST',
@@ -23,6 +23,6 @@ export const memberRemovalEndpoints = {
     access: 'admin',
     input: z.object({ memberId: idSchema, successorId: idSchema.optional() }),
     output: emptySchema,
-    recordTypes: ['member', 'conversation', 'document'],
+    recordTypes: ['member', 'conversation', 'document', 'task'],
   }),
 };

@@ -58,10 +58,11 @@ export function MemberRemoval({ member }: { member: Member }): ReactNode {
   );
 }
 
-function describeWorkload({ documentCount, approvalStepCount }: MemberWorkload): string {
+function describeWorkload({ documentCount, approvalStepCount, openTaskCount }: MemberWorkload): string {
   const description = joinDetails(
     documentCount > 0 && formatCount(documentCount, 'document'),
     approvalStepCount > 0 && formatCount(approvalStepCount, 'approval step'),
+    openTaskCount > 0 && formatCount(openTaskCount, 'open task'),
   );
   return description || 'They have nothing to hand over.';
 }

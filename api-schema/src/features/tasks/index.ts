@@ -1,1 +1,3 @@
-export const taskEndpoints = {};
+export * from './endpoints';
+export * from './message-text';
+export * from './task';
