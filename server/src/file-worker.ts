@@ -1,3 +1,4 @@
+import { buildCalendarSnapshotOperation } from '#features/calendar/operations';
 import { buildSearchVectorOperation, compareTextsOperation } from '#features/documents/version-text/operations';
 import { inspectSealsOperation, sealPdfOperation } from '#features/signing/pdf/operations';
 import type { FileOperation, FileTask } from '#infrastructure/file-processing/file-operation';
@@ -6,6 +7,7 @@ import { commonFileOperations } from '#infrastructure/file-processing/operations
 /** Every operation that `FileProcessor.runOperation` accepts. */
 const operations: FileOperation<never, unknown>[] = [
   ...commonFileOperations,
+  buildCalendarSnapshotOperation,
   buildSearchVectorOperation,
   compareTextsOperation,
   sealPdfOperation,

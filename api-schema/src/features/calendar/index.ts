@@ -1,1 +1,7 @@
-export const calendarEndpoints = {};
+import { calendarConnectionEndpoints } from './connections';
+import { calendarEventEndpoints } from './events';
+
+export * from './connections';
+export * from './events';
+
+export const calendarEndpoints = { ...calendarConnectionEndpoints, ...calendarEventEndpoints };

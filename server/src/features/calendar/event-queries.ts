@@ -1,0 +1,81 @@
+import {
+  ApiError,
+  type CalendarEvent,
+  type CalendarEventDetails,
+  type Input,
+  MAX_LISTED_EVENTS,
+  type Output,
+} from '@paraph/api-schema';
+import { DateTime } from 'luxon';
+import sql, { type Sql } from 'sql-template-tag';
+
+import type { MemberContext } from '#infrastructure/context';
+
+type ReadContext = Pick<MemberContext, 'database' | 'member'>;
+type EventRow<TEvent> = Omit<TEvent, 'firstDay' | 'lastDay'>;
+
+const DATE_FORMAT = 'yyyy-MM-dd';
+
+const EVENT_COLUMNS = sql`
+  occurrence.id, title, starts_at AS start, ends_at AS "end", is_all_day, location, join_url, recurrence`;
+
+function selectOwnEvents(memberId: string, columns: Sql): Sql {
+  return sql`
+    SELECT ${columns}
+    FROM calendar_occurrences occurrence
+    JOIN calendar_event_contents USING (connection_id, content_index)
+    JOIN calendar_connections connection ON connection.id = connection_id
+    WHERE connection.member_id = ${memberId}`;
+}
+
+/** Reads only the cache. A member without a calendar, such as a partner, has no events. */
+export async function listCalendarEvents(
+  { database, member }: ReadContext,
+  input: Input<'listCalendarEvents'>,
+): Promise<Output<'listCalendarEvents'>> {
+  const rows = await database.queryRows<EventRow<CalendarEvent>>(sql`
+    ${selectOwnEvents(member.id, EVENT_COLUMNS)}
+      AND ((is_all_day AND ${buildOverlapCondition({ ...input, timeZone: 'UTC' })})
+        OR (NOT is_all_day AND ${buildOverlapCondition(input)}))
+    ORDER BY starts_at, ends_at, title, occurrence.id
+    LIMIT ${MAX_LISTED_EVENTS + 1}`);
+  const events = rows
+    .slice(0, MAX_LISTED_EVENTS)
+    .map((row) => ({ ...row, ...localizeTimes(row, input.timeZone) }))
+    .sort((left, right) => Date.parse(left.start) - Date.parse(right.start));
+  return { events, isTruncated: rows.length > MAX_LISTED_EVENTS };
+}
+
+export async function getCalendarEvent(
+  { database, member }: ReadContext,
+  { eventId, timeZone }: Input<'getCalendarEvent'>,
+): Promise<CalendarEventDetails> {
+  const columns = sql`${EVENT_COLUMNS}, description, attendees, attendee_count, connection.name AS calendar_name`;
+  const row = await database.queryOptionalRow<EventRow<CalendarEventDetails>>(sql`
+    ${selectOwnEvents(member.id, columns)} AND occurrence.id = ${eventId}`);
+  if (!row) throw new ApiError('not_found', 'This event was cancelled or is no longer in your calendar.');
+  return { ...row, ...localizeTimes(row, timeZone) };
+}
+
+/** An event without duration belongs to the day on which it starts. */
+function buildOverlapCondition({ firstDay, lastDay, timeZone: zone }: Input<'listCalendarEvents'>): Sql {
+  const start = DateTime.fromISO(firstDay, { zone }).toJSDate();
+  const end = DateTime.fromISO(lastDay, { zone }).endOf('day').toJSDate();
+  return sql`starts_at <= ${end} AND (ends_at > ${start} OR starts_at = ${start})`;
+}
+
+function localizeTimes(
+  row: EventRow<CalendarEvent>,
+  timeZone: string,
+): Pick<CalendarEvent, 'start' | 'end' | 'firstDay' | 'lastDay'> {
+  const localizeTime = (timestamp: string): DateTime =>
+    DateTime.fromISO(timestamp, { zone: 'UTC' }).setZone(timeZone, { keepLocalTime: row.isAllDay });
+  const start = localizeTime(row.start);
+  const end = localizeTime(row.end);
+  return {
+    start: start.toJSDate().toISOString(),
+    end: end.toJSDate().toISOString(),
+    firstDay: start.toFormat(DATE_FORMAT),
+    lastDay: (end > start ? end.minus({ milliseconds: 1 }) : start).toFormat(DATE_FORMAT),
+  };
+}
