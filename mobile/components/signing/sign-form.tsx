@@ -1,0 +1,47 @@
+import { endpoints, formatFingerprint, getCountryName, type Signature, signatureMarkSchema } from '@paraph/api-schema';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { SubmitButton } from '@/components/ui/form-screen';
+import { playSuccessHaptic } from '@/components/ui/haptics';
+import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { useApiMutation } from '@/hooks/use-api';
+import { useValidatedForm } from '@/hooks/use-validated-form';
+import { joinDetails } from '@/lib/format/text';
+import { showToast } from '@/stores/toast-store';
+
+import { ConsentField } from './consent-field';
+import { SignatureMarkField } from './signature-mark-field';
+
+export function SignForm({ signature, onSuccess }: { signature: Signature; onSuccess: () => void }): ReactNode {
+  const signDocument = useApiMutation('signDocument');
+  const form = useValidatedForm({
+    schema: endpoints.signDocument.input,
+    defaultValues: { signatureId: signature.id, mark: { type: 'drawn', strokes: [] } },
+    async onSubmit(values) {
+      await signDocument(values);
+      playSuccessHaptic();
+      showToast(`You signed version ${signature.versionNumber}`);
+      onSuccess();
+    },
+  });
+  const mark = useController({ control: form.control, name: 'mark' });
+  const consent = useController({ control: form.control, name: 'hasConsented' });
+  // The form nests this message under `strokes` or `text`, depending on the type of the mark.
+  const markError = mark.fieldState.invalid ? signatureMarkSchema.safeParse(mark.field.value).error : undefined;
+
+  return (
+    <>
+      <RowGroup>
+        <Row title="Signing as" value={joinDetails(signature.signerName, getCountryName(signature.signerCountry))} />
+        <Row title="File fingerprint" value={formatFingerprint(signature.fileSha256)} />
+      </RowGroup>
+      <SignatureMarkField mark={mark.field.value} signerName={signature.signerName} onChange={mark.field.onChange} />
+      <ConsentField isChecked={Boolean(consent.field.value)} onChange={consent.field.onChange} />
+      <Notice tone="danger" message={markError?.issues[0]?.message ?? consent.fieldState.error?.message} />
+      <SubmitButton form={form} label="Sign document" icon="draw" />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ConnectionHint } from '@/components/ui/notice';
+import { ScreenFooter } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
+import { useOwnSignatureRequest } from '@/hooks/use-own-signature-request';
+import { useIsOnline } from '@/stores/connection-store';
+
+import { DeclineForm } from './decline-form';
+import { SignForm } from './sign-form';
+
+/** Sign and Decline for the version that the screen shows. */
+export function SignerFooter({ documentId, versionNumber }: { documentId: string; versionNumber: number }): ReactNode {
+  const signature = useOwnSignatureRequest(documentId, versionNumber);
+  const isDisabled = !useIsOnline() || !signature;
+  const [openSheet, setOpenSheet] = useState<'sign' | 'decline'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  return (
+    <>
+      <ScreenFooter>
+        <View className="flex-row gap-2">
+          <Button
+            label="Decline"
+            variant="secondary"
+            isDisabled={isDisabled}
+            onPress={() => setOpenSheet('decline')}
+            className="flex-1"
+          />
+          <Button
+            label="Sign"
+            icon="draw"
+            isDisabled={isDisabled}
+            onPress={() => setOpenSheet('sign')}
+            className="flex-1"
+          />
+        </View>
+        <ConnectionHint />
+      </ScreenFooter>
+      <Sheet isOpen={openSheet === 'sign'} onClose={closeSheet} title={`Sign version ${versionNumber}`}>
+        {signature && <SignForm key={signature.id} signature={signature} onSuccess={closeSheet} />}
+      </Sheet>
+      <Sheet
+        isOpen={openSheet === 'decline'}
+        onClose={closeSheet}
+        title="Decline to sign?"
+        description="This ends the request for every signer, and can’t be undone."
+      >
+        {signature && <DeclineForm key={signature.id} signatureId={signature.id} onSuccess={closeSheet} />}
+      </Sheet>
+    </>
+  );
+}
