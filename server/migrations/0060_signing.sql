@@ -100,4 +100,6 @@ CREATE OR REPLACE VIEW readable_attachments AS
   UNION ALL
   SELECT * FROM document_attachment_readers
   UNION ALL
+  SELECT * FROM task_attachment_readers
+  UNION ALL
   SELECT * FROM sealed_copy_attachment_readers;
