@@ -47,8 +47,9 @@ export async function sealPdf(input: SealPdfInput): Promise<SealPdfOutput> {
   });
   pdf.addAttachment(embeddedFileName, original.content, { description: evidence.fileName, overwrite: true });
   embedEvidence(pdf, input);
-  // `sign` would embed whole fonts, so the pages are saved first and the seal is an update of its own.
-  const unsealedContent = await pdf.save({ incremental: true, subsetFonts: true });
+  // `sign` would embed whole fonts, so the pages are saved first. The save is not incremental, because strict
+  // validators reject a signature in a file with the hybrid cross-reference table that Word writes.
+  const unsealedContent = await pdf.save({ subsetFonts: true });
   return { content: await applySeal(unsealedContent, input), hasOriginalPages };
 }
 
