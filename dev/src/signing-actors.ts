@@ -1,4 +1,5 @@
 import {
+  type CountryCode,
   createApiClient,
   type DocumentSummary,
   type RequestInput,
@@ -12,13 +13,17 @@ import {
 import { generateEmail, type MemberActor } from './api-actors';
 import type { Mailbox } from './mailbox';
 
-export interface MailingServer {
+interface MailingServer {
   baseUrl: string;
   mailbox: Mailbox;
 }
 
 export function createCounterparty(fields: Partial<SignerInput> = {}): SignerInput {
   return { name: 'Jonas Brandt', email: generateEmail(), country: 'DE', ...fields };
+}
+
+export function createMemberSigner({ displayName, email }: MemberActor, country: CountryCode): SignerInput {
+  return { name: displayName, email, country };
 }
 
 /** Returns the new requests in the order of `people`. A member signs from the Netherlands. */
@@ -28,9 +33,7 @@ export async function requestSignatures<const TPeople extends (MemberActor | Sig
   people: TPeople,
   options: Partial<RequestInput<'requestSignatures'>> = {},
 ): Promise<{ [TIndex in keyof TPeople]: Signature }> {
-  const signers = people.map((person): SignerInput =>
-    'api' in person ? { name: person.displayName, email: person.email, country: 'NL' } : person,
-  );
+  const signers = people.map((person): SignerInput => ('api' in person ? createMemberSigner(person, 'NL') : person));
   const { signatures } = await owner.api.requestSignatures({
     documentId: document.id,
     versionNumber: document.currentVersion,
@@ -72,6 +75,11 @@ export async function signWithLink(
 ): Promise<void> {
   const credentials = await getLinkCredentials(server, signature);
   await createApiClient({ baseUrl: server.baseUrl }).signDocument({ ...credentials, mark, hasConsented: true });
+}
+
+export async function declineWithLink(server: MailingServer, signature: Signature, comment?: string): Promise<void> {
+  const credentials = await getLinkCredentials(server, signature);
+  await createApiClient({ baseUrl: server.baseUrl }).declineSignature({ ...credentials, comment });
 }
 
 export async function signInApp(signer: MemberActor, signature: Signature, mark = createDrawnMark()): Promise<void> {

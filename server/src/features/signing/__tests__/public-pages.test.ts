@@ -1,8 +1,7 @@
-import { createApiClient } from '@paraph/api-schema';
 import { addVersion, getHistory } from '@paraph/dev/document-actors';
 import { createDocx } from '@paraph/dev/fixtures/office';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
-import { getLinkCredentials, getSigningUrl, signWithLink } from '@paraph/dev/signing-actors';
+import { declineWithLink, getSigningUrl, signWithLink } from '@paraph/dev/signing-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
@@ -22,10 +21,6 @@ const server = await startTestServer();
 
 type Contract = Awaited<ReturnType<typeof createContractInSigning>>;
 
-async function declineWithLink({ signature }: Contract): Promise<void> {
-  await createApiClient({ baseUrl: server.baseUrl }).declineSignature(await getLinkCredentials(server, signature));
-}
-
 describe('GET /sign/:token', () => {
   it('shows every page as an image', async () => {
     const { signerEmail } = await createContractInSigning(server, { content: await createPdf('One', 'Two') });
@@ -42,6 +37,14 @@ describe('GET /sign/:token', () => {
     const { signerEmail } = await createContractInSigning(server, file);
 
     expect(await fetchText(getSigningUrl(server, signerEmail))).toContain('Payment is due in 30 days.');
+  });
+
+  it('allows resources from its own origin only', async () => {
+    const { signerEmail } = await createContractInSigning(server);
+
+    const { headers } = await fetch(getSigningUrl(server, signerEmail));
+
+    expect(headers.get('Content-Security-Policy')).toMatch(/^default-src 'self';/);
   });
 
   it('escapes the title', async () => {
@@ -68,7 +71,7 @@ describe('GET /sign/:token', () => {
 
   it.each<[string, (contract: Contract) => unknown]>([
     ['You have signed', ({ signature }) => signWithLink(server, signature)],
-    ['You declined to sign', declineWithLink],
+    ['You declined to sign', ({ signature }) => declineWithLink(server, signature)],
     ['This request has expired', () => server.clock.advanceTime(14 * DAY_MS)],
     ['There is a newer version', ({ owner, document }) => addVersion(owner, document)],
     ['This request was cancelled', ({ owner, documentId }) => owner.api.cancelSigning({ documentId })],

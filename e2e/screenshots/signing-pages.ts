@@ -1,0 +1,106 @@
+import type { Signature, SignerInput } from '@paraph/api-schema';
+import type { DemoCompany } from '@paraph/dev/demo/company';
+import { DEALER_AGREEMENT } from '@paraph/dev/demo/signature-contracts';
+import { createApprovedContract } from '@paraph/dev/demo/signatures';
+import { addVersion } from '@paraph/dev/document-actors';
+import { declineWithLink, getSigningUrl, requestSignatures, signWithLink } from '@paraph/dev/signing-actors';
+import type { Page } from '@playwright/test';
+
+import { captureScreen, expect, test } from '../support/screenshot-fixtures';
+import { confirmWithCode, drawSignature, getSealedPdf, openLatestEmail, verifyFile } from '../support/signing';
+
+const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
+const FIFTEEN_DAYS_MS = 15 * 24 * 60 * 60 * 1000;
+
+const SIGNER: SignerInput = { name: 'Łukasz Wójcik', email: 'lukasz@radhaus-brandt.example', country: 'PL' };
+const OTHER_SIGNERS: SignerInput[] = [
+  { name: 'Әлия Серікова', email: 'aliya@radhaus-brandt.example', country: 'KZ' },
+  { name: '山田 太郎', email: 'yamada@radhaus-brandt.example', country: 'JP' },
+];
+
+async function sendSigningLinks({ members, stack }: DemoCompany) {
+  const document = await createApprovedContract(members.omar, members.claire, DEALER_AGREEMENT);
+  const [signature, ...otherSignatures] = await requestSignatures(members.omar, document, [SIGNER, ...OTHER_SIGNERS], {
+    message: 'This is the version we agreed on Tuesday.',
+  });
+  await stack.waitForJobs();
+  return { signature, otherSignatures, url: getSigningUrl(stack, SIGNER.email) };
+}
+
+async function capturePhoneAndDesktop(page: Page, screen: string, state: string): Promise<void> {
+  const phoneViewport = page.viewportSize() ?? DESKTOP_VIEWPORT;
+  await captureScreen(page, screen, state);
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await captureScreen(page, `${screen}-desktop`, state);
+  await page.setViewportSize(phoneViewport);
+}
+
+test('signing page and verification', async ({ demo, stack, createPhone }) => {
+  const { otherSignatures, url } = await sendSigningLinks(demo);
+  for (const signature of otherSignatures) await signWithLink(stack, signature);
+  const page = await createPhone();
+  await openLatestEmail(page, stack, SIGNER.email);
+  await captureScreen(page, 'signing-email', 'invitation');
+
+  await page.goto(url);
+  await capturePhoneAndDesktop(page, 'signing-page', 'open');
+  await page.getByRole('button', { name: 'Decline', exact: true }).tap();
+  await captureScreen(page, 'signing-page', 'decline');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('radio', { name: 'Type' }).check();
+  await page.getByRole('button', { name: 'Sign document' }).tap();
+  await captureScreen(page, 'signing-page', 'typed');
+  await page.getByRole('radio', { name: 'Draw' }).check();
+  await drawSignature(page);
+  await page.getByRole('checkbox').check();
+  await captureScreen(page, 'signing-page', 'drawn');
+  await page.getByRole('button', { name: 'Sign document' }).tap();
+  await expect(page.getByLabel('Confirmation code')).toBeVisible();
+  await capturePhoneAndDesktop(page, 'signing-page', 'code');
+
+  const mailPage = await createPhone();
+  await openLatestEmail(mailPage, stack, SIGNER.email);
+  await captureScreen(mailPage, 'signing-email', 'code');
+  await confirmWithCode(page, stack, SIGNER.email);
+  await expect(page.getByText('You have signed')).toBeVisible();
+  await capturePhoneAndDesktop(page, 'signing-page', 'signed');
+  await openLatestEmail(mailPage, stack, SIGNER.email);
+  await captureScreen(mailPage, 'signing-email', 'sealed');
+
+  const sealedPdf = getSealedPdf(stack, SIGNER.email);
+  await page.goto(`${stack.baseUrl}/verify`);
+  await capturePhoneAndDesktop(page, 'verification', 'upload');
+  const uploads = {
+    intact: sealedPdf,
+    modified: Buffer.concat([sealedPdf, Buffer.from('\n')]),
+    unknown: Buffer.from('%PDF-1.7'),
+  };
+  for (const [state, content] of Object.entries(uploads)) {
+    await verifyFile(page, stack, content);
+    await expect(page.getByText('Verify another file')).toBeVisible();
+    await capturePhoneAndDesktop(page, 'verification', state);
+  }
+});
+
+test('closed signing links', async ({ demo, stack, createPhone }) => {
+  const owner = demo.members.omar;
+  const closeActions: Record<string, (signature: Signature) => unknown> = {
+    declined: (signature) => declineWithLink(stack, signature),
+    superseded: ({ documentId }) => addVersion(owner, { id: documentId }),
+    replaced: ({ id, documentId }) => owner.api.resendSignatureRequest({ documentId, signatureId: id }),
+    expired: () => stack.clock.advanceTime(FIFTEEN_DAYS_MS),
+    cancelled: ({ documentId }) => owner.api.cancelSigning({ documentId }),
+  };
+  const page = await createPhone();
+  for (const [state, closeRequest] of Object.entries(closeActions)) {
+    const { signature, url } = await sendSigningLinks(demo);
+    await closeRequest(signature);
+    await page.goto(url);
+    await capturePhoneAndDesktop(page, 'signing-page', state);
+  }
+  await openLatestEmail(page, stack, SIGNER.email);
+  await captureScreen(page, 'signing-email', 'cancelled');
+
+  await page.goto(`${stack.baseUrl}/sign/incomplete`);
+  await capturePhoneAndDesktop(page, 'signing-page', 'invalid');
+});
