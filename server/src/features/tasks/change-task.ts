@@ -6,7 +6,7 @@ import type { MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { parseInput } from '#infrastructure/errors';
 
-import { publishTaskChange } from './task-events';
+import { notifyAssignees, notifyCompletion, publishTaskChange, resolveTaskNotifications } from './task-events';
 import { loadTask, requireVisibleTask } from './task-queries';
 import { assertActionAllowed, assertAssigneeAllowed } from './task-rules';
 import { buildTaskSearchVector } from './task-text';
@@ -31,12 +31,15 @@ export function reassignTask(context: MemberContext, { taskId, assigneeId }: Inp
     // Reaches the previous assignee and their managers, who are about to lose access.
     await publishTaskChange(context, transaction, taskId);
     await transaction.executeStatement(sql`UPDATE tasks SET assignee_id = ${assigneeId} WHERE id = ${taskId}`);
+    await resolveTaskNotifications(context, transaction, taskId);
+    await notifyAssignees(context, transaction, [{ ...task, assigneeId }]);
   });
 }
 
 export function completeTask(context: MemberContext, { taskId }: Input<'completeTask'>): Promise<Task> {
-  return changeTask(context, taskId, 'complete', async (transaction) => {
+  return changeTask(context, taskId, 'complete', async (transaction, task) => {
     await saveStatus(context, transaction, taskId, 'done');
+    if (task.kind === 'assignment') await notifyCompletion(context, transaction, task);
   });
 }
 
@@ -45,7 +48,11 @@ export function cancelTask(context: MemberContext, { taskId }: Input<'cancelTask
 }
 
 export function reopenTask(context: MemberContext, { taskId }: Input<'reopenTask'>): Promise<Task> {
-  return changeTask(context, taskId, 'reopen', (transaction) => saveStatus(context, transaction, taskId, 'open'));
+  return changeTask(context, taskId, 'reopen', async (transaction, task) => {
+    // Only open tasks move to a successor, so a closed one can still name a removed assignee.
+    await assertActiveStaff(transaction, context.member.workspaceId, 'assigneeId', [task.assigneeId]);
+    await saveStatus(context, transaction, taskId, 'open');
+  });
 }
 
 /** Runs `writeChange` under the task's row lock, once `action` is known to be allowed. */
@@ -70,11 +77,12 @@ function changeTask(
 }
 
 async function saveStatus(
-  { clock }: MemberContext,
+  context: MemberContext,
   transaction: Transaction,
   taskId: string,
   status: TaskStatus,
 ): Promise<void> {
   await transaction.executeStatement(sql`
-    UPDATE tasks SET status = ${status}, status_changed_at = ${clock.getCurrentTime()} WHERE id = ${taskId}`);
+    UPDATE tasks SET status = ${status}, status_changed_at = ${context.clock.getCurrentTime()} WHERE id = ${taskId}`);
+  await resolveTaskNotifications(context, transaction, taskId);
 }

@@ -8,7 +8,7 @@ import type { CurrentMember, MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { lockIdempotencyKey } from '#infrastructure/database/idempotency-lock';
 
-import { publishTaskChange } from './task-events';
+import { notifyAssignees, publishTaskChange } from './task-events';
 import { loadTask, queryTasks } from './task-queries';
 import { assertAssigneeAllowed } from './task-rules';
 import { buildExcerpt, buildTaskSearchVector } from './task-text';
@@ -53,6 +53,7 @@ export async function insertTask(context: MemberContext, transaction: Transactio
   if (newTask.attachmentIds) await attachFiles(transaction, member, id, [...new Set(newTask.attachmentIds)]);
 
   const task = await loadTask(transaction, member.id, id);
+  await notifyAssignees(context, transaction, [task]);
   await publishTaskChange(context, transaction, id);
   return task;
 }

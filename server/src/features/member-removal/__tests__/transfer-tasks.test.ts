@@ -34,6 +34,16 @@ describe('tasks of a removed member', () => {
     expect(await manager.api.getTask({ taskId })).toMatchObject({ kind: 'task', assigneeId: manager.id });
   });
 
+  it('refuses to reopen a task whose assignee was removed', async () => {
+    const { admin, manager, employee } = await createWorkTeam(server);
+    const { id: taskId } = await createAssignment(manager, employee);
+    await employee.api.completeTask({ taskId });
+
+    await admin.api.removeMember({ memberId: employee.id });
+
+    await expect(manager.api.reopenTask({ taskId })).rejects.toThrow('Mira Kovač is no longer in the workspace.');
+  });
+
   it('lets the assignee cancel an assignment whose creator was removed', async () => {
     const { admin, employee, colleague } = await createWorkTeam(server);
     const { id: taskId } = await createAssignment(employee, colleague);

@@ -1,0 +1,94 @@
+import { createWorkspace } from '@paraph/dev/api-actors';
+import { returnPendingStep, uploadDocumentFile } from '@paraph/dev/document-actors';
+import { startTestServer } from '@paraph/dev/testing/test-server';
+import { createWorkTeam, getProcessDocument, INVOICE_FORM, startInvoice } from '@paraph/dev/work-actors';
+import { describe, expect, it } from 'vitest';
+
+import { findInvoices } from '../invoices/invoice-queries';
+
+const server = await startTestServer();
+const { database } = server.services;
+const { admin, manager, employee, colleague } = await createWorkTeam(server);
+await admin.api.saveApprovalTemplate({
+  kind: 'invoice',
+  steps: [
+    { approverId: manager.id, aboveAmount: null },
+    { approverId: admin.id, aboveAmount: { minorUnits: 500_000, currency: 'EUR' } },
+  ],
+});
+
+describe('POST /processes/invoice', () => {
+  it('submits an invoice document to the template’s approvers', async () => {
+    const process = await startInvoice(employee);
+
+    expect(await getProcessDocument(employee, process)).toMatchObject({
+      title: 'Invoice 2027-0142, Brandt Logistik',
+      amount: { minorUnits: 123_450, currency: 'EUR' },
+      steps: [{ approverId: manager.id }],
+    });
+  });
+
+  it('stores a pasted IBAN in its electronic format', async () => {
+    const process = await startInvoice(employee, { iban: 'IBAN: nl91 abna 0417 1643 00' });
+
+    expect(process.formData).toMatchObject({ iban: 'NL91ABNA0417164300' });
+  });
+
+  it('refuses an IBAN with a wrong check digit', async () => {
+    await expect(startInvoice(employee, { iban: 'NL92ABNA0417164300' })).rejects.toMatchObject({
+      fieldErrors: { iban: 'This IBAN isn’t valid. Check it for a typo.' },
+    });
+  });
+
+  it('returns 404 for a file that the starter cannot read', async () => {
+    const attachmentId = await uploadDocumentFile(colleague);
+
+    await expect(startInvoice(employee, { attachmentId })).rejects.toMatchObject({ status: 404 });
+  });
+});
+
+describe('POST /documents/:documentId/invoice-corrections', () => {
+  it('evaluates the template against the corrected amount', async () => {
+    const attachmentId = await uploadDocumentFile(employee);
+    const document = await getProcessDocument(manager, await startInvoice(employee, { attachmentId }));
+    await returnPendingStep(manager, document);
+
+    const amount = { minorUnits: 900_000, currency: 'EUR' } as const;
+    await employee.api.correctInvoiceProcess({ ...INVOICE_FORM, amount, attachmentId, documentId: document.id });
+
+    expect(await employee.api.getDocument({ documentId: document.id })).toMatchObject({
+      currentVersion: 2,
+      steps: [{ approverId: manager.id }, { approverId: admin.id }],
+    });
+  });
+});
+
+describe('GET /processes/invoice/duplicates', () => {
+  it('matches a supplier and a number that were typed differently', async () => {
+    const { id } = await startInvoice(employee, { supplier: 'Müller Stahl G.m.b.H.', invoiceNumber: 'RE 2027/17' });
+
+    const { items } = await manager.api.listDuplicateInvoices({
+      supplier: 'MULLER stahl',
+      invoiceNumber: 're-2027-17',
+    });
+
+    expect(items).toMatchObject([{ id }]);
+  });
+
+  it('leaves out an invoice that the caller cannot see', async () => {
+    const identity = { supplier: 'Halden Mills', invoiceNumber: '88' };
+    await startInvoice(employee, identity);
+
+    expect((await colleague.api.listDuplicateInvoices(identity)).items).toEqual([]);
+  });
+});
+
+describe('findInvoices', () => {
+  it('finds an IBAN throughout the member’s workspace and in no other', async () => {
+    const iban = 'DE89370400440532013000';
+    const { id } = await startInvoice(employee, { iban });
+    await startInvoice(await createWorkspace(server), { iban });
+
+    expect(await findInvoices({ database, member: colleague }, { iban }, 'workspace')).toMatchObject([{ id }]);
+  });
+});

@@ -1,0 +1,39 @@
+import type { Input, Output, Process } from '@paraph/api-schema';
+import sql, { type Sql } from 'sql-template-tag';
+
+import { assertDocumentVisible } from '#features/documents/document-access';
+import type { MemberContext } from '#infrastructure/context';
+import type { Queryable } from '#infrastructure/database/database';
+
+/** Selects `Process` rows from `processes`; append a WHERE clause that checks access. */
+export function selectProcesses(viewerId: string): Sql {
+  // The successor of a removed member may correct their invoice, but not their leave.
+  return sql`
+    SELECT id, type, state, title, form_data, document_id, task_id, conversation_id, source_message_id, started_by,
+      holder_id, created_at,
+      state = 'open' AND holder_id = ${viewerId}
+        AND (type = 'finance_invoice' OR (type = 'hr_leave' AND started_by = ${viewerId})) AS can_correct
+    FROM process_details processes`;
+}
+
+/** Checks no access. */
+export function findDocumentProcess(
+  database: Queryable,
+  viewerId: string,
+  documentId: string,
+): Promise<Process | undefined> {
+  return database.queryOptionalRow(sql`${selectProcesses(viewerId)} WHERE document_id = ${documentId}`);
+}
+
+/** Checks no access. */
+export function loadProcess(database: Queryable, viewerId: string, processId: string): Promise<Process> {
+  return database.queryRow(sql`${selectProcesses(viewerId)} WHERE id = ${processId}`);
+}
+
+export async function getDocumentProcess(
+  { database, member }: MemberContext,
+  { documentId }: Input<'getDocumentProcess'>,
+): Promise<Output<'getDocumentProcess'>> {
+  await assertDocumentVisible(database, member.id, documentId);
+  return { process: (await findDocumentProcess(database, member.id, documentId)) ?? null };
+}

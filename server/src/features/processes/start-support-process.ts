@@ -1,0 +1,34 @@
+import { type Input, type Process, SUPPORT_WORKING_DAYS, supportDetailsSchema } from '@paraph/api-schema';
+import { DateTime } from 'luxon';
+
+import { insertTask } from '#features/tasks/create-task';
+import { buildExcerpt } from '#features/tasks/task-text';
+import type { MemberContext } from '#infrastructure/context';
+
+import { startProcess } from './start-process';
+import { addWorkingDays, getWorkspaceCountry } from './working-days';
+
+export async function startSupportProcess(
+  context: MemberContext,
+  input: Input<'startSupportProcess'>,
+): Promise<Process> {
+  const { subject, description, priority, assigneeId, attachmentIds, timeZone } = input;
+  const country = await getWorkspaceCountry(context.database, context.member.workspaceId);
+  const today = DateTime.fromJSDate(context.clock.getCurrentTime(), { zone: timeZone }).toFormat('yyyy-MM-dd');
+  const dueDate = await addWorkingDays(country, today, SUPPORT_WORKING_DAYS[priority]);
+
+  return startProcess(context, input, async (transaction, sourceMessage) => {
+    const task = await insertTask(context, transaction, {
+      kind: 'assignment',
+      title: subject,
+      description,
+      priority,
+      assigneeId,
+      attachmentIds,
+      dueDate,
+      sourceMessageId: sourceMessage?.id ?? null,
+      sourceExcerpt: sourceMessage ? buildExcerpt(sourceMessage) : null,
+    });
+    return { type: 'support', formData: supportDetailsSchema.parse(input), taskId: task.id };
+  });
+}
