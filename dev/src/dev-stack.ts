@@ -6,9 +6,11 @@ import { startServer } from '@paraph/server/start-server';
 import createPrettyStream from 'pino-pretty';
 
 import type { ServerHandle } from './api-actors';
+import { addDemoMailAccounts } from './demo/inboxes/demo-inboxes';
 import { createFakeNetwork } from './fake-network';
 import { type PreviewSource, startGateway } from './gateway';
 import { waitForJobs } from './job-queue';
+import { type MailProvider, startMailProvider } from './mail/mail-provider';
 import { startSmtpServer } from './mail/smtp-server';
 import { Mailbox } from './mailbox';
 import { buildLoopbackUrl, findFreePort } from './network';
@@ -37,6 +39,7 @@ export interface DevStack extends ServerHandle {
   databaseUrl: string;
   clock: TestClock;
   mailbox: Mailbox;
+  mailProvider: MailProvider;
   /** Resolves when the queued jobs have run, so that their e-mails are in `mailbox`. */
   waitForJobs(): Promise<void>;
   stop(): Promise<void>;
@@ -47,10 +50,13 @@ export async function startDevStack(data: ServerData, options: DevStackOptions =
   const clock = new TestClock();
   const mailbox = new Mailbox();
   const network = await createFakeNetwork({ usesDns: options.usesDns });
-  const smtpServer = await startSmtpServer((email) => {
+  const receiveEmail = (email: Email): void => {
     mailbox.addEmail(email);
     options.onEmail?.(email);
-  });
+  };
+  const smtpServer = await startSmtpServer(receiveEmail);
+  const mailProvider = await startMailProvider(network, receiveEmail);
+  await addDemoMailAccounts(mailProvider);
 
   const apiPort = options.apiPort ?? (await findFreePort());
   const baseUrl = buildLoopbackUrl(apiPort);
@@ -75,12 +81,14 @@ export async function startDevStack(data: ServerData, options: DevStackOptions =
     databaseUrl: data.databaseUrl,
     clock,
     mailbox,
+    mailProvider,
     getSignInCode: (email) => mailbox.getLatestCode(email),
     waitForJobs: () => waitForJobs(dependencies.pool),
     async stop() {
       await gateway.close();
       await server.stop();
       await smtpServer.close();
+      await mailProvider.close();
     },
   };
 }

@@ -3,16 +3,9 @@ import { rootCertificates } from 'node:tls';
 import { createOutboundPolicy, type OutboundPolicy } from '@paraph/server/infrastructure/outbound/outbound-policy';
 import { resolveHostWithDns, type SocketAddress } from '@paraph/server/infrastructure/outbound/resolve-target';
 
+import { FAKE_HOSTS } from './fake-hosts';
 import { LOOPBACK_HOST } from './network';
 import { createTlsIdentity, type TlsIdentity } from './tls-identity';
-
-/** Saved settings hold these names and no loopback port, so they stay valid in every stack that opens the database. */
-export const FAKE_HOSTS = {
-  imap: 'imap.kestrel.example',
-  smtp: 'smtp.kestrel.example',
-  calendar: 'calendar.kestrel.example',
-  signOn: 'sso.kestrel.example',
-};
 
 export interface FakeNetwork {
   /** The production policy. It allows FAKE_HOSTS and LOOPBACK_HOST, and trusts `tlsIdentity`. */
@@ -41,6 +34,8 @@ export async function createFakeNetwork({ usesDns = false } = {}): Promise<FakeN
       trustedCertificates: usesDns ? [tlsIdentity.cert, ...rootCertificates] : [tlsIdentity.cert],
     }),
     tlsIdentity,
-    registerHost: (host, loopbackPort) => loopbackPorts.set(host, loopbackPort),
+    registerHost(host, loopbackPort) {
+      loopbackPorts.set(host, loopbackPort);
+    },
   };
 }

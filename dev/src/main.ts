@@ -6,6 +6,8 @@ import { DEMO_LOGINS, DEMO_WORKSPACE } from './demo/people';
 import { seedDemoCompany } from './demo/seed';
 import { ensureSeededDatabase } from './dev-database';
 import { startDevStack } from './dev-stack';
+import { FAKE_HOSTS } from './fake-hosts';
+import { MAIL_PASSWORD } from './mail/mail-account';
 import { startMailPage } from './mail/mail-page';
 import { extractCode } from './mailbox';
 import { startMetro } from './metro';
@@ -75,6 +77,8 @@ Paraph is running. Press Ctrl-C to stop it.
 Test logins for ${DEMO_WORKSPACE.name}. Each sign-in code is printed here.
 
   ${loginLines.join('\n  ')}
+
+Each staff address has a mailbox on ${FAKE_HOSTS.imap}, with the password ${MAIL_PASSWORD}.
 `);
 }
 

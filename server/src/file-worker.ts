@@ -1,5 +1,6 @@
 import { buildCalendarSnapshotOperation } from '#features/calendar/operations';
 import { buildSearchVectorOperation, compareTextsOperation } from '#features/documents/version-text/operations';
+import { parseMailOperation, summarizeMessagesOperation } from '#features/mail/parsing/operations';
 import { inspectSealsOperation, sealPdfOperation } from '#features/signing/pdf/operations';
 import type { FileOperation, FileTask } from '#infrastructure/file-processing/file-operation';
 import { commonFileOperations } from '#infrastructure/file-processing/operations';
@@ -10,6 +11,8 @@ const operations: FileOperation<never, unknown>[] = [
   buildCalendarSnapshotOperation,
   buildSearchVectorOperation,
   compareTextsOperation,
+  parseMailOperation,
+  summarizeMessagesOperation,
   sealPdfOperation,
   inspectSealsOperation,
 ];

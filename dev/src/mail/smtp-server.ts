@@ -2,19 +2,24 @@ import { buffer } from 'node:stream/consumers';
 
 import type { Email } from '@paraph/server/infrastructure/mailer/mailer';
 import PostalMime from 'postal-mime';
-import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
+import { SMTPServer, type SMTPServerDataStream, type SMTPServerOptions, type SMTPServerSession } from 'smtp-server';
 
 import { type Listener, startListener } from '../network';
 
-/** Accepts every message on a free loopback port, delivers none, and calls `onEmail` once for each recipient. */
-export function startSmtpServer(onEmail: (email: Email) => void): Promise<Listener> {
+export type EmailHandler = (email: Email) => void;
+
+/** Accepts messages on a free loopback port, delivers none, and calls `onEmail` once for each recipient. */
+export function startSmtpServer(
+  onEmail: EmailHandler,
+  options: SMTPServerOptions = { disabledCommands: ['AUTH', 'STARTTLS'] },
+): Promise<Listener> {
   async function receiveMessage(stream: SMTPServerDataStream, { envelope }: SMTPServerSession): Promise<void> {
     const message = await parseMessage(await buffer(stream));
     for (const recipient of envelope.rcptTo) onEmail({ ...message, to: recipient.address });
   }
 
   const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    ...options,
     disableReverseLookup: true,
     onData: (stream, session, callback) => receiveMessage(stream, session).then(() => callback(), callback),
   });

@@ -10,6 +10,8 @@ export interface Job<TPayload> {
   payloadSchema: z.ZodType<TPayload>;
   /** A cron expression in UTC, for a job that runs periodically with an empty payload. */
   schedule?: string;
+  /** Starts only while no other job is due, so that a backlog of such jobs delays nothing else. */
+  isLowPriority?: boolean;
 }
 
 export interface JobHandler {
@@ -38,6 +40,7 @@ export async function enqueueJob<TPayload>(
   const payloadJson = JSON.stringify(payload);
   const jobKey = `${job.name}:${payloadJson}`;
   await transaction.executeStatement(
-    sql`SELECT graphile_worker.add_job(${job.name}, ${payloadJson}::json, job_key => ${jobKey})`,
+    sql`SELECT graphile_worker.add_job(${job.name}, ${payloadJson}::json, job_key => ${jobKey},
+      priority => ${job.isLowPriority ? 1 : 0})`,
   );
 }

@@ -1,0 +1,16 @@
+import { MINUTE_MS } from '#infrastructure/clock';
+import { defineFileOperation } from '#infrastructure/file-processing/file-operation';
+
+export const parseMailOperation = defineFileOperation({
+  name: 'parseMail',
+  queue: 'interactive',
+  timeoutMs: MINUTE_MS,
+  loadHandler: async () => (await import('./parse-mail')).parseMail,
+});
+
+export const summarizeMessagesOperation = defineFileOperation({
+  name: 'summarizeMessages',
+  queue: 'background',
+  timeoutMs: 3 * MINUTE_MS,
+  loadHandler: async () => (await import('./summarize-messages')).summarizeMessages,
+});
