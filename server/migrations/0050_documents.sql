@@ -55,7 +55,6 @@ CREATE TABLE document_versions (
   attachment_id uuid NOT NULL,
   sha256 text NOT NULL,
   comment text,
-  is_text_extracted boolean NOT NULL DEFAULT false,
   -- A VersionChanges value that compares this version with the one before it.
   changes jsonb,
   created_by uuid NOT NULL,

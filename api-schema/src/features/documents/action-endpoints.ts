@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   approverIdsSchema,
+  colleagueIdSchema,
   commentSchema,
   documentIdSchema,
   documentKindSchema,
@@ -62,7 +63,7 @@ export const documentActionEndpoints = {
   reassignApprovalStep: defineAction(
     '/documents/:documentId/reassign',
     'Give the pending step to a colleague',
-    stepActionSchema.extend({ approverId: idSchema }),
+    stepActionSchema.extend({ approverId: colleagueIdSchema }),
   ),
   withdrawDocument: defineAction('/documents/:documentId/withdraw', 'Stop approval', documentIdSchema),
   addDocumentVersion: defineAction(

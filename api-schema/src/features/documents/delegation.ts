@@ -1,12 +1,17 @@
 import { z } from 'zod';
 
+import { colleagueIdSchema } from './document';
 import { defineEndpoint } from '../../core/endpoint';
-import { calendarDateSchema, emptySchema, idSchema } from '../../core/fields';
+import { calendarDateSchema, emptySchema } from '../../core/fields';
 
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 /** `firstDay` and `lastDay` are both included. */
-const delegationSchema = z.object({ delegateId: idSchema, firstDay: calendarDateSchema, lastDay: calendarDateSchema });
+const delegationSchema = z.object({
+  delegateId: colleagueIdSchema,
+  firstDay: calendarDateSchema,
+  lastDay: calendarDateSchema,
+});
 export type Delegation = z.infer<typeof delegationSchema>;
 
 export const delegationEndpoints = {

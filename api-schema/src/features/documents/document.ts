@@ -55,6 +55,8 @@ export const documentTitleSchema = createTextSchema(MAX_DOCUMENT_TITLE_LENGTH)
 
 export const commentSchema = createTextSchema(MAX_COMMENT_LENGTH);
 
+export const colleagueIdSchema = z.uuid('Choose a colleague.').toLowerCase();
+
 /** The approvers whom the owner adds, in order. They follow the steps of the approval template. */
 export const approverIdsSchema = z
   .array(idSchema)

@@ -3,7 +3,7 @@ import { approvalTemplateEndpoints } from './approval-templates';
 import { delegationEndpoints } from './delegation';
 import type { DocumentState } from './document';
 import { documentReadEndpoints } from './read-endpoints';
-import { versionTextEndpoints } from './version-text';
+import { versionChangesEndpoints } from './version-changes';
 
 export * from '../../core/money';
 export * from './action-endpoints';
@@ -12,12 +12,12 @@ export * from './delegation';
 export * from './document';
 export * from './history';
 export * from './read-endpoints';
-export * from './version-text';
+export * from './version-changes';
 
 export const documentEndpoints = {
   ...documentReadEndpoints,
   ...documentActionEndpoints,
-  ...versionTextEndpoints,
+  ...versionChangesEndpoints,
   ...approvalTemplateEndpoints,
   ...delegationEndpoints,
 };

@@ -14,7 +14,6 @@ import { createTextSchema, idSchema } from '../../core/fields';
 import { createPageSchema, pageInputSchema } from '../../core/pagination';
 
 export const MAX_DOCUMENT_QUERY_LENGTH = 200;
-export const MAX_SOURCE_MESSAGE_IDS = 100;
 
 /** `waiting` is sorted by longest wait, and the other scopes by latest change. */
 export const documentScopeSchema = z.enum(['all', 'waiting', 'sent', 'decided']);
@@ -34,20 +33,6 @@ export const documentReadEndpoints = {
       query: createTextSchema(MAX_DOCUMENT_QUERY_LENGTH).optional(),
     }),
     output: createPageSchema(documentSummarySchema),
-    recordTypes: ['document'],
-  }),
-  listMessageDocuments: defineEndpoint({
-    method: 'GET',
-    path: '/message-documents',
-    summary: 'List the visible documents made from the comma-separated messageIds',
-    access: 'staff',
-    input: z.object({
-      messageIds: z
-        .string()
-        .transform((text) => text.split(','))
-        .pipe(z.array(idSchema).max(MAX_SOURCE_MESSAGE_IDS)),
-    }),
-    output: z.object({ items: z.array(documentSummarySchema) }),
     recordTypes: ['document'],
   }),
   getDocument: defineEndpoint({

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import sql from 'sql-template-tag';
 
+import { assertActiveStaff } from '#features/workspaces/active-staff';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 
 import { getParticipantIds, updateDiscussion } from './discussion';
-import { assertActiveStaff } from './document-access';
 import { publishDocumentChange } from './document-events';
+import { updateDocumentNotifications } from './document-notifications';
 import { appendHistoryEvent } from './history';
 import { loadRoutingData } from './routing-data';
 import { saveSnapshot } from './save-snapshot';
@@ -17,7 +18,7 @@ import { type Actor, type Command, computeTransition, type DocumentSnapshot, typ
 
 /**
  * The only way to change a document. `document` comes from `lockDocument` or `lockVisibleDocument`, or from an earlier
- * call in the same transaction. The rows, history events, jobs and socket events all depend on that one commit.
+ * call in the same transaction. The rows, history, jobs, notifications and socket events all depend on its commit.
  */
 export async function applyCommand(
   context: ServiceContext,
@@ -27,7 +28,8 @@ export async function applyCommand(
   command: Command,
 ): Promise<DocumentSnapshot> {
   const environment = await loadEnvironment(context, transaction, document);
-  const { document: next, events } = computeTransition(document, actor, command, environment);
+  const transition = computeTransition(document, actor, command, environment);
+  const { document: next, events } = transition;
   if (events.length === 0) return document;
   await assertApproversEligible(transaction, document.workspaceId, command);
 
@@ -40,6 +42,7 @@ export async function applyCommand(
   if (isDiscussionAffected(document, next)) await updateDiscussion(context, transaction, next);
 
   await enqueueSignatureJobs(transaction, document, next);
+  await updateDocumentNotifications(context, transaction, document, transition, actor);
   await publishDocumentChange(context, transaction, next.id);
   return next;
 }

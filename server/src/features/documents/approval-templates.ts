@@ -7,10 +7,10 @@ import {
 } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
+import { assertActiveStaff } from '#features/workspaces/active-staff';
 import { lockWorkspaceMembers } from '#features/workspaces/member-queries';
 import type { MemberContext } from '#infrastructure/context';
 
-import { assertActiveStaff } from './document-access';
 import { loadRoutingData, selectTemplateSteps } from './routing-data';
 import { resolveApprovalRoute } from './transitions';
 

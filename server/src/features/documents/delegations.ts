@@ -1,10 +1,10 @@
 import { createFieldError, type Delegation, type EmptyOutput, type Input, type Output } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
+import { assertActiveStaff, preventMemberRemoval } from '#features/workspaces/active-staff';
 import { DAY_MS, MINUTE_MS } from '#infrastructure/clock';
 import type { MemberContext } from '#infrastructure/context';
 
-import { assertActiveStaff, preventMemberRemoval } from './document-access';
 
 export async function getDelegation({ clock, database, member }: MemberContext): Promise<Output<'getDelegation'>> {
   const delegation = await database.queryOptionalRow<Delegation>(sql`

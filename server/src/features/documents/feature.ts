@@ -20,19 +20,17 @@ import {
 } from './document-actions';
 import { getDocument, getPartnerDocument } from './get-document';
 import { listHistoryEvents } from './history';
-import { listDocuments, listMessageDocuments } from './list-documents';
+import { listDocuments } from './list-documents';
 import { analyzeVersion, analyzeVersionJob } from './version-text/analyze-version';
-import { getVersionChanges, getVersionText } from './version-text/read-version-text';
+import { getVersionChanges } from './version-text/get-version-changes';
 import { addDocumentVersion } from './versions';
 
 export const documentsFeature: Feature = {
   routes: [
     defineRoute(endpoints.listDocuments, listDocuments),
-    defineRoute(endpoints.listMessageDocuments, listMessageDocuments),
     defineRoute(endpoints.getDocument, getDocument),
     defineRoute(endpoints.getPartnerDocument, getPartnerDocument),
     defineRoute(endpoints.listHistoryEvents, listHistoryEvents),
-    defineRoute(endpoints.getVersionText, getVersionText),
     defineRoute(endpoints.getVersionChanges, getVersionChanges),
     defineRoute(endpoints.createDocument, createDocument),
     defineRoute(endpoints.registerDocument, registerDocument),

@@ -2,11 +2,11 @@ import type { DocumentKind, Money } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { StoredAttachment } from '#features/attachments/attachment-queries';
+import { assertActiveStaff, preventMemberRemoval } from '#features/workspaces/active-staff';
 import type { MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 
 import { updateDiscussion } from './discussion';
-import { assertActiveStaff, preventMemberRemoval } from './document-access';
 import { publishDocumentChange } from './document-events';
 import { appendHistoryEvent } from './history';
 import { loadSnapshot, lockDocument } from './lock-document';

@@ -3,7 +3,6 @@ import {
   type DocumentSummary,
   idSchema,
   type Input,
-  type Output,
   type Page,
   timestampSchema,
 } from '@paraph/api-schema';
@@ -14,7 +13,6 @@ import type { MemberContext } from '#infrastructure/context';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { parseSearchQuery } from '#infrastructure/full-text/search-query';
 
-import { isDocumentVisible } from './document-access';
 import { selectDocumentSummaries } from './document-queries';
 
 export type DocumentFilter = Omit<Input<'listDocuments'>, 'cursor' | 'limit'>;
@@ -56,17 +54,6 @@ export async function countDocuments({ database, member }: ReadContext, filter: 
     sql`SELECT count(*) FROM documents WHERE ${buildFilterCondition(member.id, filter)}`,
   );
   return count;
-}
-
-export async function listMessageDocuments(
-  { database, member }: ReadContext,
-  { messageIds }: Input<'listMessageDocuments'>,
-): Promise<Output<'listMessageDocuments'>> {
-  const items = await database.queryRows<DocumentSummary>(sql`
-    ${selectDocumentSummaries(member.id)}
-    WHERE documents.source_message_id = ANY(${messageIds}) AND ${isDocumentVisible(member.id, sql`documents.id`)}
-    ORDER BY documents.created_at`);
-  return { items };
 }
 
 function buildFilterCondition(viewerId: string, { scope, kind, state, ownerId, query }: DocumentFilter): Sql {

@@ -1,10 +1,11 @@
 import type { ApprovalStep } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
+import { preventMemberRemoval } from '#features/workspaces/active-staff';
 import type { CurrentMember } from '#infrastructure/context';
 import type { Queryable, Transaction } from '#infrastructure/database/database';
 
-import { assertDocumentVisible, preventMemberRemoval } from './document-access';
+import { assertDocumentVisible } from './document-access';
 import type { DocumentSnapshot, SignatureRequest } from './transitions';
 
 export async function lockVisibleDocument(

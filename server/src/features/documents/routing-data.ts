@@ -13,13 +13,13 @@ export function selectTemplateSteps(workspaceId: string, kind: Sql | DocumentKin
     FROM approval_template_steps WHERE workspace_id = ${workspaceId} AND kind = ${kind})`;
 }
 
-export function loadRoutingData(
+export async function loadRoutingData(
   database: Queryable,
   { workspaceId, ownerId, kind }: Pick<DocumentSnapshot, 'workspaceId' | 'ownerId' | 'kind'>,
   currentTime: Date,
 ): Promise<RoutingData> {
   const activeMembers = sql`members WHERE workspace_id = ${workspaceId} AND status = 'active'`;
-  return database.queryRow(sql`
+  const routingData = await database.queryRow<RoutingData>(sql`
     SELECT ${selectTemplateSteps(workspaceId, kind)} AS template_steps,
       (SELECT id FROM ${activeMembers} AND id = (SELECT manager_id FROM members WHERE id = ${ownerId}))
         AS owner_manager_id,
@@ -28,4 +28,7 @@ export function loadRoutingData(
       (SELECT coalesce(json_object_agg(member_id, delegate_id), '{}') FROM delegations
         WHERE workspace_id = ${workspaceId} AND starts_at <= ${currentTime} AND ends_at > ${currentTime})
         AS delegate_id_by_member_id`);
+  if (kind !== 'leave') return routingData;
+  // Leave always reaches the owner's manager, whatever its template says.
+  return { ...routingData, templateSteps: [...routingData.templateSteps, { approverId: null, aboveAmount: null }] };
 }

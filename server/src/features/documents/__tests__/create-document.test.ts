@@ -136,18 +136,16 @@ describe('discussion', () => {
     const document = await createDocumentInApproval(owner, [firstApprover], { messageId, kind });
 
     expect(document.discussion).toMatchObject({ rootMessageId: null });
-    expect(await secondApprover.api.listMessageDocuments({ messageIds: messageId })).toEqual({ items: [] });
+    await expect(secondApprover.api.getDocument({ documentId: document.id })).rejects.toMatchObject({ status: 404 });
   });
 
   it('shares the document with the staff of the source conversation', async () => {
     const { id: messageId } = await sendGroupMessage([firstApprover, secondApprover]);
     const document = await createDocumentInApproval(owner, [firstApprover], { messageId });
 
-    const { items } = await secondApprover.api.listMessageDocuments({
-      messageIds: `${messageId},${crypto.randomUUID()}`,
-    });
+    const sharedDocument = await secondApprover.api.getDocument({ documentId: document.id });
 
-    expect(items).toMatchObject([{ id: document.id, sourceMessageId: messageId }]);
+    expect(sharedDocument.sourceMessageId).toBe(messageId);
   });
 
   it('is joined by a later approver', async () => {

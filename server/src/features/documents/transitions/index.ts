@@ -9,6 +9,8 @@ import type { Actor, Command, DocumentSnapshot, Environment, Transition } from '
 
 export { getAllowedActions } from './permissions';
 export { resolveApprovalRoute } from './routing';
+export { getActiveRequests } from './signing';
+export { findPendingStep } from './steps';
 export type * from './types';
 
 /** The document state machine. It performs no I/O, and throws `ApiError` when `command` is refused. */
