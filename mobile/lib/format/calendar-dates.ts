@@ -20,6 +20,11 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
   return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
 }
 
+/** The phone's offset from UTC at the start of `date`: 60 for UTC+1. */
+export function getUtcOffsetMinutes(date: string): number {
+  return -parseISO(date).getTimezoneOffset();
+}
+
 /** "Tue 12 Jan", with the year when it is not the year of `today`. */
 export function formatCalendarDate(date: string, today = getCalendarDate(Date.now())): string {
   return format(parseISO(date), getYear(date) === getYear(today) ? 'EEE d MMM' : 'EEE d MMM yyyy');

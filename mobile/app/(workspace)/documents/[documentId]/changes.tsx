@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ChangedPassages } from '@/components/documents/changed-passages';
+import { StackHeader } from '@/components/ui/headers';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { CardsSkeleton } from '@/components/ui/skeleton';
+import { useApiQuery } from '@/hooks/use-api';
+
+export default function VersionChangesScreen(): ReactNode {
+  const params = useLocalSearchParams<{ documentId: string; versionNumber: string }>();
+  const versionNumber = Number(params.versionNumber);
+  const query = useApiQuery('getVersionChanges', { documentId: params.documentId, versionNumber });
+
+  return (
+    <Screen>
+      <StackHeader title="What changed" subtitle={`From version ${versionNumber - 1} to version ${versionNumber}`} />
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
+        {(changes) => <ChangedPassages changes={changes} refetch={query.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}

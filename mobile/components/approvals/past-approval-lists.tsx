@@ -1,0 +1,61 @@
+import type { DocumentSummary } from '@paraph/api-schema';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DocumentList } from '@/components/documents/document-list';
+import { Button } from '@/components/ui/button';
+import { StateMessage } from '@/components/ui/state-message';
+import { useApiList } from '@/hooks/use-api';
+import { useMemberDirectory } from '@/hooks/use-members';
+import { formatDateTime } from '@/lib/format/dates';
+import { joinDetails } from '@/lib/format/text';
+import { formatMemberName } from '@/lib/members/member-directory';
+
+const DECISION_LABELS = { approved: 'You approved', returned: 'You returned', rejected: 'You rejected' };
+
+export function SentList(): ReactNode {
+  const query = useApiList('listDocuments', { scope: 'sent' });
+  const directory = useMemberDirectory();
+
+  function describeProgress({ pendingStep, updatedAt }: DocumentSummary): string {
+    if (!pendingStep) return `Updated ${formatDateTime(updatedAt)}`;
+    const { approverId, order, stepCount } = pendingStep;
+    return joinDetails(`With ${formatMemberName(directory.get(approverId))}`, `step ${order} of ${stepCount}`);
+  }
+
+  return (
+    <DocumentList
+      query={query}
+      getSubtitle={describeProgress}
+      emptyState={
+        <StateMessage
+          icon="send"
+          title="Nothing sent yet"
+          description="Submit a document for approval, and follow it here."
+        >
+          <Button label="New document" isCompact onPress={() => router.push('/documents/new')} />
+        </StateMessage>
+      }
+    />
+  );
+}
+
+export function DecidedList(): ReactNode {
+  const query = useApiList('listDocuments', { scope: 'decided' });
+  const directory = useMemberDirectory();
+  return (
+    <DocumentList
+      query={query}
+      getSubtitle={({ viewerDecision, ownerId }) =>
+        joinDetails(viewerDecision && DECISION_LABELS[viewerDecision], formatMemberName(directory.get(ownerId)))
+      }
+      emptyState={
+        <StateMessage
+          icon="history"
+          title="No decisions yet"
+          description="Documents that you approve, return or reject are kept here."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { type Attachment, getAttachmentKind } from '@paraph/api-schema';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AttachmentLink } from '@/components/attachments/attachment-link';
+import { AttachmentRow } from '@/components/attachments/attachment-row';
+import { AttachmentThumbnail } from '@/components/attachments/attachment-thumbnail';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
+import { formatFileDetails } from '@/lib/attachments/file-details';
+
+/** The top of the file's first page, which opens the whole file. */
+export function DocumentPreview({ attachment }: { attachment: Attachment }): ReactNode {
+  const kind = getAttachmentKind(attachment.mimeType);
+  if (kind === 'audio' || kind === 'office')
+    return <AttachmentRow attachment={attachment} className="rounded-group bg-card px-4 py-2" />;
+
+  return (
+    <AttachmentLink attachment={attachment} className="h-44 items-center overflow-hidden rounded-card bg-control pt-4">
+      <AttachmentThumbnail attachment={attachment} className="h-40 w-64 rounded-t-md" />
+      <View className="absolute bottom-2.5 right-2.5 rounded-badge bg-tab-bar px-2 py-[3px]">
+        <Text variant="caption" weight="semibold" color="on-fill" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {attachment.pageCount ? `1 of ${attachment.pageCount}` : formatFileDetails(attachment)}
+        </Text>
+      </View>
+    </AttachmentLink>
+  );
+}
