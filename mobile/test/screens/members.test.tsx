@@ -1,0 +1,52 @@
+import { addMember, createWorkspace, inviteMember } from '@paraph/dev/api-actors';
+import { screen } from '@testing-library/react-native';
+
+import { fillField, pressControl, renderApp } from '../support/render-app';
+import { server } from '../support/server';
+
+it('invites a pasted list of addresses', async () => {
+  await renderApp(await createWorkspace(server), '/settings/members');
+  await pressControl('Invite');
+
+  await fillField('E-mail addresses', 'Ana Berg <ana@fjord.example>; ben@fjord.example');
+  await pressControl('Send invitations');
+
+  expect(await screen.findAllByText(/@fjord\.example/)).toHaveLength(2);
+});
+
+it('changes a role', async () => {
+  const admin = await createWorkspace(server);
+  await renderApp(admin, `/settings/members/${(await addMember(server, admin)).id}`);
+
+  await pressControl(/^Role/);
+  await pressControl(/^Admin/, 'radio');
+
+  expect(await screen.findByRole('button', { name: /^Role\s*Admin/ })).toBeOnTheScreen();
+});
+
+it('removes a member', async () => {
+  const admin = await createWorkspace(server);
+  const member = await addMember(server, admin, { displayName: 'Ben Ito' });
+  await renderApp(admin, `/settings/members/${member.id}`);
+
+  await pressControl('Remove from workspace');
+  await pressControl('Remove');
+
+  expect(await screen.findByText('Ben Ito was removed')).toBeOnTheScreen();
+});
+
+it('revokes an invitation', async () => {
+  const admin = await createWorkspace(server);
+  await renderApp(admin, `/settings/members/${(await inviteMember(admin)).id}`);
+
+  await pressControl('Revoke invitation');
+  await pressControl('Revoke');
+
+  expect(await screen.findByText('Invitation revoked')).toBeOnTheScreen();
+});
+
+it('refuses an employee', async () => {
+  await renderApp(await addMember(server, await createWorkspace(server)), '/settings/members');
+
+  expect(await screen.findByText('Not available')).toBeOnTheScreen();
+});
