@@ -6,10 +6,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { NavigationTheme } from '@/components/app/navigation-theme';
+import { PendingLinkHandler } from '@/components/navigation/pending-link-handler';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useSessionState } from '@/hooks/use-app-services';
 import { useNotificationCenter } from '@/hooks/use-notification-center';
-import { usePendingLinkWorkspace } from '@/hooks/use-pending-link';
 import { getCurrentMembership } from '@/lib/session/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/crash-screen';
@@ -17,7 +17,6 @@ export { CrashScreen as ErrorBoundary } from '@/components/app/crash-screen';
 export default function RootLayout(): ReactNode {
   const sessionState = useSessionState();
   useNotificationCenter();
-  usePendingLinkWorkspace();
   if (sessionState.status === 'restoring') return null;
 
   // When a guard closes, the router opens the first screen that is still allowed.
@@ -43,6 +42,7 @@ export default function RootLayout(): ReactNode {
           </BottomSheetModalProvider>
         </NavigationTheme>
       </KeyboardProvider>
+      <PendingLinkHandler />
       <ToastHost />
       <StatusBar />
     </GestureHandlerRootView>

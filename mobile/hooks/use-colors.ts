@@ -1,8 +1,18 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 import { COLORS, type Colors } from '@/constants/theme';
 
-/** Colour values of the current theme, for props that take no class name. */
+/** For props that take a colour value instead of a class. */
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+  return useSyncExternalStore(subscribeToAppearance, getColors);
+}
+
+function getColors(): Colors {
+  return Appearance.getColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+}
+
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
 }

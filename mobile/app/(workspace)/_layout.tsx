@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { WorkspaceProvider } from '@/components/app/workspace-provider';
 import { NotificationListener } from '@/components/notifications/notification-listener';
 import { useSessionState } from '@/hooks/use-app-services';
-import { usePendingLinkScreen } from '@/hooks/use-pending-link';
 import { getCurrentMembership } from '@/lib/session/session';
 
 /** A screen that is opened by a link has the tabs beneath it. */
@@ -24,7 +23,6 @@ export default function WorkspaceLayout(): ReactNode {
 }
 
 function WorkspaceStack(): ReactNode {
-  usePendingLinkScreen();
   // A sheet's content is rendered by the nearest provider, so this one gives it the workspace's contexts.
   return (
     <BottomSheetModalProvider>

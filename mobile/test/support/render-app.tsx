@@ -13,6 +13,8 @@ import { server } from './server';
 import { createFakeDeviceServices } from '../../../dev/device-fakes/fake-device-services';
 
 const routeContext = getMockContext(path.join(__dirname, '../../app'));
+// With an empty cache, transforming the app takes longer than a test's timeout.
+routeContext.keys().forEach((routePath) => routeContext(routePath));
 
 /** Starts the whole app at `location`, signed in as `actor` unless that is null. */
 export async function renderApp(
