@@ -7,3 +7,8 @@
 * {
   scrollbar-width: none;
 }
+
+/* A multiline TextInput on a phone starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -2,8 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Locator } from '@playwright/test';
 
-// The app recognizes a long press after 350 ms.
-const LONG_PRESS_DURATION_MS = 700;
+// Chromium ends a touch shorter than a second with a click, which would hit the sheet that has opened under it.
+const LONG_PRESS_DURATION_MS = 1100;
 const MOVE_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
 
