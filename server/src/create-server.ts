@@ -30,6 +30,9 @@ export interface ParaphServer {
   close(): Promise<void>;
 }
 
+/** Above the 60 seconds for which common reverse proxies reuse an idle connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 const authenticator: Authenticator = { requireSession, requireMembership };
 
 export function createServer({ pool, ...dependencies }: ServerDependencies): ParaphServer {
@@ -41,6 +44,7 @@ export function createServer({ pool, ...dependencies }: ServerDependencies): Par
     realtime: createRealtime(io),
   };
   const httpServer = createHttpServer(createHttpApp(services, authenticator, routes));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   registerSocketHandlers(io, services, authenticator, socketHandlers);
   io.attach(httpServer);
 
