@@ -41,3 +41,10 @@ export function useShareAttachment(): (attachment: Attachment) => Promise<void> 
   const { shareFile } = useDeviceServices();
   return async (attachment) => shareFile({ ...attachment, uri: await loadFile(attachment, 'original') });
 }
+
+/** Returns a function that downloads `attachment` if necessary and offers the apps that can show it. */
+export function useOpenInOtherApp(): (attachment: Attachment) => Promise<void> {
+  const loadFile = useFileLoader();
+  const { openFile } = useDeviceServices();
+  return async (attachment) => openFile({ ...attachment, uri: await loadFile(attachment, 'original') });
+}

@@ -4,6 +4,7 @@ import { defineEndpoint } from '../core/endpoint';
 import { emptySchema, idSchema } from '../core/fields';
 
 export const MAX_ATTACHMENT_BYTES = 104_857_600;
+export const MAX_OFFICE_TEXT_LENGTH = 100_000;
 
 export const FILE_REFUSAL_MESSAGES = {
   empty: 'This file is empty.',
@@ -132,6 +133,8 @@ export const attachmentSchema = z.object({
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
+const attachmentIdSchema = z.object({ attachmentId: idSchema });
+
 export const attachmentEndpoints = {
   uploadAttachment: defineEndpoint({
     method: 'POST',
@@ -149,7 +152,7 @@ export const attachmentEndpoints = {
     summary: 'Download a file, or the part named by the Range header',
     access: 'member',
     transfer: 'download',
-    input: z.object({ attachmentId: idSchema }),
+    input: attachmentIdSchema,
     output: z.void(),
     recordTypes: [],
   }),
@@ -159,7 +162,7 @@ export const attachmentEndpoints = {
     summary: 'Download a JPEG thumbnail of an image or of the first page of a PDF',
     access: 'member',
     transfer: 'download',
-    input: z.object({ attachmentId: idSchema }),
+    input: attachmentIdSchema,
     output: z.void(),
     recordTypes: [],
   }),
@@ -171,8 +174,20 @@ export const attachmentMetadataEndpoints = {
     path: '/attachments/:attachmentId/metadata',
     summary: 'Get the name, type and size of a file',
     access: 'member',
-    input: z.object({ attachmentId: idSchema }),
+    input: attachmentIdSchema,
     output: attachmentSchema,
+    recordTypes: [],
+  }),
+  getOfficeText: defineEndpoint({
+    method: 'GET',
+    path: '/attachments/:attachmentId/text',
+    summary: 'Get the text of an Office file',
+    access: 'member',
+    input: attachmentIdSchema,
+    output: z.discriminatedUnion('status', [
+      z.object({ status: z.literal('extracted'), text: z.string(), isTruncated: z.boolean() }),
+      z.object({ status: z.literal('unreadable'), cause: unreadableCauseSchema }),
+    ]),
     recordTypes: [],
   }),
 };

@@ -1,4 +1,4 @@
-import { type Attachment, UNREADABLE_FILE_MESSAGES } from '@paraph/api-schema';
+import { type Attachment, getAttachmentKind, UNREADABLE_FILE_MESSAGES } from '@paraph/api-schema';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,19 +10,17 @@ import { QueryView } from '@/components/ui/query-view';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { VoicePlayer } from '@/components/voice/voice-player';
-import type { LocalFile } from '@/device/local-file';
 import type { PdfFailure } from '@/device/pdf-view';
-import { useDeviceServices } from '@/hooks/use-app-services';
-import { useFileUri } from '@/hooks/use-file-loader';
+import { useFileUri, useOpenInOtherApp } from '@/hooks/use-file-loader';
 import { useStopPlaybackOnBlur } from '@/hooks/use-voice-playback';
 import { formatTransferProgress, getFileCategory } from '@/lib/attachments/file-details';
 
 import { getFileIcon } from './file-icons';
+import { OfficeViewer } from './office-viewer';
 import { PdfViewer } from './pdf-viewer';
 import { ZoomableImage } from './zoomable-image';
 
 const NO_PREVIEW_TEXTS = {
-  otherType: { title: 'Ready to open', description: 'Choose an app on this phone to read or edit this file.' },
   passwordRequired: {
     title: 'Password required',
     description: `${UNREADABLE_FILE_MESSAGES.password_protected} Enter it in another app.`,
@@ -35,14 +33,17 @@ interface FileViewerProps {
   initialPage?: number;
 }
 
-/** Downloads `attachment` and shows it in the way that suits its type. */
-export function FileViewer({ attachment, initialPage }: FileViewerProps): ReactNode {
+export function FileViewer(props: FileViewerProps): ReactNode {
+  const isOfficeFile = getAttachmentKind(props.attachment.mimeType) === 'office';
+  return isOfficeFile ? <OfficeViewer attachment={props.attachment} /> : <DownloadedFileViewer {...props} />;
+}
+
+function DownloadedFileViewer({ attachment, initialPage }: FileViewerProps): ReactNode {
   const [progress, setProgress] = useState(0);
   const uriQuery = useFileUri(attachment, 'original', setProgress);
-  const { fileName, mimeType, sizeBytes } = attachment;
   return (
     <QueryView query={uriQuery} skeleton={<DownloadProgress attachment={attachment} progress={progress} />}>
-      {(uri) => <FileContent file={{ uri, fileName, mimeType, sizeBytes }} initialPage={initialPage} />}
+      {(uri) => <FileContent attachment={attachment} uri={uri} initialPage={initialPage} />}
     </QueryView>
   );
 }
@@ -62,31 +63,33 @@ function DownloadProgress({ attachment, progress }: { attachment: Attachment; pr
   );
 }
 
-function FileContent({ file, initialPage }: { file: LocalFile; initialPage?: number }): ReactNode {
-  const { openFile } = useDeviceServices();
+function FileContent({ attachment, uri, initialPage }: FileViewerProps & { uri: string }): ReactNode {
+  const openInOtherApp = useOpenInOtherApp();
   const [failure, setFailure] = useState<PdfFailure>();
-  const category = failure ? undefined : getFileCategory(file);
+  const category = getFileCategory(attachment);
 
-  if (category === 'pdf') return <PdfViewer uri={file.uri} initialPage={initialPage} onError={setFailure} />;
-  if (category === 'image') return <ZoomableImage file={file} onError={() => setFailure('unreadable')} />;
-  if (category === 'audio') return <AudioViewer file={file} />;
-  return (
-    <StateMessage {...getFileIcon(file)} {...NO_PREVIEW_TEXTS[failure ?? 'otherType']}>
-      <Button label="Open in…" icon="open-in-new" isCompact onPress={() => openFile(file)} />
-    </StateMessage>
-  );
+  if (failure) {
+    return (
+      <StateMessage {...getFileIcon(attachment)} {...NO_PREVIEW_TEXTS[failure]}>
+        <Button label="Open in…" icon="open-in-new" isCompact onPress={() => openInOtherApp(attachment)} />
+      </StateMessage>
+    );
+  }
+  if (category === 'pdf') return <PdfViewer uri={uri} initialPage={initialPage} onError={setFailure} />;
+  if (category === 'audio') return <AudioViewer attachment={attachment} />;
+  return <ZoomableImage attachment={attachment} uri={uri} onError={() => setFailure('unreadable')} />;
 }
 
-function AudioViewer({ file }: { file: LocalFile }): ReactNode {
+function AudioViewer({ attachment }: { attachment: Attachment }): ReactNode {
   useStopPlaybackOnBlur();
   return (
     <View className="flex-1 justify-center px-4 pb-10">
       <Card className="items-center gap-4 px-4 pb-4 pt-6">
-        <IconTile {...getFileIcon(file)} size="large" />
+        <IconTile {...getFileIcon(attachment)} size="large" />
         <Text variant="label" numberOfLines={3} className="text-center">
-          {file.fileName}
+          {attachment.fileName}
         </Text>
-        <VoicePlayer source={file} durationSec={null} waveform={null} isFullWidth />
+        <VoicePlayer source={attachment} durationSec={null} waveform={null} isFullWidth />
       </Card>
     </View>
   );

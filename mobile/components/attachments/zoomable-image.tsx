@@ -1,3 +1,4 @@
+import type { Attachment } from '@paraph/api-schema';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,18 +6,18 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS } from '@/constants/theme';
-import type { LocalFile } from '@/device/local-file';
-import { constrainZoom, INITIAL_ZOOM, scaleZoom } from '@/lib/attachments/image-zoom';
+import { canDecodeAtFullSize, constrainZoom, INITIAL_ZOOM, scaleZoom } from '@/lib/attachments/image-zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 
 interface ZoomableImageProps {
-  file: LocalFile;
+  attachment: Attachment;
+  uri: string;
   onError: () => void;
 }
 
 /** Pinch or double-tap to zoom, and drag to move. */
-export function ZoomableImage({ file, onError }: ZoomableImageProps): ReactNode {
+export function ZoomableImage({ attachment, uri, onError }: ZoomableImageProps): ReactNode {
   const zoom = useSharedValue(INITIAL_ZOOM);
   const viewport = useSharedValue({ width: 1, height: 1 });
   const aspectRatio = useSharedValue(1);
@@ -52,7 +53,7 @@ export function ZoomableImage({ file, onError }: ZoomableImageProps): ReactNode 
       <View
         accessible
         role="img"
-        aria-label={file.fileName}
+        aria-label={attachment.fileName}
         accessibilityActions={[{ name: 'activate', label: 'Zoom' }]}
         onAccessibilityAction={() => toggleZoom(viewport.get().width / 2, viewport.get().height / 2)}
         onLayout={({ nativeEvent: { layout } }) => viewport.set({ width: layout.width, height: layout.height })}
@@ -61,10 +62,10 @@ export function ZoomableImage({ file, onError }: ZoomableImageProps): ReactNode 
       >
         <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
           <Image
-            source={{ uri: file.uri }}
+            source={{ uri }}
             cachePolicy="none"
-            // Otherwise the image is decoded at the size of the view and blurs when zoomed.
-            allowDownscaling={false}
+            // A downscaled image is decoded at the size of the view, and blurs when zoomed.
+            allowDownscaling={!canDecodeAtFullSize(attachment)}
             contentFit="contain"
             onLoad={({ source }) => aspectRatio.set(source.width / source.height)}
             onError={onError}

@@ -33,6 +33,12 @@ export function formatTransferProgress(progress: number, sizeBytes: number): str
   return `${formatFileSize(progress * sizeBytes)} of ${formatFileSize(sizeBytes)}`;
 }
 
+/** The cells of a spreadsheet row get a visible separator in place of their tabs. */
+export function splitTextLines(text: string, file: FileMetadata): string[] {
+  const lines = text.split('\n');
+  return getFileCategory(file) === 'spreadsheet' ? lines.map((line) => joinDetails(...line.split('\t'))) : lines;
+}
+
 /** A picker may report a generic or unofficial `mimeType`; the extension then decides. */
 export function resolveMimeType({ fileName, mimeType }: FileMetadata): string {
   if (ACCEPTED_MIME_TYPES.includes(mimeType)) return mimeType;

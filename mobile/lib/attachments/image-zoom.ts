@@ -1,4 +1,8 @@
+import type { Attachment } from '@paraph/api-schema';
+
 const MAX_SCALE = 5;
+/** Android crashes when it draws a bitmap above 100 MB, and a pixel takes 4 bytes. */
+const MAX_BITMAP_PIXEL_COUNT = 25_000_000;
 
 /** `x` and `y` are the offset of the image's centre from the viewport's centre. */
 export type Zoom = Record<'scale' | 'x' | 'y', number>;
@@ -9,6 +13,11 @@ interface Size {
 }
 
 export const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
+
+/** An image of unknown size counts as too large. */
+export function canDecodeAtFullSize({ width, height }: Pick<Attachment, 'width' | 'height'>): boolean {
+  return width !== null && height !== null && width * height <= MAX_BITMAP_PIXEL_COUNT;
+}
 
 /** Multiplies the scale by `factor`, and keeps the part of the image under `focalPoint` where it is. */
 export function scaleZoom(zoom: Zoom, factor: number, focalPoint: { x: number; y: number }, viewport: Size): Zoom {

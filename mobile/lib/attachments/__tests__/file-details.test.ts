@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createAttachment, createLocalFile } from '../../../../dev/device-fakes/fake-files';
-import { formatFileDetails, formatFileSize, getFileCategory } from '../file-details';
+import { formatFileDetails, formatFileSize, getFileCategory, splitTextLines } from '../file-details';
 
 it('lists the type, page count and size of a PDF', () => {
   expect(formatFileDetails(createAttachment({ pageCount: 12, sizeBytes: 356_352 }))).toBe('PDF · 12 pages · 348 KB');
@@ -23,4 +23,10 @@ it.each([
   ['Scan.HEIC', 'image'],
 ])('categorizes %s by its extension when the picker knows no type', (fileName, expectedCategory) => {
   expect(getFileCategory(createLocalFile({ fileName, mimeType: 'application/octet-stream' }))).toBe(expectedCategory);
+});
+
+it('separates the cells of each spreadsheet row', () => {
+  const file = { fileName: 'Budget.xls', mimeType: 'application/vnd.ms-excel', sizeBytes: 1 };
+
+  expect(splitTextLines('Item\tCost\nRent\t6400', file)).toEqual(['Item · Cost', 'Rent · 6400']);
 });

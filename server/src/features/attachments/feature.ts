@@ -7,6 +7,7 @@ import { defineJobHandler } from '#infrastructure/jobs/job';
 import { sendThumbnail } from './attachment-images';
 import { requireReadableAttachment } from './attachment-queries';
 import { deleteUnusedAttachments, deleteUnusedAttachmentsJob } from './delete-unused-attachments';
+import { getOfficeText } from './office-text';
 import { sendAttachment } from './send-attachment';
 import { uploadAttachment } from './upload-attachment';
 
@@ -24,6 +25,7 @@ export const attachmentsFeature: Feature = {
     defineRoute(attachmentMetadataEndpoints.getAttachment, async (context, { attachmentId }) =>
       attachmentSchema.parse(await requireReadableAttachment(context.database, context.member.id, attachmentId)),
     ),
+    defineRoute(attachmentMetadataEndpoints.getOfficeText, getOfficeText),
   ],
   jobHandlers: [defineJobHandler(deleteUnusedAttachmentsJob, deleteUnusedAttachments)],
 };
