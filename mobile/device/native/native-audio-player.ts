@@ -1,4 +1,5 @@
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import type { AudioPlayer, PlaybackHandlers } from '../audio-player';
 import { PLAYBACK_MODE } from './audio-modes';
@@ -16,9 +17,11 @@ export const nativeAudioPlayer: AudioPlayer = {
       pause: () => player.pause(),
       seekTo: (positionMs) => void player.seekTo(positionMs / 1000, 0, 0),
       setRate: (rate) => player.setPlaybackRate(rate),
-      // No pause() here: on iOS it deactivates the audio session 100 ms later, which would end a new recording.
       release() {
         subscription.remove();
+        // Android abandons the audio focus only on a pause. On iOS, a pause deactivates the audio session 100 ms
+        // later, which would end a new recording.
+        if (Platform.OS === 'android') player.pause();
         player.remove();
         player.release();
       },

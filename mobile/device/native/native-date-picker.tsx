@@ -1,10 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { useColors } from '@/hooks/use-colors';
+import { getCalendarDate } from '@/lib/format/calendar-dates';
 
 import type { DatePickerProps } from '../date-picker';
 
@@ -18,8 +19,9 @@ function AndroidDateDialog(props: DatePickerProps): null {
     DateTimePickerAndroid.open({
       ...parsePickerDates(props),
       mode: 'date',
-      onValueChange: (_event, date) => props.onChange(formatCalendarDate(date)),
+      onValueChange: (_event, date) => props.onChange(getCalendarDate(date)),
       onDismiss: props.onDismiss,
+      onError: props.onDismiss,
     }),
   );
   useEffect(() => {
@@ -52,7 +54,7 @@ function IosCalendar(props: DatePickerProps): ReactElement {
           label="Done"
           variant="tinted"
           isCompact
-          onPress={() => props.onChange(formatCalendarDate(selectedDate))}
+          onPress={() => props.onChange(getCalendarDate(selectedDate))}
         />
       </View>
     </View>
@@ -67,7 +69,7 @@ interface PickerDates {
 
 /** `parseISO` reads `YYYY-MM-DD` as local midnight; `new Date` would read it as UTC and shift the day. */
 function parsePickerDates({ value, minimumDate, maximumDate }: DatePickerProps): PickerDates {
-  let initialDate = value ?? formatCalendarDate(new Date());
+  let initialDate = value ?? getCalendarDate(new Date());
   if (minimumDate && initialDate < minimumDate) initialDate = minimumDate;
   if (maximumDate && initialDate > maximumDate) initialDate = maximumDate;
   return {
@@ -75,8 +77,4 @@ function parsePickerDates({ value, minimumDate, maximumDate }: DatePickerProps):
     minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
   };
-}
-
-function formatCalendarDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
 }

@@ -5,6 +5,7 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -97,5 +98,11 @@ function monitorRecorder(recorder: AudioRecorder, handlers: RecordingHandlers): 
 
 async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
   recorder.release();
-  await Promise.allSettled([deactivateKeepAwake(KEEP_AWAKE_TAG), setAudioModeAsync(PLAYBACK_MODE)]);
+  await Promise.allSettled([deactivateKeepAwake(KEEP_AWAKE_TAG), endRecordingSession()]);
+}
+
+async function endRecordingSession(): Promise<void> {
+  await setAudioModeAsync(PLAYBACK_MODE);
+  // This lets the app that the recording interrupted resume its audio. On Android it would disable all playback.
+  if (Platform.OS === 'ios') await setIsAudioActiveAsync(false);
 }

@@ -1,4 +1,4 @@
-import { AudioModule, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { AudioModule, createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
@@ -14,6 +14,7 @@ jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(),
 }));
 
 const RECORDING_URI = 'file:///mock/cache/recording.m4a';
@@ -39,7 +40,7 @@ async function startRecording(recorder = mockRecorder()) {
 }
 
 async function createPlayback() {
-  const player = { addListener: jest.fn(), seekTo: jest.fn() };
+  const player = { addListener: jest.fn().mockReturnValue({ remove: jest.fn() }), seekTo: jest.fn(), pause: jest.fn(), remove: jest.fn(), release: jest.fn() };
   jest.mocked(createAudioPlayer).mockReturnValue(player as never);
   const handlers = { onStatus: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
   const playback = await nativeAudioPlayer.createPlayback(RECORDING_URI, handlers);
@@ -110,6 +111,14 @@ describe('nativeVoiceRecorder', () => {
     });
   });
 
+  it('deactivates the audio session after a recording on iOS only', async () => {
+    const { recording } = await startRecording();
+
+    await recording.stop();
+
+    expect(jest.mocked(setIsAudioActiveAsync).mock.calls).toEqual(Platform.select({ ios: [[false]], android: [] }));
+  });
+
   it('deletes the file on cancel', async () => {
     const { recording } = await startRecording();
 
@@ -142,6 +151,14 @@ describe('nativeAudioPlayer', () => {
     playback.seekTo(2500);
 
     expect(player.seekTo).toHaveBeenCalledWith(2.5, 0, 0);
+  });
+
+  it('pauses before the release on Android only', async () => {
+    const { player, playback } = await createPlayback();
+
+    playback.release();
+
+    expect(player.pause).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
   it('reports the status in milliseconds', async () => {
