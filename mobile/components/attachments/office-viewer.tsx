@@ -31,7 +31,11 @@ export function OfficeViewer({ attachment }: { attachment: Attachment }): ReactN
             officeText.status === 'extracted' ? (
               <TextLines lines={splitTextLines(officeText.text, attachment)} isTruncated={officeText.isTruncated} />
             ) : (
-              <StateMessage {...getFileIcon(attachment)} title="No preview" description={UNREADABLE_FILE_MESSAGES[officeText.cause]} />
+              <StateMessage
+                {...getFileIcon(attachment)}
+                title="No preview"
+                description={UNREADABLE_FILE_MESSAGES[officeText.cause]}
+              />
             )
           }
         </QueryView>

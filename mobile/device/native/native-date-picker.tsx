@@ -50,12 +50,7 @@ function IosCalendar(props: DatePickerProps): ReactElement {
       />
       <View className="flex-row justify-between">
         <Button label="Cancel" variant="plain" isCompact onPress={props.onDismiss} />
-        <Button
-          label="Done"
-          variant="tinted"
-          isCompact
-          onPress={() => props.onChange(getCalendarDate(selectedDate))}
-        />
+        <Button label="Done" variant="tinted" isCompact onPress={() => props.onChange(getCalendarDate(selectedDate))} />
       </View>
     </View>
   );

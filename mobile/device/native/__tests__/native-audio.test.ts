@@ -40,7 +40,13 @@ async function startRecording(recorder = mockRecorder()) {
 }
 
 async function createPlayback() {
-  const player = { addListener: jest.fn().mockReturnValue({ remove: jest.fn() }), seekTo: jest.fn(), pause: jest.fn(), remove: jest.fn(), release: jest.fn() };
+  const player = {
+    addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
+    seekTo: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  };
   jest.mocked(createAudioPlayer).mockReturnValue(player as never);
   const handlers = { onStatus: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
   const playback = await nativeAudioPlayer.createPlayback(RECORDING_URI, handlers);

@@ -1,0 +1,74 @@
+import { createGroup, createVoiceMessage, sendFile, sendMessage } from '@paraph/dev/chat-actors';
+import type { DemoCompany } from '@paraph/dev/demo/company';
+import type { Locator, Page } from '@playwright/test';
+
+import { holdElement } from '../support/gestures';
+import { captureScreen, expect, test } from '../support/screenshot-fixtures';
+
+/** Returns the path of the chat. */
+async function createVoiceChat({ members: { sofia, omar } }: DemoCompany): Promise<string> {
+  const group = await createGroup(sofia, [omar], 'New warehouse');
+  await sendMessage(sofia, group, 'How did the visit go?');
+  await sendFile(omar, group, createVoiceMessage(14));
+  await sendFile(sofia, group, createVoiceMessage(42));
+  return `/chats/${group.id}`;
+}
+
+function getRecordButton(page: Page): Locator {
+  return page.getByRole('button', { name: 'Record voice message' });
+}
+
+test('player', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.sofia, await createVoiceChat(demo));
+  await expect(page.getByText('0:42', { exact: true })).toBeVisible();
+  await captureScreen(page, 'voice', 'received');
+
+  await page.getByRole('slider').first().tap();
+  await page.getByRole('button', { name: 'Pause' }).tap();
+  await page.getByRole('button', { name: 'Speed 1×' }).tap();
+  await captureScreen(page, 'voice', 'paused');
+});
+
+test('recording', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.sofia, await createVoiceChat(demo));
+
+  const touch = await holdElement(getRecordButton(page));
+  await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
+  await captureScreen(page, 'voice', 'holding');
+
+  await touch.moveBy(0, -100);
+  await touch.release();
+  await expect(page.getByRole('button', { name: 'Stop recording' })).toBeVisible();
+  await captureScreen(page, 'voice', 'locked');
+
+  // The preview's recorder treats a hidden page as an interruption.
+  await page.evaluate(() => void Object.defineProperty(document, 'hidden', { value: true }));
+  await expect(page.getByText(/The recording was interrupted/)).toBeVisible();
+  await captureScreen(page, 'voice', 'interrupted');
+});
+
+test('duration limit', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.sofia, await createVoiceChat(demo));
+  await getRecordButton(page).tap();
+  await expect(page.getByRole('button', { name: 'Send voice message' })).toBeEnabled();
+
+  // The preview's recorder measures the duration with performance.now().
+  await page.evaluate(() => {
+    performance.now = () => Date.now() - performance.timeOrigin + 300_000;
+  });
+  await expect(page.getByText(/can be up to 5 minutes/)).toBeVisible();
+  await captureScreen(page, 'voice', 'limit');
+});
+
+test('refused microphone', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.sofia, await createVoiceChat(demo));
+  await page.context().clearPermissions();
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+
+  await getRecordButton(page).tap();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await captureScreen(page, 'voice', 'refused');
+});
