@@ -1,29 +1,26 @@
 import { NetworkError } from '@paraph/api-schema';
-import { addMember, createWorkspace, type MemberActor, uploadFile } from '@paraph/dev/api-actors';
-import { createGroup } from '@paraph/dev/chat-actors';
+import { uploadFile } from '@paraph/dev/api-actors';
 import { createDocx } from '@paraph/dev/fixtures/office';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDeviceServices } from '../../../dev/device-fakes/fake-device-services';
 import { createLocalFile } from '../../../dev/device-fakes/fake-files';
+import { createChat } from '../support/conversation';
 import { pressControl, renderApp } from '../support/render-app';
-import { server } from '../support/server';
 
 const PDF_CONTENT = Buffer.from('%PDF-1.7');
 const GIF_CONTENT = Buffer.from('R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7', 'base64');
 
-let admin: MemberActor;
-let colleague: MemberActor;
+let chat: Awaited<ReturnType<typeof createChat>>;
 
 beforeAll(async () => {
-  admin = await createWorkspace(server);
-  colleague = await addMember(server, admin);
+  chat = await createChat();
 });
 
 describe('viewer', () => {
   async function openViewer(fileName: string, content: Uint8Array, deviceServices = createFakeDeviceServices()) {
-    const { id } = await uploadFile(admin, fileName, content);
-    return renderApp(admin, `/files/${id}`, { deviceServices });
+    const { id } = await uploadFile(chat.user, fileName, content);
+    return renderApp(chat.user, `/files/${id}`, { deviceServices });
   }
 
   it('shows the current page of a PDF, with native styles', async () => {
@@ -86,9 +83,9 @@ describe('viewer', () => {
   });
 
   it('explains a file that was not shared with the viewer', async () => {
-    const { id } = await uploadFile(admin, 'Lease.pdf', PDF_CONTENT);
+    const { id } = await uploadFile(chat.user, 'Lease.pdf', PDF_CONTENT);
 
-    await renderApp(colleague, `/files/${id}`);
+    await renderApp(chat.colleague, `/files/${id}`);
 
     expect(await screen.findByText('This file is no longer available.')).toBeOnTheScreen();
   });
@@ -96,8 +93,7 @@ describe('viewer', () => {
 
 describe('attach sheet', () => {
   async function openAttachSheet() {
-    const group = await createGroup(admin, [colleague]);
-    const { deviceServices } = await renderApp(admin, `/chats/${group.id}`);
+    const { deviceServices } = await renderApp(chat.user, chat.chatPath);
     await pressControl('Attach');
     return deviceServices;
   }

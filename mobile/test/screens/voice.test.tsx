@@ -1,27 +1,19 @@
-import type { Conversation } from '@paraph/api-schema';
-import { addMember, createWorkspace, type MemberActor, uploadFile } from '@paraph/dev/api-actors';
-import { createGroup, createVoiceMessage, sendFile } from '@paraph/dev/chat-actors';
+import { uploadFile } from '@paraph/dev/api-actors';
+import { createVoiceMessage, sendFile } from '@paraph/dev/chat-actors';
 import { createWav } from '@paraph/dev/fixtures/audio';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createChat } from '../support/conversation';
 import { pressControl, renderApp } from '../support/render-app';
-import { server } from '../support/server';
 
-let admin: MemberActor;
-let colleague: MemberActor;
-let group: Conversation;
-
-beforeAll(async () => {
-  admin = await createWorkspace(server);
-  colleague = await addMember(server, admin);
-});
+let chat: Awaited<ReturnType<typeof createChat>>;
 
 beforeEach(async () => {
-  group = await createGroup(admin, [colleague]);
+  chat = await createChat();
 });
 
 async function openChat() {
-  const { deviceServices } = await renderApp(admin, `/chats/${group.id}`);
+  const { deviceServices } = await renderApp(chat.user, chat.chatPath);
   return deviceServices;
 }
 
@@ -46,12 +38,12 @@ describe('recording', () => {
 
   it('sends the clip on release', async () => {
     const { fileTransfer } = await holdRecordButton(10_000);
-    jest.spyOn(fileTransfer, 'uploadFile').mockImplementation(() => uploadFile(admin, 'Voice.wav', createWav()));
+    jest.spyOn(fileTransfer, 'uploadFile').mockImplementation(() => uploadFile(chat.user, 'Voice.wav', createWav()));
 
     await fireTouchEvent('responderRelease');
 
     await waitFor(async () => {
-      expect(await colleague.api.listMessages({ conversationId: group.id })).toMatchObject({
+      expect(await chat.colleague.api.listMessages({ conversationId: chat.group.id })).toMatchObject({
         messages: [{ voiceDurationSec: 10 }],
       });
     });
@@ -104,7 +96,7 @@ describe('recording', () => {
 });
 
 describe('player', () => {
-  beforeEach(() => sendFile(colleague, group, createVoiceMessage(10)));
+  beforeEach(() => sendFile(chat.colleague, chat.group, createVoiceMessage(10)));
 
   it('shows 0:10 before the download', async () => {
     const { fileTransfer } = await openChat();

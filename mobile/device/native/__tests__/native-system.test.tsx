@@ -12,7 +12,15 @@ import { NativePdfView } from '../native-pdf-view';
 import { createNativePushService } from '../native-push-service';
 import { nativeTokenStorage } from '../native-token-storage';
 
+// On Android the package requires its native modules on import.
+jest.mock('@react-native-community/datetimepicker', () =>
+  process.env.EXPO_OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
 jest.mock('expo-linking', () => ({ createURL: (path: string) => `paraph://${path}`, openURL: jest.fn() }));
+// jest-expo imitates Expo Go, in which expo-notifications throws on import.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));
 jest.mock('expo-web-browser');
@@ -126,8 +134,7 @@ describe('NativeDatePicker', () => {
   const lateEvening = new Date(2027, 2, 14, 23, 30);
 
   function renderDatePicker() {
-    const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-    jest.spyOn(DateTimePickerAndroid, 'dismiss').mockImplementation();
+    const openDialog = jest.mocked(DateTimePickerAndroid.open);
     const onChange = jest.fn();
     render(<NativeDatePicker value="2027-03-12" onChange={onChange} onDismiss={jest.fn()} />);
     return { openDialog, onChange };

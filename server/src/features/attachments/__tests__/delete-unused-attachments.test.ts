@@ -54,11 +54,12 @@ it('keeps an attachment that a foreign key references', async () => {
   expect(await getStorageState(attachment)).toEqual({ hasRow: true, hasObject: true });
 });
 
-it('finds a foreign key on every column that holds attachment ids', async () => {
+it('finds a foreign key on every column that holds an attachment id', async () => {
   const unprotectedColumns = await database.queryColumn(sql`
     SELECT relname || '.' || attname FROM pg_attribute JOIN pg_class ON pg_class.oid = attrelid
     WHERE relkind = 'r' AND attname LIKE '%attachment_id%' AND NOT EXISTS (
       SELECT FROM pg_constraint WHERE contype = 'f' AND conrelid = attrelid AND attnum = ANY (conkey))`);
 
-  expect(unprotectedColumns).toEqual([]);
+  // An array cannot have a foreign key, so message_attachments has a row with one for each element.
+  expect(unprotectedColumns).toEqual(['messages.attachment_ids']);
 });

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { PDF } from '@libpdf/core';
 import { createCompoundFile } from '@paraph/dev/fixtures/containers';
 import { createDocx, createZip } from '@paraph/dev/fixtures/office';
@@ -43,10 +45,11 @@ describe('DOCX', () => {
     expect(textLayer).toEqual({ status: 'unreadable', cause: 'password_protected' });
   });
 
-  it('reports an entry that declares 1 GB as too_large', async () => {
-    const content = Buffer.from(createDocx());
+  it('reports an entry that declares 256 MB as too_large', async () => {
+    // Random text keeps the compressed entry large enough for the declared size to be possible.
+    const content = Buffer.from(createDocx([randomBytes(300_000).toString('hex')]));
     const uncompressedSizeOffset = content.lastIndexOf('PK\x01\x02') + 24;
-    content.writeUInt32LE(2 ** 30, uncompressedSizeOffset);
+    content.writeUInt32LE(2 ** 28, uncompressedSizeOffset);
 
     expect(await readTextLayer({ mimeType: DOCX, content })).toEqual({ status: 'unreadable', cause: 'too_large' });
   });
