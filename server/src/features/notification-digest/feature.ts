@@ -1,6 +1,7 @@
 import type { Feature } from '#infrastructure/feature';
 import { defineJobHandler } from '#infrastructure/jobs/job';
 
+import { createDailyReminders, dailyRemindersJob } from './daily-reminders';
 import {
   notificationEmailJob,
   queueNotificationEmails,
@@ -11,6 +12,7 @@ import {
 export const notificationDigestFeature: Feature = {
   routes: [],
   jobHandlers: [
+    defineJobHandler(dailyRemindersJob, createDailyReminders),
     defineJobHandler(queueNotificationEmailsJob, queueNotificationEmails),
     defineJobHandler(notificationEmailJob, sendNotificationEmail),
   ],
