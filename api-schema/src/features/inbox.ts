@@ -1,18 +1,23 @@
 import { z } from 'zod';
 
+import { calendarEventSchema } from './calendar';
 import { documentSummarySchema } from './documents';
+import { signatureTaskSchema } from './signing';
+import { taskSchema } from './tasks';
 import { defineEndpoint } from '../core/endpoint';
 import { timeZoneSchema } from '../core/fields';
 
 export const INBOX_PREVIEW_SIZE = 3;
 
-/** `items` holds the first INBOX_PREVIEW_SIZE of `count` documents. */
-const documentPreviewSchema = z.object({ count: z.int(), items: z.array(documentSummarySchema) });
-
+/** Each `items` holds the first INBOX_PREVIEW_SIZE of `count` records. */
 const inboxSchema = z.object({
   /** Longest wait first. */
-  pendingApprovals: documentPreviewSchema,
-  returnedDocuments: documentPreviewSchema,
+  pendingApprovals: z.object({ count: z.int(), items: z.array(documentSummarySchema) }),
+  returnedDocuments: z.object({ count: z.int(), items: z.array(documentSummarySchema) }),
+  waitingSignatures: z.object({ count: z.int(), items: z.array(signatureTaskSchema) }),
+  /** Earliest due date first. */
+  openTasks: z.object({ count: z.int(), items: z.array(taskSchema) }),
+  todayEvents: z.array(calendarEventSchema),
   unreadChatCount: z.int(),
   unreadNotificationCount: z.int(),
 });
@@ -22,10 +27,10 @@ export const inboxEndpoints = {
   getInbox: defineEndpoint({
     method: 'GET',
     path: '/inbox',
-    summary: 'Get everything that waits for the caller',
+    summary: 'Get everything that waits for the caller; timeZone decides which day is today',
     access: 'member',
     input: z.object({ timeZone: timeZoneSchema.default('UTC') }),
     output: inboxSchema,
-    recordTypes: ['document', 'conversation', 'message', 'notification'],
+    recordTypes: ['document', 'conversation', 'message', 'notification', 'task', 'calendar'],
   }),
 };

@@ -21,7 +21,7 @@ it('changes a role', async () => {
   await pressControl(/^Role/);
   await pressControl(/^Admin/, 'radio');
 
-  expect(await screen.findByRole('button', { name: /^Role\s*Admin/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Admin' })).toBeOnTheScreen();
 });
 
 it('removes a member', async () => {
