@@ -41,3 +41,7 @@ export const mailBodySchema = z.object({
   isTruncated: z.boolean(),
 });
 export type MailBody = z.infer<typeof mailBodySchema>;
+
+export function joinSpans(spans: MailSpan[]): string {
+  return spans.map(({ text }) => text).join('');
+}

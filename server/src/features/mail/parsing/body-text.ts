@@ -1,4 +1,4 @@
-import type { MailBlock, MailBody, MailSpan } from '@paraph/api-schema';
+import { joinSpans, type MailBlock, type MailBody } from '@paraph/api-schema';
 
 /** The body as plain text, with `> ` before each quoted line. */
 export function getBodyText(body: MailBody): string {
@@ -18,8 +18,4 @@ export function getBlockText(block: MailBlock): string {
     default:
       return '';
   }
-}
-
-function joinSpans(spans: MailSpan[]): string {
-  return spans.map(({ text }) => text).join('');
 }

@@ -1,0 +1,104 @@
+import type { Mailbox } from '@paraph/api-schema';
+import type { MemberActor } from '@paraph/dev/api-actors';
+import { API_PATH_PREFIX } from '@paraph/dev/gateway';
+import { MAIL_PASSWORD } from '@paraph/dev/mail/mail-account';
+import type { Page } from '@playwright/test';
+
+import { holdRequests } from '../support/requests';
+import { captureScreen, expect, test } from '../support/screenshot-fixtures';
+
+/** A sync of the fake provider ends too soon to capture, so the response is changed instead. */
+async function reloadWithMailbox(page: Page, owner: MemberActor, changes: Partial<Mailbox>) {
+  const { mailbox } = await owner.api.getMailbox({});
+  const json = { mailbox: { ...mailbox, ...changes } };
+  await page.route(`**${API_PATH_PREFIX}/mailbox`, (route) => route.fulfill({ json }));
+  await page.reload();
+}
+
+function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+async function captureWithText(page: Page, text: string, screen: string, state: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, screen, state);
+}
+
+test('connecting a mailbox', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.bram, '/mail');
+  await captureWithText(page, 'No mailbox connected', 'mail', 'not-connected');
+
+  await tapButton(page, 'Connect a mailbox');
+  await captureWithText(page, 'Incoming server', 'mailbox-form', 'empty');
+
+  await page.getByLabel('Password').fill(MAIL_PASSWORD);
+  await page.getByLabel('Incoming server').fill('imap.kestrl.example');
+  await tapButton(page, 'Connect');
+  await captureWithText(page, 'Check the incoming server', 'mailbox-form', 'refused');
+
+  await page.getByLabel('Incoming server').clear();
+  await tapButton(page, 'Connect');
+  await captureWithText(page, 'Your inbox is empty', 'mail', 'empty');
+
+  await reloadWithMailbox(page, demo.members.bram, { status: 'syncing' });
+  await captureWithText(page, 'Syncing your mail', 'mail', 'first-sync');
+});
+
+test('the mail list', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.omar, '/mail');
+  await captureWithText(page, 'Amara Diallo', 'mail', 'full');
+
+  await page.getByRole('searchbox').fill('tandem');
+  await captureWithText(page, 'No mail matches', 'mail', 'no-match');
+
+  await reloadWithMailbox(page, demo.members.omar, { status: 'syncing', syncedCount: 2550, totalCount: 8412 });
+  await captureWithText(page, '2,550 of 8,412', 'mail', 'syncing');
+});
+
+test('mailbox settings', async ({ demo, stack, openPhone }) => {
+  const page = await openPhone(demo.members.omar, '/settings/mailbox');
+  await captureWithText(page, 'Last synced', 'mailbox', 'connected');
+
+  stack.mailProvider.control.updateUser(demo.members.omar.email, { password: 'changed' });
+  await tapButton(page, 'Sync now');
+  await captureWithText(page, 'Reconnect', 'mailbox', 'failed');
+
+  await page.goto('/mail');
+  await captureWithText(page, 'Reconnect', 'mail', 'failed');
+});
+
+test('the mail reader', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.omar, '/mail');
+  const releaseRequests = await holdRequests(page, 'getMailItem');
+  await tapButton(page, /Amara Diallo/);
+  await captureScreen(page, 'mail-reader', 'loading');
+  await releaseRequests();
+  await captureWithText(page, 'MF-20931.pdf', 'mail-reader', 'attachment');
+
+  await tapButton(page, 'Back');
+  await tapButton(page, /Cycle Trade Weekly/);
+  await expect(page.locator('img')).toBeVisible();
+  await captureWithText(page, 'In brief', 'mail-reader', 'newsletter');
+
+  await tapButton(page, 'Back');
+  await tapButton(page, /Dekker Parts/);
+  await captureWithText(page, 'Images from the web', 'mail-reader', 'table');
+
+  await page.getByRole('link', { name: 'Track this order' }).tap();
+  await captureWithText(page, 'Open this link?', 'mail-reader', 'link');
+});
+
+test('replying to a mail', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.omar, '/mail');
+  await tapButton(page, /Viktor Lindqvist/);
+  await tapButton(page, 'Show quoted text');
+  await tapButton(page, /viktor@voltaro.example/);
+  await captureWithText(page, 'Yuki Tanabe', 'mail-reader', 'expanded');
+
+  await tapButton(page, 'Reply');
+  await page.getByLabel('Your reply').fill('Thanks, Viktor. Please address them to Yuki at the test lab.');
+  await captureScreen(page, 'mail-reply', 'filled');
+
+  await tapButton(page, 'Send reply');
+  await captureWithText(page, 'You replied', 'mail-reader', 'replied');
+});
