@@ -36,17 +36,20 @@ const SOURCES: { source: FileSource; title: string; subtitle: string; icon: Icon
 interface AttachSheetProps extends SheetStateProps, PickOptions {
   /** Receives only files within the limits; the sheet explains the others. */
   onPick: (files: LocalFile[]) => void;
+  /** Further actions, under the file sources. */
+  children?: ReactNode;
 }
 
-export function AttachSheet({ isOpen, ...props }: AttachSheetProps): ReactNode {
+export function AttachSheet({ isOpen, children, ...props }: AttachSheetProps): ReactNode {
   return (
     <Sheet isOpen={isOpen} onClose={props.onClose} title="Attach">
       <SourceList {...props} />
+      {children}
     </Sheet>
   );
 }
 
-function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 'isOpen'>): ReactNode {
+function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 'isOpen' | 'children'>): ReactNode {
   const { filePicker, openSystemSettings } = useDeviceServices();
   const isFull = pickOptions.maxFileCount < 1;
   const [refusalMessages, setRefusalMessages] = useState(isFull ? [FILE_COUNT_REFUSAL] : []);
