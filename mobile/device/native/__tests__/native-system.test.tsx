@@ -19,9 +19,17 @@ jest.mock('@react-native-community/datetimepicker', () =>
     : jest.requireActual('@react-native-community/datetimepicker'),
 );
 jest.mock('expo-linking', () => ({ createURL: (path: string) => `paraph://${path}`, openURL: jest.fn() }));
-// jest-expo imitates Expo Go, in which expo-notifications throws on import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));
 jest.mock('expo-web-browser');
 jest.mock('react-native-pdf', () => 'Pdf');
