@@ -28,6 +28,8 @@ interface ItemListProps<TItem> {
   separatorInset?: number;
   /** Scrolls with the items. */
   header?: ReactNode;
+  /** Lets the last item scroll clear of a floating button. */
+  bottomClearance?: number;
 }
 
 // FlashList otherwise holds the scroll position when an item is added at the top, which hides that item.
@@ -42,6 +44,7 @@ export function ItemList<TItem extends { id: string }>({
   getSectionTitle,
   separatorInset,
   header,
+  bottomClearance = 0,
 }: ItemListProps<TItem>): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
@@ -85,7 +88,10 @@ export function ItemList<TItem extends { id: string }>({
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN }}
+            contentContainerStyle={{
+              paddingHorizontal: SCREEN_MARGIN,
+              paddingBottom: insets.bottom + SCREEN_MARGIN + bottomClearance,
+            }}
           />
         )
       }
