@@ -33,10 +33,11 @@ export function formatTransferProgress(progress: number, sizeBytes: number): str
   return `${formatFileSize(progress * sizeBytes)} of ${formatFileSize(sizeBytes)}`;
 }
 
-/** The cells of a spreadsheet row get a visible separator in place of their tabs. */
+/** The cells of a spreadsheet row get a visible separator, and an empty cell a dash. */
 export function splitTextLines(text: string, file: FileMetadata): string[] {
   const lines = text.split('\n');
-  return getFileCategory(file) === 'spreadsheet' ? lines.map((line) => joinDetails(...line.split('\t'))) : lines;
+  if (getFileCategory(file) !== 'spreadsheet') return lines;
+  return lines.map((line) => line && joinDetails(...line.split('\t').map((cell) => cell || '–')));
 }
 
 /** A picker may report a generic or unofficial `mimeType`; the extension then decides. */

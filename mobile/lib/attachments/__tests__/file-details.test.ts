@@ -28,5 +28,5 @@ it.each([
 it('separates the cells of each spreadsheet row', () => {
   const file = { fileName: 'Budget.xls', mimeType: 'application/vnd.ms-excel', sizeBytes: 1 };
 
-  expect(splitTextLines('Item\tCost\nRent\t6400', file)).toEqual(['Item · Cost', 'Rent · 6400']);
+  expect(splitTextLines('Item\tVAT\tCost\nRent\t\t6400', file)).toEqual(['Item · VAT · Cost', 'Rent · – · 6400']);
 });

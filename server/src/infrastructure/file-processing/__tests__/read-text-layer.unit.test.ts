@@ -55,6 +55,39 @@ describe('DOCX', () => {
   });
 });
 
+describe('an XLSX number', () => {
+  function readCell(value: number, formatId: number, workbookXml = '') {
+    return readArchive(XLSX, {
+      'xl/workbook.xml': workbookXml,
+      'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="[$€-2] #,##0.00"/></numFmts>
+        <cellXfs><xf numFmtId="0"/><xf numFmtId="${formatId}"/></cellXfs></styleSheet>`,
+      'xl/worksheets/sheet1.xml': `<row><c s="1"><v>${value}</v></c></row>`,
+    });
+  }
+
+  it.each([
+    { value: 46458, formatId: 14, expectedText: '2027-03-12' },
+    { value: 0.19, formatId: 9, expectedText: '19%' },
+    { value: 18420, formatId: 164, expectedText: '€ 18,420.00' },
+    { value: -0.30000000000000004, formatId: 0, expectedText: '-0.3' },
+    { value: 4006381333931, formatId: 0, expectedText: '4006381333931' },
+  ])('with format $formatId reads as $expectedText', async ({ value, formatId, expectedText }) => {
+    expect(await readCell(value, formatId)).toMatchObject({ pages: [expectedText] });
+  });
+
+  it('reads as a date in the 1904 date system', async () => {
+    expect(await readCell(44996, 14, '<workbookPr date1904="1"/>')).toMatchObject({ pages: ['2027-03-12'] });
+  });
+});
+
+it('keeps the column of a value that follows an empty XLSX cell', async () => {
+  const textLayer = await readArchive(XLSX, {
+    'xl/worksheets/sheet1.xml': '<row><c r="Y1"><v>1</v></c><c r="AA1"><v>3</v></c></row>',
+  });
+
+  expect(textLayer).toMatchObject({ pages: ['1\t\t3'] });
+});
+
 it('reads the shared strings, inline strings and formula results of an XLSX row', async () => {
   const textLayer = await readArchive(XLSX, {
     'xl/sharedStrings.xml': '<sst><si><t>Unused</t></si><si><r><t>R&amp;</t></r><r><t>D</t></r></si></sst>',
@@ -62,7 +95,7 @@ it('reads the shared strings, inline strings and formula results of an XLSX row'
       '<row><c t="s"><v>1</v></c><c t="inlineStr"><is><t>Total</t></is></c><c><f>40+2</f><v>42</v></c></row>',
   });
 
-  expect(textLayer).toMatchObject({ pages: ['R&D\tTotal\t42\t\n'] });
+  expect(textLayer).toMatchObject({ pages: ['R&D\tTotal\t42'] });
 });
 
 it('orders PPTX slides by number', async () => {

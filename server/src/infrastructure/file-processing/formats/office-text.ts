@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import WordExtractor from 'word-extractor';
 
 import { type FileInput, UnreadableFileError } from '../file-results';
-import { extractWorksheetText, parseSharedStrings } from './spreadsheet-text';
+import { extractWorksheetText, parseWorkbook } from './spreadsheet-text';
 import { extractXmlText, type XmlTextRules } from './xml-text';
 
 const MAX_UNCOMPRESSED_XML_BYTES = 200 * 1024 * 1024;
@@ -34,8 +34,8 @@ export async function extractOfficePages({ content, mimeType }: FileInput): Prom
     return selectParts(parts, /^content\.xml$/).map((xml) => extractXmlText(xml, OPEN_DOCUMENT_RULES));
   }
   if (mimeType.includes('sheet')) {
-    const sharedStrings = parseSharedStrings(parts.get('xl/sharedStrings.xml') ?? '');
-    return selectParts(parts, /^xl\/worksheets\/[^/]+$/).map((xml) => extractWorksheetText(xml, sharedStrings));
+    const workbook = parseWorkbook(parts);
+    return selectParts(parts, /^xl\/worksheets\/[^/]+$/).map((xml) => extractWorksheetText(xml, workbook));
   }
   if (mimeType.includes('presentation')) {
     return selectParts(parts, /^ppt\/slides\/[^/]+$/).map((xml) => extractXmlText(xml, OPEN_XML_RULES));
