@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#CC4A14';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.paraph.workspace';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 
 /** In development the app derives the address from the Metro host. Expo sets NODE_ENV for a release bundle. */
 function readApiUrl(): string | undefined {
@@ -24,6 +25,7 @@ const config: ExpoConfig = {
   primaryColor: BRAND_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: BUILD_NUMBER,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // "Save Image" in the share sheet needs this text.
@@ -32,6 +34,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
