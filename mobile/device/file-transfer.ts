@@ -6,6 +6,7 @@ import type { LocalFile } from './local-file';
 export type ProgressHandler = (progress: number) => void;
 
 export interface UploadOptions {
+  /** The first call has 0 and precedes the connection, so a stalled upload shows as running. */
   onProgress?: ProgressHandler;
   signal?: AbortSignal;
 }

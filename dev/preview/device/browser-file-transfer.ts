@@ -8,6 +8,7 @@ import { readBlob } from './blob-files';
 
 export const browserFileTransfer: FileTransfer = {
   async uploadFile(request, file, options = {}) {
+    options.onProgress?.(0);
     const formData = new FormData();
     formData.append('fileName', file.fileName);
     formData.append('file', await readBlob(file.uri));

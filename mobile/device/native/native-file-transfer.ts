@@ -12,6 +12,7 @@ export const nativeFileTransfer: FileTransfer = { uploadFile, downloadFile: dedu
 
 async function uploadFile(request: HttpRequest, file: LocalFile, options: UploadOptions = {}): Promise<Attachment> {
   const { onProgress, signal } = options;
+  onProgress?.(0);
   const response = await new File(file.uri)
     .upload(request.url, {
       headers: request.headers,

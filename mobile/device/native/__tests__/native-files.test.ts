@@ -92,6 +92,15 @@ describe('uploadFile', () => {
     ]);
   });
 
+  it('reports progress 0 before any byte is sent', async () => {
+    jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 200, body: '{}', headers: {} });
+    const onProgress = jest.fn();
+
+    await nativeFileTransfer.uploadFile(REQUEST, createPickedFile(), { onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0]]);
+  });
+
   it('rejects with the ApiError of a refusal', async () => {
     jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 413, body: '', headers: {} });
 
