@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { MessageLinks } from '@/components/message-links/message-links';
 import { Separator } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { useChatState } from '@/hooks/use-chat';
@@ -34,6 +35,7 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactNode {
           </Text>
         )}
       </BubbleLine>
+      <MessageLinks message={message} onLongPress={openMessageMenu} />
       {hasReactions && (
         <BubbleLine status={!hasThreadLink && status}>
           {message.reactions.map((reaction) => (

@@ -8,6 +8,7 @@ import { ConnectionHint } from '@/components/ui/notice';
 import { ScreenFooter } from '@/components/ui/screen';
 import { useApiMutation } from '@/hooks/use-api';
 import type { Decisions } from '@/hooks/use-decisions';
+import { useDocumentProcess } from '@/hooks/use-document-process';
 import { useIsOnline } from '@/stores/connection-store';
 
 import { DecisionButtons } from './decision-buttons';
@@ -22,6 +23,7 @@ export function DocumentFooter({
 }): ReactNode {
   const { id: documentId, state, allowedActions } = document;
   const restoreDocument = useApiMutation('restoreDocument');
+  const process = useDocumentProcess(document);
 
   if (allowedActions.includes('approve')) {
     return (
@@ -32,6 +34,9 @@ export function DocumentFooter({
         />
       </ScreenFooter>
     );
+  }
+  if (process?.canCorrect) {
+    return <ActionFooter label="Correct and resubmit" onPress={() => router.push(`/processes/new?documentId=${documentId}`)} />;
   }
   if (allowedActions.includes('submit')) {
     return <ActionFooter label="Submit for approval" onPress={() => router.push(`/documents/${documentId}/submit`)} />;

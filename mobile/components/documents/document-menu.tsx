@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { useApiMutation } from '@/hooks/use-api';
 import type { Decisions } from '@/hooks/use-decisions';
+import { useDocumentProcess } from '@/hooks/use-document-process';
 import { useShareAttachment } from '@/hooks/use-file-loader';
 import { useIsOnline } from '@/stores/connection-store';
 
@@ -32,7 +33,8 @@ export function DocumentMenu({ document, decisions }: { document: DocumentDetail
   const archiveDocument = useApiMutation('archiveDocument');
   const [openSheet, setOpenSheet] = useState<'menu' | 'withdraw' | 'archive'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const menuItems = MENU_ITEMS.filter(({ action }) => allowedActions.includes(action));
+  const hiddenActions: DocumentAction[] = useDocumentProcess(document) ? ['edit', 'add_version'] : [];
+  const menuItems = MENU_ITEMS.filter(({ action }) => allowedActions.includes(action) && !hiddenActions.includes(action));
   const attachment = versions[0]?.attachment;
 
   function selectAction(action: (typeof MENU_ITEMS)[number]['action']): void {

@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { openMessage } from '@/components/chats/chat-navigation';
+import { ProcessDetails } from '@/components/processes/process-details';
 import { SignaturesSection } from '@/components/signing/signatures-section';
+import { DocumentReminder } from '@/components/tracker/document-reminder';
 import { Row, ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useApiQuery } from '@/hooks/use-api';
@@ -26,6 +28,8 @@ export function DocumentOverview({ document }: { document: DocumentDetails }): R
     <>
       <SignaturesSection document={document} />
       <ApprovalSteps document={document} />
+      <DocumentReminder document={document} />
+      <ProcessDetails document={document} />
       <RowGroup separatorInset={ROW_INSETS.icon}>
         {currentVersion > 1 && <ChangesRow documentId={id} versionNumber={currentVersion} />}
         {discussion && <DiscussionRow {...discussion} />}

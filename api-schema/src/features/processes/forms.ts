@@ -85,6 +85,7 @@ export const supportFormSchema = supportDetailsSchema.extend({
     .max(MAX_SUPPORT_ATTACHMENTS, `Attach up to ${MAX_SUPPORT_ATTACHMENTS} files.`)
     .default([]),
 });
+export type SupportForm = z.infer<typeof supportFormSchema>;
 
 /** Leave and invoices have forms of their own, which decide their approvers. */
 export const approvalDetailsSchema = z.object({
@@ -92,9 +93,12 @@ export const approvalDetailsSchema = z.object({
   kind: documentKindSchema.exclude(['leave', 'invoice'], 'Choose a kind.'),
 });
 
+export const MISSING_APPROVAL_CONTENT_MESSAGE = 'Write what needs approval, or attach a file.';
+
 /** Without `attachmentId`, `text` becomes a PDF. */
 export const approvalFormSchema = approvalDetailsSchema.extend({
   attachmentId: idSchema.optional(),
   text: createTextSchema(MAX_MESSAGE_LENGTH).default(''),
   approverIds: approverIdsSchema.default([]),
 });
+export type ApprovalForm = z.infer<typeof approvalFormSchema>;

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { invoiceIdentitySchema, leavePeriodSchema } from './forms';
 import { processSchema } from './process';
 import { defineEndpoint } from '../../core/endpoint';
-import { calendarDateSchema, emptySchema } from '../../core/fields';
-import { approvalTemplateEndpoints, documentIdSchema } from '../documents';
+import { calendarDateSchema } from '../../core/fields';
+import { documentIdSchema } from '../documents';
 
 const holidaySchema = z.object({ date: calendarDateSchema, name: z.string() });
 export type Holiday = z.infer<typeof holidaySchema>;
@@ -32,15 +32,6 @@ export const processReadEndpoints = {
       overlappingLeave: z.array(processSchema),
     }),
     recordTypes: [],
-  }),
-  previewLeaveRoute: defineEndpoint({
-    method: 'GET',
-    path: '/processes/leave/route',
-    summary: 'Get the approvers of the caller’s leave: the template’s, then the manager',
-    access: 'staff',
-    input: emptySchema,
-    output: approvalTemplateEndpoints.previewApprovalRoute.output,
-    recordTypes: ['approval_setting', 'member'],
   }),
   listDuplicateInvoices: defineEndpoint({
     method: 'GET',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AttachSheet } from '@/components/attachments/attach-sheet';
 import { StagedFilesStrip } from '@/components/attachments/staged-files-strip';
+import { StartProcessRow } from '@/components/processes/start-process-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { VoiceComposer } from '@/components/voice/voice-composer';
 import { useComposer } from '@/hooks/use-composer';
@@ -60,7 +61,9 @@ export function MessageComposer({ address, memberIds, onQueued }: MessageCompose
         onClose={() => setIsAttaching(false)}
         maxFileCount={MAX_MESSAGE_ATTACHMENTS - files.length}
         onPick={(pickedFiles) => setFiles([...files, ...pickedFiles])}
-      />
+      >
+        <StartProcessRow address={address} onClose={() => setIsAttaching(false)} />
+      </AttachSheet>
     </>
   );
 }

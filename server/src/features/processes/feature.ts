@@ -5,7 +5,7 @@ import { defineRoute } from '#infrastructure/http/route';
 
 import { listDuplicateInvoices } from './invoices/invoice-queries';
 import { correctInvoiceProcess, startInvoiceProcess } from './invoices/submit-invoice';
-import { previewLeavePeriod, previewLeaveRoute } from './leave/leave-queries';
+import { previewLeavePeriod } from './leave/leave-queries';
 import { correctLeaveProcess, startLeaveProcess } from './leave/submit-leave';
 import { listMessageLinks } from './list-message-links';
 import { getDocumentProcess } from './process-queries';
@@ -17,7 +17,6 @@ export const processesFeature: Feature = {
     defineRoute(endpoints.listMessageLinks, listMessageLinks),
     defineRoute(endpoints.getDocumentProcess, getDocumentProcess),
     defineRoute(endpoints.previewLeavePeriod, previewLeavePeriod),
-    defineRoute(endpoints.previewLeaveRoute, previewLeaveRoute),
     defineRoute(endpoints.listDuplicateInvoices, listDuplicateInvoices),
     defineRoute(endpoints.startLeaveProcess, startLeaveProcess),
     defineRoute(endpoints.startInvoiceProcess, startInvoiceProcess),

@@ -1,4 +1,4 @@
-import { createFieldError, type Input, type Process } from '@paraph/api-schema';
+import { createFieldError, type Input, MISSING_APPROVAL_CONTENT_MESSAGE, type Process } from '@paraph/api-schema';
 
 import { requireReadableAttachment, type StoredAttachment } from '#features/attachments/attachment-queries';
 import { storeTextAsPdf } from '#features/documents/create-document';
@@ -25,6 +25,6 @@ function resolveAttachment(
   { attachmentId, title, text }: Input<'startApprovalProcess'>,
 ): Promise<StoredAttachment> {
   if (attachmentId) return requireReadableAttachment(context.database, context.member.id, attachmentId);
-  if (text === '') throw createFieldError('text', 'Write what needs approval, or attach a file.');
+  if (text === '') throw createFieldError('text', MISSING_APPROVAL_CONTENT_MESSAGE);
   return storeTextAsPdf(context, title, text);
 }

@@ -1,16 +1,12 @@
-import type { ApprovalRoute, LeavePeriod, Output, Process } from '@paraph/api-schema';
+import type { LeavePeriod, Output, Process } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
-import { loadRoutingData } from '#features/documents/routing-data';
-import { resolveApprovalRoute } from '#features/documents/transitions/routing';
 import type { MemberContext } from '#infrastructure/context';
 
 import { selectProcesses } from '../process-queries';
 import { getWorkspaceCountry, listWorkingDays } from '../working-days';
 
-type ReadContext = Pick<MemberContext, 'clock' | 'database' | 'member'>;
-
-const MANAGER_STEP = { approverId: null, aboveAmount: null };
+type ReadContext = Pick<MemberContext, 'database' | 'member'>;
 
 export async function previewLeavePeriod(
   context: ReadContext,
@@ -23,13 +19,6 @@ export async function previewLeavePeriod(
     holidays,
     overlappingLeave: await listOverlappingLeave(context, period),
   };
-}
-
-/** Evaluates the leave template with the manager as its last step, so a member without a manager gets another admin. */
-export async function previewLeaveRoute({ clock, database, member }: ReadContext): Promise<ApprovalRoute> {
-  const document = { workspaceId: member.workspaceId, ownerId: member.id, kind: 'leave' } as const;
-  const routing = await loadRoutingData(database, document, clock.getCurrentTime());
-  return resolveApprovalRoute(member.id, null, { ...routing, templateSteps: [...routing.templateSteps, MANAGER_STEP] });
 }
 
 /** The member's own requests that share a day with `period` and were not rejected, earliest first. */

@@ -6,7 +6,7 @@ import { assertActiveStaff } from '#features/workspaces/active-staff';
 import { requireMember } from '#features/workspaces/member-queries';
 import type { MemberContext } from '#infrastructure/context';
 
-import { previewLeavePeriod, previewLeaveRoute } from './leave-queries';
+import { previewLeavePeriod } from './leave-queries';
 import { formatLeaveText, formatLeaveTitle } from './leave-text';
 import { correctProcess } from '../correct-process';
 import { startProcess } from '../start-process';
@@ -38,14 +38,13 @@ export async function correctLeaveProcess(
 async function prepareLeave(context: MemberContext, form: LeaveForm): Promise<PreparedLeave> {
   const employee = await requireMember(context.database, context.member.workspaceId, context.member.id);
   const substituteName = form.substituteId ? await requireSubstituteName(context, form.substituteId) : undefined;
-  const { templateApproverIds } = await previewLeaveRoute(context);
   const { workingDayCount } = await previewLeavePeriod(context, form);
 
   const formData = { ...leaveDetailsSchema.parse(form), workingDayCount };
   const title = formatLeaveTitle(formData);
   const text = formatLeaveText(formData, employee.displayName, substituteName);
   const attachment = await storeTextAsPdf(context, title, text);
-  return { title, formData, attachment, approverIds: [...templateApproverIds, ...form.approverIds] };
+  return { title, formData, attachment, approverIds: form.approverIds };
 }
 
 async function requireSubstituteName({ database, member }: MemberContext, substituteId: string): Promise<string> {

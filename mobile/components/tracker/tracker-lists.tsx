@@ -1,0 +1,67 @@
+import type { TrackerFilter, TrackerItem, TrackerSelection } from '@paraph/api-schema';
+import type { ReactNode } from 'react';
+
+import { ItemList } from '@/components/ui/item-list';
+import { QueryView } from '@/components/ui/query-view';
+import { Row, ROW_INSETS } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { ScrollContent } from '@/components/ui/screen';
+import { StateMessage } from '@/components/ui/state-message';
+import { useApiList, useApiQuery } from '@/hooks/use-api';
+import { TRACKER_SELECTION_LABELS } from '@/lib/tracker/tracker-labels';
+
+import { TrackerRow } from './tracker-row';
+
+interface TrackerListProps {
+  filter: TrackerFilter;
+  onItemPress: (item: TrackerItem) => void;
+}
+
+/** The oldest items of every state. */
+export function TrackerGroups({ filter, onItemPress, onSelect }: TrackerListProps & { onSelect: (selection: TrackerSelection) => void }): ReactNode {
+  const query = useApiQuery('getTracker', filter);
+  return (
+    <QueryView query={query}>
+      {({ groups }) => (
+        <ScrollContent onRefresh={query.refetch}>
+          {groups.length === 0 && <EmptyState isFiltered={Boolean(filter.memberId ?? filter.type)} />}
+          {groups.map(({ state, count, items }) => (
+            <RowGroup key={state} title={`${TRACKER_SELECTION_LABELS[state]} · ${count}`} separatorInset={ROW_INSETS.tile}>
+              {items.map((item) => (
+                <TrackerRow key={item.id} item={item} onPress={onItemPress} />
+              ))}
+              {count > items.length && <Row title={`Show ${count - items.length} more`} color="primary" onPress={() => onSelect(state)} />}
+            </RowGroup>
+          ))}
+        </ScrollContent>
+      )}
+    </QueryView>
+  );
+}
+
+/** Every item of one state, or every stale item. */
+export function TrackerSelectionList({ filter, onItemPress, selection }: TrackerListProps & { selection: TrackerSelection }): ReactNode {
+  const query = useApiList('listTrackerItems', { ...filter, selection });
+  return (
+    <ItemList
+      query={query}
+      getSectionTitle={() => TRACKER_SELECTION_LABELS[selection]}
+      separatorInset={ROW_INSETS.tile}
+      renderItem={(item) => <TrackerRow item={item} onPress={onItemPress} />}
+      emptyState={<EmptyState isFiltered />}
+    />
+  );
+}
+
+function EmptyState({ isFiltered }: { isFiltered: boolean }): ReactNode {
+  if (isFiltered) {
+    return <StateMessage icon="filter-list" title="Nothing matches" description="Choose another person, type or state." />;
+  }
+  return (
+    <StateMessage
+      icon="insights"
+      title="No work in progress"
+      description="Your team’s documents and processes appear here as soon as they start."
+    />
+  );
+}
