@@ -1,4 +1,4 @@
-import type { Conversation, DocumentDetails, Process, RequestInput, Task } from '@paraph/api-schema';
+import type { Conversation, DocumentDetails, DocumentSummary, Process, RequestInput, Task } from '@paraph/api-schema';
 
 import { addMember, createWorkspace, type MemberActor, type ServerHandle } from './api-actors';
 import { createGroup } from './chat-actors';
@@ -73,4 +73,10 @@ export function getProcessDocument(viewer: MemberActor, { id, documentId }: Proc
 export function getProcessTaskId({ id, taskId }: Process): string {
   if (!taskId) throw new Error(`process ${id} has no taskId`);
   return taskId;
+}
+
+export async function getWaitingDocument(approver: MemberActor): Promise<DocumentSummary> {
+  const { items } = await approver.api.listDocuments({ scope: 'waiting' });
+  if (!items[0]) throw new Error(`member ${approver.id} has no pending approval step`);
+  return items[0];
 }

@@ -16,7 +16,8 @@ export function useMessageLinks({ conversationId, sequenceNumber }: Message): Me
   const { api } = useWorkspaceRuntime();
   const { data, fetchNextPage } = useInfiniteQuery({
     queryKey: ['listMessageLinks', { conversationId }, 'pages'],
-    queryFn: ({ pageParam }) => api.listMessageLinks({ conversationId, limit: PAGE_SIZE, cursor: pageParam ?? undefined }),
+    queryFn: ({ pageParam }) =>
+      api.listMessageLinks({ conversationId, limit: PAGE_SIZE, cursor: pageParam ?? undefined }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => selectMessageLinks(pages, sequenceNumber),

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { DecisionButtons, type DecisionHandlers } from '@/components/documents/decision-buttons';
 import { DocumentRow } from '@/components/documents/document-row';
+import { ProcessBadge } from '@/components/processes/process-badge';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -28,6 +29,7 @@ export function ApprovalCard({ document, ...handlers }: DecisionHandlers & { doc
               {joinDetails(`Step ${order} of ${stepCount}`, formatAge(pendingSince, currentTime))}
             </Text>
             {document.currentVersion > 1 && <Badge label={`Version ${document.currentVersion}`} />}
+            <ProcessBadge document={document} />
           </View>
           <DecisionButtons {...handlers} isCompact />
         </View>

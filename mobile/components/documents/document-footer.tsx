@@ -36,7 +36,12 @@ export function DocumentFooter({
     );
   }
   if (process?.canCorrect) {
-    return <ActionFooter label="Correct and resubmit" onPress={() => router.push(`/processes/new?documentId=${documentId}`)} />;
+    return (
+      <ActionFooter
+        label="Correct and resubmit"
+        onPress={() => router.push(`/processes/new?documentId=${documentId}`)}
+      />
+    );
   }
   if (allowedActions.includes('submit')) {
     return <ActionFooter label="Submit for approval" onPress={() => router.push(`/documents/${documentId}/submit`)} />;

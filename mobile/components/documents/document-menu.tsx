@@ -34,7 +34,9 @@ export function DocumentMenu({ document, decisions }: { document: DocumentDetail
   const [openSheet, setOpenSheet] = useState<'menu' | 'withdraw' | 'archive'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const hiddenActions: DocumentAction[] = useDocumentProcess(document) ? ['edit', 'add_version'] : [];
-  const menuItems = MENU_ITEMS.filter(({ action }) => allowedActions.includes(action) && !hiddenActions.includes(action));
+  const menuItems = MENU_ITEMS.filter(
+    ({ action }) => allowedActions.includes(action) && !hiddenActions.includes(action),
+  );
   const attachment = versions[0]?.attachment;
 
   function selectAction(action: (typeof MENU_ITEMS)[number]['action']): void {

@@ -43,7 +43,11 @@ function openLink({ task, document }: MessageLink): void {
 function LinkContent({ link: { process, task, document } }: { link: MessageLink }): ReactNode {
   if (process) return <ProcessCard process={process} />;
   if (task) return <TaskChip task={task} />;
-  return document && <LinkChip icon="description" label={document.title} badge={<DocumentStateBadge state={document.state} />} />;
+  return (
+    document && (
+      <LinkChip icon="description" label={document.title} badge={<DocumentStateBadge state={document.state} />} />
+    )
+  );
 }
 
 function TaskChip({ task }: { task: NonNullable<MessageLink['task']> }): ReactNode {

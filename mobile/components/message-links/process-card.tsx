@@ -12,7 +12,12 @@ import { useMember } from '@/hooks/use-members';
 import { useCurrentMember } from '@/hooks/use-workspace';
 import { PROCESS_STATE_LABELS, PROCESS_TYPE_LABELS, summarizeProcess } from '@/lib/processes/process-labels';
 
-const STATE_TONES: Record<ProcessState, Tone> = { open: 'warning', waiting: 'info', done: 'success', rejected: 'danger' };
+const STATE_TONES: Record<ProcessState, Tone> = {
+  open: 'warning',
+  waiting: 'info',
+  done: 'success',
+  rejected: 'danger',
+};
 
 export function ProcessCard({ process }: { process: Process }): ReactNode {
   const { type, state } = process;

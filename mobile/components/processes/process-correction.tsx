@@ -38,7 +38,8 @@ function CorrectionForm({ document, process }: { document: DocumentDetails; proc
   const approverIds = getAddedApproverIds(document, directory);
   const returnedStep = document.steps.find(({ status }) => status === 'returned');
   const sharedProps = {
-    subtitle: returnedStep && `${formatMemberName(directory.get(returnedStep.approverId))} wrote: “${returnedStep.comment}”`,
+    subtitle:
+      returnedStep && `${formatMemberName(directory.get(returnedStep.approverId))} wrote: “${returnedStep.comment}”`,
     submitLabel: 'Resubmit',
     documentId: document.id,
   };
@@ -50,7 +51,12 @@ function CorrectionForm({ document, process }: { document: DocumentDetails; proc
 
   if (process?.type === 'hr_leave') {
     return (
-      <LeaveFormScreen {...sharedProps} title="Correct leave request" initialValues={{ ...process.formData, approverIds }} onSubmit={(form) => correctLeave({ ...form, ...target }).then(confirmAndClose)} />
+      <LeaveFormScreen
+        {...sharedProps}
+        title="Correct leave request"
+        initialValues={{ ...process.formData, approverIds }}
+        onSubmit={(form) => correctLeave({ ...form, ...target }).then(confirmAndClose)}
+      />
     );
   }
   if (process?.type === 'finance_invoice') {
@@ -58,7 +64,12 @@ function CorrectionForm({ document, process }: { document: DocumentDetails; proc
     const amount = createAmountInput(formData.amount, formData.amount.currency);
     const file = document.versions[0]?.attachment ?? null;
     return (
-      <InvoiceFormScreen {...sharedProps} title="Correct invoice" initialValues={{ ...formData, iban: formatIban(formData.iban), amount, file, approverIds }} onSubmit={(form) => correctInvoice({ ...form, ...target }).then(confirmAndClose)} />
+      <InvoiceFormScreen
+        {...sharedProps}
+        title="Correct invoice"
+        initialValues={{ ...formData, iban: formatIban(formData.iban), amount, file, approverIds }}
+        onSubmit={(form) => correctInvoice({ ...form, ...target }).then(confirmAndClose)}
+      />
     );
   }
   return <Redirect href={`/documents/${document.id}/new-version`} />;

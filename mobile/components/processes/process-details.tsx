@@ -13,10 +13,20 @@ import { formatIban } from '@/lib/processes/process-labels';
 export function ProcessDetails({ document }: { document: DocumentSummary }): ReactNode {
   const process = useDocumentProcess(document);
   if (!process) return null;
-  return process.type === 'hr_leave' ? <LeaveDetails {...process.formData} /> : <InvoiceDetails {...process.formData} />;
+  return process.type === 'hr_leave' ? (
+    <LeaveDetails {...process.formData} />
+  ) : (
+    <InvoiceDetails {...process.formData} />
+  );
 }
 
-function LeaveDetails({ firstDay, lastDay, workingDayCount, substituteId, note }: Process<'hr_leave'>['formData']): ReactNode {
+function LeaveDetails({
+  firstDay,
+  lastDay,
+  workingDayCount,
+  substituteId,
+  note,
+}: Process<'hr_leave'>['formData']): ReactNode {
   const substitute = useMember(substituteId);
   return (
     <RowGroup>

@@ -8,7 +8,12 @@ import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { type ProcessSource, useProcessSource } from '@/hooks/use-process-source';
 import { useWorkspaceCurrency } from '@/hooks/use-workspace-currency';
 import { getTimeZone } from '@/lib/format/time-zone';
-import { buildApprovalValues, buildInvoiceValues, buildLeaveValues, buildSupportValues } from '@/lib/processes/initial-values';
+import {
+  buildApprovalValues,
+  buildInvoiceValues,
+  buildLeaveValues,
+  buildSupportValues,
+} from '@/lib/processes/initial-values';
 import { PROCESS_TYPE_LABELS } from '@/lib/processes/process-labels';
 import type { ProcessParams } from '@/lib/processes/process-params';
 import { showToast } from '@/stores/toast-store';
@@ -29,7 +34,10 @@ export function ProcessStart({ type, params }: { type: ProcessType; params: Proc
   const startApproval = useApiMutation('startApprovalProcess');
   const screenTexts = {
     title: PROCESS_TYPE_LABELS[type],
-    subtitle: conversationId && !messageId ? `People who can’t open it see only “${PROCESS_MESSAGE_TEXT}” in the chat.` : undefined,
+    subtitle:
+      conversationId && !messageId
+        ? `People who can’t open it see only “${PROCESS_MESSAGE_TEXT}” in the chat.`
+        : undefined,
     submitLabel: type === 'support' ? 'Send request' : 'Send for approval',
   };
 
@@ -41,13 +49,37 @@ export function ProcessStart({ type, params }: { type: ProcessType; params: Proc
   function renderForm({ message, files }: ProcessSource): ReactNode {
     switch (type) {
       case 'hr_leave':
-        return <LeaveFormScreen {...screenTexts} initialValues={buildLeaveValues(params)} onSubmit={(form) => startLeave({ ...form, ...origin }).then(confirmAndClose)} />;
+        return (
+          <LeaveFormScreen
+            {...screenTexts}
+            initialValues={buildLeaveValues(params)}
+            onSubmit={(form) => startLeave({ ...form, ...origin }).then(confirmAndClose)}
+          />
+        );
       case 'finance_invoice':
-        return <InvoiceFormScreen {...screenTexts} initialValues={buildInvoiceValues(params, files, currency)} onSubmit={(form) => startInvoice({ ...form, ...origin }).then(confirmAndClose)} />;
+        return (
+          <InvoiceFormScreen
+            {...screenTexts}
+            initialValues={buildInvoiceValues(params, files, currency)}
+            onSubmit={(form) => startInvoice({ ...form, ...origin }).then(confirmAndClose)}
+          />
+        );
       case 'support':
-        return <SupportFormScreen {...screenTexts} initialValues={buildSupportValues(message, files)} onSubmit={(form) => startSupport({ ...form, ...origin, timeZone: getTimeZone() }).then(confirmAndClose)} />;
+        return (
+          <SupportFormScreen
+            {...screenTexts}
+            initialValues={buildSupportValues(message, files)}
+            onSubmit={(form) => startSupport({ ...form, ...origin, timeZone: getTimeZone() }).then(confirmAndClose)}
+          />
+        );
       case 'approval':
-        return <ApprovalFormScreen {...screenTexts} initialValues={buildApprovalValues(message, files)} onSubmit={(form) => startApproval({ ...form, ...origin }).then(confirmAndClose)} />;
+        return (
+          <ApprovalFormScreen
+            {...screenTexts}
+            initialValues={buildApprovalValues(message, files)}
+            onSubmit={(form) => startApproval({ ...form, ...origin }).then(confirmAndClose)}
+          />
+        );
     }
   }
 

@@ -19,7 +19,12 @@ export function StartProcessRow({ address, onClose }: { address: ChatAddress; on
 
   return (
     <RowGroup>
-      <Row leading={<IconTile icon="account-tree" />} title="Start process" subtitle="Leave, invoice, support or approval" onPress={startProcess} />
+      <Row
+        leading={<IconTile icon="account-tree" />}
+        title="Start process"
+        subtitle="Leave, invoice, support or approval"
+        onPress={startProcess}
+      />
     </RowGroup>
   );
 }

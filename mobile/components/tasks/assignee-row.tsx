@@ -35,7 +35,12 @@ export function AssigneeRow({ task }: { task: Task }): ReactNode {
 
   return (
     <>
-      <Row icon="person-outline" title="Assignee" value={assigneeName} onPress={canReassign ? () => setIsPickerOpen(true) : undefined} />
+      <Row
+        icon="person-outline"
+        title="Assignee"
+        value={assigneeName}
+        onPress={canReassign ? () => setIsPickerOpen(true) : undefined}
+      />
       <PickerSheet
         title="Reassign to"
         options={options}

@@ -34,7 +34,10 @@ export function NewTaskForm({ params, message }: { params: NewTaskParams; messag
     defaultValues: buildTaskDefaults(params, currentMemberId, useCurrentTime()),
     async onSubmit(values) {
       const task = await createTask({ ...values, messageId: message?.id, idempotencyKey });
-      showToast(`${TASK_KIND_LABELS[task.kind]} created`, { label: 'View', onPress: () => router.push(`/tasks/${task.id}`) });
+      showToast(`${TASK_KIND_LABELS[task.kind]} created`, {
+        label: 'View',
+        onPress: () => router.push(`/tasks/${task.id}`),
+      });
       navigateBack();
     },
   });

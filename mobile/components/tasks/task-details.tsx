@@ -43,7 +43,11 @@ export function TaskDetails({ task }: { task: Task }): ReactNode {
         </View>
       </View>
       <RowGroup>
-        {description ? <Text selectable className="px-4 py-3">{description}</Text> : null}
+        {description ? (
+          <Text selectable className="px-4 py-3">
+            {description}
+          </Text>
+        ) : null}
         {task.attachments.map((attachment) => (
           <AttachmentRow key={attachment.id} attachment={attachment} className="px-4 py-2" />
         ))}
@@ -54,13 +58,23 @@ export function TaskDetails({ task }: { task: Task }): ReactNode {
         {priority && <Row icon="outlined-flag" title="Priority" value={TASK_PRIORITY_LABELS[priority]} />}
         <Row icon="edit-note" title="Created by" value={creatorName} />
         {status !== 'open' && (
-          <Row icon="history" title={TASK_STATUS_LABELS[status]} value={formatDateTime(task.statusChangedAt, currentTime)} />
+          <Row
+            icon="history"
+            title={TASK_STATUS_LABELS[status]}
+            value={formatDateTime(task.statusChangedAt, currentTime)}
+          />
         )}
       </RowGroup>
       <TaskSource task={task} />
       {task.allowedActions.includes('cancel') && (
         <RowGroup>
-          <Row icon="block" title={`Cancel ${typeLabel.toLowerCase()}`} color="danger" isDisabled={!isOnline} onPress={cancelTask} />
+          <Row
+            icon="block"
+            title={`Cancel ${typeLabel.toLowerCase()}`}
+            color="danger"
+            isDisabled={!isOnline}
+            onPress={cancelTask}
+          />
         </RowGroup>
       )}
     </>
@@ -70,7 +84,10 @@ export function TaskDetails({ task }: { task: Task }): ReactNode {
 function TaskSource({ task: { sourceMessageId, sourceExcerpt, sourceChat } }: { task: Task }): ReactNode {
   if (sourceExcerpt === null) return null;
   return (
-    <RowGroup title="Source message" footnote={sourceChat ? undefined : 'You aren’t in this chat, so you see only this excerpt.'}>
+    <RowGroup
+      title="Source message"
+      footnote={sourceChat ? undefined : 'You aren’t in this chat, so you see only this excerpt.'}
+    >
       <SourceExcerpt text={sourceExcerpt} authorId={sourceChat?.authorId} />
       {sourceChat && (
         <Row

@@ -18,7 +18,13 @@ export interface TaskFilter {
   status: TaskStatus;
 }
 
-export function TaskFilters({ filter, onChange }: { filter: TaskFilter; onChange: (filter: TaskFilter) => void }): ReactNode {
+export function TaskFilters({
+  filter,
+  onChange,
+}: {
+  filter: TaskFilter;
+  onChange: (filter: TaskFilter) => void;
+}): ReactNode {
   const openCount = useApiQuery('countOpenTasks', {}).data?.[filter.scope] ?? 0;
   const statusOptions = taskStatusSchema.options.map((value) => ({
     value,
@@ -27,7 +33,11 @@ export function TaskFilters({ filter, onChange }: { filter: TaskFilter; onChange
   return (
     <>
       <Segments options={SCOPE_OPTIONS} value={filter.scope} onChange={(scope) => onChange({ ...filter, scope })} />
-      <FilterChips options={statusOptions} value={filter.status} onChange={(status) => onChange({ ...filter, status })} />
+      <FilterChips
+        options={statusOptions}
+        value={filter.status}
+        onChange={(status) => onChange({ ...filter, status })}
+      />
     </>
   );
 }

@@ -40,23 +40,40 @@ export function TaskList({ filter, searchText }: { filter: TaskFilter; searchTex
 
 function EmptyState({ scope, status, isSearching }: TaskFilter & { isSearching: boolean }): ReactNode {
   if (isSearching) {
-    return <StateMessage icon="search-off" title="No tasks match" description="Check the spelling, or try another filter." />;
+    return (
+      <StateMessage icon="search-off" title="No tasks match" description="Check the spelling, or try another filter." />
+    );
   }
   if (status === 'done') {
     return <StateMessage icon="task-alt" title="Nothing done yet" description="Tick a task, and it moves here." />;
   }
   if (status === 'cancelled') {
-    return <StateMessage icon="block" title="Nothing cancelled" description="A cancelled task stays here, and can be reopened." />;
+    return (
+      <StateMessage
+        icon="block"
+        title="Nothing cancelled"
+        description="A cancelled task stays here, and can be reopened."
+      />
+    );
   }
   if (scope === 'assigned_by_me') {
     return (
-      <StateMessage icon="assignment-ind" title="Nothing assigned" description="Give a colleague an assignment, and follow it here.">
+      <StateMessage
+        icon="assignment-ind"
+        title="Nothing assigned"
+        description="Give a colleague an assignment, and follow it here."
+      >
         <Button label="Create an assignment" isCompact onPress={() => router.push('/tasks/new?kind=assignment')} />
       </StateMessage>
     );
   }
   return (
-    <StateMessage icon="task-alt" tone="success" title="No open tasks" description="Press and hold any message to turn it into a task.">
+    <StateMessage
+      icon="task-alt"
+      tone="success"
+      title="No open tasks"
+      description="Press and hold any message to turn it into a task."
+    >
       <Button label="Create a task" isCompact onPress={() => router.push('/tasks/new')} />
     </StateMessage>
   );

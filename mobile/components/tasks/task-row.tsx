@@ -39,7 +39,11 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
             {task.title}
           </Text>
           <Text variant="secondary" color="muted" numberOfLines={2}>
-            <Text variant="secondary" color={isOverdue ? 'danger' : 'muted'} weight={isOverdue ? 'semibold' : 'regular'}>
+            <Text
+              variant="secondary"
+              color={isOverdue ? 'danger' : 'muted'}
+              weight={isOverdue ? 'semibold' : 'regular'}
+            >
               {task.dueDate ? formatRelativeCalendarDate(task.dueDate, today) : 'No due date'}
             </Text>
             {origin ? ` · ${origin}` : null}
@@ -73,7 +77,11 @@ function TaskCheckbox({ task }: { task: Task }): ReactNode {
       onPress={runAction}
       className="w-[52px] items-center justify-center active:opacity-60"
     >
-      <Icon name={isChecked ? 'check-circle' : 'radio-button-unchecked'} size={24} color={isChecked ? 'success' : 'muted'} />
+      <Icon
+        name={isChecked ? 'check-circle' : 'radio-button-unchecked'}
+        size={24}
+        color={isChecked ? 'success' : 'muted'}
+      />
     </Pressable>
   );
 }

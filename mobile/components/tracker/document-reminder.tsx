@@ -19,7 +19,13 @@ export function DocumentReminder({ document }: { document: DocumentSummary }): R
 
   return (
     <RowGroup>
-      <Row icon="notifications-none" color="primary" title={`Remind ${approver.displayName}`} isDisabled={!isOnline} onPress={() => sendReminder(document.id)} />
+      <Row
+        icon="notifications-none"
+        color="primary"
+        title={`Remind ${approver.displayName}`}
+        isDisabled={!isOnline}
+        onPress={() => sendReminder(document.id)}
+      />
     </RowGroup>
   );
 }

@@ -16,7 +16,10 @@ import { joinDetails } from '@/lib/format/text';
 import { TRACKER_SELECTION_LABELS, TRACKER_TYPE_LABELS } from '@/lib/tracker/tracker-labels';
 import { useIsOnline } from '@/stores/connection-store';
 
-export function TrackerItemSheet({ item, ...sheetProps }: SheetStateProps & { item: TrackerItem | undefined }): ReactNode {
+export function TrackerItemSheet({
+  item,
+  ...sheetProps
+}: SheetStateProps & { item: TrackerItem | undefined }): ReactNode {
   const description = item && joinDetails(TRACKER_TYPE_LABELS[item.type], TRACKER_SELECTION_LABELS[item.state]);
   return (
     <Sheet title={item?.title} description={description} {...sheetProps}>
@@ -49,7 +52,13 @@ function SheetContent({ item, onClose }: { item: TrackerItem; onClose: () => voi
       <Button label={isTask ? 'Open request' : 'Open document'} onPress={openItem} />
       {canRemind && (
         <>
-          <Button label="Remind" icon="notifications-none" variant="tinted" isDisabled={!isOnline} onPress={() => sendReminder(id).then(onClose)} />
+          <Button
+            label="Remind"
+            icon="notifications-none"
+            variant="tinted"
+            isDisabled={!isOnline}
+            onPress={() => sendReminder(id).then(onClose)}
+          />
           <ConnectionHint />
         </>
       )}

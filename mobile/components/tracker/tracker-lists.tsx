@@ -18,7 +18,11 @@ interface TrackerListProps {
 }
 
 /** The oldest items of every state. */
-export function TrackerGroups({ filter, onItemPress, onSelect }: TrackerListProps & { onSelect: (selection: TrackerSelection) => void }): ReactNode {
+export function TrackerGroups({
+  filter,
+  onItemPress,
+  onSelect,
+}: TrackerListProps & { onSelect: (selection: TrackerSelection) => void }): ReactNode {
   const query = useApiQuery('getTracker', filter);
   return (
     <QueryView query={query}>
@@ -26,11 +30,17 @@ export function TrackerGroups({ filter, onItemPress, onSelect }: TrackerListProp
         <ScrollContent onRefresh={query.refetch}>
           {groups.length === 0 && <EmptyState isFiltered={Boolean(filter.memberId ?? filter.type)} />}
           {groups.map(({ state, count, items }) => (
-            <RowGroup key={state} title={`${TRACKER_SELECTION_LABELS[state]} · ${count}`} separatorInset={ROW_INSETS.tile}>
+            <RowGroup
+              key={state}
+              title={`${TRACKER_SELECTION_LABELS[state]} · ${count}`}
+              separatorInset={ROW_INSETS.tile}
+            >
               {items.map((item) => (
                 <TrackerRow key={item.id} item={item} onPress={onItemPress} />
               ))}
-              {count > items.length && <Row title={`Show ${count - items.length} more`} color="primary" onPress={() => onSelect(state)} />}
+              {count > items.length && (
+                <Row title={`Show ${count - items.length} more`} color="primary" onPress={() => onSelect(state)} />
+              )}
             </RowGroup>
           ))}
         </ScrollContent>
@@ -40,7 +50,11 @@ export function TrackerGroups({ filter, onItemPress, onSelect }: TrackerListProp
 }
 
 /** Every item of one state, or every stale item. */
-export function TrackerSelectionList({ filter, onItemPress, selection }: TrackerListProps & { selection: TrackerSelection }): ReactNode {
+export function TrackerSelectionList({
+  filter,
+  onItemPress,
+  selection,
+}: TrackerListProps & { selection: TrackerSelection }): ReactNode {
   const query = useApiList('listTrackerItems', { ...filter, selection });
   return (
     <ItemList
@@ -55,7 +69,9 @@ export function TrackerSelectionList({ filter, onItemPress, selection }: Tracker
 
 function EmptyState({ isFiltered }: { isFiltered: boolean }): ReactNode {
   if (isFiltered) {
-    return <StateMessage icon="filter-list" title="Nothing matches" description="Choose another person, type or state." />;
+    return (
+      <StateMessage icon="filter-list" title="Nothing matches" description="Choose another person, type or state." />
+    );
   }
   return (
     <StateMessage

@@ -19,7 +19,9 @@ export function TrackerRow({ item, onPress }: { item: TrackerItem; onPress: (ite
       leading={type === 'support' ? <ProcessTypeTile type={type} /> : <DocumentKindTile kind={type} />}
       title={item.title}
       subtitle={holderText || joinDetails(TRACKER_TYPE_LABELS[type], ownerName)}
-      trailing={<Badge label={ageDays === 0 ? 'Today' : formatCount(ageDays, 'day')} tone={isStale ? 'danger' : 'neutral'} />}
+      trailing={
+        <Badge label={ageDays === 0 ? 'Today' : formatCount(ageDays, 'day')} tone={isStale ? 'danger' : 'neutral'} />
+      }
       onPress={() => onPress(item)}
     />
   );

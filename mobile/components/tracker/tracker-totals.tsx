@@ -36,12 +36,24 @@ export function TrackerTotals({ filter, selection, onSelect }: TrackerTotalsProp
             role="button"
             aria-selected={total === selection}
             onPress={() => toggleSelection(total)}
-            className={clsx('flex-1 items-center rounded-group py-2.5 active:opacity-60', total === selection ? 'bg-primary-tint' : 'bg-clear')}
+            className={clsx(
+              'flex-1 items-center rounded-group py-2.5 active:opacity-60',
+              total === selection ? 'bg-primary-tint' : 'bg-clear',
+            )}
           >
-            <Text variant="heading" color={total === 'stale' && count ? 'danger' : 'foreground'} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <Text
+              variant="heading"
+              color={total === 'stale' && count ? 'danger' : 'foreground'}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {count ?? '–'}
             </Text>
-            <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="text-center">
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              className="text-center"
+            >
               {TRACKER_SELECTION_LABELS[total]}
             </Text>
           </Pressable>

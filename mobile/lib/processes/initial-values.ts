@@ -10,7 +10,11 @@ export function buildLeaveValues({ leaveType, firstDay, lastDay, substituteId, n
   return { leaveType, firstDay, lastDay, substituteId: substituteId ?? null, note, approverIds: [] };
 }
 
-export function buildInvoiceValues(params: ProcessParams, files: Attachment[], defaultCurrency: CurrencyCode): InvoiceFields {
+export function buildInvoiceValues(
+  params: ProcessParams,
+  files: Attachment[],
+  defaultCurrency: CurrencyCode,
+): InvoiceFields {
   const { supplier, invoiceNumber, dueDate, iban } = params;
   const amount = { text: params.amount, currency: params.currency ?? defaultCurrency };
   return { file: files[0] ?? null, supplier, invoiceNumber, amount, dueDate, iban, approverIds: [] };

@@ -28,6 +28,9 @@ export type SupportFields = z.input<typeof supportFieldsSchema>;
 export const approvalFieldsSchema = approvalFormSchema
   .omit({ attachmentId: true })
   .extend({ file: optionalFileIdSchema })
-  .refine(({ file, text }) => file !== undefined || text !== '', { path: ['text'], error: MISSING_APPROVAL_CONTENT_MESSAGE })
+  .refine(({ file, text }) => file !== undefined || text !== '', {
+    path: ['text'],
+    error: MISSING_APPROVAL_CONTENT_MESSAGE,
+  })
   .transform(({ file, ...fields }) => ({ ...fields, attachmentId: file }));
 export type ApprovalFields = z.input<typeof approvalFieldsSchema>;

@@ -40,6 +40,12 @@ export function describeWorkingDays(workingDayCount: number, holidays: Holiday[]
   return `${countText}, not counting ${holidays.length === 1 ? holidays[0].name : `${holidays.length} public holidays`}`;
 }
 
+/** `dayCount` is negative for a due date in the past. */
+export function describeDueDays(dayCount: number): string {
+  if (dayCount < 0) return `${formatCount(-dayCount, 'day')} overdue`;
+  return dayCount === 0 ? 'Due today' : `Due in ${formatCount(dayCount, 'day')}`;
+}
+
 /** "NL91 ABNA 0417 1643 00" */
 export function formatIban(iban: string): string {
   return iban.replace(/.{4}(?=.)/g, '$& ');

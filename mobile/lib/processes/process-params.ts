@@ -1,4 +1,10 @@
-import { calendarDateSchema, currencyCodeSchema, idSchema, leaveTypeSchema, processTypeSchema } from '@paraph/api-schema';
+import {
+  calendarDateSchema,
+  currencyCodeSchema,
+  idSchema,
+  leaveTypeSchema,
+  processTypeSchema,
+} from '@paraph/api-schema';
 import { z } from 'zod';
 
 const idParamSchema = idSchema.optional().catch(undefined);

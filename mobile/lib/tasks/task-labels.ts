@@ -28,7 +28,11 @@ export function getDueSectionTitle(dueDate: string | null, today: string): strin
 }
 
 /** "Assignment from Priya", "Task for Tomas" or, for the viewer's own task, "From Supply deal". */
-export function describeTaskOrigin(task: Task, viewerId: string, getName: (memberId: string) => string): string | undefined {
+export function describeTaskOrigin(
+  task: Task,
+  viewerId: string,
+  getName: (memberId: string) => string,
+): string | undefined {
   if (task.assigneeId !== viewerId) return `${getTaskTypeLabel(task)} for ${getName(task.assigneeId)}`;
   if (task.creatorId !== viewerId) return `${getTaskTypeLabel(task)} from ${getName(task.creatorId)}`;
   return task.sourceChat ? `From ${task.sourceChat.title ?? 'a direct chat'}` : undefined;

@@ -35,6 +35,7 @@ export function describeHolders(
   if (!progress) return holderText;
 
   const { completedCount, totalCount } = progress;
-  const progressText = state === 'signing' ? `${completedCount} of ${totalCount} signed` : `step ${completedCount + 1} of ${totalCount}`;
+  const progressText =
+    state === 'signing' ? `${completedCount} of ${totalCount} signed` : `step ${completedCount + 1} of ${totalCount}`;
   return joinDetails(holderText, progressText);
 }

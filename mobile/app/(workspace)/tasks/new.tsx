@@ -8,7 +8,12 @@ import { QueryScreen } from '@/components/ui/query-screen';
 import { useApiQuery } from '@/hooks/use-api';
 import { useColleagueOptions } from '@/hooks/use-colleague-options';
 import { useConversation } from '@/hooks/use-conversation';
-import { type NewTaskParams, newTaskParamsSchema, suggestAssigneeId, suggestTaskTitle } from '@/lib/tasks/task-defaults';
+import {
+  type NewTaskParams,
+  newTaskParamsSchema,
+  suggestAssigneeId,
+  suggestTaskTitle,
+} from '@/lib/tasks/task-defaults';
 
 export default function NewTaskScreen(): ReactNode {
   const params = newTaskParamsSchema.parse(useLocalSearchParams());

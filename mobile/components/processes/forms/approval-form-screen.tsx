@@ -13,9 +13,16 @@ import { type ApprovalFields, approvalFieldsSchema } from '@/lib/processes/proce
 
 import type { ProcessFormProps } from './process-form-props';
 
-const KIND_OPTIONS = approvalDetailsSchema.shape.kind.options.map((value) => ({ value, label: DOCUMENT_KIND_LABELS[value] }));
+const KIND_OPTIONS = approvalDetailsSchema.shape.kind.options.map((value) => ({
+  value,
+  label: DOCUMENT_KIND_LABELS[value],
+}));
 
-export function ApprovalFormScreen({ initialValues, onSubmit, ...screenProps }: ProcessFormProps<ApprovalFields, ApprovalForm>): ReactNode {
+export function ApprovalFormScreen({
+  initialValues,
+  onSubmit,
+  ...screenProps
+}: ProcessFormProps<ApprovalFields, ApprovalForm>): ReactNode {
   const form = useValidatedForm({ schema: approvalFieldsSchema, defaultValues: initialValues, onSubmit });
   const { control } = form;
   const [isUploading, setIsUploading] = useState(false);
@@ -27,7 +34,15 @@ export function ApprovalFormScreen({ initialValues, onSubmit, ...screenProps }: 
       <FormSelectField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
       <FormApproversField control={control} name="approverIds" kind={kind} />
       <FormFileField control={control} name="file" label="File" onUploadingChange={setIsUploading} />
-      {!file && <FormTextField control={control} name="text" label="Text" hint="Without a file, this text becomes a PDF." multiline />}
+      {!file && (
+        <FormTextField
+          control={control}
+          name="text"
+          label="Text"
+          hint="Without a file, this text becomes a PDF."
+          multiline
+        />
+      )}
     </FormScreen>
   );
 }

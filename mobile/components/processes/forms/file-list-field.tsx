@@ -31,7 +31,12 @@ export function FileListField({ files, maxFileCount, onChange, onUploadingChange
         {files.map((file) => (
           <View key={file.id} className="flex-row items-center py-2 pl-3.5 pr-1">
             <FileSummary file={file} />
-            <IconButton icon="close" label={`Remove ${file.fileName}`} color="muted" onPress={() => onChange(files.filter(({ id }) => id !== file.id))} />
+            <IconButton
+              icon="close"
+              label={`Remove ${file.fileName}`}
+              color="muted"
+              onPress={() => onChange(files.filter(({ id }) => id !== file.id))}
+            />
           </View>
         ))}
       </RowGroup>

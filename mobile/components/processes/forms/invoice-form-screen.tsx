@@ -20,7 +20,12 @@ import type { CorrectableFormProps } from './process-form-props';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
-export function InvoiceFormScreen({ initialValues, onSubmit, documentId, ...screenProps }: CorrectableFormProps<InvoiceFields, InvoiceForm>): ReactNode {
+export function InvoiceFormScreen({
+  initialValues,
+  onSubmit,
+  documentId,
+  ...screenProps
+}: CorrectableFormProps<InvoiceFields, InvoiceForm>): ReactNode {
   const form = useValidatedForm({ schema: invoiceFieldsSchema, defaultValues: initialValues, onSubmit });
   const { control } = form;
   const [isUploading, setIsUploading] = useState(false);
@@ -42,10 +47,19 @@ export function InvoiceFormScreen({ initialValues, onSubmit, documentId, ...scre
   );
 }
 
-function useDuplicateWarning(supplier: string, invoiceNumber: string, documentId: string | undefined): string | undefined {
-  const input = { supplier: useDebouncedValue(supplier.trim()), invoiceNumber: useDebouncedValue(invoiceNumber.trim()) };
+function useDuplicateWarning(
+  supplier: string,
+  invoiceNumber: string,
+  documentId: string | undefined,
+): string | undefined {
+  const input = {
+    supplier: useDebouncedValue(supplier.trim()),
+    invoiceNumber: useDebouncedValue(invoiceNumber.trim()),
+  };
   const isEnabled = input.supplier !== '' && input.invoiceNumber !== '';
   const { data } = useApiQuery('listDuplicateInvoices', input, { isEnabled, isTransient: true });
   const duplicate = isEnabled ? data?.items.find((invoice) => invoice.documentId !== documentId) : undefined;
-  return duplicate && `An invoice with this supplier and number was already submitted on ${formatDate(duplicate.createdAt)}.`;
+  return (
+    duplicate && `An invoice with this supplier and number was already submitted on ${formatDate(duplicate.createdAt)}.`
+  );
 }

@@ -1,4 +1,11 @@
-import { LEAVE_TYPE_LABELS, type LeaveForm, leaveFormSchema, type LeavePeriod, leavePeriodSchema, leaveTypeSchema } from '@paraph/api-schema';
+import {
+  LEAVE_TYPE_LABELS,
+  type LeaveForm,
+  leaveFormSchema,
+  type LeavePeriod,
+  leavePeriodSchema,
+  leaveTypeSchema,
+} from '@paraph/api-schema';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -17,7 +24,12 @@ import type { CorrectableFormProps } from './process-form-props';
 
 const LEAVE_TYPE_OPTIONS = leaveTypeSchema.options.map((value) => ({ value, label: LEAVE_TYPE_LABELS[value] }));
 
-export function LeaveFormScreen({ initialValues, onSubmit, documentId, ...screenProps }: CorrectableFormProps<LeaveForm, LeaveForm>): ReactNode {
+export function LeaveFormScreen({
+  initialValues,
+  onSubmit,
+  documentId,
+  ...screenProps
+}: CorrectableFormProps<LeaveForm, LeaveForm>): ReactNode {
   const form = useValidatedForm({ schema: leaveFormSchema, defaultValues: initialValues, onSubmit });
   const { control } = form;
   const [firstDay, lastDay] = useWatch({ control, name: ['firstDay', 'lastDay'] });
@@ -39,7 +51,13 @@ export function LeaveFormScreen({ initialValues, onSubmit, documentId, ...screen
         onChange={(memberId) => substitute.field.onChange(memberId || null)}
         errorMessage={substitute.fieldState.error?.message}
       />
-      <FormTextField control={control} name="note" label="Note (optional)" hint="Only your approvers and managers see this request." multiline />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        hint="Only your approvers and managers see this request."
+        multiline
+      />
       <FormApproversField control={control} name="approverIds" kind="leave" />
     </FormScreen>
   );
@@ -51,8 +69,16 @@ function PeriodSummary({ documentId, ...period }: LeavePeriod & { documentId: st
   const overlap = data.overlappingLeave.find((leave) => leave.documentId !== documentId);
   return (
     <>
-      <Notice icon="date-range" tone={data.workingDayCount > 0 ? 'info' : 'warning'} message={describeWorkingDays(data.workingDayCount, data.holidays)} />
-      <Notice icon="warning-amber" tone="warning" message={overlap && `This overlaps your request “${overlap.title}”.`} />
+      <Notice
+        icon="date-range"
+        tone={data.workingDayCount > 0 ? 'info' : 'warning'}
+        message={describeWorkingDays(data.workingDayCount, data.holidays)}
+      />
+      <Notice
+        icon="warning-amber"
+        tone="warning"
+        message={overlap && `This overlaps your request “${overlap.title}”.`}
+      />
     </>
   );
 }

@@ -1,4 +1,9 @@
-import { MAX_SUPPORT_ATTACHMENTS, SUPPORT_WORKING_DAYS, type SupportForm, taskPrioritySchema } from '@paraph/api-schema';
+import {
+  MAX_SUPPORT_ATTACHMENTS,
+  SUPPORT_WORKING_DAYS,
+  type SupportForm,
+  taskPrioritySchema,
+} from '@paraph/api-schema';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -18,7 +23,11 @@ import type { ProcessFormProps } from './process-form-props';
 
 const PRIORITY_OPTIONS = taskPrioritySchema.options.map((value) => ({ value, label: TASK_PRIORITY_LABELS[value] }));
 
-export function SupportFormScreen({ initialValues, onSubmit, ...screenProps }: ProcessFormProps<SupportFields, SupportForm>): ReactNode {
+export function SupportFormScreen({
+  initialValues,
+  onSubmit,
+  ...screenProps
+}: ProcessFormProps<SupportFields, SupportForm>): ReactNode {
   const form = useValidatedForm({ schema: supportFieldsSchema, defaultValues: initialValues, onSubmit });
   const { control } = form;
   const [isUploading, setIsUploading] = useState(false);
@@ -30,12 +39,26 @@ export function SupportFormScreen({ initialValues, onSubmit, ...screenProps }: P
   return (
     <FormScreen {...screenProps} form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}>
       <FormTextField control={control} name="subject" label="Subject" placeholder="What do you need help with?" />
-      <FormSelectField control={control} name="assigneeId" label="Assignee" options={colleagueOptions} emptyText="A request goes to a colleague, and nobody else has joined yet." />
-      <Field label="Priority" hint={dueDayCount === 0 ? 'Due today.' : `Due in ${formatCount(dueDayCount, 'working day')}.`}>
+      <FormSelectField
+        control={control}
+        name="assigneeId"
+        label="Assignee"
+        options={colleagueOptions}
+        emptyText="A request goes to a colleague, and nobody else has joined yet."
+      />
+      <Field
+        label="Priority"
+        hint={dueDayCount === 0 ? 'Due today.' : `Due in ${formatCount(dueDayCount, 'working day')}.`}
+      >
         <Segments options={PRIORITY_OPTIONS} value={priority} onChange={setPriority} />
       </Field>
       <FormTextField control={control} name="description" label="Description (optional)" multiline />
-      <FileListField files={files} maxFileCount={MAX_SUPPORT_ATTACHMENTS} onChange={setFiles} onUploadingChange={setIsUploading} />
+      <FileListField
+        files={files}
+        maxFileCount={MAX_SUPPORT_ATTACHMENTS}
+        onChange={setFiles}
+        onUploadingChange={setIsUploading}
+      />
     </FormScreen>
   );
 }

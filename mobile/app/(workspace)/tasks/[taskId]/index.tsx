@@ -18,7 +18,11 @@ export default function TaskScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader
-        actions={canEdit && <Button label="Edit" variant="plain" isCompact onPress={() => router.push(`/tasks/${taskId}/edit`)} />}
+        actions={
+          canEdit && (
+            <Button label="Edit" variant="plain" isCompact onPress={() => router.push(`/tasks/${taskId}/edit`)} />
+          )
+        }
       />
       <QueryView query={query} skeleton={<CardsSkeleton cardCount={2} />}>
         {(task) => (

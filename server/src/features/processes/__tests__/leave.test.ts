@@ -48,12 +48,12 @@ describe('POST /processes/leave', () => {
 
   it('writes the form into the PDF', async () => {
     const process = await startLeave(employee, { substituteId: colleague.id });
-    const { id: documentId } = await getProcessDocument(manager, process);
+    const { versions } = await getProcessDocument(manager, process);
     await server.runJobs();
 
-    const versionText = await manager.api.getVersionText({ documentId, versionNumber: 1 });
+    const fileText = await manager.api.getAttachmentText({ attachmentId: String(versions[0]?.attachment.id) });
 
-    expect(JSON.stringify(versionText)).toMatch(/Employee: Mira Kovač.*Working days: 5.*Substitute: Tomas Reyes/);
+    expect(JSON.stringify(fileText)).toMatch(/Employee: Mira Kovač.*Working days: 5.*Substitute: Tomas Reyes/);
   });
 
   it.each([

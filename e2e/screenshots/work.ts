@@ -1,0 +1,120 @@
+import type { EndpointName } from '@paraph/api-schema';
+import { createWorkspace } from '@paraph/dev/api-actors';
+import { createAssignment } from '@paraph/dev/work-actors';
+import type { Page } from '@playwright/test';
+
+import { enableAirplaneMode } from '../support/airplane-mode';
+import { getMessageRows, openMessageMenu } from '../support/conversation';
+import { selectDate, selectOption, tapButton } from '../support/forms';
+import { failRequests, holdRequests } from '../support/requests';
+import { captureScreen, test } from '../support/screenshot-fixtures';
+
+async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, screen, state);
+}
+
+async function captureLoadStates(page: Page, screen: string, endpointName: EndpointName): Promise<void> {
+  await failRequests(page, endpointName);
+  const releaseRequests = await holdRequests(page, endpointName);
+  await page.goto(`/${screen}`);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, screen, 'loading');
+  await releaseRequests();
+  await captureWithText(page, 'Couldn’t load this', screen, 'failed');
+}
+
+test('task list', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.omar, '/tasks');
+  await captureWithText(page, 'Renew the cargo insurance', 'tasks', 'open');
+  await tapButton(page, /^Send Meridian our volumes/);
+  await captureWithText(page, 'Source message', 'task', 'open');
+  await tapButton(page, 'Edit');
+  await captureWithText(page, 'Edit task', 'task', 'edit');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Mark as done');
+  await captureWithText(page, 'Marked as done', 'task', 'done');
+  await tapButton(page, 'Back');
+  await page.getByRole('radio', { name: 'Done' }).tap();
+  await captureWithText(page, 'Book the forklift inspection', 'tasks', 'done');
+  await tapButton(page, 'Search');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await captureWithText(page, 'No tasks match', 'tasks', 'no-matches');
+});
+
+test('task states', async ({ demo, createPhone, openPhone }) => {
+  const { helen, pawel } = demo.members;
+  await captureLoadStates(await createPhone(pawel), 'tasks', 'listTasks');
+  await captureWithText(await openPhone(pawel, `/tasks/${crypto.randomUUID()}`), 'Not available', 'task', 'no-access');
+
+  const page = await openPhone(pawel, '/tasks');
+  await captureWithText(page, 'No open tasks', 'tasks', 'empty');
+  const title = 'Reconcile the freight, customs and insurance charges of every battery shipment since last summer';
+  await createAssignment(helen, pawel, { title, description: 'Start with the two shipments that were split.' });
+  await page.getByRole('checkbox', { name: title }).waitFor();
+  await enableAirplaneMode(page);
+  await captureWithText(page, /^Offline/, 'tasks', 'offline');
+  await tapButton(page, /^Reconcile/);
+  await captureWithText(page, 'Needs connection', 'task', 'offline');
+});
+
+test('chips and cards', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.omar, '/chats');
+  await tapButton(page, /Operations team/);
+  await captureWithText(page, 'Assignment · Sofia Marchetti', 'conversation', 'chips');
+  await openMessageMenu(page, 'Meridian needs our spring volumes by tomorrow.');
+  await tapButton(page, 'Make assignment');
+  await captureWithText(page, 'Create assignment', 'task', 'from-message');
+  await tapButton(page, 'Back');
+  await getMessageRows(page)
+    .getByRole('button', { name: /^Annual leave/ })
+    .tap();
+  await page.getByText('Substitute', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'document', 'leave');
+});
+
+test('process forms', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.sofia, '/chats');
+  await tapButton(page, /Operations team/);
+  await tapButton(page, 'Attach');
+  await captureWithText(page, 'Start process', 'conversation', 'start-process');
+  await tapButton(page, /^Start process/);
+  await captureWithText(page, 'What do you need?', 'process', 'types');
+  await tapButton(page, /^HR leave/);
+  await selectDate(page, 'First day', '2030-04-22');
+  await selectDate(page, 'Last day', '2030-04-26');
+  await captureWithText(page, /not counting/, 'process', 'leave');
+
+  await page.goto('/processes/new?type=finance_invoice&supplier=Karton%20Noord&invoiceNumber=KN-5531&amount=2,870');
+  await tapButton(page, 'Send for approval');
+  await captureWithText(page, /already submitted/, 'process', 'invoice-errors');
+  await page.goto('/processes/new?type=support');
+  await captureWithText(page, 'Priority', 'process', 'support');
+  await page.goto('/processes/new?type=approval');
+  await captureWithText(page, 'Add approver', 'process', 'approval');
+
+  const { items } = await demo.members.sofia.api.listDocuments({ kind: 'leave', state: 'returned' });
+  await page.goto(`/documents/${items[0]?.id}`);
+  await captureWithText(page, 'Correct and resubmit', 'document', 'leave-returned');
+  await tapButton(page, 'Correct and resubmit');
+  await captureWithText(page, /\d working days/, 'process', 'correction');
+});
+
+test('tracker', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.omar, '/tracker');
+  await captureWithText(page, /In approval · \d/, 'tracker', 'groups');
+  await tapButton(page, /\d Over 5 days/);
+  await page.getByRole('heading', { name: 'Over 5 days' }).waitFor();
+  await captureScreen(page, 'tracker', 'stale');
+  await tapButton(page, /^Label printer/);
+  await captureWithText(page, 'Last change', 'tracker', 'item');
+  await tapButton(page, 'Remind');
+  await selectOption(page, 'All types', 'Leave');
+  await captureWithText(page, 'Nothing matches', 'tracker', 'no-matches');
+});
+
+test('tracker states', async ({ stack, createPhone, openPhone }) => {
+  const admin = await createWorkspace(stack);
+  await captureLoadStates(await createPhone(admin), 'tracker', 'getTracker');
+  await captureWithText(await openPhone(admin, '/tracker'), 'No work in progress', 'tracker', 'empty');
+});

@@ -1,0 +1,48 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildTaskDefaults, newTaskParamsSchema, suggestAssigneeId, suggestTaskTitle } from '../task-defaults';
+
+const FRIDAY_NOON = new Date(2027, 0, 8, 12).getTime();
+const COLLEAGUE_IDS = ['author', 'mentioned', 'peer'];
+
+describe('buildTaskDefaults', () => {
+  it('gives a task to the current member, without a due date', () => {
+    const params = newTaskParamsSchema.parse({});
+
+    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON)).toMatchObject({ assigneeId: 'viewer', dueDate: null });
+  });
+
+  it('makes an assignment due on the next weekday', () => {
+    const params = newTaskParamsSchema.parse({ kind: 'assignment' });
+
+    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON).dueDate).toBe('2027-01-11');
+  });
+
+  it('ignores a route parameter that is not valid', () => {
+    const params = newTaskParamsSchema.parse({ title: 'Call back', dueDate: 'tomorrow' });
+
+    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON)).toMatchObject({ title: 'Call back', dueDate: null });
+  });
+});
+
+describe('suggestTaskTitle', () => {
+  it.each([
+    ['Call the broker\nabout the policy', null, 'Call the broker'],
+    ['', 10, 'Voice message'],
+  ])('names the message %j', (text, voiceDurationSec, expectedTitle) => {
+    expect(suggestTaskTitle({ text, voiceDurationSec, attachments: [] })).toBe(expectedTitle);
+  });
+});
+
+describe('suggestAssigneeId', () => {
+  it.each([
+    ['task', ['partner', 'mentioned'], 'author', 'mentioned'],
+    ['task', [], 'author', undefined],
+    ['assignment', [], 'author', 'author'],
+    ['assignment', [], 'viewer', 'peer'],
+  ] as const)('for a %s with mentions %j by %s is %s', (kind, targetIds, authorId, expectedId) => {
+    const mentions = targetIds.map((targetId) => ({ targetId, start: 0, end: 0 }));
+
+    expect(suggestAssigneeId(kind, { mentions, authorId }, 'peer', COLLEAGUE_IDS)).toBe(expectedId);
+  });
+});

@@ -1,0 +1,21 @@
+import { describe, expect, it } from 'vitest';
+
+import { describeHolders } from '../tracker-labels';
+
+const approver = { memberId: 'priya', name: 'Priya Nair' };
+const counterparty = { memberId: null, name: 'Jonas Brandt' };
+const progress = { completedCount: 1, totalCount: 3 };
+
+describe('describeHolders', () => {
+  it('names the approver and the pending step', () => {
+    expect(describeHolders({ state: 'in_approval', holders: [approver], progress }, 'viewer')).toBe(
+      'With Priya Nair · step 2 of 3',
+    );
+  });
+
+  it('names the viewer first among several signers', () => {
+    expect(describeHolders({ state: 'signing', holders: [counterparty, approver], progress }, 'priya')).toBe(
+      'With you +1 · 1 of 3 signed',
+    );
+  });
+});
