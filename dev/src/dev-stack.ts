@@ -7,6 +7,7 @@ import createPrettyStream from 'pino-pretty';
 
 import type { ServerHandle } from './api-actors';
 import { addDemoMailAccounts } from './demo/inboxes/demo-inboxes';
+import { type CalendarServer, startCalendarServer } from './calendar/calendar-server';
 import { createFakeNetwork } from './fake-network';
 import { type PreviewSource, startGateway } from './gateway';
 import { waitForJobs } from './job-queue';
@@ -16,6 +17,7 @@ import { Mailbox } from './mailbox';
 import { buildLoopbackUrl, findFreePort } from './network';
 import type { ServerData } from './server-data';
 import { createDevDependencies } from './server-dependencies';
+import { startIdentityProvider } from './sign-on/identity-provider';
 import { TestClock } from './testing/test-clock';
 
 const EXPORTED_PREVIEW: PreviewSource = { directory: fileURLToPath(new URL('../preview/dist', import.meta.url)) };
@@ -40,6 +42,7 @@ export interface DevStack extends ServerHandle {
   clock: TestClock;
   mailbox: Mailbox;
   mailProvider: MailProvider;
+  calendarServer: CalendarServer;
   /** Resolves when the queued jobs have run, so that their e-mails are in `mailbox`. */
   waitForJobs(): Promise<void>;
   stop(): Promise<void>;
@@ -72,6 +75,8 @@ export async function startDevStack(data: ServerData, options: DevStackOptions =
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     ...options.environment,
   });
+  const calendarServer = await startCalendarServer(network);
+  const identityProvider = await startIdentityProvider(network, dependencies.configuration);
   const logger = createLogger(dependencies.configuration.LOG_LEVEL, logStream);
   const server = await startServer({ ...dependencies, clock, logger, outbound: network.outbound });
 
@@ -82,11 +87,14 @@ export async function startDevStack(data: ServerData, options: DevStackOptions =
     clock,
     mailbox,
     mailProvider,
+    calendarServer,
     getSignInCode: (email) => mailbox.getLatestCode(email),
     waitForJobs: () => waitForJobs(dependencies.pool),
     async stop() {
       await gateway.close();
       await server.stop();
+      await calendarServer.close();
+      await identityProvider.close();
       await smtpServer.close();
       await mailProvider.close();
     },

@@ -31,6 +31,8 @@ const accountSchema = z.object({
   /** Memberships whose status is `invited` and whose invitation has not expired. */
   invitations: z.array(membershipSchema),
   canCreateWorkspace: z.boolean(),
+  /** After single sign-on, the only workspace that `memberships` and `invitations` can list. */
+  signOnWorkspaceId: idSchema.nullable(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

@@ -34,6 +34,8 @@ export interface Session {
   id: string;
   userId: string;
   email: string;
+  /** Set when that workspace's identity provider issued the session, which then opens no other workspace. */
+  signOnWorkspaceId: string | null;
 }
 
 export interface UserContext extends ServiceContext {

@@ -1,1 +1,7 @@
-export const ssoEndpoints = {};
+import { signOnFlowEndpoints } from './flow';
+import { signOnProviderEndpoints } from './provider';
+
+export * from './flow';
+export * from './provider';
+
+export const ssoEndpoints = { ...signOnFlowEndpoints, ...signOnProviderEndpoints };

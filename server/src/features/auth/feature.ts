@@ -1,7 +1,7 @@
 import { endpoints } from '@paraph/api-schema';
 
 import type { Feature } from '#infrastructure/feature';
-import { defineRoute } from '#infrastructure/http/route';
+import { acceptSignOnSession, defineRoute } from '#infrastructure/http/route';
 
 import { requestSignInCode } from './request-sign-in-code';
 import { signOut } from './sessions';
@@ -11,6 +11,6 @@ export const authFeature: Feature = {
   routes: [
     defineRoute(endpoints.requestSignInCode, requestSignInCode),
     defineRoute(endpoints.verifySignInCode, verifySignInCode),
-    defineRoute(endpoints.signOut, signOut),
+    acceptSignOnSession(defineRoute(endpoints.signOut, signOut)),
   ],
 };

@@ -9,21 +9,23 @@ interface NewSession {
   userId: string;
   deviceName: string | undefined;
   createdAt: Date;
+  signOnWorkspaceId?: string;
 }
 
 /** Returns the session's token, of which only the hash is stored. */
 export async function createSession(transaction: Transaction, session: NewSession): Promise<string> {
   const token = generateToken();
   await transaction.executeStatement(sql`
-    INSERT INTO sessions (user_id, token_hash, device_name, created_at)
-    VALUES (${session.userId}, ${hashToken(token)}, ${session.deviceName}, ${session.createdAt})`);
+    INSERT INTO sessions (user_id, token_hash, device_name, created_at, sign_on_workspace_id)
+    VALUES (${session.userId}, ${hashToken(token)}, ${session.deviceName}, ${session.createdAt},
+      ${session.signOnWorkspaceId})`);
   return token;
 }
 
 export async function requireSession({ database }: ServiceContext, token: string | undefined): Promise<Session> {
   if (!token) throw new ApiError('unauthenticated', 'Sign in to continue.');
   const session = await database.queryOptionalRow<Session>(sql`
-    SELECT sessions.id, sessions.user_id, users.email
+    SELECT sessions.id, sessions.user_id, users.email, sessions.sign_on_workspace_id
     FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE sessions.token_hash = ${hashToken(token)}`);
   if (!session) throw new ApiError('unauthenticated', 'Your session has ended. Sign in again.');

@@ -1,7 +1,7 @@
 import { endpoints } from '@paraph/api-schema';
 
 import type { Feature } from '#infrastructure/feature';
-import { defineRoute } from '#infrastructure/http/route';
+import { acceptSignOnSession, defineRoute } from '#infrastructure/http/route';
 import { defineJobHandler } from '#infrastructure/jobs/job';
 
 import { createWorkspace } from './create-workspace';
@@ -14,7 +14,7 @@ import { updateProfile } from './update-profile';
 
 export const workspacesFeature: Feature = {
   routes: [
-    defineRoute(endpoints.getAccount, getAccount),
+    acceptSignOnSession(defineRoute(endpoints.getAccount, getAccount)),
     defineRoute(endpoints.createWorkspace, createWorkspace),
     defineRoute(endpoints.listMembers, listMembers),
     defineRoute(endpoints.updateProfile, updateProfile),
@@ -22,7 +22,7 @@ export const workspacesFeature: Feature = {
     defineRoute(endpoints.inviteMembers, inviteMembers),
     defineRoute(endpoints.resendInvitation, resendInvitation),
     defineRoute(endpoints.revokeInvitation, revokeInvitation),
-    defineRoute(endpoints.acceptInvitation, acceptInvitation),
+    acceptSignOnSession(defineRoute(endpoints.acceptInvitation, acceptInvitation)),
   ],
   jobHandlers: [defineJobHandler(invitationEmailJob, sendInvitationEmail)],
 };

@@ -4,13 +4,13 @@ import sql from 'sql-template-tag';
 import type { UserContext } from '#infrastructure/context';
 
 import { canCreateWorkspace } from './create-workspace';
-import { SELECT_MEMBERS } from './member-queries';
+import { buildOwnMemberCondition, SELECT_MEMBERS } from './member-queries';
 
 export async function getAccount(context: UserContext): Promise<Account> {
   const { clock, database, session } = context;
   const members = await database.queryRows<Member>(sql`
     ${SELECT_MEMBERS}
-    WHERE members.user_id = ${session.userId} AND members.status <> 'removed'
+    WHERE ${buildOwnMemberCondition(session)} AND members.status <> 'removed'
       AND (members.status = 'active' OR members.invitation_expires_at > ${clock.getCurrentTime()})`);
   const workspaces = await database.queryRows<Workspace>(sql`
     SELECT id, name, country, created_at FROM workspaces
@@ -25,6 +25,7 @@ export async function getAccount(context: UserContext): Promise<Account> {
     email: session.email,
     memberships: memberships.filter(({ member }) => member.status === 'active'),
     invitations: memberships.filter(({ member }) => member.status === 'invited'),
-    canCreateWorkspace: await canCreateWorkspace(context, database),
+    canCreateWorkspace: !session.signOnWorkspaceId && (await canCreateWorkspace(context, database)),
+    signOnWorkspaceId: session.signOnWorkspaceId,
   };
 }

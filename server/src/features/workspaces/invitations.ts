@@ -19,7 +19,7 @@ import { deactivateMember } from './deactivate-member';
 import { deriveDisplayName } from './display-name';
 import { invitationEmailJob } from './invitation-email';
 import { publishMemberChange } from './member-events';
-import { lockWorkspaceMembers, requireMember } from './member-queries';
+import { buildOwnMemberCondition, lockWorkspaceMembers, requireMember } from './member-queries';
 
 export function inviteMembers(context: MemberContext, input: Input<'inviteMembers'>): Promise<Output<'inviteMembers'>> {
   const { clock, database, member: inviter } = context;
@@ -82,7 +82,7 @@ export function acceptInvitation(context: UserContext, input: Input<'acceptInvit
     const membership = await transaction.queryOptionalRow<{ workspaceId: string }>(sql`
       UPDATE members SET status = 'active', invitation_expires_at = NULL, display_name = ${input.displayName},
         search_vector = ${buildSearchVector(input.displayName)}
-      WHERE id = ${input.memberId} AND user_id = ${session.userId}
+      WHERE id = ${input.memberId} AND ${buildOwnMemberCondition(session)}
         AND (status = 'active' OR invitation_expires_at > ${clock.getCurrentTime()})
       RETURNING workspace_id`);
     if (!membership) {

@@ -1,6 +1,7 @@
 import { ApiError, type Member } from '@paraph/api-schema';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
+import type { Session } from '#infrastructure/context';
 import type { Queryable, Transaction } from '#infrastructure/database/database';
 
 /** Selects `Member` rows; append a JOIN or WHERE clause. */
@@ -8,6 +9,11 @@ export const SELECT_MEMBERS = sql`
   SELECT members.id, members.workspace_id, members.user_id, members.display_name, users.email, members.role,
     members.manager_id, members.status, members.invitation_expires_at
   FROM members JOIN users ON users.id = members.user_id`;
+
+/** Matches the rows of `members` that `session` may act as. */
+export function buildOwnMemberCondition({ userId, signOnWorkspaceId }: Session): Sql {
+  return sql`members.user_id = ${userId} AND members.workspace_id = coalesce(${signOnWorkspaceId}, members.workspace_id)`;
+}
 
 /** Returns an invited or active member of the workspace. */
 export async function requireMember(database: Queryable, workspaceId: string, memberId: string): Promise<Member> {

@@ -10,6 +10,10 @@ export async function requireMembership(
   if (!idSchema.safeParse(workspaceId).success) {
     throw new ApiError('invalid_input', `Choose a workspace: ${WORKSPACE_HEADER} must be its id.`);
   }
+  // Not `membership_inactive`, on which the app would erase its data for `workspaceId`.
+  if (session.signOnWorkspaceId && session.signOnWorkspaceId !== workspaceId?.toLowerCase()) {
+    throw new ApiError('forbidden', 'Your company sign-on does not open this workspace. Sign in by e-mail.');
+  }
   const member = await database.queryOptionalRow<CurrentMember>(sql`
     SELECT id, workspace_id, role FROM members
     WHERE user_id = ${session.userId} AND workspace_id = ${workspaceId} AND status = 'active'`);

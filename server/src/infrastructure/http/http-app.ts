@@ -51,10 +51,10 @@ export function createHttpApp(services: ServiceContext, authenticator: Authentic
 }
 
 function createRequestHandler(services: ServiceContext, authenticator: Authenticator, route: Route): RequestHandler {
-  const { endpoint } = route;
+  const { endpoint, acceptsSignOnSession } = route;
   return async (request, response) => {
     response.set('Cache-Control', 'no-store');
-    const context = await createRequestContext(services, authenticator, endpoint.access, request);
+    const context = await createRequestContext(services, authenticator, endpoint.access, request, acceptsSignOnSession);
     const fields = endpoint.method === 'GET' ? request.query : (request.body as object | undefined);
     const input = parseInput(endpoint.input, { ...fields, ...request.params });
     await route.handleRequest(context, input, { request, response });

@@ -16,13 +16,19 @@ export async function createRequestContext(
   authenticator: Authenticator,
   accessLevel: AccessLevel,
   request: Request,
+  acceptsSignOnSession = false,
 ): Promise<PublicContext & (ServiceContext | UserContext | MemberContext)> {
   const client = { ipAddress: request.ip ?? '', userAgent: request.get('User-Agent') ?? '' };
   if (accessLevel === 'public') return { ...services, client };
 
   const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
   const userContext = { ...services, client, session: await authenticator.requireSession(services, token) };
-  if (accessLevel === 'user') return userContext;
+  if (accessLevel === 'user') {
+    if (userContext.session.signOnWorkspaceId && !acceptsSignOnSession) {
+      throw new ApiError('forbidden', 'Company sign-on opens one workspace only. Sign in by e-mail to do this.');
+    }
+    return userContext;
+  }
 
   const member = await authenticator.requireMembership(userContext, request.get(WORKSPACE_HEADER));
   if (!hasAccess(member.role, accessLevel)) throw new ApiError('forbidden', FORBIDDEN_MESSAGES[accessLevel]);

@@ -11,6 +11,7 @@ export interface HttpExchange {
 
 export interface Route<TEndpoint extends Endpoint = Endpoint> {
   endpoint: TEndpoint;
+  acceptsSignOnSession?: boolean;
   /** Called after the access check of `endpoint.access` and the validation of `endpoint.input`. */
   handleRequest(
     context: RequestContext<TEndpoint['access']>,
@@ -29,6 +30,11 @@ export function defineRoute<TEndpoint extends Endpoint>(endpoint: TEndpoint, run
   return defineRawRoute(endpoint, async (context, input, { response }) => {
     response.json(await runUseCase(context, input));
   });
+}
+
+/** Opens a user-level route to sign-on sessions. Its use case must itself keep to `session.signOnWorkspaceId`. */
+export function acceptSignOnSession(route: Route): Route {
+  return { ...route, acceptsSignOnSession: true };
 }
 
 /** Binds an endpoint to a handler that reads the request stream or writes the response itself. */

@@ -36,7 +36,8 @@ export function listRuleStarts(rule: ICAL.Recur, firstStart: EventTime, range: T
 /** Such as "Every 2 weeks on Tuesday". */
 export function describeRule(rule: ICAL.Recur, firstStart: EventTime): string {
   const endlessRule = Object.assign(rule.clone(), { count: null });
-  const description = toText(createWallTimeRule(endlessRule, firstStart), 'en', { excludeTzAbbreviation: true });
+  // The time of day is removed, because it is not in the viewer's time zone.
+  const description = toText(createWallTimeRule(endlessRule, firstStart), 'en').replace(/ at \d[\d:]* [AP]M( UTC)?/, '');
   return description.charAt(0).toUpperCase() + description.slice(1);
 }
 

@@ -1,0 +1,16 @@
+import type { CalendarConnection } from '@paraph/api-schema';
+
+import type { MemberActor } from './api-actors';
+
+/** The fake CalDAV server accepts this password for every user name. A demo person's address has their events. */
+export const CALDAV_LOGIN = { address: 'https://calendar.kestrel.example', password: 'kestrel' };
+
+const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+export function connectDemoCalendar(actor: MemberActor, username = actor.email): Promise<CalendarConnection> {
+  return actor.api.connectCalendar({ protocol: 'caldav', ...CALDAV_LOGIN, username, timeZone });
+}
+
+export function connectIcsAddress(actor: MemberActor, address: string): Promise<CalendarConnection> {
+  return actor.api.connectCalendar({ protocol: 'ics', address, timeZone });
+}
