@@ -37,6 +37,7 @@ export default function RootLayout(): ReactNode {
               <Stack.Protected guard={sessionState.status === 'signedOut'}>
                 <Stack.Screen name="sign-in/index" />
                 <Stack.Screen name="sign-in/code" />
+                <Stack.Screen name="sign-in/company" />
               </Stack.Protected>
             </Stack>
           </BottomSheetModalProvider>

@@ -4,6 +4,7 @@ import { NoWorkspaceMessage } from '@/components/account/no-workspace-message';
 import { SignOutRow } from '@/components/account/sign-out-row';
 import { WorkspaceList } from '@/components/account/workspace-list';
 import { StackHeader, TabHeader } from '@/components/ui/headers';
+import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import { useAppServices, useSessionState } from '@/hooks/use-app-services';
@@ -26,6 +27,9 @@ export default function WorkspacePickerScreen(): ReactNode {
           <NoWorkspaceMessage account={account} onRefresh={refreshAccount} />
         ) : (
           <WorkspaceList account={account} />
+        )}
+        {account.signOnWorkspaceId && (
+          <Notice message="Company sign-on opens this workspace only. To reach others, sign out and sign in by e-mail." />
         )}
         <RowGroup>
           <SignOutRow />

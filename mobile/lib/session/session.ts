@@ -28,6 +28,12 @@ interface StoredSelection {
   workspaceId: string | null;
 }
 
+/** A membership for which this phone may hold data. */
+interface StoredScope {
+  scopeId: string;
+  workspaceId: string;
+}
+
 const SELECTION_KEY = 'selection';
 
 export function getCurrentMembership(state: SessionState): Membership | undefined {
@@ -105,15 +111,16 @@ export class Session {
     createApi(state.token)
       .signOut({})
       .catch(() => undefined);
-    await Promise.all(getScopeIds(state.account).map((scopeId) => scopes.eraseScope(scopeId)));
-    await Promise.all([storage.deleteValue(getAccountKey(state.account.userId)), storage.deleteValue(SELECTION_KEY)]);
+    const { userId } = state.account;
+    await Promise.all((await this.readStoredScopes(userId)).map(({ scopeId }) => scopes.eraseScope(scopeId)));
+    await Promise.all([getAccountKey(userId), getScopesKey(userId), SELECTION_KEY].map((key) => storage.deleteValue(key)));
   }
 
   /** Keeps the outbox, the drafts and their files until the same user signs in again. */
   private async expireSession(account: Account): Promise<void> {
     this.setState({ status: 'signedOut', hasExpired: true });
     await this.dependencies.tokenStorage.deleteToken();
-    await Promise.all(getScopeIds(account).map((scopeId) => this.dependencies.scopes.eraseCache(scopeId)));
+    await Promise.all(getScopes(account).map(({ scopeId }) => this.dependencies.scopes.eraseCache(scopeId)));
   }
 
   /** Returns null when `token` is no longer valid. */
@@ -127,15 +134,29 @@ export class Session {
   }
 
   private async applyAccount(token: string, account: Account, requestedWorkspaceId?: string | null): Promise<void> {
-    const { scopes, storage } = this.dependencies;
+    const { storage } = this.dependencies;
     const workspaceId = findMembership(account, requestedWorkspaceId)?.workspace.id ?? null;
     this.setState({ status: 'signedIn', token, account, workspaceId });
 
-    const previousAccount = await storage.readValue<Account>(getAccountKey(account.userId));
-    const endedScopeIds = getScopeIds(previousAccount).filter((scopeId) => !getScopeIds(account).includes(scopeId));
-    await Promise.all(endedScopeIds.map((scopeId) => scopes.eraseScope(scopeId)));
+    await this.eraseEndedScopes(account);
     await storage.writeValue(getAccountKey(account.userId), account);
     await storage.writeValue(SELECTION_KEY, { userId: account.userId, workspaceId } satisfies StoredSelection);
+  }
+
+  /** A sign-on session lists one workspace, so the user's others have not ended and keep their outbox. */
+  private async eraseEndedScopes(account: Account): Promise<void> {
+    const { scopes, storage } = this.dependencies;
+    const { userId, signOnWorkspaceId } = account;
+    const previousScopes = await this.readStoredScopes(userId);
+    const unlistedScopes = previousScopes.filter(({ workspaceId }) => signOnWorkspaceId && workspaceId !== signOnWorkspaceId);
+    const retainedScopes = [...getScopes(account), ...unlistedScopes];
+    const endedScopes = previousScopes.filter(({ scopeId }) => !retainedScopes.some((scope) => scope.scopeId === scopeId));
+    await Promise.all(endedScopes.map(({ scopeId }) => scopes.eraseScope(scopeId)));
+    await storage.writeValue(getScopesKey(userId), retainedScopes);
+  }
+
+  private async readStoredScopes(userId: string): Promise<StoredScope[]> {
+    return (await this.dependencies.storage.readValue<StoredScope[]>(getScopesKey(userId))) ?? [];
   }
 
   private setState(state: SessionState): void {
@@ -151,6 +172,10 @@ function getAccountKey(userId: string): string {
   return `account:${userId}`;
 }
 
-function getScopeIds(account: Account | undefined): string[] {
-  return account?.memberships.map(({ member }) => member.id) ?? [];
+function getScopesKey(userId: string): string {
+  return `scopes:${userId}`;
+}
+
+function getScopes(account: Account): StoredScope[] {
+  return account.memberships.map(({ member, workspace }) => ({ scopeId: member.id, workspaceId: workspace.id }));
 }

@@ -86,6 +86,7 @@ describe('rules', () => {
   it.each([
     ['FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR', 'Every weekday'],
     ['FREQ=WEEKLY;INTERVAL=2;BYDAY=MO;COUNT=4', 'Every 2 weeks on Monday'],
+    ['FREQ=MONTHLY;BYDAY=MO;BYSETPOS=1', 'Every month on the first Monday'],
     ['FREQ=DAILY', 'Every day'],
   ])('describes %s', (rule, expectedText) => {
     expect(expandEvents([['DTSTART:20270104T090000Z', `RRULE:${rule}`]]).occurrences[0]?.recurrence).toBe(expectedText);

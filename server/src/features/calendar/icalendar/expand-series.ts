@@ -1,8 +1,9 @@
 import { DAY_MS } from '#infrastructure/clock';
 
+import { describeRule } from './describe-rule';
 import { type EventTime, getInstant, getReferencedDay, type TimeRange, truncateToDay } from './event-time';
 import { getInstanceRange, type ParsedEvent } from './parse-event';
-import { describeRule, listRuleStarts } from './recurrence-rule';
+import { listRuleStarts } from './recurrence-rule';
 
 export interface Occurrence extends TimeRange {
   /** Unique in its calendar, and unchanged when the occurrence is moved. */

@@ -1,7 +1,6 @@
 import { MAX_SERIES_OCCURRENCES } from '@paraph/api-schema';
 import type ICAL from 'ical.js';
 import { RRuleTemporal } from 'rrule-temporal';
-import { toText } from 'rrule-temporal/totext';
 
 import { DAY_MS } from '#infrastructure/clock';
 
@@ -31,14 +30,6 @@ export function listRuleStarts(rule: ICAL.Recur, firstStart: EventTime, range: T
   return wallTimes
     .map(({ epochMilliseconds }) => ({ ...firstStart, wallTime: epochMilliseconds }))
     .filter((start) => !until || !isAfter(start, until));
-}
-
-/** Such as "Every 2 weeks on Tuesday". */
-export function describeRule(rule: ICAL.Recur, firstStart: EventTime): string {
-  const endlessRule = Object.assign(rule.clone(), { count: null });
-  // The time of day is removed, because it is not in the viewer's time zone.
-  const description = toText(createWallTimeRule(endlessRule, firstStart), 'en').replace(/ at \d[\d:]* [AP]M( UTC)?/, '');
-  return description.charAt(0).toUpperCase() + description.slice(1);
 }
 
 /**
