@@ -8,7 +8,10 @@ import { SIGN_ON_CLIENT } from './sign-on/client';
 /** Connects the workspace of `admin` to the fake identity provider, and returns its sign-on name. */
 export async function enableSignOn(
   admin: MemberActor,
-  { name = `company-${randomBytes(4).toString('hex')}`, ...client }: Partial<typeof SIGN_ON_CLIENT & { name: string }> = {},
+  {
+    name = `company-${randomBytes(4).toString('hex')}`,
+    ...client
+  }: Partial<typeof SIGN_ON_CLIENT & { name: string }> = {},
 ): Promise<string> {
   await admin.api.saveSignOnProvider({ ...SIGN_ON_CLIENT, ...client, name });
   return name;

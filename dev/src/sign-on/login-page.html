@@ -5,8 +5,19 @@
   <meta name="color-scheme" content="light dark" />
   <title>Kestrel ID</title>
   <style>
-    form { display: grid; gap: 12px; max-width: 360px; margin: 15vh auto; padding: 16px; font-family: system-ui, sans-serif; }
-    input, button { padding: 12px; font: inherit; }
+    form {
+      display: grid;
+      gap: 12px;
+      max-width: 360px;
+      margin: 15vh auto;
+      padding: 16px;
+      font-family: system-ui, sans-serif;
+    }
+    input,
+    button {
+      padding: 12px;
+      font: inherit;
+    }
   </style>
   <form method="post">
     <h1>Kestrel ID</h1>

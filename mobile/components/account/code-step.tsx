@@ -29,7 +29,9 @@ export function CodeStep({ email, linkToken }: CodeStepProps): ReactNode {
     defaultValues: { code: '' },
     async onSubmit({ code }) {
       const input = { email, code, deviceName: deviceServices.deviceName };
-      const { token } = await (linkToken ? api.linkSignOnIdentity({ ...input, linkToken }) : api.verifySignInCode(input));
+      const { token } = await (linkToken
+        ? api.linkSignOnIdentity({ ...input, linkToken })
+        : api.verifySignInCode(input));
       await session.signIn(token);
     },
   });

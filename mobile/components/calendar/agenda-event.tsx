@@ -52,7 +52,12 @@ export function AgendaEvent({ event, day, now }: AgendaEventProps): ReactNode {
           </View>
         </Pressable>
         {Date.parse(event.end) > now && (
-          <JoinButton event={event} variant={formatCountdown(event, now) ? 'primary' : 'tinted'} isCompact className="mr-3.5" />
+          <JoinButton
+            event={event}
+            variant={formatCountdown(event, now) ? 'primary' : 'tinted'}
+            isCompact
+            className="mr-3.5"
+          />
         )}
       </Card>
     </View>

@@ -24,7 +24,12 @@ export function AgendaView({ calendar, events }: { calendar: CalendarState; even
   const rows = buildAgendaRows(events, { ...loadedRange, firstDay: selectedDay }, now);
   const laterButton =
     loadedRange.lastDay < syncedRange.lastDay ? (
-      <Button label="Show later events" variant="secondary" isCompact onPress={() => selectDay(addCalendarDays(loadedRange.lastDay, 1))} />
+      <Button
+        label="Show later events"
+        variant="secondary"
+        isCompact
+        onPress={() => selectDay(addCalendarDays(loadedRange.lastDay, 1))}
+      />
     ) : null;
 
   function renderRow(row: AgendaRow): ReactNode {
@@ -41,7 +46,11 @@ export function AgendaView({ calendar, events }: { calendar: CalendarState; even
   if (!rows.some(({ type }) => type === 'event')) {
     return (
       <ScrollContent onRefresh={refreshCalendars}>
-        <StateMessage icon="event-available" title="Nothing planned" description={`You have no events from this day to ${formatCalendarDate(loadedRange.lastDay, today)}.`}>
+        <StateMessage
+          icon="event-available"
+          title="Nothing planned"
+          description={`You have no events from this day to ${formatCalendarDate(loadedRange.lastDay, today)}.`}
+        >
           {laterButton}
         </StateMessage>
       </ScrollContent>

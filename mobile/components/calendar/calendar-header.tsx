@@ -29,7 +29,9 @@ export function CalendarHeader({ calendar, children }: { calendar: CalendarState
       <StackHeader
         actions={
           <>
-            {selectedDay !== today && <Button label="Today" variant="plain" isCompact onPress={() => selectDay(today)} />}
+            {selectedDay !== today && (
+              <Button label="Today" variant="plain" isCompact onPress={() => selectDay(today)} />
+            )}
             <IconButton icon="today" label="Choose a date" onPress={() => setIsPickerOpen(!isPickerOpen)} />
           </>
         }

@@ -34,7 +34,12 @@ export function ConnectedCalendar({ connections }: { connections: CalendarConnec
       </CalendarHeader>
       <View className="gap-1 px-4 pb-1">
         {hasFailure && (
-          <Notice tone="warning" icon="sync-problem" message="A calendar couldn’t sync, so this may be out of date." action={{ label: 'Fix', onPress: openCalendarSettings }} />
+          <Notice
+            tone="warning"
+            icon="sync-problem"
+            message="A calendar couldn’t sync, so this may be out of date."
+            action={{ label: 'Fix', onPress: openCalendarSettings }}
+          />
         )}
         {calendar.eventsQuery.data?.isTruncated && (
           <Notice message="These weeks have too many events to show them all." />

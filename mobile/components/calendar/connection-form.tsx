@@ -57,10 +57,22 @@ export function ConnectionForm({ connection }: { connection: CalendarConnection 
   return (
     <FormScreen title={connection ? 'Reconnect calendar' : 'Connect a calendar'} form={form} submitLabel="Connect">
       <Segments options={PROTOCOL_OPTIONS} value={protocolField.value} onChange={protocolField.onChange} />
-      <FormTextField control={form.control} name="address" {...ADDRESS_FIELDS[protocolField.value]} {...URL_INPUT_PROPS} />
+      <FormTextField
+        control={form.control}
+        name="address"
+        {...ADDRESS_FIELDS[protocolField.value]}
+        {...URL_INPUT_PROPS}
+      />
       {protocolField.value === 'caldav' && (
         <>
-          <FormTextField control={form.control} name="username" label="User name" {...VERBATIM_INPUT_PROPS} inputMode="email" autoComplete="username" />
+          <FormTextField
+            control={form.control}
+            name="username"
+            label="User name"
+            {...VERBATIM_INPUT_PROPS}
+            inputMode="email"
+            autoComplete="username"
+          />
           <FormTextField
             control={form.control}
             name="password"

@@ -41,7 +41,12 @@ export function ConnectionGroup({ connection }: { connection: CalendarConnection
         <Row title="Last synced" value={status === 'syncing' ? 'syncing now…' : lastSyncText} />
         {skippedEventCount > 0 && <Row title="Couldn’t be read" value={formatCount(skippedEventCount, 'event')} />}
         {status === 'failed' && <Row title="Reconnect" color="primary" onPress={() => openConnectionForm(id)} />}
-        <Row title="Disconnect" aria-label={`Disconnect ${name}`} color="danger" onPress={() => setIsConfirming(true)} />
+        <Row
+          title="Disconnect"
+          aria-label={`Disconnect ${name}`}
+          color="danger"
+          onPress={() => setIsConfirming(true)}
+        />
       </RowGroup>
       <ConfirmationSheet
         isOpen={isConfirming}

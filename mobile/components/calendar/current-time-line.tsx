@@ -7,7 +7,13 @@ import { formatTime } from '@/lib/format/dates';
 export function CurrentTimeLine({ now }: { now: number }): ReactNode {
   return (
     <View accessible aria-label={`Now, ${formatTime(now)}`} className="h-5 flex-row items-center">
-      <Text variant="caption" weight="semibold" color="primary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="w-[52px] bg-background">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="primary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        className="w-[52px] bg-background"
+      >
         {formatTime(now)}
       </Text>
       <View className="h-2 w-2 rounded-full bg-primary-fill" />

@@ -7,7 +7,13 @@ import { useRefreshControl } from '@/components/ui/screen';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import type { CalendarState } from '@/hooks/use-calendar';
-import { type EventBlock, getMinuteOfDay, layOutDay, MIN_BLOCK_MINUTES, MINUTES_PER_DAY } from '@/lib/calendar/day-layout';
+import {
+  type EventBlock,
+  getMinuteOfDay,
+  layOutDay,
+  MIN_BLOCK_MINUTES,
+  MINUTES_PER_DAY,
+} from '@/lib/calendar/day-layout';
 import { coversWholeDay, includesDay } from '@/lib/calendar/days';
 
 import { CurrentTimeLine } from './current-time-line';
@@ -26,7 +32,10 @@ export function DayView({ calendar, events }: { calendar: CalendarState; events:
 
   const dayEvents = events.filter((event) => includesDay(event, selectedDay));
   const wholeDayEvents = dayEvents.filter((event) => coversWholeDay(event, selectedDay));
-  const blocks = layOutDay(dayEvents.filter((event) => !wholeDayEvents.includes(event)), selectedDay);
+  const blocks = layOutDay(
+    dayEvents.filter((event) => !wholeDayEvents.includes(event)),
+    selectedDay,
+  );
 
   function scrollToInitialHour(): void {
     const minute = selectedDay === today ? getMinuteOfDay(now) : (blocks[0]?.startMinute ?? WORKDAY_START_MINUTE);
@@ -50,8 +59,16 @@ export function DayView({ calendar, events }: { calendar: CalendarState; events:
           </View>
         </ScrollView>
       </View>
-      <ScrollView ref={scrollViewRef} refreshControl={refreshControl} onContentSizeChange={scrollToInitialHour} className="flex-1">
-        <View className="mx-4 mt-4" style={{ height: MINUTES_PER_DAY * MINUTE_HEIGHT, marginBottom: insets.bottom + SCREEN_MARGIN }}>
+      <ScrollView
+        ref={scrollViewRef}
+        refreshControl={refreshControl}
+        onContentSizeChange={scrollToInitialHour}
+        className="flex-1"
+      >
+        <View
+          className="mx-4 mt-4"
+          style={{ height: MINUTES_PER_DAY * MINUTE_HEIGHT, marginBottom: insets.bottom + SCREEN_MARGIN }}
+        >
           {HOURS.map((hour) => (
             <HourLine key={hour} hour={hour} />
           ))}
@@ -66,7 +83,10 @@ export function DayView({ calendar, events }: { calendar: CalendarState; events:
             ))}
           </View>
           {selectedDay === today && (
-            <View className="absolute -mt-2.5 w-full" style={{ top: getMinuteOfDay(now) * MINUTE_HEIGHT, pointerEvents: 'none' }}>
+            <View
+              className="absolute -mt-2.5 w-full"
+              style={{ top: getMinuteOfDay(now) * MINUTE_HEIGHT, pointerEvents: 'none' }}
+            >
               <CurrentTimeLine now={now} />
             </View>
           )}
@@ -78,7 +98,11 @@ export function DayView({ calendar, events }: { calendar: CalendarState; events:
 
 function HourLine({ hour }: { hour: number }): ReactNode {
   return (
-    <View aria-hidden className="absolute -mt-2.5 h-5 w-full flex-row items-center" style={{ top: hour * 60 * MINUTE_HEIGHT }}>
+    <View
+      aria-hidden
+      className="absolute -mt-2.5 h-5 w-full flex-row items-center"
+      style={{ top: hour * 60 * MINUTE_HEIGHT }}
+    >
       <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="w-14">
         {`${hour}:00`}
       </Text>

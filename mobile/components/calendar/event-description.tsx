@@ -10,7 +10,13 @@ export function EventDescription({ text }: { text: string }): ReactNode {
     <Text selectable className="px-4 py-3">
       {splitMessageText(text, []).map((segment, index) =>
         segment.type === 'link' ? (
-          <Text key={index} role="link" color="primary" className="underline" onPress={() => Linking.openURL(segment.url).catch(showErrorToast)}>
+          <Text
+            key={index}
+            role="link"
+            color="primary"
+            className="underline"
+            onPress={() => Linking.openURL(segment.url).catch(showErrorToast)}
+          >
             {segment.text}
           </Text>
         ) : (

@@ -29,7 +29,11 @@ export function EventDetails({ event }: { event: CalendarEventDetails }): ReactN
     <>
       <ScreenTitle title={event.title} />
       <RowGroup separatorInset={ROW_INSETS.icon}>
-        <Row icon="schedule" title={formatEventDays(event)} subtitle={joinDetails(formatEventTime(event), formatCountdown(event, now))} />
+        <Row
+          icon="schedule"
+          title={formatEventDays(event)}
+          subtitle={joinDetails(formatEventTime(event), formatCountdown(event, now))}
+        />
         {recurrence ? <Row icon="repeat" title={recurrence} /> : null}
         {location ? <Row icon="place" title={location} /> : null}
         {joinUrl ? <Row icon="videocam" title="Video call" subtitle={new URL(joinUrl).hostname} /> : null}

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { includesDay } from '@/lib/calendar/days';
 import { formatCountdown, formatEventTime } from '@/lib/calendar/event-text';
 import { formatRelativeCalendarDate, getCalendarDate } from '@/lib/format/calendar-dates';
 import { joinDetails } from '@/lib/format/text';
-import { includesDay } from '@/lib/calendar/days';
 
 import { openEvent } from './calendar-navigation';
 import { getEventAppearance } from './event-appearance';

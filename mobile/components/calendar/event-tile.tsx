@@ -29,7 +29,9 @@ export function EventTile({ event, lineCount = 1, style }: EventTileProps): Reac
       className="min-h-11 p-px active:opacity-60"
       style={style}
     >
-      <View className={clsx('shrink grow flex-row gap-2 overflow-hidden rounded-badge pr-1', TONES[tone].tintClassName)}>
+      <View
+        className={clsx('shrink grow flex-row gap-2 overflow-hidden rounded-badge pr-1', TONES[tone].tintClassName)}
+      >
         <View className={clsx('w-1', barClassName)} />
         <View className="flex-1 py-[3px]">
           <Text variant="secondary" weight="semibold" numberOfLines={lineCount} {...textProps}>

@@ -9,5 +9,12 @@ type JoinButtonProps = { event: CalendarEvent } & Pick<ButtonProps, 'variant' | 
 /** Renders nothing for an event without a join link. */
 export function JoinButton({ event: { joinUrl, title }, ...buttonProps }: JoinButtonProps): ReactNode {
   if (!joinUrl) return null;
-  return <Button label="Join" accessibilityLabel={`Join ${title}`} onPress={() => Linking.openURL(joinUrl)} {...buttonProps} />;
+  return (
+    <Button
+      label="Join"
+      accessibilityLabel={`Join ${title}`}
+      onPress={() => Linking.openURL(joinUrl)}
+      {...buttonProps}
+    />
+  );
 }

@@ -7,7 +7,11 @@ import { openConnectionForm } from './calendar-navigation';
 
 export function NoCalendarMessage(): ReactNode {
   return (
-    <StateMessage icon="event" title="No calendar connected" description="Connect yours to see your day and join calls from here. Only you see your events.">
+    <StateMessage
+      icon="event"
+      title="No calendar connected"
+      description="Connect yours to see your day and join calls from here. Only you see your events."
+    >
       <Button label="Connect a calendar" isCompact onPress={() => openConnectionForm()} />
     </StateMessage>
   );

@@ -20,7 +20,12 @@ export function UnsyncedMessage({ connections }: { connections: CalendarConnecti
   const [connection] = connections;
   if (!connection) return <NoCalendarMessage />;
   return (
-    <StateMessage icon="sync-problem" tone="danger" title="Couldn’t sync your calendar" description={connection.failureMessage ?? ''}>
+    <StateMessage
+      icon="sync-problem"
+      tone="danger"
+      title="Couldn’t sync your calendar"
+      description={connection.failureMessage ?? ''}
+    >
       <Button label="Reconnect" isCompact onPress={() => openConnectionForm(connection.id)} />
       <Button label="Settings" variant="secondary" isCompact onPress={openCalendarSettings} />
     </StateMessage>

@@ -56,8 +56,17 @@ function DayButton({ day, calendar }: { day: string; calendar: CalendarState }):
       <Text variant="caption" weight="medium" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {format(date, 'EEE')}
       </Text>
-      <View className={clsx('h-10 w-10 items-center justify-center overflow-hidden rounded-full', isSelected ? 'bg-primary-fill' : 'bg-clear')}>
-        <Text variant="label" color={isSelected ? 'on-fill' : unselectedColor} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <View
+        className={clsx(
+          'h-10 w-10 items-center justify-center overflow-hidden rounded-full',
+          isSelected ? 'bg-primary-fill' : 'bg-clear',
+        )}
+      >
+        <Text
+          variant="label"
+          color={isSelected ? 'on-fill' : unselectedColor}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {date.getDate()}
         </Text>
       </View>

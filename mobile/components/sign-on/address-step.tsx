@@ -1,10 +1,10 @@
 import type { PendingSignOnLink } from '@paraph/api-schema';
 import type { ReactNode } from 'react';
 
+import { EmailForm } from '@/components/account/email-form';
 import { SignInLayout } from '@/components/account/sign-in-layout';
 import { StackHeader } from '@/components/ui/headers';
 import { IconTile } from '@/components/ui/icon-tile';
-import { EmailForm } from '@/components/account/email-form';
 
 interface AddressStepProps {
   pendingLink: PendingSignOnLink;

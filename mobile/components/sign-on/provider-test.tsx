@@ -14,7 +14,8 @@ export function ProviderTest({ name }: { name: string }): ReactNode {
 
   async function runTest(): Promise<typeof result> {
     const grant = await requestGrant(name);
-    if (!grant) return { errorMessage: 'The test didn’t finish. If the provider showed an error, check the redirect URI.' };
+    if (!grant)
+      return { errorMessage: 'The test didn’t finish. If the provider showed an error, check the redirect URI.' };
     const { email } = await testSignOn(grant);
     return { successMessage: email ? `It works. The provider signed you in as ${email}.` : 'It works.' };
   }

@@ -15,7 +15,12 @@ export function SignOnEntry(): ReactNode {
         </Text>
         <View className="h-px flex-1 bg-border" />
       </View>
-      <Button label="Use company sign-on" icon="domain" variant="secondary" onPress={() => router.push('/sign-in/company')} />
+      <Button
+        label="Use company sign-on"
+        icon="domain"
+        variant="secondary"
+        onPress={() => router.push('/sign-in/company')}
+      />
     </>
   );
 }

@@ -9,14 +9,17 @@ import { joinDetails } from '@/lib/format/text';
 import { type DayRange, includesDay, listDays } from './days';
 
 export type AgendaRow = { key: string; day: string } & (
-  | { type: 'heading' | 'no-events' | 'current-time' }
-  | { type: 'event'; event: CalendarEvent }
+  { type: 'heading' | 'no-events' | 'current-time' } | { type: 'event'; event: CalendarEvent }
 );
 
 /** `events` are in order of start. Days without events are omitted, except the first, which the user chose. */
 export function buildAgendaRows(events: CalendarEvent[], range: DayRange, now: number): AgendaRow[] {
   return listDays(range).flatMap((day) => {
-    const createRow = (type: 'heading' | 'no-events' | 'current-time'): AgendaRow => ({ key: `${day}/${type}`, day, type });
+    const createRow = (type: 'heading' | 'no-events' | 'current-time'): AgendaRow => ({
+      key: `${day}/${type}`,
+      day,
+      type,
+    });
     const dayEvents = events.filter((event) => includesDay(event, day));
     if (dayEvents.length === 0) return day === range.firstDay ? [createRow('heading'), createRow('no-events')] : [];
 

@@ -28,7 +28,9 @@ export function getSyncedRange(now: number): DayRange {
 }
 
 export function listDays({ firstDay, lastDay }: DayRange): string[] {
-  return Array.from({ length: countDaysBetween(firstDay, lastDay) + 1 }, (_day, index) => addCalendarDays(firstDay, index));
+  return Array.from({ length: countDaysBetween(firstDay, lastDay) + 1 }, (_day, index) =>
+    addCalendarDays(firstDay, index),
+  );
 }
 
 export function includesDay({ firstDay, lastDay }: DayRange, day: string): boolean {

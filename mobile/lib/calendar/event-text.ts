@@ -14,7 +14,9 @@ export function formatEventTime({ isAllDay, start, end }: CalendarEvent): string
 
 /** "Friday, 8 January" or "Wed 13 Jan – Fri 15 Jan". */
 export function formatEventDays({ firstDay, lastDay, start }: CalendarEvent): string {
-  return firstDay === lastDay ? formatLongDate(start) : `${formatCalendarDate(firstDay)} – ${formatCalendarDate(lastDay)}`;
+  return firstDay === lastDay
+    ? formatLongDate(start)
+    : `${formatCalendarDate(firstDay)} – ${formatCalendarDate(lastDay)}`;
 }
 
 /** "in 19 min" during the hour before a timed event, and "now" while it lasts. */

@@ -113,7 +113,9 @@ export class Session {
       .catch(() => undefined);
     const { userId } = state.account;
     await Promise.all((await this.readStoredScopes(userId)).map(({ scopeId }) => scopes.eraseScope(scopeId)));
-    await Promise.all([getAccountKey(userId), getScopesKey(userId), SELECTION_KEY].map((key) => storage.deleteValue(key)));
+    await Promise.all(
+      [getAccountKey(userId), getScopesKey(userId), SELECTION_KEY].map((key) => storage.deleteValue(key)),
+    );
   }
 
   /** Keeps the outbox, the drafts and their files until the same user signs in again. */
@@ -148,9 +150,13 @@ export class Session {
     const { scopes, storage } = this.dependencies;
     const { userId, signOnWorkspaceId } = account;
     const previousScopes = await this.readStoredScopes(userId);
-    const unlistedScopes = previousScopes.filter(({ workspaceId }) => signOnWorkspaceId && workspaceId !== signOnWorkspaceId);
+    const unlistedScopes = previousScopes.filter(
+      ({ workspaceId }) => signOnWorkspaceId && workspaceId !== signOnWorkspaceId,
+    );
     const retainedScopes = [...getScopes(account), ...unlistedScopes];
-    const endedScopes = previousScopes.filter(({ scopeId }) => !retainedScopes.some((scope) => scope.scopeId === scopeId));
+    const endedScopes = previousScopes.filter(
+      ({ scopeId }) => !retainedScopes.some((scope) => scope.scopeId === scopeId),
+    );
     await Promise.all(endedScopes.map(({ scopeId }) => scopes.eraseScope(scopeId)));
     await storage.writeValue(getScopesKey(userId), retainedScopes);
   }

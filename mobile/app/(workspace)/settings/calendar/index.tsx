@@ -27,10 +27,18 @@ export default function CalendarSettingsScreen(): ReactNode {
             {connections.length === 0 ? (
               <NoCalendarMessage />
             ) : (
-              <RowGroup footnote="Paraph reads your calendars every 15 minutes and never changes them." separatorInset={ROW_INSETS.icon}>
+              <RowGroup
+                footnote="Paraph reads your calendars every 15 minutes and never changes them."
+                separatorInset={ROW_INSETS.icon}
+              >
                 <Row icon="sync" title="Sync now" color="primary" onPress={() => refreshCalendars({})} />
                 {connections.length < MAX_CALENDAR_CONNECTIONS && (
-                  <Row icon="add" title="Connect another calendar" color="primary" onPress={() => openConnectionForm()} />
+                  <Row
+                    icon="add"
+                    title="Connect another calendar"
+                    color="primary"
+                    onPress={() => openConnectionForm()}
+                  />
                 )}
               </RowGroup>
             )}

@@ -27,5 +27,7 @@ export function describeRule({ freq, interval, parts }: ICAL.Recur): string {
     return `Every ${isWorkweek ? 'weekday' : listFormat.format(dayNames)}`;
   }
   const position = POSITION_NAMES[parts.BYSETPOS?.join() ?? parseInt(dayCodes.join(), 10)];
-  return freq === 'MONTHLY' && position && dayCodes.length === 1 ? `${period} on the ${position} ${dayNames[0]}` : period;
+  return freq === 'MONTHLY' && position && dayCodes.length === 1
+    ? `${period} on the ${position} ${dayNames[0]}`
+    : period;
 }

@@ -125,7 +125,9 @@ describe('linking', () => {
     const invitee = await inviteMember(admin);
     const { api } = await linkIdentity(server, name, invitee.email);
 
-    expect(await api.acceptInvitation({ memberId: invitee.id, displayName: 'Ben' })).toMatchObject({ status: 'active' });
+    expect(await api.acceptInvitation({ memberId: invitee.id, displayName: 'Ben' })).toMatchObject({
+      status: 'active',
+    });
   });
 
   it('issues no session to a removed member', async () => {
