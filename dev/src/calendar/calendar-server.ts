@@ -4,7 +4,8 @@ import express, { type Request, type Response } from 'express';
 
 import { buildDemoCalendar } from './demo-events';
 import { CALDAV_LOGIN } from '../calendar-actors';
-import { FAKE_HOSTS, type FakeNetwork } from '../fake-network';
+import { FAKE_HOSTS } from '../fake-hosts';
+import type { FakeNetwork } from '../fake-network';
 import { startListener } from '../network';
 
 export interface CalendarServer {

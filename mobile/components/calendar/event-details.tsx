@@ -1,6 +1,8 @@
 import type { CalendarAttendee, CalendarEventDetails } from '@paraph/api-schema';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { MessageText } from '@/components/conversation/message-text';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { ScreenTitle } from '@/components/ui/headers';
@@ -10,8 +12,6 @@ import type { Tone } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCountdown, formatEventDays, formatEventTime } from '@/lib/calendar/event-text';
 import { formatCount, joinDetails } from '@/lib/format/text';
-
-import { EventDescription } from './event-description';
 
 const ATTENDEE_BADGES: Record<CalendarAttendee['status'], { label: string; tone: Tone }> = {
   organizer: { label: 'Organizer', tone: 'info' },
@@ -39,7 +39,7 @@ export function EventDetails({ event }: { event: CalendarEventDetails }): ReactN
         {joinUrl ? <Row icon="videocam" title="Video call" subtitle={new URL(joinUrl).hostname} /> : null}
         <Row icon="event" title="Calendar" subtitle={event.calendarName} />
       </RowGroup>
-      <RowGroup title="Notes">{description ? <EventDescription text={description} /> : null}</RowGroup>
+      <RowGroup title="Notes">{description ? <View className="px-4 py-3"><MessageText text={description} /></View> : null}</RowGroup>
       <RowGroup
         title={formatCount(attendeeCount, 'person', 'people')}
         footnote={unlistedCount > 0 ? `And ${unlistedCount} more.` : undefined}

@@ -1,5 +1,5 @@
 import type { CalendarEvent } from '@paraph/api-schema';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 

@@ -1,8 +1,8 @@
 import type { CalendarEvent } from '@paraph/api-schema';
-import * as Linking from 'expo-linking';
 import type { ReactNode } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { openLink } from '@/components/ui/open-link';
 
 type JoinButtonProps = { event: CalendarEvent } & Pick<ButtonProps, 'variant' | 'icon' | 'isCompact' | 'className'>;
 
@@ -13,7 +13,7 @@ export function JoinButton({ event: { joinUrl, title }, ...buttonProps }: JoinBu
     <Button
       label="Join"
       accessibilityLabel={`Join ${title}`}
-      onPress={() => Linking.openURL(joinUrl)}
+      onPress={() => openLink(joinUrl)}
       {...buttonProps}
     />
   );

@@ -18,6 +18,7 @@ import { decryptSource } from './sources/source-encryption';
 export const syncCalendarJob = defineJob({
   name: 'sync-calendar',
   payloadSchema: z.object({ connectionId: idSchema }),
+  isLowPriority: true,
 });
 
 interface StoredConnection {

@@ -1,6 +1,6 @@
 import type ICAL from 'ical.js';
 
-const PERIOD_NAMES = {
+const PERIOD_NAMES: Record<string, string> = {
   SECONDLY: 'second',
   MINUTELY: 'minute',
   HOURLY: 'hour',

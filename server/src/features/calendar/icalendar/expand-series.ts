@@ -33,7 +33,7 @@ export function expandSeries(events: ParsedEvent[], range: TimeRange): Occurrenc
 
   const rule = master?.rules[0];
   const isSingleEvent = masters.length === 1 && !rule && master?.addedTimes.length === 0 && instances.size === 1;
-  const recurrence = rule ? describeRule(rule, master.start) : null;
+  const recurrence = rule ? describeRule(rule) : null;
   return [...instances]
     .map(([originalStart, { event, start }]) => ({
       ...getInstanceRange(event, start),
