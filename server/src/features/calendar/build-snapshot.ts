@@ -33,6 +33,8 @@ const CALENDAR_DATA_RULES: XmlTextRules = {
   ignoredElements: [],
   separators: new Map([['calendar-data', '\n']]),
 };
+/** PostgreSQL reads neither the year 0 nor a year with a sign. */
+const MIN_START_TIME = Date.UTC(1900, 0);
 const MAX_END_TIME = Date.UTC(9999, 0);
 
 /** Returns null when the calendar exceeds MAX_CALENDAR_OCCURRENCES. */
@@ -66,7 +68,7 @@ function serializeRows(
     id: deriveId(connectionId, key),
     contentIndex: contentIndexes.get(event),
     isAllDay: event.start.isDate,
-    startsAt: new Date(start),
+    startsAt: new Date(Math.max(start, MIN_START_TIME)),
     endsAt: new Date(Math.min(end, MAX_END_TIME)),
   }));
   return { contentsJson: JSON.stringify(contentRows), occurrencesJson: JSON.stringify(occurrenceRows) };

@@ -130,6 +130,16 @@ describe('listing', () => {
     ]);
   });
 
+  it.each([
+    ['starts in the year 0', ['DTSTART:00000101T000000Z', 'DTEND:20280101T000000Z']],
+    ['never ends', ['DTSTART:20270312T090000Z', 'DURATION:P999999999W']],
+    ['has a title of the wrong type', ['DTSTART:20270312T090000Z', 'SUMMARY;VALUE=DATE-TIME:x']],
+  ])('stores an event that %s', async (_description, event) => {
+    const { owner } = await createCalendar(event);
+
+    expect(await listEvents(owner)).toHaveLength(1);
+  });
+
   it('stores a title that contains NUL', async () => {
     const { owner } = await createCalendar(['SUMMARY:Re\0view', 'DTSTART:20270312T000000Z']);
 

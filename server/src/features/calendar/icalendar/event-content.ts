@@ -43,11 +43,11 @@ const convertHtmlToText = compile({
 });
 
 export function readEventContent(component: ICAL.Component): EventContent {
-  const readText = (name: string): string => cleanText(component.getFirstPropertyValue(name), MAX_SEARCHED_LENGTH);
+  const readText = (name: string): string => readPropertyText(component.getFirstProperty(name));
   const location = readText('location');
   const description = formatDescription(readText('description'));
   const conferenceUrls = CONFERENCE_PROPERTY_NAMES.flatMap((name) =>
-    component.getAllProperties(name).map((property) => cleanText(property.getFirstValue(), MAX_SEARCHED_LENGTH)),
+    component.getAllProperties(name).map(readPropertyText),
   );
   const joinUrl = findJoinUrl({ conferenceUrls, location, eventUrl: readText('url'), description });
   const attendees = readAttendees(component);
@@ -66,6 +66,12 @@ export function cleanText(value: unknown, maxLength = MAX_LINE_LENGTH): string {
   return typeof value === 'string' ? removeUnstorableCharacters(value.slice(0, maxLength)).trim() : '';
 }
 
+/** Reads the jCal value, because `getFirstValue` throws when a VALUE parameter names the wrong type. */
+function readPropertyText(property: ICAL.Property | null): string {
+  const [, , , value] = property?.toJSON() ?? [];
+  return cleanText(value, MAX_SEARCHED_LENGTH);
+}
+
 function formatDescription(description: string): string {
   const text = HTML_TAG_PATTERN.test(description) ? convertHtmlToText(description) : description;
   return text.replace(DIVIDER_LINE_PATTERN, '').replace(/\n\s*\n/g, '\n\n');
@@ -81,7 +87,7 @@ function readAttendees(component: ICAL.Component): CalendarAttendee[] {
 }
 
 function readAttendee(property: ICAL.Property): CalendarAttendee {
-  const email = /^mailto:(.+)/.exec(cleanText(property.getFirstValue()).toLowerCase())?.[1] ?? null;
+  const email = /^mailto:(.+)/.exec(cleanText(readPropertyText(property)).toLowerCase())?.[1] ?? null;
   const reply = cleanText(property.getFirstParameter('partstat')).toLowerCase();
   return {
     name: cleanText(property.getFirstParameter('cn')) || email || 'Unnamed guest',
