@@ -6,8 +6,8 @@ import { startServer } from '@paraph/server/start-server';
 import createPrettyStream from 'pino-pretty';
 
 import type { ServerHandle } from './api-actors';
-import { addDemoMailAccounts } from './demo/inboxes/demo-inboxes';
 import { type CalendarServer, startCalendarServer } from './calendar/calendar-server';
+import { addDemoMailAccounts } from './demo/inboxes/demo-inboxes';
 import { createFakeNetwork } from './fake-network';
 import { type PreviewSource, startGateway } from './gateway';
 import { waitForJobs } from './job-queue';

@@ -39,7 +39,13 @@ export function EventDetails({ event }: { event: CalendarEventDetails }): ReactN
         {joinUrl ? <Row icon="videocam" title="Video call" subtitle={new URL(joinUrl).hostname} /> : null}
         <Row icon="event" title="Calendar" subtitle={event.calendarName} />
       </RowGroup>
-      <RowGroup title="Notes">{description ? <View className="px-4 py-3"><MessageText text={description} /></View> : null}</RowGroup>
+      <RowGroup title="Notes">
+        {description ? (
+          <View className="px-4 py-3">
+            <MessageText text={description} />
+          </View>
+        ) : null}
+      </RowGroup>
       <RowGroup
         title={formatCount(attendeeCount, 'person', 'people')}
         footnote={unlistedCount > 0 ? `And ${unlistedCount} more.` : undefined}

@@ -10,11 +10,6 @@ type JoinButtonProps = { event: CalendarEvent } & Pick<ButtonProps, 'variant' | 
 export function JoinButton({ event: { joinUrl, title }, ...buttonProps }: JoinButtonProps): ReactNode {
   if (!joinUrl) return null;
   return (
-    <Button
-      label="Join"
-      accessibilityLabel={`Join ${title}`}
-      onPress={() => openLink(joinUrl)}
-      {...buttonProps}
-    />
+    <Button label="Join" accessibilityLabel={`Join ${title}`} onPress={() => openLink(joinUrl)} {...buttonProps} />
   );
 }

@@ -42,7 +42,11 @@ it('places overlapping events side by side in the day view', async () => {
 
   await pressControl('Day', 'tab');
 
-  expect(await screen.findByLabelText(/^Cargo bike test ride/)).toHaveStyle({ left: '50%', width: '50%', minHeight: 44 });
+  expect(await screen.findByLabelText(/^Cargo bike test ride/)).toHaveStyle({
+    left: '50%',
+    width: '50%',
+    minHeight: 44,
+  });
 });
 
 it('opens the join link from an event’s details', async () => {
