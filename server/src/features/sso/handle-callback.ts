@@ -34,6 +34,8 @@ export async function handleCallback(
     result = { failureMessage: describeAuthorizationFailure(error) };
   }
   const code = await createTicket(context, 'code', { ...ticket, payload: { appCodeChallenge, result } });
+  // This header would detach a sign-on popup from the page that opened it.
+  response.removeHeader('Cross-Origin-Opener-Policy');
   response.redirect(`${redirectUrl}?code=${code}`);
 }
 
