@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
@@ -36,7 +36,7 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
   const [initialRowIndex] = useState(() => findInitialRowIndex(rows, address.anchorId));
   const [highlightedId, setHighlightedId] = useState(address.anchorId);
   const [isNearEnd, setIsNearEnd] = useState(true);
-  const [lastVisibleSequenceNumber, setLastVisibleSequenceNumber] = useState(0);
+  const reportVisibleRows = useReadMarking(address);
   const olderPage = usePageLoader(() => timelines.loadOlderMessages(address));
   const newerPage = usePageLoader(() => timelines.loadNewerMessages(address));
   const hasLayoutRef = useRef(false);
@@ -48,7 +48,6 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
     else listRef.current?.scrollToEnd({ animated: true });
   }
 
-  useReadMarking(address, lastVisibleSequenceNumber);
   useImperativeHandle(ref, () => ({ scrollToLatest }));
 
   /** Keeps the last message in view while the keyboard or a growing composer shrinks the list. */
@@ -63,11 +62,10 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
     setIsNearEnd(distanceFromEnd <= FOLLOW_THRESHOLD * layoutMeasurement.height);
   }
 
-  function handleViewableRows({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }): void {
-    const sequenceNumbers = viewableItems.map(({ item }) =>
-      item?.type === 'message' ? item.message.sequenceNumber : 0,
-    );
-    setLastVisibleSequenceNumber((previous) => Math.max(previous, ...sequenceNumbers));
+  /** FlashList derives viewability from an estimated offset until it scrolls, which a short list never does. */
+  function handleCommit(): void {
+    const list = listRef.current;
+    if (list && list.getChildContainerDimensions().height <= list.getWindowSize().height) reportVisibleRows(rows);
   }
 
   function clearHighlight(): void {
@@ -112,7 +110,8 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
         onEndReached={hasNewer ? newerPage.loadPage : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
         onScroll={handleScroll}
-        onViewableItemsChanged={handleViewableRows}
+        onViewableItemsChanged={({ viewableItems }) => reportVisibleRows(viewableItems.flatMap(({ item }) => item ?? []))}
+        onCommitLayoutEffect={handleCommit}
         contentContainerStyle={CONTENT_STYLE}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

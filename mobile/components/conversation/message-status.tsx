@@ -9,10 +9,14 @@ import type { MessageRow } from '@/lib/chat/timeline-rows';
 import { formatTime } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
 
+import { useTimelineOptions } from './timeline-context';
+
 /** The time, marks and read receipt. */
 export function MessageStatus({ row, onPress }: { row: MessageRow; onPress?: () => void }): ReactNode {
   const { message, isReadByOthers } = row;
-  const hasReceipt = useCurrentMember().id === message.authorId && !message.deleted;
+  // A thread's read position says nothing about its root, which is read in the conversation.
+  const isThreadRoot = useTimelineOptions().isThread && message.parentId === null;
+  const hasReceipt = useCurrentMember().id === message.authorId && !message.deleted && !isThreadRoot;
   const isEdited = message.editedAt !== null && !message.deleted;
   const isPinned = message.pinnedAt !== null;
   const time = formatTime(message.createdAt);
