@@ -15,7 +15,7 @@ const FIFTEEN_DAYS_MS = 15 * 24 * 60 * 60 * 1000;
 const SIGNER: SignerInput = { name: 'Łukasz Wójcik', email: 'lukasz@radhaus-brandt.example', country: 'PL' };
 const OTHER_SIGNERS: SignerInput[] = [
   { name: 'Әлия Серікова', email: 'aliya@radhaus-brandt.example', country: 'KZ' },
-  { name: '山田 太郎', email: 'yamada@radhaus-brandt.example', country: 'JP' },
+  { name: 'Jonas Brandt', email: 'jonas@radhaus-brandt.example', country: 'DE' },
 ];
 
 async function sendSigningLinks({ members, stack }: DemoCompany) {

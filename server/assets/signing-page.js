@@ -17,6 +17,8 @@ const pad = new SignaturePad(getElement('#pad', SVGSVGElement));
 let decision;
 
 signForm.addEventListener('change', showMarkInput);
+signForm.addEventListener('input', () => showError(signForm, ''));
+pad.element.addEventListener('pointerup', () => showError(signForm, ''));
 signForm.addEventListener('submit', (event) => runFormAction(event, signForm, submitSignature));
 declineForm.addEventListener('submit', (event) => runFormAction(event, declineForm, submitDecline));
 codeForm.addEventListener('submit', (event) => runFormAction(event, codeForm, submitCode));

@@ -81,6 +81,7 @@ footer {
   gap: 12px;
   padding: 8px 0;
   text-align: center;
+  text-wrap: balance;
 }
 
 .icon {
@@ -166,6 +167,23 @@ footer {
 
 .details code {
   font-size: 0.8125rem;
+}
+
+@media (max-width: 479px) {
+  .narrow .details div {
+    display: block;
+    padding: 10px 0;
+  }
+
+  .narrow .details dt {
+    color: var(--muted);
+    font-size: 0.8125rem;
+  }
+
+  .narrow .details dd {
+    color: inherit;
+    text-align: left;
+  }
 }
 
 .signers {

@@ -3,7 +3,7 @@ import { signerEndpoints } from './signer-endpoints';
 
 export * from './consent';
 export * from './page-endpoints';
-export { type Recipient, recipientSchema, type SignerInput, signerInputSchema } from './sender-endpoints';
+export type { Recipient, SignerInput } from './sender-endpoints';
 export * from './signature';
 export * from './signature-mark';
 export type { SignerCredentials } from './signer-endpoints';

@@ -6,7 +6,7 @@ import { commentSchema, documentIdSchema, MAX_DOCUMENT_VERSIONS, MAX_ENVELOPE_SI
 import { MAX_DISPLAY_NAME_LENGTH } from '../members';
 import { documentSignaturesSchema } from './signature';
 
-export const recipientSchema = z.object({
+const recipientSchema = z.object({
   name: createTextSchema(MAX_DISPLAY_NAME_LENGTH)
     .overwrite((name) => name.replace(/\s+/g, ' '))
     .min(1, 'Enter the full name.'),
@@ -14,7 +14,7 @@ export const recipientSchema = z.object({
 });
 export type Recipient = z.infer<typeof recipientSchema>;
 
-export const signerInputSchema = recipientSchema.extend({ country: countryCodeSchema });
+const signerInputSchema = recipientSchema.extend({ country: countryCodeSchema });
 export type SignerInput = z.infer<typeof signerInputSchema>;
 
 const TOO_MANY_PEOPLE_MESSAGE = `Add up to ${MAX_ENVELOPE_SIGNERS} people.`;

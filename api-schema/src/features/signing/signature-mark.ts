@@ -6,7 +6,7 @@ import { MAX_DISPLAY_NAME_LENGTH } from '../members';
 /** A drawn signature uses these coordinates on every device, with the origin at the top left. */
 export const SIGNATURE_PAD_WIDTH = 1000;
 export const SIGNATURE_PAD_HEIGHT = 400;
-export const MAX_SIGNATURE_POINTS = 10_000;
+const MAX_SIGNATURE_POINTS = 10_000;
 
 const MIN_SIGNATURE_EXTENT = 40;
 
@@ -15,7 +15,7 @@ export type SignaturePoint = z.infer<typeof pointSchema>;
 export type SignatureStroke = SignaturePoint[];
 
 /** Returns false for an empty pad and for an accidental tap. */
-export function isSignatureDrawn(strokes: SignatureStroke[]): boolean {
+function isSignatureDrawn(strokes: SignatureStroke[]): boolean {
   const [firstPoint, ...otherPoints] = strokes.flat();
   if (!firstPoint) return false;
   return otherPoints.some(([x, y]) => Math.hypot(x - firstPoint[0], y - firstPoint[1]) >= MIN_SIGNATURE_EXTENT);

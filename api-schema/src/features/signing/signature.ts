@@ -14,7 +14,7 @@ const deliveryFieldsSchema = z.object({
 });
 export type DeliveryStatus = z.infer<typeof deliveryFieldsSchema>['deliveryStatus'];
 
-export const signatureSchema = deliveryFieldsSchema.extend({
+const signatureSchema = deliveryFieldsSchema.extend({
   id: idSchema,
   documentId: idSchema,
   versionNumber: z.int(),
@@ -46,7 +46,7 @@ const sealedCopyDeliverySchema = deliveryFieldsSchema.extend({
 });
 export type SealedCopyDelivery = z.infer<typeof sealedCopyDeliverySchema>;
 
-export const sealedCopySchema = z.object({
+const sealedCopySchema = z.object({
   id: idSchema,
   versionNumber: z.int(),
   /** The server retries a `failed` seal by itself. */

@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
 
+import { getAttachment, type StoredAttachment } from '#features/attachments/attachment-queries';
 import type { Queryable } from '#infrastructure/database/database';
 
-export interface VersionKey {
+interface VersionKey {
   documentId: string;
   versionNumber: number;
 }
@@ -34,4 +35,9 @@ export function getVersionDetails(database: Queryable, key: VersionKey): Promise
     JOIN members sender ON sender.id = documents.owner_id
     JOIN users ON users.id = sender.user_id
     WHERE version.document_id = ${key.documentId} AND version.number = ${key.versionNumber}`);
+}
+
+export async function getVersionAttachment(database: Queryable, key: VersionKey): Promise<StoredAttachment> {
+  const { attachmentId } = await getVersionDetails(database, key);
+  return getAttachment(database, attachmentId);
 }

@@ -98,12 +98,13 @@ describe('GET /sign/:token/file', () => {
     expect(new Uint8Array(await response.arrayBuffer())).toEqual(content);
   });
 
-  it('returns 409 once the request is cancelled', async () => {
+  it('redirects to the explanation once the request is cancelled', async () => {
     const { owner, documentId, signerEmail } = await createContractInSigning(server);
 
     await owner.api.cancelSigning({ documentId });
 
-    expect((await fetch(`${getSigningUrl(server, signerEmail)}/file`)).status).toBe(409);
+    const response = await fetch(`${getSigningUrl(server, signerEmail)}/file`, { redirect: 'manual' });
+    expect(response.headers.get('Location')).toMatch(/\/sign\/[\w-]+$/);
   });
 });
 

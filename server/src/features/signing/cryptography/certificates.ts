@@ -21,7 +21,7 @@ export interface Credential {
   privateKey: Uint8Array;
 }
 
-export interface CertificateSubject {
+interface CertificateSubject {
   commonName: string;
   country: string;
   organization?: string;

@@ -15,7 +15,7 @@ const ATTRIBUTE_OIDS = {
 /** RFC 5652 encodes earlier times as UTCTime. */
 const FIRST_GENERALIZED_TIME_YEAR = 2050;
 
-export interface DetachedSignatureInput {
+interface DetachedSignatureInput {
   signer: Credential;
   authorityCertificate: Uint8Array;
   /** Hex digits. CMS signs the digest, so the file itself is not read. */

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import sql from 'sql-template-tag';
 
 import { sendPageImage } from '#features/attachments/attachment-images';
-import { getAttachment, type StoredAttachment } from '#features/attachments/attachment-queries';
+import { getAttachment } from '#features/attachments/attachment-queries';
 import { sendAttachment } from '#features/attachments/send-attachment';
 import type { ServiceContext } from '#infrastructure/context';
 import type { HttpExchange } from '#infrastructure/http/route';
@@ -11,9 +11,10 @@ import { hashToken } from '#infrastructure/secrets';
 
 import { findAuthorityCertificate } from '../cryptography/certificate-authority';
 import { encodeCertificatePem } from '../cryptography/certificates';
-import { requireLinkSignature } from '../requests/signing-links';
+import { buildPublicUrl } from '../public-urls';
+import { findSigningLink, requireLinkSignature } from '../requests/signing-links';
 import { SIGNATURE_FONT_PATH } from '../signature-font';
-import { getVersionDetails } from '../version-details';
+import { getVersionAttachment } from '../version-details';
 import { INVALID_LINK_NOTICE, type Notice, sendNotice } from './notice-page';
 
 const EXPIRED_DOWNLOAD_NOTICE: Notice = {
@@ -28,7 +29,12 @@ export async function downloadFileToSign(
   { token }: { token: string },
   exchange: HttpExchange,
 ): Promise<void> {
-  await sendAttachment(context, exchange, await requireLinkAttachment(context, token));
+  const link = await findSigningLink(context, token);
+  // A browser navigates here, so it gets the page that explains a closed link and not a JSON error.
+  if (!link || link.closedState) {
+    return exchange.response.redirect(buildPublicUrl(context.configuration, 'showSigningPage', { token }));
+  }
+  await sendAttachment(context, exchange, await getVersionAttachment(context.database, link.signature));
 }
 
 export async function downloadPageImage(
@@ -36,7 +42,8 @@ export async function downloadPageImage(
   { token, pageNumber }: { token: string; pageNumber: number },
   exchange: HttpExchange,
 ): Promise<void> {
-  await sendPageImage(context, exchange, await requireLinkAttachment(context, token), pageNumber);
+  const signature = await requireLinkSignature(context, token);
+  await sendPageImage(context, exchange, await getVersionAttachment(context.database, signature), pageNumber);
 }
 
 export async function downloadSealedCopy(
@@ -71,9 +78,4 @@ export async function downloadSignatureFont(
 ): Promise<void> {
   const font = await readFile(SIGNATURE_FONT_PATH);
   response.set('Cache-Control', 'public, max-age=604800').type('font/ttf').send(font);
-}
-
-async function requireLinkAttachment(context: ServiceContext, token: string): Promise<StoredAttachment> {
-  const { attachmentId } = await getVersionDetails(context.database, await requireLinkSignature(context, token));
-  return getAttachment(context.database, attachmentId);
 }

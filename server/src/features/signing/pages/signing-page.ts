@@ -85,8 +85,7 @@ export async function showSigningPage(
 function buildClosedNotice(closedState: ClosedState, { signedAt }: StoredSignature, version: VersionDetails): Notice {
   const notice = { ...CLOSED_STATE_STYLES[closedState], ...CLOSED_STATE_TEXTS[closedState] };
   const details = [
-    { label: 'Document', value: version.documentTitle },
-    { label: 'Version', value: String(version.versionNumber) },
+    { label: 'Document', value: `${version.documentTitle}, version ${version.versionNumber}` },
     { label: 'Sender', value: `${version.senderName}, ${version.workspaceName}` },
   ];
   if (closedState !== 'signed' || !signedAt) {

@@ -12,7 +12,7 @@ const FOREGROUND_COLOR = rgb(0.07, 0.09, 0.11);
 const MUTED_COLOR = rgb(0.37, 0.37, 0.4);
 const CARD_COLOR = rgb(0.95, 0.95, 0.97);
 const BORDER_COLOR = rgb(0.82, 0.82, 0.84);
-const CARD_PADDING = 14;
+const CARD_PADDING = 12;
 const COLUMNS = { secondWidth: 175, gap: 16 };
 
 export const TEXT_STYLES = {

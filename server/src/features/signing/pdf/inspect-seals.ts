@@ -7,13 +7,13 @@ import * as pkijs from 'pkijs';
 const SEAL_PATTERN = /\/ByteRange ?\[0 (\d{1,10}) +(\d{1,10}) +(\d{1,10}) *\]\s?\/Contents ?<([0-9A-Fa-f]{1,65536})>/g;
 const MAX_INSPECTED_SEALS = 10;
 
-export interface InspectedSeal {
+interface InspectedSeal {
   certificate: Uint8Array;
   /** The CMS signature matches its byte range, and that range is the whole file except the signature itself. */
   isIntact: boolean;
 }
 
-export interface SealInspection {
+interface SealInspection {
   fileSha256: string;
   /** The last one in the file first. */
   seals: InspectedSeal[];

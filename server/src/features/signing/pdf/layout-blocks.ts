@@ -5,7 +5,7 @@ import type { PdfTypesetter, TextStyle } from '#infrastructure/file-processing/p
 const LINE_HEIGHT_RATIO = 1.4;
 
 /** Content whose height is known. Lengths are in points, and `top` is measured from the bottom of the page. */
-export interface MeasuredBlock {
+interface MeasuredBlock {
   height: number;
   drawAt(page: PDFPage, left: number, top: number): void;
 }

@@ -11,7 +11,7 @@ import { loadExtendablePdf } from './extendable-pdf';
 /** Leaves room for a timestamp token with its own certificate chain. */
 const SEAL_PLACEHOLDER_BYTES = 20 * 1024;
 
-export interface SealPdfInput {
+interface SealPdfInput {
   original: { content: Uint8Array; mimeType: string };
   evidence: SealEvidence;
   seal: Credential;
@@ -20,7 +20,7 @@ export interface SealPdfInput {
   timestampAuthorityUrl: string | undefined;
 }
 
-export interface SealPdfOutput {
+interface SealPdfOutput {
   content: Uint8Array;
   /** False if the certificate was sealed as its own PDF. */
   hasOriginalPages: boolean;

@@ -2,7 +2,6 @@ import { ApiError, type DocumentSignatures, getAttachmentKind, type Input } from
 import sql from 'sql-template-tag';
 
 import { inspectPdfAttachment } from '#features/attachments/attachment-content';
-import { getAttachment } from '#features/attachments/attachment-queries';
 import { applyCommand } from '#features/documents/apply-command';
 import { assertDocumentVisible } from '#features/documents/document-access';
 import { loadSnapshot, lockDocument } from '#features/documents/lock-document';
@@ -12,7 +11,7 @@ import type { Transaction } from '#infrastructure/database/database';
 
 import { getDocumentSignatures } from '../get-document-signatures';
 import { identifyRecipient } from '../identify-recipient';
-import { getVersionDetails } from '../version-details';
+import { getVersionAttachment } from '../version-details';
 
 type RequestSignaturesInput = Input<'requestSignatures'>;
 
@@ -49,8 +48,7 @@ function assertCurrentVersion({ currentVersion }: DocumentSnapshot, { versionNum
 }
 
 async function assertFileOpens(context: MemberContext, input: RequestSignaturesInput): Promise<void> {
-  const { attachmentId } = await getVersionDetails(context.database, input);
-  const attachment = await getAttachment(context.database, attachmentId);
+  const attachment = await getVersionAttachment(context.database, input);
   if (getAttachmentKind(attachment.mimeType) !== 'pdf') return;
 
   const inspection = await inspectPdfAttachment(context, attachment);

@@ -8,7 +8,7 @@ import { generateToken, hashToken } from '#infrastructure/secrets';
 import { getSignature, type StoredSignature } from '../signature-queries';
 import { assertOpen, type ClosedState, getClosedState } from './request-state';
 
-export interface SigningLink {
+interface SigningLink {
   signature: StoredSignature;
   closedState: ClosedState | undefined;
 }
