@@ -9,7 +9,7 @@ export function MessageField<TInput extends FieldValues, TOutput>(props: FormFie
     <FormTextField
       {...props}
       label="Message (optional)"
-      hint="It goes into the e-mail to everyone above."
+      hint="It appears in the e-mail that each person gets."
       maxLength={MAX_COMMENT_LENGTH}
       multiline
     />

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { AttachmentRow } from '@/components/attachments/attachment-row';
+import { DocumentPreview } from '@/components/documents/document-preview';
+import { DocumentSkeleton } from '@/components/documents/document-skeleton';
 import { ScreenTitle, StackHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollContent } from '@/components/ui/screen';
-import { CardsSkeleton } from '@/components/ui/skeleton';
 import { useApiQuery } from '@/hooks/use-api';
 import { useShareAttachment } from '@/hooks/use-file-loader';
 import { DOCUMENT_KIND_LABELS } from '@/lib/documents/document-labels';
@@ -27,7 +27,7 @@ export function PartnerDocumentScreen({ documentId }: { documentId: string }): R
           attachment && <IconButton icon="ios-share" label="Share" onPress={() => shareAttachment(attachment)} />
         }
       />
-      <QueryView query={documentQuery} skeleton={<CardsSkeleton cardCount={2} />}>
+      <QueryView query={documentQuery} skeleton={<DocumentSkeleton />}>
         {(document) => (
           <>
             <ScrollContent onRefresh={documentQuery.refetch}>
@@ -39,7 +39,7 @@ export function PartnerDocumentScreen({ documentId }: { documentId: string }): R
                   document.senderName,
                 )}
               />
-              <AttachmentRow attachment={document.attachment} className="rounded-group bg-card px-4 py-2" />
+              <DocumentPreview attachment={document.attachment} />
               <SignaturesSection document={document} />
             </ScrollContent>
             {document.allowedActions.includes('sign') && (

@@ -93,7 +93,7 @@ function TypedMarkInput({ text, onChange }: MarkInputProps & { text: string }): 
         autoCorrect={false}
         enterKeyHint="done"
         allowFontScaling={false}
-        style={[styles.typedName, isFontLoaded && styles.handwriting, { color: colors.ink }]}
+        style={[styles.typedName, { color: colors.ink, fontFamily: isFontLoaded ? 'Caveat_500Medium' : undefined }]}
       />
     </>
   );
@@ -113,5 +113,4 @@ function SignatureLine({ hint }: { hint: string }): ReactNode {
 const styles = StyleSheet.create({
   frame: { aspectRatio: SIGNATURE_PAD_WIDTH / SIGNATURE_PAD_HEIGHT },
   typedName: { paddingHorizontal: 20, fontSize: 38, textAlign: 'center' },
-  handwriting: { fontFamily: 'Caveat_500Medium' },
 });

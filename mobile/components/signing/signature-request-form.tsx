@@ -9,7 +9,7 @@ import { useValidatedForm } from '@/hooks/use-validated-form';
 import { showToast } from '@/stores/toast-store';
 
 import { MessageField } from './message-field';
-import { EMPTY_COUNTERPARTY, type SignatureRequestValues, SignersField } from './signers-field';
+import { EMPTY_SIGNER, type SignatureRequestValues, SignersField } from './signers-field';
 
 interface SignatureRequestFormProps {
   title: string;
@@ -26,7 +26,7 @@ export function SignatureRequestForm({ title, document, isForCounterparty }: Sig
     defaultValues: {
       documentId: document.id,
       versionNumber: document.currentVersion,
-      signers: isForCounterparty ? [EMPTY_COUNTERPARTY] : [],
+      signers: isForCounterparty ? [EMPTY_SIGNER] : [],
       isOrdered: false,
       message: '',
       idempotencyKey,

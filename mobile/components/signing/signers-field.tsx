@@ -23,7 +23,7 @@ export interface SignatureRequestValues extends RequestInput<'requestSignatures'
 }
 
 /** The country has no default, because a wrong one would be printed on the certificate. */
-export const EMPTY_COUNTERPARTY = { name: '', email: '' } as SignerInput;
+export const EMPTY_SIGNER = { name: '', email: '' } as SignerInput;
 
 interface SignersFieldProps {
   control: Control<SignatureRequestValues, unknown, Input<'requestSignatures'>>;
@@ -42,7 +42,9 @@ export function SignersField({ control }: SignersFieldProps): ReactNode {
 
   function addMember(memberId: string): void {
     const member = directory.get(memberId);
-    if (member) append({ name: member.displayName, email: member.email, country, isMember: true });
+    if (!member) return;
+    const signer = { ...EMPTY_SIGNER, name: member.displayName, email: member.email, isMember: true };
+    append(member.role === 'partner' ? signer : { ...signer, country });
   }
 
   return (
@@ -76,7 +78,7 @@ export function SignersField({ control }: SignersFieldProps): ReactNode {
             color="primary"
             onPress={() => setIsPickerOpen(true)}
           />
-          <Row icon="public" title="Add a counterparty" color="primary" onPress={() => append(EMPTY_COUNTERPARTY)} />
+          <Row icon="public" title="Add a counterparty" color="primary" onPress={() => append(EMPTY_SIGNER)} />
         </RowGroup>
       )}
       {signers.length > 1 && (
