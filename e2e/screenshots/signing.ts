@@ -1,0 +1,148 @@
+import type { DocumentSignatures } from '@paraph/api-schema';
+import { DEALER_AGREEMENT } from '@paraph/dev/demo/signature-contracts';
+import { createApprovedContract } from '@paraph/dev/demo/signatures';
+import { createCounterparty, declineWithLink, requestSignatures, signInApp } from '@paraph/dev/signing-actors';
+import type { Page } from '@playwright/test';
+
+import { enableAirplaneMode } from '../support/airplane-mode';
+import { failRequests, holdRequests } from '../support/requests';
+import { captureScreen, expect, test } from '../support/screenshot-fixtures';
+import { drawSignature, fillCounterparty } from '../support/signing';
+
+const FAILED_DELIVERY = {
+  deliveryStatus: 'failed',
+  deliveryError: 'The mail server answered: 550 Mailbox unavailable',
+} as const;
+
+/** The development stack accepts every e-mail and seals every file, so failures are written into the response. */
+async function overrideSignatures(page: Page, fields: Partial<DocumentSignatures>): Promise<void> {
+  await page.route('**/api/documents/*/signatures', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), ...fields } });
+  });
+}
+
+test('partner signs', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.viktor, '/to-sign');
+  await expect(page.getByText('Tooling loan agreement')).toBeVisible();
+  await captureScreen(page, 'to-sign', 'waiting');
+
+  await page.getByText('Tooling loan agreement').tap();
+  await expect(page.getByRole('link', { name: /\.pdf/ }).locator('img')).toBeVisible();
+  await captureScreen(page, 'partner-document', 'waiting');
+
+  await page.getByRole('button', { name: 'Sign', exact: true }).tap();
+  await expect(page.getByText('Sign document')).toBeInViewport();
+  await captureScreen(page, 'sign', 'empty');
+  await page.getByRole('tab', { name: 'Type' }).tap();
+  await page.getByRole('button', { name: 'Sign document' }).tap();
+  await expect(page.getByText('Tick the box')).toBeVisible();
+  await captureScreen(page, 'sign', 'typed');
+
+  await page.getByRole('tab', { name: 'Draw' }).tap();
+  await drawSignature(page);
+  await page.getByRole('checkbox').tap();
+  await captureScreen(page, 'sign', 'drawn');
+  await page.getByText('Read the terms').tap();
+  await captureScreen(page, 'sign', 'terms');
+
+  await page.getByRole('button', { name: 'Sign document' }).tap();
+  await expect(page.getByText('Sealed copy', { exact: true })).toBeVisible();
+  await captureScreen(page, 'partner-document', 'sealed');
+
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(page.getByText('Nothing to sign')).toBeVisible();
+  await captureScreen(page, 'to-sign', 'empty');
+  await page.getByRole('tab', { name: 'Signed' }).tap();
+  await expect(page.getByText('Voltaro mutual NDA')).toBeVisible();
+  await captureScreen(page, 'to-sign', 'signed');
+});
+
+test('partner declines offline', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.amara, '/to-sign');
+  await page.getByText('Customs representation mandate').tap();
+  await page.getByRole('button', { name: 'Decline' }).tap();
+  await expect(page.getByRole('button', { name: 'Decline to sign' })).toBeInViewport();
+  await page.getByLabel('Reason (optional)').fill('Please add the port of Ghent.');
+  await captureScreen(page, 'sign', 'decline');
+
+  await enableAirplaneMode(page);
+  await page.reload();
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await captureScreen(page, 'partner-document', 'offline');
+});
+
+test('to sign while loading and after a failure', async ({ demo, createPhone }) => {
+  const page = await createPhone(demo.members.viktor);
+  await failRequests(page, 'listSignatureTasks');
+  const releaseRequests = await holdRequests(page, 'listSignatureTasks');
+  await page.goto('/to-sign');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'to-sign', 'loading');
+
+  await releaseRequests();
+  await expect(page.getByText('Couldn’t load this')).toBeVisible();
+  await captureScreen(page, 'to-sign', 'failed');
+});
+
+test('owner requests signatures', async ({ demo, openPhone }) => {
+  const { omar, claire } = demo.members;
+  const document = await createApprovedContract(omar, claire, DEALER_AGREEMENT);
+  const page = await openPhone(omar, `/documents/${document.id}`);
+  await expect(page.getByText('Send to a counterparty')).toBeVisible();
+  await captureScreen(page, 'signatures', 'approved');
+
+  await page.getByRole('button', { name: 'Request a signature' }).tap();
+  await expect(page.getByText('Add a counterparty')).toBeVisible();
+  await captureScreen(page, 'signature-request', 'empty');
+  await page.getByText('Add a colleague or partner').tap();
+  await page.getByRole('radio', { name: 'Helen Okafor' }).tap();
+  await page.getByText('Add a counterparty').tap();
+  await page.getByRole('button', { name: 'Send for signing' }).tap();
+  await expect(page.getByText('Enter the full name.')).toBeVisible();
+  await captureScreen(page, 'signature-request', 'invalid');
+
+  await fillCounterparty(page, { name: 'Jonas Brandt', email: 'jonas@radhaus-brandt.example', countryName: 'Germany' });
+  await page.getByRole('switch').tap();
+  await captureScreen(page, 'signature-request', 'filled');
+  await page.getByRole('button', { name: 'Send for signing' }).tap();
+  await expect(page.getByText('Open until')).toBeVisible();
+  await page.getByText('Cancel signing').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'signatures', 'waiting');
+
+  await page.getByRole('button', { name: 'Helen Okafor' }).tap();
+  await expect(page.getByRole('button', { name: 'Resend' })).toBeVisible();
+  await captureScreen(page, 'signatures', 'details');
+});
+
+test('owner sends a sealed copy after a decline', async ({ demo, stack, openPhone }) => {
+  const { omar, claire, ingrid } = demo.members;
+  const document = await createApprovedContract(omar, claire, DEALER_AGREEMENT);
+  const [memberRequest] = await requestSignatures(omar, document, [ingrid]);
+  await signInApp(ingrid, memberRequest);
+  const [linkRequest] = await requestSignatures(omar, document, [createCounterparty()]);
+  await stack.waitForJobs();
+  await declineWithLink(stack, linkRequest, 'My co-director has to sign this, not me.');
+
+  const page = await openPhone(omar, `/documents/${document.id}`);
+  await page.getByText('Request another signature').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'signatures', 'declined');
+  await page.getByText('Send the sealed copy').tap();
+  await expect(page.getByText('Recipient 1')).toBeVisible();
+  await captureScreen(page, 'send-sealed-copy', 'empty');
+});
+
+test('owner sees a failed seal and a failed e-mail', async ({ demo, createPhone }) => {
+  const { omar, claire } = demo.members;
+  const document = await createApprovedContract(omar, claire, DEALER_AGREEMENT);
+  const [signature] = await requestSignatures(omar, document, [createCounterparty()]);
+  const page = await createPhone(omar);
+  await overrideSignatures(page, {
+    signatures: [{ ...signature, ...FAILED_DELIVERY }],
+    sealedCopy: { id: document.id, versionNumber: 1, status: 'failed', attachment: null, deliveries: [] },
+  });
+
+  await page.goto(`/documents/${document.id}`);
+  await page.getByText('Cancel signing').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'signatures', 'failed');
+});

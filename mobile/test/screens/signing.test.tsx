@@ -1,0 +1,163 @@
+import { addMember, createWorkspace } from '@paraph/dev/api-actors';
+import { createApprovedDocument } from '@paraph/dev/document-actors';
+import { createCounterparty, requestSignatures, signInApp } from '@paraph/dev/signing-actors';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { useConnectionStore } from '@/stores/connection-store';
+
+import { fillField, pressControl, renderApp } from '../support/render-app';
+import { server } from '../support/server';
+
+// The app loads the library's source, so the utilities must read the handler registry of that copy.
+jest.mock('react-native-gesture-handler/jest-utils', () =>
+  jest.requireActual('react-native-gesture-handler/src/jestUtils'),
+);
+
+async function createContract() {
+  const owner = await createWorkspace(server);
+  return { owner, document: await createApprovedDocument(owner, owner) };
+}
+
+async function createPartnerRequest() {
+  const { owner, document } = await createContract();
+  const partner = await addMember(server, owner, { role: 'partner', displayName: 'Viktor Lind' });
+  await requestSignatures(owner, document, [partner]);
+  return { owner, partner, documentPath: `/documents/${document.id}` };
+}
+
+async function renderPartnerDocument() {
+  const { partner, documentPath } = await createPartnerRequest();
+  await renderApp(partner, documentPath);
+}
+
+describe('To sign', () => {
+  it('shows the empty state with native styles', async () => {
+    await renderApp(await addMember(server, await createWorkspace(server), { role: 'partner' }), '/to-sign');
+
+    expect(await screen.findByText('Nothing to sign')).toHaveStyle({ fontSize: 20, color: '#11181c' });
+  });
+
+  it('opens the document of a waiting request', async () => {
+    const { partner } = await createPartnerRequest();
+    await renderApp(partner, '/to-sign');
+
+    await pressControl(/Supply agreement/);
+
+    expect(await screen.findByText('Your turn')).toBeOnTheScreen();
+  });
+});
+
+describe('Sign', () => {
+  it('signs with a drawn signature', async () => {
+    await renderPartnerDocument();
+    await pressControl('Sign');
+    await pressControl(/^I agree/, 'checkbox');
+
+    const touches = [100, 200, 300, 400].map((x) => ({ x, y: 100 }));
+    const drawGesture = await waitFor(() => getByGestureTestId('signature-pad'));
+    act(() => fireGestureHandler(drawGesture, touches));
+    await pressControl('Sign document');
+
+    expect(await screen.findByText('You signed version 1')).toBeOnTheScreen();
+  });
+
+  it('refuses an empty pad', async () => {
+    await renderPartnerDocument();
+    await pressControl('Sign');
+
+    await pressControl('Sign document');
+
+    expect(await screen.findByText('Draw your signature.')).toBeOnTheScreen();
+  });
+
+  it('refuses a typed signature without consent', async () => {
+    await renderPartnerDocument();
+    await pressControl('Sign');
+
+    await pressControl('Type', 'tab');
+    await pressControl('Sign document');
+
+    expect(await screen.findByText('Tick the box to agree to sign electronically.')).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    await renderPartnerDocument();
+    await screen.findByRole('button', { name: 'Sign', disabled: false });
+
+    act(() => useConnectionStore.setState({ isOnline: false }));
+
+    expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  });
+
+  it('declines with a reason', async () => {
+    await renderPartnerDocument();
+    await pressControl('Decline');
+
+    await fillField('Reason (optional)', 'The price is wrong.');
+    await pressControl('Decline to sign');
+
+    expect(await screen.findByText('The price is wrong.')).toBeOnTheScreen();
+  });
+});
+
+describe('Request a signature', () => {
+  it('needs a signer', async () => {
+    const { owner, document } = await createContract();
+    await renderApp(owner, `/signatures/request?documentId=${document.id}`);
+
+    await pressControl('Send for signing');
+
+    expect(await screen.findByText('Add at least one signer.')).toHaveStyle({ color: '#b42318' });
+  });
+
+  it('keeps the fields after a refusal', async () => {
+    const { owner, partner, documentPath } = await createPartnerRequest();
+    await renderApp(owner, documentPath);
+    await pressControl('Request another signature');
+
+    await pressControl('Add a colleague or partner');
+    await pressControl(/Viktor Lind/, 'radio');
+    await pressControl('Send for signing');
+
+    expect(await screen.findByText('Viktor Lind has already been asked to sign.')).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Remove ${partner.displayName}`)).toBeOnTheScreen();
+  });
+});
+
+describe('the owner’s signature actions', () => {
+  it('resends a request', async () => {
+    const { owner, document } = await createContract();
+    await requestSignatures(owner, document, [createCounterparty({ email: 'jonas@brandt.example' })]);
+    await renderApp(owner, `/documents/${document.id}`);
+
+    await pressControl(/Jonas Brandt/);
+    await pressControl('Resend');
+
+    expect(await screen.findByText('Sending again to jonas@brandt.example')).toBeOnTheScreen();
+  });
+
+  it('cancels the open requests', async () => {
+    const { owner, documentPath } = await createPartnerRequest();
+    await renderApp(owner, documentPath);
+
+    await pressControl('Cancel signing');
+    await pressControl('Cancel the requests');
+
+    expect(await screen.findByText(/Cancelled by the sender/)).toBeOnTheScreen();
+  });
+
+  it('sends the sealed copy', async () => {
+    const { owner, document } = await createContract();
+    const [signature] = await requestSignatures(owner, document, [owner]);
+    await signInApp(owner, signature);
+    await renderApp(owner, `/signatures/send-copy?documentId=${document.id}`);
+
+    await fillField('Full name', 'Jonas Brandt');
+    await fillField('E-mail address', 'jonas@brandt.example');
+    await pressControl('Send');
+
+    expect(await screen.findByText('Sending the sealed copy')).toBeOnTheScreen();
+  });
+});
