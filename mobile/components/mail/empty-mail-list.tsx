@@ -10,7 +10,7 @@ import { openMailboxForm } from './mail-navigation';
 export type MailFilter = Input<'listMailItems'>['filter'];
 
 const EMPTY_MESSAGES: Record<MailFilter | 'search', ComponentProps<typeof StateMessage>> = {
-  all: { icon: 'inbox', title: 'Your inbox is empty', description: 'New mail appears here. Pull down to check now.' },
+  all: { icon: 'inbox', title: 'Your inbox is empty', description: 'Pull down to check for new mail.' },
   unread: { icon: 'mark-email-read', tone: 'success', title: 'No unread mail', description: 'You’ve read everything.' },
   attachments: {
     icon: 'attach-file',

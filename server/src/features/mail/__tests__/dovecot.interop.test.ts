@@ -68,6 +68,17 @@ describe('Dovecot', () => {
     expect(await owner.api.getMailbox({})).toMatchObject({ mailbox: { status: 'ready', unreadCount: 10_000 } });
   });
 
+  it('lists a message with 300 nested parts beside the others', async () => {
+    const nestedParts = Array.from(
+      { length: 300 },
+      (_value, index) => `Content-Type: multipart/mixed; boundary=b${index}x\n\n--b${index}x\n`,
+    );
+
+    const { owner } = await syncAccount([...createSources(1), `MIME-Version: 1.0\n${nestedParts.join('')}\nText\n`]);
+
+    expect(await listSubjects(owner)).toEqual([null, 'Mail 1']);
+  });
+
   it('reports a deletion', async () => {
     const { owner } = await syncAccount(createSources(3));
     await dovecot.runDoveadm('expunge', '-u', owner.email, 'mailbox', 'INBOX', 'uid', '2');

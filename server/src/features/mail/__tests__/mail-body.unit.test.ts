@@ -37,12 +37,16 @@ describe('convertHtml', () => {
     ]);
   });
 
-  it.each(['javascript:alert(1)', ' JaVa\tScript:alert(1)', 'data:text/html,x', 'paraph://sso', '/relative'])(
-    'drops the address %j',
-    (address) => {
-      expect(listSpans(`<a href="${address}">Pay</a>`)).toEqual([{ text: 'Pay' }]);
-    },
-  );
+  it.each([
+    'javascript:alert(1)',
+    ' JaVa\tScript:alert(1)',
+    'data:text/html,x',
+    'paraph://sso',
+    '/relative',
+    'https://a.example@b.example',
+  ])('drops the address %j', (address) => {
+    expect(listSpans(`<a href="${address}">Pay</a>`)).toEqual([{ text: 'Pay' }]);
+  });
 
   it('drops a remote image and reports it', () => {
     expect(convertMarkup('<img src="https://a.example/logo.png">')).toEqual({

@@ -7,7 +7,9 @@ const MAX_URL_LENGTH = 4000;
 /** Returns undefined for a relative address, and for a scheme that could run code or open another app. */
 export function parseSafeUrl(address: string): string | undefined {
   const url = URL.parse(address);
-  return url && SAFE_PROTOCOLS.includes(url.protocol) && url.href.length <= MAX_URL_LENGTH ? url.href : undefined;
+  // A user name would let `https://bank.example@other.example` read as the first host.
+  if (!url || url.username) return undefined;
+  return SAFE_PROTOCOLS.includes(url.protocol) && url.href.length <= MAX_URL_LENGTH ? url.href : undefined;
 }
 
 /** Splits `span` at each web or e-mail address in its text. A bare domain stays text, since it may be a file name. */
