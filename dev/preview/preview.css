@@ -12,3 +12,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores thumbColor on a Switch that is on, and draws the thumb teal. */
+[style*='background-color: rgb(0, 150, 136)'] {
+  background-color: white !important;
+}

@@ -19,7 +19,13 @@ export function useTabs(): (Tab & { isAllowed: boolean })[] {
       badgeCount: inbox?.pendingApprovals.count,
     },
     { routeName: 'more', label: 'More', icon: 'apps', isAllowed: isStaff },
-    { routeName: 'to-sign', label: 'To sign', icon: 'draw', isAllowed: !isStaff },
+    {
+      routeName: 'to-sign',
+      label: 'To sign',
+      icon: 'draw',
+      isAllowed: !isStaff,
+      badgeCount: inbox?.waitingSignatures.length,
+    },
     { routeName: 'partner-settings', label: 'Settings', icon: 'settings', isAllowed: !isStaff },
   ];
 }

@@ -13,8 +13,9 @@ export const INBOX_PREVIEW_SIZE = 3;
 const inboxSchema = z.object({
   /** Longest wait first. */
   pendingApprovals: z.object({ count: z.int(), items: z.array(documentSummarySchema) }),
-  returnedDocuments: z.object({ count: z.int(), items: z.array(documentSummarySchema) }),
-  waitingSignatures: z.object({ count: z.int(), items: z.array(signatureTaskSchema) }),
+  /** Both hold the latest DEFAULT_PAGE_SIZE. */
+  returnedDocuments: z.array(documentSummarySchema),
+  waitingSignatures: z.array(signatureTaskSchema),
   /** Earliest due date first. */
   openTasks: z.object({ count: z.int(), items: z.array(taskSchema) }),
   todayEvents: z.array(calendarEventSchema),

@@ -1,5 +1,11 @@
 import { createWorkspace } from '@paraph/dev/api-actors';
-import { createApprovalTeam, createDocumentInApproval, returnPendingStep } from '@paraph/dev/document-actors';
+import {
+  createApprovalTeam,
+  createApprovedDocument,
+  createDocumentInApproval,
+  returnPendingStep,
+} from '@paraph/dev/document-actors';
+import { requestSignatures } from '@paraph/dev/signing-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { describe, expect, it } from 'vitest';
 
@@ -11,7 +17,8 @@ describe('GET /inbox', () => {
 
     expect(await admin.api.getInbox({})).toMatchObject({
       pendingApprovals: { count: 0 },
-      returnedDocuments: { count: 0 },
+      openTasks: { count: 0 },
+      todayEvents: [],
       unreadChatCount: 0,
     });
   });
@@ -29,7 +36,24 @@ describe('GET /inbox', () => {
     const { owner, firstApprover } = await createApprovalTeam(server);
     const { id } = await returnPendingStep(firstApprover, await createDocumentInApproval(owner, [firstApprover]));
 
-    expect((await owner.api.getInbox({})).returnedDocuments).toMatchObject({ count: 1, items: [{ id }] });
+    expect((await owner.api.getInbox({})).returnedDocuments).toMatchObject([{ id }]);
+  });
+
+  it('shows a signature request to its signer', async () => {
+    const { admin, owner, firstApprover } = await createApprovalTeam(server);
+    const document = await createApprovedDocument(owner, firstApprover);
+
+    await requestSignatures(owner, document, [admin]);
+
+    expect((await admin.api.getInbox({})).waitingSignatures).toMatchObject([{ documentId: document.id }]);
+  });
+
+  it('counts an open task for its assignee', async () => {
+    const { admin, owner } = await createApprovalTeam(server);
+
+    await admin.api.createTask({ title: 'File the report', assigneeId: owner.id });
+
+    expect((await owner.api.getInbox({})).openTasks).toMatchObject({ count: 1, items: [{ title: 'File the report' }] });
   });
 
   it('counts a chat with an unread message', async () => {
