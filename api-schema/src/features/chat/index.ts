@@ -8,6 +8,7 @@ export * from './conversations';
 export * from './events';
 export * from './mentions';
 export * from './message';
+export * from './message-path';
 export * from './read-position';
 export * from './threads';
 export * from './timeline';

@@ -5,7 +5,7 @@ import type { Transaction } from '#infrastructure/database/database';
 
 import { createConversationNotFoundError, listParticipants, type Participant } from './participants';
 
-export interface LockedConversation extends Pick<Conversation, 'id' | 'workspaceId' | 'type' | 'revision'> {
+export interface LockedConversation extends Pick<Conversation, 'id' | 'workspaceId' | 'type' | 'title' | 'revision'> {
   participants: Participant[];
 }
 
@@ -18,7 +18,7 @@ export async function lockConversations(
   conversationIds: string[],
 ): Promise<Map<string, LockedConversation>> {
   const rows = await transaction.queryRows<Omit<LockedConversation, 'participants'>>(sql`
-    SELECT id, workspace_id, type, revision FROM conversations
+    SELECT id, workspace_id, type, title, revision FROM conversations
     WHERE id = ANY(${conversationIds})
     ORDER BY id
     FOR NO KEY UPDATE`);

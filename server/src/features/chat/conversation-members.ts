@@ -5,6 +5,7 @@ import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 
 import { lockConversation, type LockedConversation } from './conversation-lock';
+import { deleteConversationNotifications } from './message-notifications';
 import { getRecipientIds, listParticipants, type Participant } from './participants';
 
 /** Adds invited or active members of the workspace, skipping those already there. Checks no caller's access. */
@@ -46,6 +47,7 @@ export async function removeConversationMember(
     GROUP BY conversation_id, author_id
     ON CONFLICT (conversation_id, member_id)
     DO UPDATE SET last_root_sequence_number = excluded.last_root_sequence_number`);
+  await deleteConversationNotifications(context, transaction, conversation.id, memberId);
   publishMembershipChange(context, transaction, conversation.id, conversation.participants);
 }
 

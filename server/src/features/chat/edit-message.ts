@@ -12,6 +12,7 @@ import type { MemberContext } from '#infrastructure/context';
 import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 
 import { assertHasContent } from './message-draft';
+import { retractMessageNotifications } from './message-notifications';
 import { assertNotDeleted } from './message-queries';
 import { updateLastReply } from './thread-followers';
 import { lockVisibleMessage, updateMessage } from './update-message';
@@ -47,6 +48,7 @@ export function deleteMessage(context: MemberContext, { messageId }: Input<'dele
       await updateMessage(context, transaction, conversation, message.parentId, sql`reply_count = reply_count - 1`);
       await updateLastReply(transaction, message.parentId);
     }
+    await retractMessageNotifications(context, transaction, deletedMessage);
     return deletedMessage;
   });
 }

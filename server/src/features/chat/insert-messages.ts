@@ -1,12 +1,14 @@
 import type { Message } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
+import { createNotifications } from '#features/notifications/create-notifications';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 
 import { lockConversations } from './conversation-lock';
 import type { MessageDraft } from './message-draft';
+import { buildNotificationDrafts } from './message-notifications';
 import { createConversationNotFoundError, getRecipientIds } from './participants';
 import { type PreparedMessage, prepareMessage } from './prepare-message';
 import { followThread, getReplyFollowerIds } from './thread-followers';
@@ -22,7 +24,7 @@ export async function insertMessage(
   return message;
 }
 
-/** Inserts every draft in order, or throws the first refusal. Any number of plain root messages take three statements. */
+/** Inserts every draft in order, or throws the first refusal. Any number of plain group messages take three statements. */
 export async function insertMessages(
   context: ServiceContext,
   transaction: Transaction,
@@ -50,6 +52,7 @@ export async function insertMessages(
   for (const reply of preparedMessages) {
     if (reply.root) await addReplyToThread(context, transaction, reply, reply.root);
   }
+  await createNotifications(context, transaction, preparedMessages.flatMap(buildNotificationDrafts));
   return preparedMessages.map(({ message }) => message);
 }
 

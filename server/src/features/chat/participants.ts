@@ -7,6 +7,7 @@ import type { Queryable } from '#infrastructure/database/database';
 export interface Participant extends Pick<Member, 'id' | 'displayName' | 'status'> {
   conversationId: string;
   isPartner: boolean;
+  isMuted: boolean;
   visibleAfterRevision: number;
 }
 
@@ -16,7 +17,7 @@ export function createConversationNotFoundError(): ApiError {
 
 export function listParticipants(database: Queryable, conversationIds: string[]): Promise<Participant[]> {
   return database.queryRows(sql`
-    SELECT members.id, display_name, status, conversation_id, is_partner, visible_after_revision
+    SELECT members.id, display_name, status, conversation_id, is_partner, is_muted, visible_after_revision
     FROM conversation_members JOIN members ON members.id = member_id
     WHERE conversation_id = ANY(${conversationIds}) AND status <> 'removed'`);
 }

@@ -4,13 +4,12 @@ import sql from 'sql-template-tag';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 
+import { markTimelineNotificationsRead } from './message-notifications';
 import { assertThreadRoot, matchTimeline, requireVisibleMessage } from './message-queries';
 import { requireConversationAccess } from './participants';
 
-export async function markRead(
-  { database, member, realtime }: MemberContext,
-  input: Input<'markRead'>,
-): Promise<EmptyOutput> {
+export async function markRead(context: MemberContext, input: Input<'markRead'>): Promise<EmptyOutput> {
+  const { database, member, realtime } = context;
   const { revision } = await requireConversationAccess(database, member.id, input.conversationId);
   if (input.parentId) {
     assertThreadRoot(await requireVisibleMessage(database, member.id, input.parentId), input.conversationId);
@@ -23,6 +22,7 @@ export async function markRead(
 
   const authorIds = await listNewlyReadAuthorIds(database, event, previousSequenceNumber);
   realtime.emitEvent([member.id, ...authorIds], 'read', event);
+  await markTimelineNotificationsRead(context, event);
   return {};
 }
 

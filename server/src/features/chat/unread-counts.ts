@@ -14,8 +14,12 @@ export const LAST_READ_REPLY_SEQUENCE_NUMBER = sql`greatest(thread.last_read_seq
 const IS_INCOMING = sql`NOT messages.deleted AND messages.author_id IS DISTINCT FROM viewer.member_id`;
 
 /** The first condition selects messages_mentions_idx. */
-export const MENTIONS_VIEWER = sql`
-  messages.mentions <> '[]' AND messages.mentions @> jsonb_build_array(jsonb_build_object('targetId', viewer.member_id))`;
+export function matchMention(memberId: Sql): Sql {
+  return sql`
+    messages.mentions <> '[]' AND messages.mentions @> jsonb_build_array(jsonb_build_object('targetId', ${memberId}))`;
+}
+
+export const MENTIONS_VIEWER = matchMention(sql`viewer.member_id`);
 
 /** The first two conditions select thread_members_unread_idx. */
 export const IS_UNREAD_REPLY = sql`
