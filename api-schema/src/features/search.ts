@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { attachmentSchema } from './attachments';
 import { documentKindSchema, documentStateSchema } from './documents';
 import { memberSchema } from './members';
+import { taskKindSchema, taskStatusSchema } from './tasks';
 import { defineEndpoint } from '../core/endpoint';
 import { createTextSchema, idSchema, timestampSchema } from '../core/fields';
 import { createPageSchema, pageInputSchema } from '../core/pagination';
@@ -17,7 +18,7 @@ export type TextRange = z.infer<typeof textRangeSchema>;
 const highlightedTextSchema = z.object({ text: z.string(), highlights: z.array(textRangeSchema) });
 export type HighlightedText = z.infer<typeof highlightedTextSchema>;
 
-export const searchTypeSchema = z.enum(['member', 'conversation', 'document', 'message', 'file']);
+export const searchTypeSchema = z.enum(['member', 'conversation', 'document', 'task', 'message', 'file']);
 export type SearchType = z.infer<typeof searchTypeSchema>;
 
 /** The types that a search within one conversation returns. */
@@ -48,6 +49,15 @@ const searchResultSchema = z.discriminatedUnion('type', [
     /** The query matched the text of the file, and not the title or the registration number alone. */
     isContentMatch: z.boolean(),
     /** The first passage that matched. Null when it is far into a long file, or the title alone matched. */
+    contentExcerpt: highlightedTextSchema.nullable(),
+  }),
+  baseResultSchema.extend({
+    type: z.literal('task'),
+    kind: taskKindSchema,
+    status: taskStatusSchema,
+    assigneeId: idSchema,
+    createdAt: timestampSchema,
+    /** The passage of the description or the source message that matched, when the title did not. */
     contentExcerpt: highlightedTextSchema.nullable(),
   }),
   messageResultSchema.extend({ type: z.literal('message') }),

@@ -14,10 +14,10 @@ import { useHasAccess } from '@/hooks/use-workspace';
 import { getSearchTypes, SEARCH_TYPE_LABELS } from '@/lib/search/search-list';
 
 export default function SearchScreen(): ReactNode {
-  const { conversationId, type: initialType } = useLocalSearchParams<{ conversationId?: string; type?: string }>();
+  const { conversationId } = useLocalSearchParams<{ conversationId?: string }>();
   const isStaff = useHasAccess('staff');
   const types = getSearchTypes({ isStaff, isInConversation: conversationId !== undefined });
-  const [filter, setFilter] = useState<SearchType | 'all'>(types.find((type) => type === initialType) ?? 'all');
+  const [filter, setFilter] = useState<SearchType | 'all'>('all');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
 

@@ -3,13 +3,14 @@ import { CONVERSATION_SEARCH_TYPES, type SearchResult, type SearchType } from '@
 /** In the order of the filter chips. */
 export const SEARCH_TYPE_LABELS: Record<SearchType, string> = {
   message: 'Messages',
+  member: 'People',
   file: 'Files',
   document: 'Documents',
-  member: 'People',
+  task: 'Tasks',
   conversation: 'Groups',
 };
 
-const PARTNER_SEARCH_TYPES: SearchType[] = ['message', 'file', 'member', 'conversation'];
+const PARTNER_SEARCH_TYPES: SearchType[] = ['message', 'member', 'file', 'conversation'];
 
 export interface SearchListItem {
   id: string;

@@ -8,6 +8,7 @@ import { DOCUMENT_KIND_LABELS, DOCUMENT_STATE_LABELS } from '@/lib/documents/doc
 import { joinDetails } from '@/lib/format/text';
 
 import { Highlights } from '../highlights';
+import { ContentExcerpt } from './content-excerpt';
 
 export function DocumentResult({ result }: { result: SearchResult<'document'> }): ReactNode {
   const { id, kind, state, contentExcerpt } = result;
@@ -20,11 +21,7 @@ export function DocumentResult({ result }: { result: SearchResult<'document'> })
       onPress={() => router.push(`/documents/${id}`)}
     >
       <SummaryLine>{joinDetails(DOCUMENT_KIND_LABELS[kind], DOCUMENT_STATE_LABELS[state], matchHint)}</SummaryLine>
-      {contentExcerpt && (
-        <SummaryLine lineCount={2}>
-          <Highlights excerpt={contentExcerpt} variant="secondary" />
-        </SummaryLine>
-      )}
+      <ContentExcerpt excerpt={contentExcerpt} />
     </SummaryRow>
   );
 }

@@ -17,11 +17,13 @@ import { searchDocuments } from './sources/documents';
 import { searchFiles } from './sources/files';
 import { searchMembers } from './sources/members';
 import { searchMessages } from './sources/messages';
+import { searchTasks } from './sources/tasks';
 
 const SOURCES_BY_TYPE: Record<SearchType, SearchSource> = {
   member: searchMembers,
   conversation: searchConversations,
   document: searchDocuments,
+  task: searchTasks,
   message: searchMessages,
   file: searchFiles,
 };

@@ -5,6 +5,7 @@ import { createDraft } from '@paraph/dev/document-actors';
 import { createDocx } from '@paraph/dev/fixtures/office';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
 import { startTestServer } from '@paraph/dev/testing/test-server';
+import { createTask } from '@paraph/dev/work-actors';
 import { describe, expect, it } from 'vitest';
 
 import { addPartner, createTestGroup } from '#features/chat/__tests__/test-group';
@@ -128,6 +129,7 @@ describe('a word that occurs in every record type', async () => {
   await sendFile(admin, group, { text: 'From Halden', fileName: 'offer_halden.pdf', content: await createPdf() });
   const attachment = await uploadFile(admin, 'contract.pdf', await createPdf());
   await admin.api.createDocument({ title: 'Halden contract', kind: 'contract', attachmentId: attachment.id });
+  await createTask(admin, { title: 'Call the supplier', description: 'Ask Halden for a date' });
   const partner = await addPartner(server, admin, group);
 
   it('returns the results of each type', async () => {
@@ -135,6 +137,7 @@ describe('a word that occurs in every record type', async () => {
       'Łucja Halden',
       'Halden deal',
       'Halden contract',
+      'Call the supplier',
       'From Halden',
       'offer_halden.pdf',
     ]);
@@ -150,7 +153,7 @@ describe('a word that occurs in every record type', async () => {
     expect(await searchExcerpts(admin, { query: 'halden', conversationId: otherGroup.id })).toEqual([]);
   });
 
-  it('returns nothing to staff outside the conversation and the document', async () => {
+  it('returns nothing to staff outside the conversation, the document and the task', async () => {
     expect(await searchExcerpts(outsider, { query: 'halden' })).toEqual([]);
   });
 
