@@ -67,11 +67,12 @@ async function seedSupplierChat({ members, setClockDaysAgo, setClockMinutesAgo }
   setClockDaysAgo(8, '10:02');
   await sendReply(omar, priceList, 'Does that include delivery to Utrecht?');
   setClockDaysAgo(8, '10:20');
-  await markRead(omar, await sendReply(viktor, priceList, 'Yes, delivered and insured.'));
+  const answer = await sendReply(viktor, priceList, 'Yes, delivered and insured.');
+  for (const reader of [omar, viktor]) await markRead(reader, answer);
   await markRead(omar, priceList);
 
   setClockMinutesAgo(95);
-  await sendMessage(viktor, chat, 'The battery samples left Gothenburg this morning.');
+  await markRead(viktor, await sendMessage(viktor, chat, 'The battery samples left Gothenburg this morning.'));
 }
 
 async function seedFreightChat({ members, setClockDaysAgo }: DemoCompany): Promise<void> {

@@ -62,6 +62,21 @@ describe('an admin outside the conversation', async () => {
   });
 });
 
+describe('an edit', () => {
+  it('is emitted to nobody outside the conversation', async () => {
+    const { author, group } = await createTestGroup(server);
+    const outsider = await addMember(server, author);
+    const hiddenMessage = await sendMessage(author, group);
+    const visibleMessage = await sendMessage(author, await createGroup(author, [outsider]));
+    const { getEvents } = await connectSocket(outsider);
+
+    await author.api.editMessage({ messageId: hiddenMessage.id, text: 'Hidden' });
+    await author.api.editMessage({ messageId: visibleMessage.id, text: 'Visible' });
+
+    await expect.poll(() => getEvents('message:updated')).toMatchObject([{ text: 'Visible' }]);
+  });
+});
+
 describe('a removed member', () => {
   it('receives nothing and cannot send over a socket that is still connected', async () => {
     const { author, reader, group } = await createTestGroup(server);
