@@ -2,8 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Locator } from '@playwright/test';
 
-// Chromium ends a touch shorter than a second with a click, which would hit the sheet that has opened under it.
-const LONG_PRESS_DURATION_MS = 1100;
+// The app recognizes a long press after 350 ms.
+const LONG_PRESS_DURATION_MS = 700;
 const MOVE_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
 
@@ -39,6 +39,10 @@ export async function holdElement(locator: Locator, widthFraction = 0.5): Promis
 }
 
 export async function longPressElement(locator: Locator): Promise<void> {
+  // Headless Chromium ends a touch of any length with a click, which would hit the sheet that has opened under it.
+  await locator.evaluate((element) =>
+    element.addEventListener('touchend', (event) => event.preventDefault(), { once: true }),
+  );
   const touch = await holdElement(locator);
   // Timers of one page fire in order, so the app's timer precedes this one on a busy machine too.
   await locator
