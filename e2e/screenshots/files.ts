@@ -65,6 +65,15 @@ test('viewer content', async ({ demo, createPhone }) => {
   }
 });
 
+test('zoomed image', async ({ demo, openPhone }) => {
+  const { id } = await uploadFile(demo.members.sofia, 'Harbour.jpg', await createJpeg());
+  const page = await openPhone(demo.members.sofia, `/files/${id}`);
+
+  await page.getByRole('img', { name: 'Harbour.jpg' }).dblclick();
+
+  await captureScreen(page, 'file', 'image-zoomed');
+});
+
 test('viewer loading and failures', async ({ demo, createPhone }) => {
   const { sofia } = demo.members;
   const [pdfId, docxId] = await uploadFiles(sofia, {

@@ -60,14 +60,21 @@ test('duration limit', async ({ demo, openPhone }) => {
   await captureScreen(page, 'voice', 'limit');
 });
 
-test('refused microphone', async ({ demo, openPhone }) => {
+test('unavailable and refused microphone', async ({ demo, openPhone }) => {
   const page = await openPhone(demo.members.sofia, await createVoiceChat(demo));
-  await page.context().clearPermissions();
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () =>
       Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
   });
 
+  await getRecordButton(page).tap();
+  await expect(page.getByText(/The microphone isn’t available/)).toBeVisible();
+  await captureScreen(page, 'voice', 'unavailable');
+
+  // With a fake microphone, Chromium always reports the permission as granted.
+  await page.evaluate(() => {
+    navigator.permissions.query = () => Promise.resolve({ state: 'denied' } as PermissionStatus);
+  });
   await getRecordButton(page).tap();
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await captureScreen(page, 'voice', 'refused');

@@ -62,7 +62,7 @@ export function VoiceComposer({ onSend, action, children }: VoiceComposerProps):
       const hasAudio = state.phase === 'review' || (state.phase === 'recording' && state.durationMs >= MIN_DURATION_MS);
       return (
         <IconButton
-          icon="send"
+          icon="arrow-upward"
           label="Send voice message"
           isFilled
           isDisabled={!hasAudio}
