@@ -14,25 +14,32 @@ const commaSeparatedListSchema = z
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be a URL that starts with https:// or http://' });
 
-const configurationSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be a URL that starts with smtp:// or smtps://' }),
-  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
-  PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
-  SECRET_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits; generate it with `openssl rand -hex 32`'),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
-  STORAGE_DIRECTORY: z
-    .string()
-    .default('storage')
-    .transform((directory) => path.resolve(directory)),
-  TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-  WORKSPACE_CREATOR_EMAILS: commaSeparatedListSchema,
-  OUTBOUND_ALLOWED_HOSTS: commaSeparatedListSchema,
-  SIGN_ON_REDIRECT_URLS: commaSeparatedListSchema,
-  TIMESTAMP_AUTHORITY_URL: httpUrlSchema.optional(),
-});
+const configurationSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be a URL that starts with smtp:// or smtps://' }),
+    MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+    PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
+    SECRET_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits; generate it with `openssl rand -hex 32`'),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+    STORAGE_DIRECTORY: z
+      .string()
+      .default('storage')
+      .transform((directory) => path.resolve(directory)),
+    TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    WORKSPACE_CREATOR_EMAILS: commaSeparatedListSchema,
+    OUTBOUND_ALLOWED_HOSTS: commaSeparatedListSchema,
+    SIGN_ON_REDIRECT_URLS: commaSeparatedListSchema,
+    TIMESTAMP_AUTHORITY_URL: httpUrlSchema.optional(),
+    LANGUAGE_MODEL_URL: httpUrlSchema.optional(),
+    LANGUAGE_MODEL_NAME: z.string().optional(),
+    LANGUAGE_MODEL_API_KEY: z.string().optional(),
+  })
+  .refine((variables) => !variables.LANGUAGE_MODEL_URL || variables.LANGUAGE_MODEL_NAME, {
+    path: ['LANGUAGE_MODEL_NAME'],
+  });
 
 export type Configuration = z.infer<typeof configurationSchema>;
 

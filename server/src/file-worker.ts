@@ -1,3 +1,5 @@
+import { financeFileOperations } from '#features/agents/finance/operations';
+import { legalFileOperations } from '#features/agents/legal/operations';
 import { buildCalendarSnapshotOperation } from '#features/calendar/operations';
 import { buildSearchVectorOperation, compareTextsOperation } from '#features/documents/version-text/operations';
 import { parseMailOperation, summarizeMessagesOperation } from '#features/mail/parsing/operations';
@@ -8,6 +10,8 @@ import { commonFileOperations } from '#infrastructure/file-processing/operations
 /** Every operation that `FileProcessor.runOperation` accepts. */
 const operations: FileOperation<never, unknown>[] = [
   ...commonFileOperations,
+  ...financeFileOperations,
+  ...legalFileOperations,
   buildCalendarSnapshotOperation,
   buildSearchVectorOperation,
   compareTextsOperation,

@@ -4,6 +4,7 @@ import { migrateDatabase } from '#infrastructure/database/migrations';
 import { createPool } from '#infrastructure/database/pool';
 import { createFileProcessor } from '#infrastructure/file-processing/file-processor';
 import { startJobRunner } from '#infrastructure/jobs/job-runner';
+import { createLanguageModel } from '#infrastructure/language-model';
 import { createLogger } from '#infrastructure/logger';
 import { createSmtpMailer } from '#infrastructure/mailer/mailer';
 import { createOutboundPolicy } from '#infrastructure/outbound/outbound-policy';
@@ -32,6 +33,7 @@ export function createDependencies(configuration: Configuration, fileWorkerUrl: 
       allowedHosts: configuration.OUTBOUND_ALLOWED_HOSTS,
       resolveHost: resolveHostWithDns,
     }),
+    languageModel: createLanguageModel(configuration),
     fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
     fileProcessor: createFileProcessor(fileWorkerUrl),
   };

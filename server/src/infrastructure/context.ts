@@ -6,6 +6,7 @@ import type { Configuration } from '#configuration';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { FileProcessor } from './file-processing/file-processor';
+import type { LanguageModel } from './language-model';
 import type { Mailer } from './mailer/mailer';
 import type { OutboundPolicy } from './outbound/outbound-policy';
 import type { RateLimiter } from './rate-limiter';
@@ -19,6 +20,7 @@ export interface ServiceContext {
   database: Database;
   fileProcessor: FileProcessor;
   fileStorage: FileStorage;
+  languageModel?: LanguageModel;
   logger: Logger;
   mailer: Mailer;
   outbound: OutboundPolicy;

@@ -1,3 +1,23 @@
-import type { Feature } from '#infrastructure/feature';
+import { endpoints } from '@paraph/api-schema';
 
-export const agentsFeature: Feature = { routes: [] };
+import { agentMentionJob } from '#features/chat/agent-mentions';
+import type { Feature } from '#infrastructure/feature';
+import { defineRoute } from '#infrastructure/http/route';
+import { defineJobHandler } from '#infrastructure/jobs/job';
+
+import { getAgentSettings, updateAgentSetting } from './agent-settings';
+import { legalRoutes } from './policies/routes';
+import { agentRunJob, executeAgentRun } from './runs/execute-run';
+import { getAgentReply } from './runs/run-queries';
+import { retryAgentRun, startMentionRun } from './runs/start-run';
+
+export const agentsFeature: Feature = {
+  routes: [
+    defineRoute(endpoints.getAgentSettings, getAgentSettings),
+    defineRoute(endpoints.updateAgentSetting, updateAgentSetting),
+    defineRoute(endpoints.getAgentReply, getAgentReply),
+    defineRoute(endpoints.retryAgentRun, retryAgentRun),
+    ...legalRoutes,
+  ],
+  jobHandlers: [defineJobHandler(agentMentionJob, startMentionRun), defineJobHandler(agentRunJob, executeAgentRun)],
+};

@@ -2,6 +2,7 @@ import type { EmptyOutput, Input, NotificationChannel, NotificationSettings } fr
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { MemberContext } from '#infrastructure/context';
+import type { Queryable } from '#infrastructure/database/database';
 
 export async function getNotificationSettings({ database, member }: MemberContext): Promise<NotificationSettings> {
   return {
@@ -31,6 +32,13 @@ export async function updateReminderTimeZone(
     INSERT INTO member_time_zones (member_id, time_zone) VALUES (${member.id}, ${timeZone})
     ON CONFLICT (member_id) DO UPDATE SET time_zone = excluded.time_zone`);
   return {};
+}
+
+export async function getMemberTimeZone(database: Queryable, memberId: string): Promise<string> {
+  const [timeZone = 'UTC'] = await database.queryColumn<string>(
+    sql`SELECT time_zone FROM member_time_zones WHERE member_id = ${memberId}`,
+  );
+  return timeZone;
 }
 
 /** A condition on a row of `notifications`: its recipient has its category switched on for `channel`. */

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const leaveProposalSchema = z.object({ type: z.literal('leave') });

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const registrationProposalSchema = z.object({ type: z.literal('registration') });

@@ -1,0 +1,33 @@
+import { AGENT_KINDS, type AgentKind, type EmptyOutput, type Input, type Output } from '@paraph/api-schema';
+import sql from 'sql-template-tag';
+
+import type { MemberContext } from '#infrastructure/context';
+import type { Queryable } from '#infrastructure/database/database';
+
+export async function listEnabledAgents(database: Queryable, workspaceId: string): Promise<AgentKind[]> {
+  const disabledAgents = await database.queryColumn(
+    sql`SELECT agent FROM disabled_agents WHERE workspace_id = ${workspaceId}`,
+  );
+  return AGENT_KINDS.filter((agent) => !disabledAgents.includes(agent));
+}
+
+export async function getAgentSettings({ database, member }: MemberContext): Promise<Output<'getAgentSettings'>> {
+  return { enabledAgents: await listEnabledAgents(database, member.workspaceId) };
+}
+
+export function updateAgentSetting(
+  { database, member: { workspaceId }, realtime }: MemberContext,
+  { agent, isEnabled }: Input<'updateAgentSetting'>,
+): Promise<EmptyOutput> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.executeStatement(
+      isEnabled
+        ? sql`DELETE FROM disabled_agents WHERE workspace_id = ${workspaceId} AND agent = ${agent}`
+        : sql`INSERT INTO disabled_agents (workspace_id, agent) VALUES (${workspaceId}, ${agent}) ON CONFLICT DO NOTHING`,
+    );
+    const staffIds = await transaction.queryColumn<string>(sql`
+      SELECT id FROM members WHERE workspace_id = ${workspaceId} AND status = 'active' AND role <> 'partner'`);
+    realtime.publishRecordChange(transaction, staffIds, { recordType: 'agent_setting', recordId: workspaceId });
+    return {};
+  });
+}

@@ -1,0 +1,25 @@
+import type { AgentProposal, Attachment, Finding, ModelStatus } from '@paraph/api-schema';
+
+import type { AgentContext } from './agent-context';
+
+export interface AgentRequest {
+  /** The requester's message, without its mentions of agents. */
+  text: string;
+  /** The requester's earlier messages in the thread, oldest first. */
+  earlierTexts: string[];
+  /** The files of the request, or else the nearest ones before it. Never audio. */
+  attachments: Attachment[];
+  timeZone: string;
+}
+
+export interface AgentAnswer {
+  text: string;
+  /** The file that was read. It ties `findings` to every document version that has this file. */
+  attachmentId?: string;
+  findings?: Finding[];
+  proposal?: AgentProposal;
+  modelStatus?: ModelStatus;
+}
+
+/** A rejection fails the run, which the requester can retry. A file that cannot be read is an answer. */
+export type Agent = (context: AgentContext, request: AgentRequest) => Promise<AgentAnswer>;

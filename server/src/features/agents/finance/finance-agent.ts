@@ -1,0 +1,3 @@
+import type { Agent } from '../agent';
+
+export const runFinanceAgent: Agent = () => Promise.reject(new Error('agent finance is not implemented'));

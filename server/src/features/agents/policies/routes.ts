@@ -1,0 +1,3 @@
+import type { Route } from '#infrastructure/http/route';
+
+export const legalRoutes: Route[] = [];

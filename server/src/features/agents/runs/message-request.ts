@@ -1,0 +1,67 @@
+import { AGENT_KINDS, type Attachment, getAttachmentKind, type Message } from '@paraph/api-schema';
+import sql from 'sql-template-tag';
+
+import { selectAttachmentJson } from '#features/attachments/attachment-queries';
+import { matchTimeline, requireVisibleMessage, selectVisibleMessages } from '#features/chat/message-queries';
+import { getMemberTimeZone } from '#features/notifications/notification-settings';
+
+import type { AgentRequest } from '../agent';
+import type { AgentContext } from '../agent-context';
+
+const MAX_EARLIER_REPLIES = 100;
+/** Outside a thread, "this" refers only to a file that was posted shortly before. */
+const MAX_EARLIER_ROOT_MESSAGES = 5;
+
+export async function buildMessageRequest(context: AgentContext, triggerMessageId: string): Promise<AgentRequest> {
+  const { database, member } = context;
+  const trigger = await requireVisibleMessage(database, member.id, triggerMessageId);
+  const earlierMessages = await listEarlierMessages(context, trigger);
+  const ownThreadMessages = earlierMessages.filter(({ authorId }) => trigger.parentId && authorId === member.id);
+  return {
+    text: removeAgentMentions(trigger),
+    earlierTexts: ownThreadMessages.map(removeAgentMentions).reverse(),
+    attachments: await findNearestFiles(context, trigger, earlierMessages),
+    timeZone: await getMemberTimeZone(database, member.id),
+  };
+}
+
+/** Newest first. In a thread, the last one is the root. */
+async function listEarlierMessages({ database, member }: AgentContext, trigger: Message): Promise<Message[]> {
+  const { conversationId, parentId, sequenceNumber } = trigger;
+  const messages = await database.queryRows<Message>(sql`
+    ${selectVisibleMessages(member.id)} AND ${matchTimeline(conversationId, parentId)}
+      AND sequence_number < ${sequenceNumber}
+    ORDER BY sequence_number DESC
+    LIMIT ${parentId ? MAX_EARLIER_REPLIES : MAX_EARLIER_ROOT_MESSAGES}`);
+  return parentId ? [...messages, await requireVisibleMessage(database, member.id, parentId)] : messages;
+}
+
+/** In a document's discussion, the document's current version replaces a file that was posted before it. */
+async function findNearestFiles(
+  { database }: AgentContext,
+  trigger: Message,
+  earlierMessages: Message[],
+): Promise<Attachment[]> {
+  const fileMessage = [trigger, ...earlierMessages].find((message) => getReadableFiles(message).length > 0);
+  const [versionFile] = await database.queryColumn<Attachment>(sql`
+    SELECT ${selectAttachmentJson(sql`version.attachment_id`)}
+    FROM documents JOIN document_versions version ON document_id = documents.id AND number = current_version
+    WHERE conversation_id = ${trigger.conversationId} AND kind <> 'leave'
+      AND (discussion_root_id IS NULL OR discussion_root_id = ${trigger.parentId})
+      AND version.created_at > ${fileMessage?.createdAt ?? '-infinity'}
+    ORDER BY version.created_at DESC
+    LIMIT 1`);
+  if (versionFile && fileMessage !== trigger) return [versionFile];
+  return fileMessage ? getReadableFiles(fileMessage) : [];
+}
+
+function getReadableFiles({ attachments }: Message): Attachment[] {
+  return attachments.filter(({ mimeType }) => getAttachmentKind(mimeType) !== 'audio');
+}
+
+function removeAgentMentions({ text, mentions }: Message): string {
+  return mentions
+    .filter(({ targetId }) => AGENT_KINDS.some((agent) => agent === targetId))
+    .reduceRight((remainingText, { start, end }) => remainingText.slice(0, start) + remainingText.slice(end), text)
+    .trim();
+}
