@@ -19,8 +19,7 @@ export function SentList(): ReactNode {
 
   function describeProgress({ pendingStep, updatedAt }: DocumentSummary): string {
     if (!pendingStep) return `Updated ${formatDateTime(updatedAt)}`;
-    const { approverId, order, stepCount } = pendingStep;
-    return joinDetails(`With ${formatMemberName(directory.get(approverId))}`, `step ${order} of ${stepCount}`);
+    return `With ${formatMemberName(directory.get(pendingStep.approverId))}`;
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { TextSegment, VersionChanges } from '@paraph/api-schema';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { ItemList } from '@/components/ui/item-list';
@@ -77,9 +77,10 @@ function Passage({ segments }: { segments: TextSegment[] }): ReactNode {
     <Card className="p-4">
       <Text aria-label={accessibleText}>
         {segments.map(({ type, text }, index) => (
-          <Text key={index} {...SEGMENT_STYLES[type]}>
-            {text}
-          </Text>
+          <Fragment key={index}>
+            <Text {...SEGMENT_STYLES[type]}>{text.trimEnd()}</Text>
+            {text.endsWith(' ') && ' '}
+          </Fragment>
         ))}
       </Text>
     </Card>

@@ -7,12 +7,12 @@ import { TabHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { useApiQuery } from '@/hooks/use-api';
+import { useInbox } from '@/hooks/use-inbox';
 import { formatBadgeCount, joinDetails } from '@/lib/format/text';
 
 export default function ApprovalsScreen(): ReactNode {
   const [scope, setScope] = useState<'waiting' | 'sent' | 'decided'>('waiting');
-  const waitingCount = useApiQuery('getInbox', {}).data?.pendingApprovals.count ?? 0;
+  const waitingCount = useInbox().data?.pendingApprovals.count ?? 0;
 
   return (
     <Screen>
