@@ -18,7 +18,7 @@ test('calendar with events', async ({ demo, stack, createPhone }) => {
 
   await page.getByRole('tab', { name: 'Day' }).tap();
   await captureScreen(page, 'calendar', 'day');
-  await page.getByText('Cargo bike test ride').scrollIntoViewIfNeeded();
+  await page.getByText('15:00', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'calendar', 'day-overlap');
 
   await page.getByRole('button', { name: /^Voltaro negotiation/ }).tap();

@@ -49,7 +49,7 @@ export function AgendaView({ calendar, events }: { calendar: CalendarState; even
         <StateMessage
           icon="event-available"
           title="Nothing planned"
-          description={`You have no events from this day to ${formatCalendarDate(loadedRange.lastDay, today)}.`}
+          description={`You have no events through ${formatCalendarDate(loadedRange.lastDay, today)}.`}
         >
           {laterButton}
         </StateMessage>

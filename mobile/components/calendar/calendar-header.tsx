@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
@@ -8,7 +9,6 @@ import { ScreenTitle, StackHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDeviceServices } from '@/hooks/use-app-services';
 import type { CalendarState } from '@/hooks/use-calendar';
-import { DAYS_PER_WEEK } from '@/lib/calendar/days';
 import { addCalendarDays } from '@/lib/format/calendar-dates';
 
 import { WeekStrip } from './week-strip';
@@ -45,14 +45,14 @@ export function CalendarHeader({ calendar, children }: { calendar: CalendarState
           label="Previous week"
           color="muted"
           isDisabled={selectedDay === syncedRange.firstDay}
-          onPress={() => selectDay(addCalendarDays(selectedDay, -DAYS_PER_WEEK))}
+          onPress={() => selectDay(addCalendarDays(selectedDay, -daysInWeek))}
         />
         <IconButton
           icon="chevron-right"
           label="Next week"
           color="muted"
           isDisabled={selectedDay === syncedRange.lastDay}
-          onPress={() => selectDay(addCalendarDays(selectedDay, DAYS_PER_WEEK))}
+          onPress={() => selectDay(addCalendarDays(selectedDay, daysInWeek))}
         />
       </View>
       <View className="px-4 pb-3 pt-1">

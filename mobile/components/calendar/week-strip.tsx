@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { daysInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import type { CalendarState } from '@/hooks/use-calendar';
-import { DAYS_PER_WEEK, getWeekRange, includesDay, listDays } from '@/lib/calendar/days';
+import { getWeekRange, includesDay, listDays } from '@/lib/calendar/days';
 import { addCalendarDays } from '@/lib/format/calendar-dates';
 import { formatLongDate } from '@/lib/format/dates';
 
@@ -19,7 +20,7 @@ export function WeekStrip({ calendar }: { calendar: CalendarState }): ReactNode 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => selectDay(addCalendarDays(selectedDay, -Math.sign(translationX) * DAYS_PER_WEEK)));
+    .onEnd(({ translationX }) => selectDay(addCalendarDays(selectedDay, -Math.sign(translationX) * daysInWeek)));
 
   return (
     <GestureDetector gesture={swipeGesture}>

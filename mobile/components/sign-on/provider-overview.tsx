@@ -17,15 +17,15 @@ export function ProviderOverview({ provider }: { provider: SignOnProvider }): Re
 
   return (
     <>
-      <RowGroup footnote={`People tap “Use company sign-on” and type ${provider.name}. E-mail codes keep working.`}>
+      <RowGroup footnote={`People tap “Use company sign-on” and type “${provider.name}”. E-mail codes keep working.`}>
         <Row
           leading={<IconTile icon="verified-user" tone="success" />}
           title="Sign-on is on"
           subtitle={`${formatCount(provider.linkedMemberCount, 'person', 'people')} linked`}
         />
-        <Row title="Sign-on name" value={provider.name} />
-        <Row title="Issuer" value={provider.issuer} />
-        <Row title="Client ID" value={provider.clientId} />
+        <Row title="Sign-on name" subtitle={provider.name} />
+        <Row title="Issuer" subtitle={provider.issuer} />
+        <Row title="Client ID" subtitle={provider.clientId} />
       </RowGroup>
       <ProviderTest name={provider.name} />
       <RowGroup separatorInset={ROW_INSETS.icon}>

@@ -1,10 +1,9 @@
 import { CALENDAR_FUTURE_MONTHS, CALENDAR_PAST_MONTHS, type CalendarEvent } from '@paraph/api-schema';
+import { daysInWeek } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { addCalendarDays, countDaysBetween, getCalendarDate } from '@/lib/format/calendar-dates';
-
-export const DAYS_PER_WEEK = 7;
 
 /** Both days are included. */
 export interface DayRange {
@@ -15,7 +14,7 @@ export interface DayRange {
 /** `weekCount` weeks from the Monday of the week of `day`. */
 export function getWeekRange(day: string, weekCount = 1): DayRange {
   const firstDay = getCalendarDate(startOfISOWeek(parseISO(day)));
-  return { firstDay, lastDay: addCalendarDays(firstDay, weekCount * DAYS_PER_WEEK - 1) };
+  return { firstDay, lastDay: addCalendarDays(firstDay, weekCount * daysInWeek - 1) };
 }
 
 /** The days for which the server holds events. */
