@@ -54,7 +54,7 @@ export function SignersField({ control }: SignersFieldProps): ReactNode {
           key={id}
           leading={isMember ? <Avatar name={name} /> : <IconTile icon="public" tone="info" size="small" />}
           title={isMember ? name : `Signer ${index + 1}`}
-          subtitle={isMember ? email : 'Gets a signing link by e-mail'}
+          subtitle={isMember ? email : 'Gets a link by e-mail'}
           onMoveUp={orderField.value && index > 0 ? () => move(index, index - 1) : undefined}
           onRemove={() => remove(index)}
         >

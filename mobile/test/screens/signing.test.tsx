@@ -21,7 +21,7 @@ async function createContract() {
 
 async function createPartnerRequest() {
   const { owner, document } = await createContract();
-  const partner = await addMember(server, owner, { role: 'partner', displayName: 'Viktor Lind' });
+  const partner = await addMember(server, owner, { role: 'partner' });
   await requestSignatures(owner, document, [partner]);
   return { owner, partner, documentPath: `/documents/${document.id}` };
 }
@@ -113,16 +113,17 @@ describe('Request a signature', () => {
   });
 
   it('keeps the fields after a refusal', async () => {
-    const { owner, partner, documentPath } = await createPartnerRequest();
-    await renderApp(owner, documentPath);
+    const { owner, document } = await createContract();
+    await requestSignatures(owner, document, [owner]);
+    await renderApp(owner, `/documents/${document.id}`);
     await pressControl('Request another signature');
 
     await pressControl('Add a colleague or partner');
-    await pressControl(/Viktor Lind/, 'radio');
+    await pressControl(/Ada Admin/, 'radio');
     await pressControl('Send for signing');
 
-    expect(await screen.findByText('Viktor Lind has already been asked to sign.')).toBeOnTheScreen();
-    expect(screen.getByLabelText(`Remove ${partner.displayName}`)).toBeOnTheScreen();
+    expect(await screen.findByText('Ada Admin has already been asked to sign.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Remove Ada Admin')).toBeOnTheScreen();
   });
 });
 
