@@ -14,6 +14,7 @@ interface SummaryRowProps {
   leading: ReactNode;
   /** Text, which may contain highlights. */
   title: ReactNode;
+  titleLineCount?: number;
   titleAccessory?: ReactNode;
   timestamp?: string;
   /** May return a promise, as for `Button`. */
@@ -26,6 +27,7 @@ interface SummaryRowProps {
 export function SummaryRow({
   leading,
   title,
+  titleLineCount = 1,
   titleAccessory,
   timestamp,
   onPress,
@@ -44,7 +46,7 @@ export function SummaryRow({
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row items-center gap-1.5">
-            <Text variant="label" numberOfLines={1} className="shrink">
+            <Text variant="label" numberOfLines={titleLineCount} className="shrink">
               {title}
             </Text>
             {titleAccessory}

@@ -17,6 +17,7 @@ export function DocumentResult({ result }: { result: SearchResult<'document'> })
     <SummaryRow
       leading={<DocumentKindTile kind={kind} />}
       title={<Highlights excerpt={result.excerpt} variant="label" />}
+      titleLineCount={2}
       timestamp={result.updatedAt}
       onPress={() => router.push(`/documents/${id}`)}
     >

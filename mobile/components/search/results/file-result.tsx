@@ -17,6 +17,7 @@ export function FileResult({ result }: { result: SearchResult<'file'> }): ReactN
     <SummaryRow
       leading={<IconTile {...getFileIcon(result.attachment)} />}
       title={<Highlights excerpt={result.excerpt} variant="label" />}
+      titleLineCount={2}
       timestamp={result.createdAt}
       onPress={() => openMessage({ ...result, id: result.messageId })}
     >

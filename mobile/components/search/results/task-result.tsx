@@ -18,6 +18,7 @@ export function TaskResult({ result }: { result: SearchResult<'task'> }): ReactN
     <SummaryRow
       leading={<IconTile icon="task-alt" tone={result.status === 'open' ? 'success' : 'neutral'} />}
       title={<Highlights excerpt={result.excerpt} variant="label" />}
+      titleLineCount={2}
       timestamp={result.createdAt}
       onPress={() => router.push(`/tasks/${result.id}`)}
     >
