@@ -22,6 +22,8 @@ CREATE TABLE agent_runs (
   findings jsonb NOT NULL DEFAULT '[]',
   proposal jsonb,
   model_status text NOT NULL DEFAULT 'unused' CHECK (model_status IN ('unused', 'used', 'failed')),
+  -- The requester's next reply in the thread answers it, without a mention.
+  is_question boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
   UNIQUE (trigger_message_id, agent),
   FOREIGN KEY (workspace_id, requester_id) REFERENCES members (workspace_id, id),
@@ -33,11 +35,17 @@ CREATE TABLE agent_runs (
 CREATE INDEX ON agent_runs (attachment_id, created_at);
 CREATE INDEX ON agent_runs (document_id) WHERE document_id IS NOT NULL;
 
--- A run belongs to the document made from it, and to each document that has its file as a version.
+-- A run belongs to the document made from it, and to each document that has its file as a version. Except for a legal
+-- review, only the requester's own document grants access to the run: anyone in the chat can make one from the file.
 CREATE VIEW agent_run_documents AS
-  SELECT id AS agent_run_id, document_id FROM agent_runs WHERE document_id IS NOT NULL
+  SELECT id AS agent_run_id, document_id, true AS grants_access FROM agent_runs WHERE document_id IS NOT NULL
   UNION ALL
-  SELECT agent_runs.id, document_versions.document_id FROM agent_runs JOIN document_versions USING (attachment_id);
+  SELECT agent_runs.id, document_versions.document_id, agent = 'legal' OR created_by = requester_id
+  FROM agent_runs JOIN document_versions USING (attachment_id)
+  UNION ALL
+  SELECT agent_runs.id, documents.id, true
+  FROM agent_runs JOIN documents ON source_message_id = trigger_message_id AND created_by = requester_id
+  WHERE agent = 'hr' AND kind = 'leave';
 
 -- The requester, the staff who see one of the run's documents and, for the legal agent, the staff in the conversation.
 -- A pair can occur more than once. OFFSET 0 stops the planner from listing every document that viewer_id sees.
@@ -47,6 +55,7 @@ CREATE VIEW visible_agent_runs AS
   SELECT viewers.viewer_id, agent_run_id
   FROM agent_run_documents,
     LATERAL (SELECT viewer_id FROM visible_documents WHERE document_id = agent_run_documents.document_id OFFSET 0) viewers
+  WHERE grants_access
   UNION ALL
   SELECT conversation_members.member_id, agent_runs.id
   FROM agent_runs

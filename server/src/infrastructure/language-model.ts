@@ -25,7 +25,13 @@ export function createLanguageModel(configuration: Configuration): LanguageModel
     async generateObject({ instructions, input, outputSchema }) {
       const { OpenAI } = await import('openai');
       // The client requires an apiKey, which a server without authentication ignores.
-      const client = new OpenAI({ baseURL, apiKey: apiKey ?? 'none', timeout: REQUEST_TIMEOUT_MS, maxRetries: 0 });
+      const client = new OpenAI({
+        baseURL,
+        apiKey: apiKey ?? 'none',
+        timeout: REQUEST_TIMEOUT_MS,
+        maxRetries: 0,
+        logLevel: 'off',
+      });
       const { choices } = await client.chat.completions.create({
         model,
         temperature: 0,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { agentKindSchema } from './agent';
+import { AGENT_NAMES, type AgentKind, agentKindSchema } from './agent';
 import { findingSchema } from './finding';
 import { invoiceProposalSchema } from './invoice-proposal';
 import { leaveProposalSchema } from './leave-proposal';
@@ -35,7 +35,7 @@ export const agentRunSchema = z.object({
   attachment: attachmentSchema.nullable(),
   /** A document that the caller sees, and that resulted from the run or has `attachment` as a version. */
   documentId: idSchema.nullable(),
-  /** The agent's answer. Empty until `status` is `done`. */
+  /** The agent's answer, or why the run failed. Empty until then. */
   text: z.string(),
   findings: z.array(findingSchema),
   proposal: agentProposalSchema.nullable(),
@@ -43,6 +43,18 @@ export const agentRunSchema = z.object({
   createdAt: timestampSchema,
 });
 export type AgentRun = z.infer<typeof agentRunSchema>;
+
+const STATUS_PREDICATES: Record<AgentRun['status'], string> = {
+  queued: 'is working on it',
+  running: 'is working on it',
+  done: 'replied',
+  failed: 'couldn’t answer',
+};
+
+/** The text of an agent's message, which everyone in the chat reads, partners too. */
+export function formatAgentStatus(agent: AgentKind, status: AgentRun['status']): string {
+  return `${AGENT_NAMES[agent]} agent ${STATUS_PREDICATES[status]}`;
+}
 
 export interface AgentServerEvents {
   /** A run has ended. The message holds no confidential text; `getAgentReply` returns the answer. */

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { defineEndpoint } from '../../core/endpoint';
 import { emptySchema } from '../../core/fields';
-import type { MentionTarget } from '../chat';
+import type { Mention } from '../chat';
+
+export const MAX_AGENT_RUNS_PER_WINDOW = 60;
+export const AGENT_RUN_WINDOW_MINUTES = 10;
+
+export const AGENT_OFF_TEXT = 'This agent is off in this workspace.';
 
 export const AGENT_KINDS = ['legal', 'hr', 'finance', 'records'] as const;
 export const agentKindSchema = z.enum(AGENT_KINDS);
@@ -16,7 +21,16 @@ export const AGENT_NAMES: Record<AgentKind, string> = {
 };
 
 /** In a message's `mentions`, an agent's `targetId` is its kind. */
-export const AGENT_MENTION_TARGETS: MentionTarget[] = AGENT_KINDS.map((agent) => ({ id: agent, displayName: agent }));
+export const AGENT_MENTION_TARGETS = AGENT_KINDS.map((agent) => ({ id: agent, displayName: agent }));
+
+export function isAgentKind(targetId: string): targetId is AgentKind {
+  return AGENT_KINDS.some((agent) => agent === targetId);
+}
+
+/** Each agent once. */
+export function getMentionedAgents(mentions: Mention[]): AgentKind[] {
+  return AGENT_KINDS.filter((agent) => mentions.some(({ targetId }) => targetId === agent));
+}
 
 export const agentSettingEndpoints = {
   getAgentSettings: defineEndpoint({

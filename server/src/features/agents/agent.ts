@@ -13,12 +13,15 @@ export interface AgentRequest {
 }
 
 export interface AgentAnswer {
+  /** With `findings` or a `proposal`, a one-line summary that the card shows under the agent's name. */
   text: string;
   /** The file that was read. It ties `findings` to every document version that has this file. */
   attachmentId?: string;
   findings?: Finding[];
   proposal?: AgentProposal;
   modelStatus?: ModelStatus;
+  /** `text` asks for something, and the requester's next reply in the thread answers it. */
+  isQuestion?: boolean;
 }
 
 /** A rejection fails the run, which the requester can retry. A file that cannot be read is an answer. */

@@ -1,9 +1,19 @@
-import { AGENT_NAMES, type AgentKind, idSchema, type Role } from '@paraph/api-schema';
+import {
+  AGENT_OFF_TEXT,
+  AGENT_RUN_WINDOW_MINUTES,
+  type AgentKind,
+  ApiError,
+  formatAgentStatus,
+  idSchema,
+  MAX_AGENT_RUNS_PER_WINDOW,
+  type Role,
+} from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 
 import type { ServiceContext } from '#infrastructure/context';
 import { defineJob } from '#infrastructure/jobs/job';
+import type { RateLimit } from '#infrastructure/rate-limiter';
 
 import { buildMessageRequest } from './message-request';
 import { publishReply, publishRunChange } from './run-events';
@@ -14,6 +24,7 @@ import { runFinanceAgent } from '../finance/finance-agent';
 import { runHrAgent } from '../hr/hr-agent';
 import { runLegalAgent } from '../legal/legal-agent';
 import { runRecordsAgent } from '../records/records-agent';
+import { redactError } from '../redact-error';
 
 const AGENTS: Record<AgentKind, Agent> = {
   legal: runLegalAgent,
@@ -22,7 +33,14 @@ const AGENTS: Record<AgentKind, Agent> = {
   records: runRecordsAgent,
 };
 
-const AGENT_OFF_ANSWER: AgentAnswer = { text: 'This agent is off in this workspace.' };
+const RUN_LIMIT: RateLimit = {
+  name: 'agent-run',
+  maxAttempts: MAX_AGENT_RUNS_PER_WINDOW,
+  windowMinutes: AGENT_RUN_WINDOW_MINUTES,
+};
+
+const AGENT_OFF_ANSWER: AgentAnswer = { text: AGENT_OFF_TEXT };
+const UNEXPECTED_FAILURE_TEXT = 'Something went wrong on the server. Nothing was changed.';
 
 export const agentRunJob = defineJob({ name: 'execute-agent-run', payloadSchema: z.object({ agentRunId: idSchema }) });
 
@@ -39,11 +57,13 @@ interface ClaimedRun {
 export async function executeAgentRun(context: ServiceContext, { agentRunId }: { agentRunId: string }): Promise<void> {
   const run = await claimRun(context, agentRunId);
   if (!run) return;
-  const answer = await getAnswer(context, run).catch((error: unknown) => {
-    context.logger.error({ err: error, agentRunId }, 'agent run failed');
-    return null;
-  });
-  await finishRun(context, run, answer);
+  try {
+    await finishRun(context, run, 'done', await getAnswer(context, run));
+  } catch (error) {
+    const isRefusal = error instanceof ApiError;
+    if (!isRefusal) context.logger.error({ error: redactError(error), agentRunId }, 'agent run failed');
+    await finishRun(context, run, 'failed', { text: isRefusal ? error.message : UNEXPECTED_FAILURE_TEXT });
+  }
 }
 
 /** A run that is already `running` was interrupted by a crash, and starts again. */
@@ -60,18 +80,24 @@ function claimRun(context: ServiceContext, agentRunId: string): Promise<ClaimedR
 async function getAnswer(services: ServiceContext, run: ClaimedRun): Promise<AgentAnswer> {
   const { agent, workspaceId } = run;
   if (!(await listEnabledAgents(services.database, workspaceId)).includes(agent)) return AGENT_OFF_ANSWER;
+  await services.rateLimiter.consumeAttempt(RUN_LIMIT, run.requesterId);
   const context = createAgentContext(services, { id: run.requesterId, role: run.requesterRole, workspaceId });
   return AGENTS[agent](context, await buildMessageRequest(context, run.triggerMessageId));
 }
 
-/** `answer` is null for a failed run. */
-function finishRun(context: ServiceContext, run: ClaimedRun, answer: AgentAnswer | null): Promise<void> {
-  const { text = '', attachmentId, findings = [], proposal, modelStatus = 'unused' } = answer ?? {};
-  const publicText = answer === AGENT_OFF_ANSWER ? text : `${AGENT_NAMES[run.agent]} agent replied`;
+function finishRun(
+  context: ServiceContext,
+  run: ClaimedRun,
+  status: 'done' | 'failed',
+  answer: AgentAnswer,
+): Promise<void> {
+  const { text, attachmentId, findings = [], proposal, modelStatus = 'unused', isQuestion = false } = answer;
+  const publicText = answer === AGENT_OFF_ANSWER ? text : formatAgentStatus(run.agent, status);
   return context.database.runTransaction(async (transaction) => {
     await transaction.executeStatement(sql`
-      UPDATE agent_runs SET status = ${answer ? 'done' : 'failed'}, text = ${text}, attachment_id = ${attachmentId},
-        findings = ${JSON.stringify(findings)}, proposal = ${proposal}, model_status = ${modelStatus}
+      UPDATE agent_runs SET status = ${status}, text = ${text}, attachment_id = coalesce(${attachmentId}, attachment_id),
+        findings = ${JSON.stringify(findings)}, proposal = ${proposal}, model_status = ${modelStatus},
+        is_question = ${isQuestion}
       WHERE id = ${run.id}`);
     await publishRunChange(context, transaction, run.id);
     if (run.replyMessageId) await publishReply(context, transaction, run.replyMessageId, publicText);

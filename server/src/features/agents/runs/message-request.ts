@@ -1,4 +1,4 @@
-import { AGENT_KINDS, type Attachment, getAttachmentKind, type Message } from '@paraph/api-schema';
+import { type Attachment, getAttachmentKind, isAgentKind, type Message } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { selectAttachmentJson } from '#features/attachments/attachment-queries';
@@ -61,7 +61,7 @@ function getReadableFiles({ attachments }: Message): Attachment[] {
 
 function removeAgentMentions({ text, mentions }: Message): string {
   return mentions
-    .filter(({ targetId }) => AGENT_KINDS.some((agent) => agent === targetId))
+    .filter(({ targetId }) => isAgentKind(targetId))
     .reduceRight((remainingText, { start, end }) => remainingText.slice(0, start) + remainingText.slice(end), text)
     .trim();
 }

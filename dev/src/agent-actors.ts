@@ -1,0 +1,56 @@
+import type { AgentRun, Message } from '@paraph/api-schema';
+
+import type { MemberActor } from './api-actors';
+import { sendMessage, sendReply } from './chat-actors';
+
+const POLL_INTERVAL_MS = 50;
+const TIMEOUT_MS = 60_000;
+
+/** A conversation, or the root message of a thread. */
+type MentionLocation = { id: string } | Message;
+
+/** For a test server, whose jobs do not run by themselves. `text` mentions one agent. */
+export async function runAgent(
+  server: { runJobs(): Promise<void> },
+  author: MemberActor,
+  location: MentionLocation,
+  text: string,
+): Promise<AgentRun> {
+  const trigger = await sendMention(author, location, text);
+  await server.runJobs();
+  const run = await findAgentRun(author, trigger);
+  if (!run) throw new Error(`message ${trigger.id} started no agent run`);
+  return run;
+}
+
+/** `runAgent` for a server that runs its own jobs: the demo seed, screen tests and Playwright. */
+export async function askAgent(author: MemberActor, location: MentionLocation, text: string): Promise<AgentRun> {
+  const trigger = await sendMention(author, location, text);
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const run = await findAgentRun(author, trigger);
+    if (run?.status === 'done' || run?.status === 'failed') return run;
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  throw new Error(`the agent run of message ${trigger.id} exceeded TIMEOUT_MS ${TIMEOUT_MS}`);
+}
+
+/** The run that `trigger` started, if `viewer` may read it. */
+export async function findAgentRun(viewer: MemberActor, trigger: Message): Promise<AgentRun | undefined> {
+  const { conversationId, parentId, id } = trigger;
+  const { messages } = await viewer.api.listMessages({ conversationId, parentId: parentId ?? id });
+  for (const reply of messages.filter(({ authorKind }) => authorKind === 'agent').reverse()) {
+    const { run } = await viewer.api.getAgentReply({ messageId: reply.id });
+    if (run?.triggerMessageId === id) return run;
+  }
+  return undefined;
+}
+
+/** The current state of `run` as `viewer` reads it, or null if they may not. */
+export async function readAgentRun(viewer: MemberActor, run: AgentRun): Promise<AgentRun | null> {
+  return (await viewer.api.getAgentReply({ messageId: run.replyMessageId ?? '' })).run;
+}
+
+function sendMention(author: MemberActor, location: MentionLocation, text: string): Promise<Message> {
+  return 'conversationId' in location ? sendReply(author, location, text) : sendMessage(author, location, text);
+}
