@@ -1,1 +1,3 @@
+export * from './clause-categories';
+
 export const legalEndpoints = {};

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+export const CLAUSE_CATEGORIES = [
+  'governing_law',
+  'renewal_term',
+  'renewal_notice',
+  'termination_for_convenience',
+  'liability_cap',
+  'uncapped_liability',
+  'liquidated_damages',
+  'indemnity',
+  'insurance',
+  'warranty_duration',
+  'non_compete',
+  'exclusivity',
+  'employee_non_solicitation',
+  'anti_assignment',
+  'change_of_control',
+  'ip_assignment',
+  'payment_terms',
+  'minimum_commitment',
+  'most_favored_nation',
+  'audit_rights',
+  'confidentiality',
+  'data_protection',
+] as const;
+export const clauseCategorySchema = z.enum(CLAUSE_CATEGORIES);
+export type ClauseCategory = z.infer<typeof clauseCategorySchema>;
+
+export const CLAUSE_CATEGORY_LABELS: Record<ClauseCategory, string> = {
+  governing_law: 'Governing law',
+  renewal_term: 'Renewal term',
+  renewal_notice: 'Notice to stop renewal',
+  termination_for_convenience: 'Termination for convenience',
+  liability_cap: 'Liability cap',
+  uncapped_liability: 'Unlimited liability',
+  liquidated_damages: 'Penalties and liquidated damages',
+  indemnity: 'Indemnity',
+  insurance: 'Insurance',
+  warranty_duration: 'Warranty period',
+  non_compete: 'Non-compete',
+  exclusivity: 'Exclusivity',
+  employee_non_solicitation: 'Non-solicitation of employees',
+  anti_assignment: 'Restriction on assignment',
+  change_of_control: 'Change of control',
+  ip_assignment: 'Transfer of intellectual property',
+  payment_terms: 'Payment terms',
+  minimum_commitment: 'Minimum commitment',
+  most_favored_nation: 'Most favoured customer',
+  audit_rights: 'Audit rights',
+  confidentiality: 'Confidentiality',
+  data_protection: 'Data protection',
+};
