@@ -1,5 +1,7 @@
 import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
 import type { Socket } from 'node:net';
+import { join } from 'node:path';
 
 import express, { type Router } from 'express';
 import { createProxyMiddleware, type Options, type RequestHandler } from 'http-proxy-middleware';
@@ -7,6 +9,8 @@ import { createProxyMiddleware, type Options, type RequestHandler } from 'http-p
 import { type Listener, startListener } from './network';
 
 export const API_PATH_PREFIX = '/api';
+
+const PDF_FONT_DIRECTORY = join(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'), '../standard_fonts');
 
 /** The exported preview, or the Metro server that bundles it on demand. */
 export type PreviewSource = { directory: string } | { metroUrl: string };
@@ -25,6 +29,7 @@ export function startGateway(apiUrl: string, preview: PreviewSource, port?: numb
     proxies.push(createProxy({ target: preview.metroUrl, pathFilter: (path) => !isApiPath(path) }));
   }
 
+  app.use('/pdf-fonts', express.static(PDF_FONT_DIRECTORY));
   for (const proxy of proxies) {
     app.use(proxy);
     server.on('upgrade', (request, socket: Socket, head) => proxy.upgrade(request, socket, head));

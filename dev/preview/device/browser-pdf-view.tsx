@@ -40,7 +40,13 @@ async function loadDocument(uri: string, signal: AbortSignal): Promise<PDFDocume
   // With the worker module imported, PDF.js parses on the main thread and requests no separate script.
   await import('pdfjs-dist/legacy/build/pdf.worker.mjs');
   signal.throwIfAborted();
-  const loadingTask = getDocument({ url: uri, isEvalSupported: false });
+  // The gateway serves PDF.js's own Times and Helvetica. A system's substitutes can have other glyph widths.
+  const loadingTask = getDocument({
+    url: uri,
+    isEvalSupported: false,
+    standardFontDataUrl: '/pdf-fonts/',
+    useSystemFonts: false,
+  });
   signal.addEventListener('abort', () => void loadingTask.destroy());
   return loadingTask.promise;
 }
