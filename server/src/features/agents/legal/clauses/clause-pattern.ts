@@ -1,0 +1,32 @@
+/** A sentence belongs to a category when the weights of its cues add up to this score. */
+export const MIN_SCORE = 10;
+
+/** Values of `maxGap`, in characters. */
+export const ADJACENT = 20;
+export const NEAR = 60;
+export const FAR = 200;
+
+/**
+ * Phrases are matched as whole words against lower-case text with straight quotes. A phrase has no wildcard between
+ * words; the distance between phrases is `maxGap`, which is checked without backtracking.
+ */
+export interface Cue {
+  /** Negative for evidence against the category. */
+  weight: number;
+  /** All must occur, in this order. */
+  phrases: RegExp[];
+  /** The most characters between one phrase and the next. Defaults to `NEAR`. */
+  maxGap?: number;
+}
+
+export interface ClausePattern {
+  /** A sentence without this phrase is not scored. */
+  topic: RegExp;
+  /** Matched against the headings above the sentence. */
+  headingCues: Cue[];
+  cues: Cue[];
+}
+
+export function anyOf(...phrases: RegExp[]): RegExp {
+  return new RegExp(phrases.map(({ source }) => source).join('|'));
+}

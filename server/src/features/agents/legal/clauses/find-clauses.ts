@@ -1,0 +1,103 @@
+import { CLAUSE_CATEGORIES, type ClauseCategory } from '@paraph/api-schema';
+
+import { type ClausePattern, MIN_SCORE } from './clause-pattern';
+import { CLAUSE_PATTERNS } from './patterns';
+import { containsPhrase, normalizeForMatching, scoreCues } from './score-cues';
+import { MAX_QUOTE_LENGTH } from './segments';
+import { type Clause, type Sentence, splitClauses } from './split-clauses';
+
+export interface ClauseMatch {
+  category: ClauseCategory;
+  /** The score of the best sentence: at least `MIN_SCORE`, and comparable only within a category. */
+  score: number;
+  /** From the first matching sentence of a clause to the last. Verbatim, with its white space collapsed. */
+  quote: string;
+  /** The sentences of `quote` that match the category, best first. */
+  sentences: string[];
+  /** The page on which `quote` starts. Starts at 1. */
+  pageNumber: number;
+  /** Such as "11.2 Liability". */
+  sectionTitle: string | null;
+}
+
+export type ClauseMatches = Record<ClauseCategory, ClauseMatch[]>;
+
+interface NormalizedSentence extends Sentence {
+  /** The position in its clause. */
+  index: number;
+  normalizedText: string;
+}
+
+interface ScoredSentence extends NormalizedSentence {
+  score: number;
+}
+
+/** Returns every match of each category, best first. */
+export function findClauses(pages: string[]): ClauseMatches {
+  const matches = splitClauses(pages).flatMap(classifyClause).sort(compareScores);
+  return Object.fromEntries(
+    CLAUSE_CATEGORIES.map((category) => [category, matches.filter((match) => match.category === category)]),
+  ) as ClauseMatches;
+}
+
+function classifyClause(clause: Clause): ClauseMatch[] {
+  const headingText = normalizeForMatching(clause.headings.join(' / '));
+  const sentences = clause.sentences.map((sentence, index) => ({
+    ...sentence,
+    index,
+    normalizedText: normalizeForMatching(sentence.text),
+  }));
+  return CLAUSE_CATEGORIES.flatMap((category) => {
+    const matchingSentences = findMatchingSentences(sentences, headingText, CLAUSE_PATTERNS[category]);
+    return groupIntoQuotes(clause, matchingSentences).map((group) => createMatch(category, clause, group));
+  });
+}
+
+function findMatchingSentences(
+  sentences: NormalizedSentence[],
+  headingText: string,
+  { topic, headingCues, cues }: ClausePattern,
+): ScoredSentence[] {
+  return sentences
+    .filter(({ normalizedText }) => containsPhrase(normalizedText, topic))
+    .map((sentence) => ({
+      ...sentence,
+      score: scoreCues(headingText, headingCues) + scoreCues(sentence.normalizedText, cues),
+    }))
+    .filter(({ score }) => score >= MIN_SCORE);
+}
+
+type SentenceGroup = [ScoredSentence, ...ScoredSentence[]];
+
+function groupIntoQuotes(clause: Clause, sentences: ScoredSentence[]): SentenceGroup[] {
+  const groups: SentenceGroup[] = [];
+  for (const sentence of sentences) {
+    const group = groups.at(-1);
+    if (group && getQuote(clause, [...group, sentence]).length <= MAX_QUOTE_LENGTH) group.push(sentence);
+    else groups.push([sentence]);
+  }
+  return groups;
+}
+
+function getQuote(clause: Clause, group: SentenceGroup): string {
+  const lastIndex = Math.max(...group.map(({ index }) => index));
+  return clause.sentences
+    .slice(group[0].index, lastIndex + 1)
+    .map(({ text }) => text)
+    .join(' ');
+}
+
+function createMatch(category: ClauseCategory, clause: Clause, group: SentenceGroup): ClauseMatch {
+  return {
+    category,
+    score: Math.max(...group.map(({ score }) => score)),
+    quote: getQuote(clause, group),
+    sentences: group.toSorted(compareScores).map(({ text }) => text),
+    pageNumber: group[0].pageNumber,
+    sectionTitle: clause.title,
+  };
+}
+
+function compareScores(first: { score: number }, second: { score: number }): number {
+  return second.score - first.score;
+}

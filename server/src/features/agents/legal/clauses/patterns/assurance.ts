@@ -1,0 +1,80 @@
+import { AMOUNT, DEFINITION_CUE, DURATION, OBLIGATION, PERMISSION } from './common';
+import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
+
+const COVER = /insurances?|coverages?|liability (?:cover|polic(?:y|ies))/;
+const MAINTAIN =
+  /maintain(?:s|ed)?|carr(?:y|ies|ied)|obtain(?:s|ed)?|procure[sd]?|purchase|keeps?|holds?|takes? out|secure|provide|have|effect/;
+
+export const INSURANCE: ClausePattern = {
+  topic: anyOf(COVER, /insured?s?/),
+  headingCues: [{ weight: 5, phrases: [/insurances?/] }],
+  cues: [
+    { weight: 5, phrases: [MAINTAIN, COVER], maxGap: FAR },
+    { weight: 3, phrases: [OBLIGATION, MAINTAIN, COVER] },
+    {
+      weight: 5,
+      phrases: [
+        /(?:liability|indemnity|compensation|casualty|property|risks?|cyber|adequate|appropriate|sufficient)"? (?:insurance|cover(?:age)?)/,
+      ],
+    },
+    { weight: 10, phrases: [/(?:additional|named) insureds?|loss payee/] },
+    { weight: 6, phrases: [/certificates? of insurance|insurance certificates?|per (?:occurrence|claim)/] },
+    { weight: 6, phrases: [OBLIGATION, /insured|insure (?!that)[a-z]+/] },
+    { weight: 3, phrases: [COVER, AMOUNT], maxGap: FAR },
+    { weight: -5, phrases: [/(?:social|health|unemployment|life|deposit) insurance|freight|taxes/] },
+    DEFINITION_CUE,
+  ],
+};
+
+const WARRANT = /warrant(?:s|y|ies|ed)?|guarantee[sd]?/;
+const DEFECT = /defects?|defective|errors?|faults?|workmanship|(?:non-?)?conform[a-z]*|specifications?|malfunctions?/;
+const WARRANTY_PERIOD = /(?:warranty|guarantee|defects liability) (?:period|term)/;
+
+export const WARRANTY_DURATION: ClausePattern = {
+  topic: anyOf(DURATION, WARRANTY_PERIOD, /shelf[- ]life/),
+  headingCues: [{ weight: 3, phrases: [anyOf(WARRANT, DEFECT)] }],
+  cues: [
+    { weight: 5, phrases: [WARRANTY_PERIOD] },
+    { weight: 6, phrases: [WARRANT, /for|period|within|during|until|lasts|expires/, DURATION], maxGap: FAR },
+    { weight: 5, phrases: [DURATION, WARRANT], maxGap: FAR },
+    { weight: 5, phrases: [DURATION, /warranty|guarantee/], maxGap: ADJACENT },
+    { weight: 3, phrases: [DEFECT] },
+    {
+      weight: 4,
+      phrases: [
+        DURATION,
+        /from|after|following|of/,
+        /deliver(?:y|ed)|acceptance|shipment|installation|purchase|completion|manufacture|commissioning/,
+      ],
+    },
+    { weight: -5, phrases: [/terminate|invoices?|insurance/] },
+  ],
+};
+
+const INSPECT = /audit(?:s|ed|ing)?|inspect(?:s|ed|ing|ions?)?|examin(?:e|ed|ation|ing)/;
+const RECORDS = /books|records?|accounts|ledgers/;
+const PREMISES =
+  /facilit(?:y|ies)|premises|plants?|factor(?:y|ies)|(?:manufacturing|production) sites?|operations|warehouses?|offices?/;
+const AUDIT_SUBJECT = anyOf(RECORDS, PREMISES, /compliance/);
+const ALLOW = anyOf(PERMISSION, /permits?|allows?|grants?|affords?|gives?|provide/);
+
+export const AUDIT_RIGHTS: ClausePattern = {
+  topic: anyOf(INSPECT, /access|visit|review/),
+  headingCues: [{ weight: 3, phrases: [anyOf(INSPECT, RECORDS)] }],
+  cues: [
+    { weight: 5, phrases: [ALLOW, INSPECT], maxGap: FAR },
+    { weight: 5, phrases: [anyOf(INSPECT, /visit|review/), AUDIT_SUBJECT] },
+    { weight: 5, phrases: [ALLOW, /audits?/] },
+    { weight: 10, phrases: [AUDIT_SUBJECT, /available|open|subject to|accessible/, INSPECT], maxGap: FAR },
+    { weight: 7, phrases: [anyOf(ALLOW, /have/), /access/, RECORDS] },
+    {
+      weight: 3,
+      phrases: [
+        /(?:business|working|office) hours|reasonable times?|reasonable (?:prior |advance )?(?:written )?notice/,
+      ],
+    },
+    { weight: 1, phrases: [/audit/] },
+    { weight: -4, phrases: [/audited (?:[a-z]+ )?(?:financial|accounts)/] },
+    DEFINITION_CUE,
+  ],
+};

@@ -1,0 +1,89 @@
+import { AMOUNT, DEFINITION_CUE, DURATION, OBLIGATION, THIRD_PARTY } from './common';
+import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
+
+const PAY = /pays?|paid|payable|payments?|due|settled?|remit(?:ted)?/;
+const INVOICE = /invoice[sd]?|bill(?:s|ing|ed)?/;
+const DEADLINE = anyOf(DURATION, /(?:up)?on (?:receipt|delivery)|in advance|immediately/);
+
+export const PAYMENT_TERMS: ClausePattern = {
+  topic: anyOf(PAY, INVOICE, /net/),
+  headingCues: [
+    { weight: 4, phrases: [/payments?|invoic[a-z]+|fees?|prices?|billing|charges|compensation|remuneration/] },
+  ],
+  cues: [
+    { weight: 6, phrases: [PAY, DEADLINE], maxGap: FAR },
+    {
+      weight: 4,
+      phrases: [
+        /pays?|payable|payment (?:is due|(?:shall|must|will) be made)/,
+        /within|(?:no|not) later than/,
+        DURATION,
+      ],
+    },
+    { weight: 6, phrases: [DURATION, /of|after|from|following/, INVOICE] },
+    { weight: 10, phrases: [/net (?:[a-z-]+ \()?\d{1,3}|days net/] },
+    { weight: 5, phrases: [/payment (?:terms?|period)|terms of payment|^payment:/] },
+    { weight: 4, phrases: [INVOICE] },
+    // Periods that run from an invoice without being the time to pay it.
+    { weight: -7, phrases: [/terminate|suspend|disputes?|refunds?|audit|fails? to|liability|penalty|liquidated/] },
+    { weight: -3, phrases: [/interest|overdue|past due/] },
+  ],
+};
+
+const BUY = /purchases?|buys?|orders?|takes?|spends?/;
+const AT_LEAST = /at least|(?:no|not) (?:less|fewer) than|a minimum/;
+const VOLUME =
+  /purchases?|orders?|quantit(?:y|ies)|volumes?|commitments?|sales|royalt(?:y|ies)|spend|revenues?|guarantees?|units|batch(?:es)?|impressions|payments?|fees?/;
+const PER_PERIOD =
+  /(?:per|each|every|any|a) (?:calendar |contract )?(?:year|quarter|month)|annual(?:ly)?|yearly|quarterly|monthly/;
+
+export const MINIMUM_COMMITMENT: ClausePattern = {
+  topic: anyOf(AT_LEAST, /minimums?|take[- ]or[- ]pay|quotas?|commits?|guarantee[sd]?/),
+  headingCues: [{ weight: 4, phrases: [/minimums?|commitments?|quotas?|volumes?/] }],
+  cues: [
+    { weight: 8, phrases: [/minimum/, VOLUME], maxGap: ADJACENT * 2 },
+    { weight: 8, phrases: [anyOf(BUY, /sell|deliver|achieve|generate/), AT_LEAST] },
+    { weight: 10, phrases: [/take[- ]or[- ]pay|commits to (?:purchas|buy|order)(?:e|ing)?/] },
+    { weight: 5, phrases: [/quotas?|shortfall|guaranteed minimum/] },
+    { weight: 2, phrases: [OBLIGATION] },
+    { weight: 2, phrases: [PER_PERIOD] },
+    { weight: 2, phrases: [anyOf(AMOUNT, /units|tonnes|pieces|\d,000/)] },
+    // "at least 30 days" is a notice period.
+    { weight: -7, phrases: [AT_LEAST, /days?|hours|weeks|months/], maxGap: ADJACENT + 10 },
+    {
+      weight: -12,
+      phrases: [/no|not (?:be )?(?:obliged|obligated|required|commit(?:ted)?)/, /minimum/],
+      maxGap: ADJACENT * 2,
+    },
+    { weight: -10, phrases: [/insurance|coverage|shelf[- ]life/] },
+    DEFINITION_CUE,
+  ],
+};
+
+const BETTER = /(?:more|less|as|most) (?:favou?rable|advantageous)|lower|lowest|better|best|no (?:higher|greater)/;
+const TERMS = /prices?|pricing|terms|rates?|discounts?|fees?/;
+const OTHER_CUSTOMER = anyOf(
+  THIRD_PARTY,
+  /(?:other|any) (?:[a-z]+ ){0,2}(?:customer|client|purchaser|buyer|licensee|distributor)s?/,
+);
+const MOST_FAVORED = /most[- ]favou?red/;
+
+export const MOST_FAVORED_NATION: ClausePattern = {
+  topic: anyOf(BETTER, MOST_FAVORED),
+  headingCues: [{ weight: 7, phrases: [anyOf(MOST_FAVORED, /best pric[a-z]+|price (?:protection|parity)/)] }],
+  cues: [
+    { weight: 10, phrases: [MOST_FAVORED] },
+    { weight: 4, phrases: [BETTER, TERMS], maxGap: ADJACENT },
+    { weight: 4, phrases: [TERMS, BETTER] },
+    {
+      weight: 6,
+      phrases: [
+        BETTER,
+        /offer(?:s|ed)?|charge[sd]|grant(?:s|ed)|give[sn]|provide[sd]|paid|available|than/,
+        OTHER_CUSTOMER,
+      ],
+    },
+    { weight: 6, phrases: [/offers?|grants?|sells?|gives?|provides?|enters?/, OTHER_CUSTOMER, BETTER], maxGap: FAR },
+    { weight: -6, phrases: [/first (?:refusal|offer)|best (?:efforts|endeavou?rs)/] },
+  ],
+};

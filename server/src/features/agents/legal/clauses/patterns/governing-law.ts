@@ -1,0 +1,30 @@
+import { AGREEMENT } from './common';
+import { ADJACENT, type ClausePattern, FAR } from '../clause-pattern';
+
+const LAW = /laws?/;
+const GOVERNED = /governed|construed|interpreted|enforced|determined|decided|adjudicated/;
+/** "the laws of Sweden" or "German law", as opposed to "applicable law". */
+const NAMED_LAW =
+  /laws?(?: and [a-z]+| \([a-z ]{1,60}\))? (?:of|in force in|applicable in)|(?:[a-z]+(?:ish|ian|ese)|german|french|dutch|swiss|czech|greek|israeli|prc|york|delaware|california|texas|florida|singapore|kong|state) (?:substantive )?laws?/;
+
+export const GOVERNING_LAW: ClausePattern = {
+  topic: LAW,
+  headingCues: [{ weight: 5, phrases: [/(?:governing|applicable|choice of|controlling) laws?|law and|jurisdiction/] }],
+  cues: [
+    { weight: 7, phrases: [GOVERNED, LAW], maxGap: FAR },
+    { weight: 3, phrases: [/governed/, LAW] },
+    { weight: 7, phrases: [NAMED_LAW, /governs?|appl(?:y|ies)|controls?/], maxGap: FAR },
+    { weight: 6, phrases: [AGREEMENT, /subject to|made under/, NAMED_LAW] },
+    { weight: 8, phrases: [/governing law|applicable law:|proper law/] },
+    { weight: 3, phrases: [NAMED_LAW] },
+    { weight: 2, phrases: [AGREEMENT] },
+    { weight: 3, phrases: [/(?:conflicts?|choice)[- ]of[- ]laws?/] },
+    // Where a party is incorporated.
+    {
+      weight: -8,
+      phrases: [/organi[sz]ed|incorporated|existing|standing|formed|registered/, /under/, LAW],
+      maxGap: ADJACENT,
+    },
+    { weight: -4, phrases: [/comply|compliance|invalid|unenforceable|illegal/] },
+  ],
+};

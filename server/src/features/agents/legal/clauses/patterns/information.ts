@@ -1,0 +1,58 @@
+import { DEFINITION_CUE, DURATION, OBLIGATION, PROHIBITION } from './common';
+import { anyOf, type ClausePattern, FAR } from '../clause-pattern';
+
+const SECRET_INFORMATION =
+  /(?:confidential|proprietary|non-public) (?:[a-z]+ )?(?:information|materials?|data)|(?:trade|business) secrets/;
+const DISCLOSE = /disclosed?|divulged?|reveal(?:ed)?|shared?/;
+const SECRECY_DUTY = /confidentiality|secrecy|non-?disclosure/;
+const CONTINUE = /survives?|continues?|remains?|lasts?|appl(?:y|ies)|expires?|ends?/;
+
+export const CONFIDENTIALITY: ClausePattern = {
+  topic: anyOf(SECRET_INFORMATION, SECRECY_DUTY, DISCLOSE, /confiden(?:ce|tial|tially)|secret|obligations?|duty/),
+  headingCues: [{ weight: 4, phrases: [anyOf(SECRECY_DUTY, SECRET_INFORMATION)] }],
+  cues: [
+    {
+      weight: 10,
+      phrases: [
+        /keeps?|kept|holds?|held|treat(?:s|ed)?|maintain(?:s|ed)?|remains?/,
+        /confiden(?:ce|tially)|confidential(?! information)|the confidentiality|secret/,
+      ],
+      maxGap: FAR,
+    },
+    { weight: 4, phrases: [PROHIBITION, DISCLOSE, SECRET_INFORMATION], maxGap: FAR },
+    { weight: 4, phrases: [SECRET_INFORMATION, PROHIBITION, DISCLOSE], maxGap: FAR },
+    { weight: 6, phrases: [PROHIBITION, DISCLOSE], maxGap: FAR },
+    { weight: 10, phrases: [OBLIGATION, /protect|safeguard|use/, SECRET_INFORMATION] },
+    // How long the duty lasts.
+    {
+      weight: 6,
+      phrases: [anyOf(SECRECY_DUTY, /obligations?|duty/), CONTINUE, anyOf(DURATION, /indefinitely/)],
+      maxGap: FAR,
+    },
+    { weight: 4, phrases: [SECRECY_DUTY] },
+    DEFINITION_CUE,
+  ],
+};
+
+const PERSONAL_DATA =
+  /personal (?:data|information)|personally identifiable|protected health information|data subjects?/;
+const PRIVACY_LAW =
+  /gdpr|2016\/679|ccpa|hipaa|(?:data protection|privacy) (?:laws?|legislation|regulations?|act|rules|directive)/;
+const PROCESSING_AGREEMENT = /data processing (?:agreement|addendum)|standard contractual clauses|sub-?processors?/;
+
+export const DATA_PROTECTION: ClausePattern = {
+  topic: anyOf(PERSONAL_DATA, PRIVACY_LAW, PROCESSING_AGREEMENT, /data/),
+  headingCues: [{ weight: 5, phrases: [anyOf(PERSONAL_DATA, /data (?:protection|security|processing)|privacy|gdpr/)] }],
+  cues: [
+    { weight: 10, phrases: [anyOf(PRIVACY_LAW, PROCESSING_AGREEMENT)] },
+    { weight: 6, phrases: [anyOf(PERSONAL_DATA, /data breach/)] },
+    {
+      weight: 4,
+      phrases: [
+        /process(?:es|ed|ing)?|protects?|transfer(?:s|red)?|deleted?|stored?|comply|notif(?:y|ies)|security|shared?/,
+      ],
+    },
+    { weight: 5, phrases: [/technical and organi[sz]ational/] },
+    DEFINITION_CUE,
+  ],
+};

@@ -1,0 +1,85 @@
+import { DEFINITION_CUE, PROHIBITION, RECITAL_CUE, THIRD_PARTY } from './common';
+import { ADJACENT, anyOf, type ClausePattern, type Cue, FAR } from '../clause-pattern';
+
+const COMPETE = /compet(?:e|es|ing|itive|itors?|ition)/;
+const NON_COMPETITION = /non-? ?compet[a-z]+|not to compete|restrictive covenants?|restraint of trade/;
+const TRADE = anyOf(
+  /engage[d]?|carry on|own|operate|participate|invest|work|represent|enter into|establish/,
+  /sell|market|distribute|manufacture|develop|promote|provide|supply|offer|produce|commerciali[sz]e|advertise|display|license/,
+);
+const RESTRICTED_PERIOD =
+  /during the (?:[a-z]+ )?(?:term|period)|for (?:a period|the (?:term|duration))|(?:so|as) long as|thereafter/;
+/** "Nothing prevents either party from…" */
+const FREEDOM_CUE: Cue = {
+  weight: -8,
+  phrases: [/nothing|not be (?:construed|deemed)/, /(?:prevent|prohibit|restrict|preclude|limit)(?:s|ing)?/],
+  maxGap: FAR,
+};
+
+export const NON_COMPETE: ClausePattern = {
+  topic: anyOf(COMPETE, PROHIBITION),
+  headingCues: [
+    { weight: 6, phrases: [anyOf(NON_COMPETITION, COMPETE)] },
+    { weight: 2, phrases: [/exclusiv(?:e|ity)/] },
+  ],
+  cues: [
+    { weight: 10, phrases: [PROHIBITION, /compete/] },
+    { weight: 7, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: FAR },
+    {
+      weight: 5,
+      phrases: [PROHIBITION, TRADE, /similar (?:to|business|products?|services?|goods)|outside (?:of )?the territory/],
+      maxGap: FAR,
+    },
+    { weight: 3, phrases: [PROHIBITION, TRADE], maxGap: FAR },
+    { weight: 2, phrases: [/directly or indirectly/] },
+    { weight: 2, phrases: [RESTRICTED_PERIOD] },
+    { weight: -5, phrases: [/assign|confidential information|reverse engineer|unfair competition|competition laws?/] },
+    FREEDOM_CUE,
+    DEFINITION_CUE,
+  ],
+};
+
+const EXCLUSIVE = /(?<!non-|non |not |not an |no )exclusive/;
+const EXCLUSIVELY = /(?<!non-|not )exclusively/;
+const TRADING_ROLE =
+  /(?:distribut|suppli|provid|resell|manufactur|vend|deal|sponso|partn|retail)[eo]?r(?:s|ship)?|agent|representative|source|licensee/;
+const BUY = /purchases?|buys?|orders?|obtains?|procures?|sources?/;
+const SELL = /sells?|suppl(?:y|ies)|distributes?|manufactures?|markets?/;
+
+export const EXCLUSIVITY: ClausePattern = {
+  topic: anyOf(/exclusiv[a-z]+|sole(?:ly)?|only|requirements/, PROHIBITION),
+  headingCues: [{ weight: 5, phrases: [/(?<!non-|no )exclusiv(?:e|ity)(?! remed| juris)/] }],
+  cues: [
+    { weight: 10, phrases: [anyOf(EXCLUSIVE, /sole/), TRADING_ROLE], maxGap: ADJACENT * 2 },
+    { weight: 7, phrases: [EXCLUSIVE, /rights?|licen[sc]e|basis/] },
+    { weight: 4, phrases: [/grants?|granted|appoints?|appointed|gives?/, EXCLUSIVE], maxGap: FAR },
+    { weight: 3, phrases: [EXCLUSIVE, /rights?/, anyOf(BUY, SELL, /promote/)] },
+    { weight: 10, phrases: [anyOf(BUY, SELL, /work|deal/), EXCLUSIVELY] },
+    { weight: 10, phrases: [EXCLUSIVELY, anyOf(BUY, SELL, /use|promote/)], maxGap: ADJACENT },
+    { weight: 10, phrases: [BUY, /(?:only|solely) from/] },
+    { weight: 10, phrases: [BUY, /all|100%|entire/, /requirements|needs/, /from/] },
+    { weight: 7, phrases: [PROHIBITION, anyOf(BUY, SELL, /appoint|grant|enter into|engage/), THIRD_PARTY] },
+    { weight: 3, phrases: [PROHIBITION, anyOf(BUY, /appoint/), /any other|another/] },
+    { weight: 5, phrases: [/(?<!non-|no )exclusivity/] },
+    { weight: 2, phrases: [RESTRICTED_PERIOD] },
+    { weight: -8, phrases: [/exclusive (?:remed(?:y|ies)|jurisdiction|venue|property|owner(?:ship)?|of)/] },
+    { weight: -5, phrases: [/confidential information|defen[cs]e|defend/] },
+    FREEDOM_CUE,
+    DEFINITION_CUE,
+    RECITAL_CUE,
+  ],
+};
+
+const RECRUIT = /solicit(?:s|ing)?|recruit(?:s|ing)?|entice|induce|poach|hir(?:e|ing)|employ|offer employment/;
+const STAFF = /employees?|personnel|staff|employed|employment/;
+
+export const EMPLOYEE_NON_SOLICITATION: ClausePattern = {
+  topic: RECRUIT,
+  headingCues: [{ weight: 4, phrases: [/(?:non)?solicit[a-z]*|hir(?:e|ing)|poach[a-z]*/] }],
+  cues: [
+    { weight: 7, phrases: [PROHIBITION, RECRUIT, STAFF], maxGap: FAR },
+    { weight: 3, phrases: [RECRUIT, STAFF] },
+    { weight: 3, phrases: [/directly or indirectly|to leave|general (?:advertis|solicit)[a-z]+|entice/] },
+    { weight: -8, phrases: [/debarred|child|forced labou?r|discriminate/] },
+  ],
+};

@@ -1,0 +1,88 @@
+import { AGREEMENT, DURATION, EITHER_PARTY, NOTICE, PERMISSION } from './common';
+import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
+
+const RENEW = /(?:auto-)?renew(?:s|ed|able|ing)?|extend(?:s|ed|able)?|prolong(?:s|ed)?|rolls? over/;
+const RENEWAL = /renewals?|extensions?/;
+const CONTINUE = /continues?|remains? in (?:full )?(?:force|effect)/;
+const AUTOMATICALLY = /automatic(?:ally)?|tacit(?:ly)?/;
+const FURTHER = /successive|additional|further|consecutive|subsequent|another|like/;
+const PERIOD = /terms?|periods?|years?|months?/;
+const PERIODICALLY = /(?:year|month)[- ](?:to|by)[- ](?:year|month)|(?:annual|yearly) basis|evergreen/;
+const CONTRACT_TERM = anyOf(AGREEMENT, /term|^(?:thereafter,? )?it/);
+const TERMINATE = /terminat(?:e|es|ed|able)|cancel(?:s|l?ed)?|end (?:this|the|it)/;
+const NON_RENEWAL = /non-?renewal|not (?:to |be |wish to |intend to |desire to )?(?:renew|extend)(?:ed)?/;
+const TERM_HEADING = /term|duration|renewals?|extension|period/;
+/** Periods that are extended without the contract being renewed. */
+const OTHER_EXTENSION = /force majeure|cure|insurance|polic(?:y|ies)|warrant(?:y|ies)|delay(?:s|ed)?|credit/;
+
+export const RENEWAL_TERM: ClausePattern = {
+  topic: anyOf(RENEW, RENEWAL, CONTINUE),
+  headingCues: [{ weight: 3, phrases: [TERM_HEADING] }],
+  cues: [
+    { weight: 7, phrases: [AUTOMATICALLY, anyOf(RENEW, RENEWAL, CONTINUE)] },
+    { weight: 7, phrases: [anyOf(RENEW, CONTINUE), AUTOMATICALLY], maxGap: ADJACENT },
+    { weight: 5, phrases: [anyOf(RENEW, CONTINUE), FURTHER, PERIOD] },
+    { weight: 8, phrases: [anyOf(RENEW, CONTINUE), PERIODICALLY] },
+    { weight: 4, phrases: [RENEW, /for|by/, DURATION] },
+    { weight: 4, phrases: [RENEW, /annually|yearly|monthly|(?:each|every) year|indefinite(?:ly)?/] },
+    { weight: 3, phrases: [CONTRACT_TERM, anyOf(RENEW, CONTINUE)], maxGap: FAR },
+    { weight: 7, phrases: [PERMISSION, RENEW, CONTRACT_TERM], maxGap: ADJACENT },
+    { weight: 4, phrases: [CONTRACT_TERM, /(?:may|can) be (?:renewed|extended)|renewable/] },
+    { weight: -6, phrases: [OTHER_EXTENSION] },
+  ],
+};
+
+export const RENEWAL_NOTICE: ClausePattern = {
+  topic: DURATION,
+  headingCues: [{ weight: 2, phrases: [TERM_HEADING] }],
+  cues: [
+    { weight: 7, phrases: [NON_RENEWAL] },
+    {
+      weight: 7,
+      phrases: [
+        anyOf(RENEW, PERIODICALLY, /successive/),
+        /unless|until|provided|except/,
+        anyOf(NOTICE, TERMINATE, /objects?/),
+      ],
+      maxGap: FAR,
+    },
+    { weight: 7, phrases: [/unless|if neither|if no/, anyOf(NOTICE, TERMINATE), RENEW], maxGap: FAR },
+    { weight: 4, phrases: [DURATION, /prior|before|in advance/, /end|expir[a-z]+|renewal|anniversary/] },
+    { weight: 2, phrases: [NOTICE] },
+    { weight: 2, phrases: [/then[- ]current|renewal (?:term|period|date)/] },
+    { weight: -6, phrases: [OTHER_EXTENSION] },
+  ],
+};
+
+const WITHOUT_CAUSE = anyOf(
+  /without (?:any |good |just )?(?:cause|reason)|convenience|at will|for (?:any|no) (?:or no )?reason/,
+  /without (?:giving|stating|assigning|providing) (?:an?y? )?reasons?/,
+);
+const CAUSE = anyOf(
+  /breach(?:es|ed|ing)?|defaults?|fail(?:s|ed|ure)?|violat[a-z]+|for (?:good )?cause|cured?/,
+  /insolven(?:t|cy)|bankrupt(?:cy)?|force majeure|change (?:of|in) control/,
+);
+const CONDITION =
+  /if|in (?:the|such|which|that) (?:event|case)|in case|should|occurrence|following(?: [a-z]+)?:|as follows|where|because/;
+
+export const TERMINATION_FOR_CONVENIENCE: ClausePattern = {
+  topic: TERMINATE,
+  headingCues: [
+    { weight: 1, phrases: [/term|termination|cancellation|duration/] },
+    { weight: 6, phrases: [anyOf(WITHOUT_CAUSE, /voluntary|ordinary termination/)] },
+  ],
+  cues: [
+    { weight: 4, phrases: [PERMISSION, TERMINATE], maxGap: FAR },
+    { weight: 7, phrases: [PERMISSION, TERMINATE, WITHOUT_CAUSE], maxGap: FAR },
+    { weight: 6, phrases: [WITHOUT_CAUSE, TERMINATE, AGREEMENT] },
+    { weight: 2, phrases: [TERMINATE, anyOf(AGREEMENT, /it|agreement|contract/)], maxGap: ADJACENT },
+    { weight: 2, phrases: [AGREEMENT, /be (?:terminated|cancell?ed)|terminable/] },
+    { weight: 4, phrases: [DURATION, NOTICE] },
+    { weight: 4, phrases: [/notice(?: period)? of|(?:by|upon|with|giving) (?:prior )?(?:written )?notice/, DURATION] },
+    { weight: 3, phrases: [/at any time/] },
+    { weight: 1, phrases: [EITHER_PARTY] },
+    { weight: -7, phrases: [CAUSE] },
+    { weight: -6, phrases: [CONDITION] },
+    { weight: -4, phrases: [RENEW] },
+  ],
+};
