@@ -11,6 +11,7 @@ import sql from 'sql-template-tag';
 import type { MemberContext } from '#infrastructure/context';
 import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 
+import { getEditMentionTargets } from './agent-mentions';
 import { assertHasContent } from './message-draft';
 import { retractMessageNotifications } from './message-notifications';
 import { assertNotDeleted } from './message-queries';
@@ -29,9 +30,10 @@ export function editMessage(context: MemberContext, { messageId, text }: Input<'
     assertHasContent(text, message.attachments);
     if (text === message.text) return message;
 
+    const mentions = findMentions(text, getEditMentionTargets(message, viewers));
     const assignments = sql`
       text = ${text}, search_vector = ${buildSearchVector(text)},
-      mentions = ${JSON.stringify(findMentions(text, viewers))}, edited_at = ${context.clock.getCurrentTime()}`;
+      mentions = ${JSON.stringify(mentions)}, edited_at = ${context.clock.getCurrentTime()}`;
     return updateMessage(context, transaction, conversation, messageId, assignments);
   });
 }

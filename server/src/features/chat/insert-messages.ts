@@ -6,6 +6,7 @@ import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 
+import { enqueueAgentMentions } from './agent-mentions';
 import { lockConversations } from './conversation-lock';
 import type { MessageDraft } from './message-draft';
 import { buildNotificationDrafts } from './message-notifications';
@@ -53,6 +54,7 @@ export async function insertMessages(
     if (reply.root) await addReplyToThread(context, transaction, reply, reply.root);
   }
   await createNotifications(context, transaction, preparedMessages.flatMap(buildNotificationDrafts));
+  await enqueueAgentMentions(transaction, preparedMessages);
   return preparedMessages.map(({ message }) => message);
 }
 

@@ -1,4 +1,4 @@
-import { getMessagePath, type Message, type ReadEvent } from '@paraph/api-schema';
+import { getMessagePath, isAgentKind, type Message, type ReadEvent } from '@paraph/api-schema';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { NotificationDraft } from '#features/notifications/create-notifications';
@@ -23,7 +23,7 @@ export function buildNotificationDrafts({ message, conversation, viewers }: Prep
   if (message.authorKind !== 'member' || (!isDirect && message.mentions.length === 0)) return [];
 
   const directRecipientIds = isDirect ? getRecipientIds(viewers.filter(({ isMuted }) => !isMuted)) : [];
-  const mentionedIds = message.mentions.map(({ targetId }) => targetId);
+  const mentionedIds = message.mentions.map(({ targetId }) => targetId).filter((id) => !isAgentKind(id));
   const fields = {
     actorId: message.authorId,
     recordId: getRecordId(message),

@@ -4,6 +4,7 @@ import { ApiError, findMentions, type Message } from '@paraph/api-schema';
 
 import type { Transaction } from '#infrastructure/database/database';
 
+import { getMentionTargets } from './agent-mentions';
 import type { LockedConversation } from './conversation-lock';
 import {
   assertHasContent,
@@ -46,7 +47,7 @@ export async function prepareMessage(
     authorKind: draft.author.kind,
     idempotencyKey: draft.idempotencyKey ?? null,
     text: draft.text,
-    mentions: findMentions(draft.text, viewers),
+    mentions: findMentions(draft.text, getMentionTargets(draft.author.id, viewers)),
     attachmentIds: attachments.map(({ id }) => id),
     attachments,
     voiceDurationSec: draft.voiceDurationSec ?? null,
