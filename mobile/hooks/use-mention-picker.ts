@@ -1,4 +1,4 @@
-import type { Member } from '@paraph/api-schema';
+import { AGENT_MENTION_TARGETS, type AgentKind, type Member } from '@paraph/api-schema';
 import { useState } from 'react';
 import type { TextInputSelectionChangeEvent } from 'react-native';
 
@@ -7,17 +7,20 @@ import { findMentionQuery, insertMention, suggestMentions } from '@/lib/chat/men
 import { useMemberDirectory } from './use-members';
 import { useCurrentMember } from './use-workspace';
 
+type MentionSuggestion = Member | (typeof AGENT_MENTION_TARGETS)[number];
+
 export interface MentionPickerState {
-  suggestions: Member[];
-  selectSuggestion: (member: Member) => void;
+  suggestions: MentionSuggestion[];
+  selectSuggestion: (suggestion: MentionSuggestion) => void;
   handleSelectionChange: (event: TextInputSelectionChangeEvent) => void;
 }
 
-/** Suggests those of `memberIds` whose name is being typed after an "@" at the cursor. */
+/** Suggests those of `agents` and `memberIds` whose name is being typed after an "@" at the cursor. */
 export function useMentionPicker(
   memberIds: string[],
   text: string,
   setText: (text: string) => void,
+  agents: AgentKind[] = [],
 ): MentionPickerState {
   const directory = useMemberDirectory();
   const currentMember = useCurrentMember();
@@ -25,12 +28,13 @@ export function useMentionPicker(
   const [cursorIndex, setCursorIndex] = useState<number | null>(null);
   const otherMemberIds = new Set(memberIds.filter((memberId) => memberId !== currentMember.id));
   const members = [...directory.values()].filter(({ id }) => otherMemberIds.has(id));
+  const agentTargets = AGENT_MENTION_TARGETS.filter(({ id }) => agents.includes(id));
   const query = findMentionQuery(text, cursorIndex ?? text.length);
 
   return {
-    suggestions: query ? suggestMentions(query, members) : [],
-    selectSuggestion(member) {
-      if (query) setText(insertMention(text, query, member));
+    suggestions: query ? suggestMentions(query, [...agentTargets, ...members]) : [],
+    selectSuggestion(suggestion) {
+      if (query) setText(insertMention(text, query, suggestion));
       setCursorIndex(null);
     },
     handleSelectionChange: ({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end),

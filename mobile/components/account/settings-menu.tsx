@@ -38,6 +38,8 @@ export function SettingsMenu(): ReactNode {
             title="Approval templates"
             onPress={() => router.push('/settings/approval-templates')}
           />
+          <Row icon="policy" title="Policies" onPress={() => router.push('/settings/policies')} />
+          <Row icon="smart-toy" title="Agents" onPress={() => router.push('/settings/agents')} />
           <Row icon="vpn-key" title="Company sign-on" onPress={() => router.push('/settings/sign-on')} />
         </RowGroup>
       )}

@@ -1,4 +1,4 @@
-import type { Message } from '@paraph/api-schema';
+import { getMentionedAgents, type Message } from '@paraph/api-schema';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
@@ -10,6 +10,7 @@ import { formatCount, joinDetails } from '@/lib/format/text';
 export function ThreadLink({ message, unsentCount }: { message: Message; unsentCount: number }): ReactNode {
   const { openThread } = useMessageActions(message);
   const { replyCount } = message;
+  const hasAgentAnswer = replyCount > 0 && getMentionedAgents(message.mentions).length > 0;
   return (
     <Pressable
       role="button"
@@ -20,6 +21,7 @@ export function ThreadLink({ message, unsentCount }: { message: Message; unsentC
       <Icon name="subdirectory-arrow-right" size={16} color="primary" />
       <Text variant="secondary" weight="semibold" color="primary" className="shrink pt-0.5">
         {joinDetails(
+          hasAgentAnswer && 'See the agent’s answer',
           replyCount > 0 && formatCount(replyCount, 'reply', 'replies'),
           unsentCount > 0 && `${unsentCount} unsent`,
         )}

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { AgentMessage } from '@/components/agents/agent-message';
 import type { TimelineRow } from '@/lib/chat/timeline-rows';
 
 import { MessageBubble } from './message-bubble';
@@ -10,7 +11,7 @@ import { DaySeparator, RepliesSeparator, UnreadSeparator } from './timeline-sepa
 function RowContent({ row }: { row: TimelineRow }): ReactNode {
   switch (row.type) {
     case 'message':
-      return <MessageBubble row={row} />;
+      return row.message.authorKind === 'agent' ? <AgentMessage key={row.id} row={row} /> : <MessageBubble row={row} />;
     case 'pending':
       return <PendingBubble key={row.id} row={row} />;
     case 'day':

@@ -2,12 +2,14 @@ import { MAX_MESSAGE_ATTACHMENTS } from '@paraph/api-schema';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { HrVisibilityNotice } from '@/components/agents/hr-visibility-notice';
 import { AttachSheet } from '@/components/attachments/attach-sheet';
 import { StagedFilesStrip } from '@/components/attachments/staged-files-strip';
 import { StartProcessRow } from '@/components/processes/start-process-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { VoiceComposer } from '@/components/voice/voice-composer';
 import { useComposer } from '@/hooks/use-composer';
+import { useEnabledAgents } from '@/hooks/use-enabled-agents';
 import { useMentionPicker } from '@/hooks/use-mention-picker';
 import type { ChatAddress } from '@/lib/chat/chat-address';
 
@@ -22,7 +24,7 @@ interface MessageComposerProps {
 
 export function MessageComposer({ address, memberIds, onQueued }: MessageComposerProps): ReactNode {
   const { text, files, setText, setFiles, sendDraft, sendVoiceClip } = useComposer(address, onQueued);
-  const mentionPicker = useMentionPicker(memberIds, text, setText);
+  const mentionPicker = useMentionPicker(memberIds, text, setText, useEnabledAgents());
   const [isAttaching, setIsAttaching] = useState(false);
   const hasContent = text.trim() !== '' || files.length > 0;
   const label = address.parentId ? 'Reply in thread' : 'Message';
@@ -39,6 +41,7 @@ export function MessageComposer({ address, memberIds, onQueued }: MessageCompose
   return (
     <>
       <MentionPicker picker={mentionPicker} />
+      <HrVisibilityNotice draftText={text} />
       <LengthError text={text} />
       <View className="gap-1 py-2.5 pl-2 pr-3">
         <StagedFilesStrip

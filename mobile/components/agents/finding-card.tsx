@@ -1,0 +1,51 @@
+import type { Attachment, Finding, Severity } from '@paraph/api-schema';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { Tone } from '@/constants/theme';
+import { useOpenAttachment } from '@/hooks/use-open-attachment';
+import { joinDetails } from '@/lib/format/text';
+
+const SEVERITY_BADGES: Record<Severity, { label: string; tone: Tone }> = {
+  high: { label: 'High', tone: 'danger' },
+  medium: { label: 'Medium', tone: 'warning' },
+  low: { label: 'Low', tone: 'info' },
+};
+
+const MAX_CLAUSE_LINES = 6;
+
+/** Render it inside a `Card`. A finding with a page opens `attachment` there. */
+export function FindingCard({ finding, attachment }: { finding: Finding; attachment: Attachment | null }): ReactNode {
+  const { severity, title, pageNumber, clause, note } = finding;
+  const openAttachment = useOpenAttachment();
+  const openPage = attachment && pageNumber ? () => openAttachment(attachment, { page: pageNumber }) : undefined;
+  const content = (
+    <View className="gap-1.5 rounded-field bg-nested px-3 py-2.5">
+      <View className="flex-row items-center gap-2">
+        <Badge {...SEVERITY_BADGES[severity]} />
+        <Text variant="secondary" weight="semibold" className="flex-1">
+          {joinDetails(title, pageNumber !== null && `page ${pageNumber}`)}
+        </Text>
+        {openPage && <Icon name="chevron-right" size={20} />}
+      </View>
+      {clause !== '' && (
+        <View className="border-l-2 border-border pl-2.5">
+          <Text variant="secondary" numberOfLines={openPage ? MAX_CLAUSE_LINES : undefined}>{`“${clause}”`}</Text>
+        </View>
+      )}
+      <Text variant="secondary" color="muted">
+        {note}
+      </Text>
+    </View>
+  );
+
+  if (!openPage) return content;
+  return (
+    <Pressable role="button" onPress={openPage} className="active:opacity-60">
+      {content}
+    </Pressable>
+  );
+}
