@@ -3,8 +3,10 @@ export const MIN_SCORE = 10;
 
 /** Values of `maxGap`, in characters. */
 export const ADJACENT = 20;
+export const CLOSE = 35;
 export const NEAR = 60;
 export const FAR = 200;
+export const VERY_FAR = 400;
 
 /**
  * Phrases are matched as whole words against lower-case text with straight quotes. A phrase has no wildcard between

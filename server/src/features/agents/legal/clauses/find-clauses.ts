@@ -5,6 +5,7 @@ import { CLAUSE_PATTERNS } from './patterns';
 import { containsPhrase, normalizeForMatching, scoreCues } from './score-cues';
 import { MAX_QUOTE_LENGTH } from './segments';
 import { type Clause, type Sentence, splitClauses } from './split-clauses';
+import { getStatements } from './statements';
 
 export interface ClauseMatch {
   category: ClauseCategory;
@@ -25,7 +26,7 @@ export type ClauseMatches = Record<ClauseCategory, ClauseMatch[]>;
 interface NormalizedSentence extends Sentence {
   /** The position in its clause. */
   index: number;
-  normalizedText: string;
+  statements: string[];
 }
 
 interface ScoredSentence extends NormalizedSentence {
@@ -42,29 +43,25 @@ export function findClauses(pages: string[]): ClauseMatches {
 
 function classifyClause(clause: Clause): ClauseMatch[] {
   const headingText = normalizeForMatching(clause.headings.join(' / '));
+  const statements = getStatements(clause.sentences.map(({ text }) => text));
   const sentences = clause.sentences.map((sentence, index) => ({
     ...sentence,
     index,
-    normalizedText: normalizeForMatching(sentence.text),
+    statements: statements[index] ?? [],
   }));
   return CLAUSE_CATEGORIES.flatMap((category) => {
-    const matchingSentences = findMatchingSentences(sentences, headingText, CLAUSE_PATTERNS[category]);
+    const matchingSentences = sentences
+      .map((sentence) => ({ ...sentence, score: scoreSentence(sentence, headingText, CLAUSE_PATTERNS[category]) }))
+      .filter(({ score }) => score >= MIN_SCORE);
     return groupIntoQuotes(clause, matchingSentences).map((group) => createMatch(category, clause, group));
   });
 }
 
-function findMatchingSentences(
-  sentences: NormalizedSentence[],
-  headingText: string,
-  { topic, headingCues, cues }: ClausePattern,
-): ScoredSentence[] {
-  return sentences
-    .filter(({ normalizedText }) => containsPhrase(normalizedText, topic))
-    .map((sentence) => ({
-      ...sentence,
-      score: scoreCues(headingText, headingCues) + scoreCues(sentence.normalizedText, cues),
-    }))
-    .filter(({ score }) => score >= MIN_SCORE);
+function scoreSentence({ statements }: NormalizedSentence, headingText: string, pattern: ClausePattern): number {
+  const scores = statements
+    .filter((statement) => containsPhrase(statement, pattern.topic))
+    .map((statement) => scoreCues(statement, pattern.cues));
+  return scores.length > 0 ? Math.max(...scores) + scoreCues(headingText, pattern.headingCues) : 0;
 }
 
 type SentenceGroup = [ScoredSentence, ...ScoredSentence[]];

@@ -1,15 +1,18 @@
 const MAX_HEADING_LENGTH = 90;
 const MAX_SENTENCE_CASE_WORD_COUNT = 7;
+/** Lower, because a short sentence also ends with a full stop. */
+const MAX_PUNCTUATED_WORD_COUNT = 4;
 
 /** "Article IV", "Section 2.1", "§ 5", "11.2" or "7.", before the text that it numbers. */
 const SECTION_NUMBER =
-  /^(?:(?:Article|ARTICLE|Section|SECTION|Clause|CLAUSE|§) ?(?<labelled>\d{1,3}(?:\.\d{1,2}){0,3}|[IVX]{1,6})[.:]?|(?<decimal>\d{1,2}(?:\.\d{1,2}){1,3})\.?|(?<integer>\d{1,2}|[IVX]{1,5})\.)(?:\s[-–—])?(?:\s{1,2}(?=[\p{Lu}"“([]|\d{1,2}\.\d)|(?=\p{Lu}\p{Ll})|$)/u;
+  /^(?:(?:Article|ARTICLE|Section|SECTION|Clause|CLAUSE|§) ?(?<labelled>\d{1,3}(?:\.\d{1,2}){0,3}|[IVX]{1,6})[.:]?|(?<decimal>\d{1,2}(?:\.\d{1,2}){1,3})\.?|(?<integer>\d{1,2}|[IVX]{1,5})(?:\.|(?= [-–—] \p{Lu}\p{L})))(?:\s[-–—])?(?:\s{1,2}(?=[\p{Lu}"“([]|\d{1,2}\.\d)|(?=\p{Lu}\p{Ll})|$)/u;
 /** "5 Liability". A street address looks the same, so this counts only before a heading. */
 const BARE_SECTION_NUMBER = /^(\d{1,2}) (.+)$/;
 const LIST_MARKER = /^(?:\(?(?:[a-zA-Z]|[ivx]{1,4}|\d{1,2})\)|[a-zA-Z]\.)(?:\s|$)/;
 const FINITE_VERB =
   /\b(?:shall|will|may|must|can|cannot|is|are|was|be|has|have|does|agrees|apply|applies|governs|means|pays|owns|keeps|renews|remains|warrants)\b/i;
 const TRAILING_CONNECTOR = /(?:[,;]|\b(?:and|or|of|the|to|for|in|by|with|any))$/i;
+const LEADING_CONJUNCTION = /^(?:if|and|or|where|whereas|unless)\b/i;
 const LOWER_CASE_WORD = /(?:^| )(?!with|upon|from|under|after|against|between)\p{Ll}{4}/u;
 /** A heading with no punctuation before its first sentence: "Force Majeure Neither party is liable". */
 const RUN_IN_HEADING =
@@ -56,8 +59,7 @@ export function parseSegment(segment: string): SegmentParts {
 function isHeading(text: string): boolean {
   // A digit or an inner colon marks a term with its value, such as "Payment: 30 days".
   if (text.length > MAX_HEADING_LENGTH || !/^\p{Lu}[^\d:_]{2,}:?$/u.test(text)) return false;
-  if (FINITE_VERB.test(text) || TRAILING_CONNECTOR.test(text)) return false;
-  return (
-    !LOWER_CASE_WORD.test(text) || text.split(' ').length <= MAX_SENTENCE_CASE_WORD_COUNT - (/[.:]$/.test(text) ? 3 : 0)
-  );
+  if (FINITE_VERB.test(text) || LEADING_CONJUNCTION.test(text) || TRAILING_CONNECTOR.test(text)) return false;
+  const maxWordCount = /[.:]$/.test(text) ? MAX_PUNCTUATED_WORD_COUNT : MAX_SENTENCE_CASE_WORD_COUNT;
+  return !LOWER_CASE_WORD.test(text) || text.split(' ').length <= maxWordCount;
 }

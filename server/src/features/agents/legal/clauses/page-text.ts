@@ -31,13 +31,17 @@ export function joinPages(pages: string[]): PageText {
 }
 
 function removeMargins(pageLines: string[][]): string[][] {
+  // Plain text arrives as one page, whose first and last lines are not margins.
+  if (pageLines.length === 1) return pageLines;
   const repeatedLines = findRepeatedMarginLines(pageLines);
   return pageLines.map((lines) => {
     const marginIndexes = getMarginIndexes(lines);
-    return lines.filter(
+    const bodyLines = lines.filter(
       (line, index) =>
         !marginIndexes.has(index) || !(PAGE_NUMBER_LINE.test(line) || repeatedLines.has(maskPageNumber(line))),
     );
+    // A page that consists of repeated lines is a repeated page.
+    return bodyLines.some(Boolean) ? bodyLines : lines;
   });
 }
 

@@ -36,7 +36,7 @@ interface Gap {
 export function splitSegments(text: string): Segment[] {
   const segments: Segment[] = [];
   let offset = 0;
-  for (const match of text.matchAll(new RegExp(`(\\S{1,${CONTEXT_LENGTH}})(\\s*)`, 'g'))) {
+  for (const match of text.matchAll(/(\S+)(\s*)/g)) {
     const [wordWithSpace, previousWord = '', space = ''] = match;
     const nextOffset = match.index + wordWithSpace.length;
     const gap: Gap = {
@@ -47,7 +47,7 @@ export function splitSegments(text: string): Segment[] {
       isSegmentAtLineStart: offset === 0 || text[offset - 1] === '\n',
     };
     if (nextOffset === text.length || isBoundary(gap)) {
-      segments.push({ text: joinLines(gap.textBefore), offset });
+      segments.push({ text: joinLines(gap.textBefore).slice(0, MAX_QUOTE_LENGTH), offset });
       offset = nextOffset;
     }
   }

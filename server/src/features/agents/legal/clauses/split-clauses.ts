@@ -28,7 +28,7 @@ export function splitClauses(pages: string[]): Clause[] {
   for (const segment of splitSegments(text)) {
     const { body, ...section } = parseSegment(segment.text);
     if (section.sectionNumber || section.heading) {
-      outline = [...outline.filter((parent) => containsSection(parent, section)), section];
+      outline = addSection(outline, section, clause.sentences.length === 0);
       clause = createClause(outline);
       clauses.push(clause);
     }
@@ -40,9 +40,19 @@ export function splitClauses(pages: string[]): Clause[] {
   return clauses.filter(({ sentences }) => sentences.length > 0);
 }
 
+function addSection(outline: Section[], section: Section, followsHeading: boolean): Section[] {
+  const parents = outline.filter((parent) => containsSection(parent, section));
+  const previous = outline.at(-1);
+  // "Liability" directly above "11.1" is the heading of section 11.
+  if (followsHeading && previous?.sectionNumber === null && section.sectionNumber && !section.heading) {
+    parents.push({ heading: previous.heading, sectionNumber: section.sectionNumber.replace(/\.0?1$/, '') });
+  }
+  return [...parents, section];
+}
+
 function containsSection(parent: Section, child: Section): boolean {
-  if (!child.sectionNumber) return parent.sectionNumber !== null;
-  if (!parent.sectionNumber) return child.heading === null;
+  if (!parent.sectionNumber) return false;
+  if (!child.sectionNumber) return true;
   if (isRomanNumeral(parent.sectionNumber)) return !isRomanNumeral(child.sectionNumber);
   return child.sectionNumber.startsWith(`${parent.sectionNumber.replace(/\.0$/, '')}.`);
 }

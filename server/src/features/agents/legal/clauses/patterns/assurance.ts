@@ -1,16 +1,22 @@
 import { AMOUNT, DEFINITION_CUE, DURATION, OBLIGATION, PERMISSION } from './common';
 import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
 
-const COVER = /insurances?|coverages?|liability (?:cover|polic(?:y|ies))/;
+const COVER =
+  /insurances?(?! compan| department| law| subsidiar| regulat)|(?<!warranty )coverages?|liability (?:cover|polic(?:y|ies))/;
 const MAINTAIN =
   /maintain(?:s|ed)?|carr(?:y|ies|ied)|obtain(?:s|ed)?|procure[sd]?|purchase|keeps?|holds?|takes? out|secure|provide|have|effect/;
 
 export const INSURANCE: ClausePattern = {
   topic: anyOf(COVER, /insured?s?/),
-  headingCues: [{ weight: 5, phrases: [/insurances?/] }],
+  headingCues: [{ weight: 8, phrases: [/insurances?/] }],
   cues: [
     { weight: 5, phrases: [MAINTAIN, COVER], maxGap: FAR },
     { weight: 3, phrases: [OBLIGATION, MAINTAIN, COVER] },
+    {
+      weight: 5,
+      phrases: [/maintains?|carr(?:y|ies)|takes? out|procures?/, /insurance(?! compan| department| law)/],
+      maxGap: FAR,
+    },
     {
       weight: 5,
       phrases: [
@@ -35,6 +41,7 @@ export const WARRANTY_DURATION: ClausePattern = {
   headingCues: [{ weight: 3, phrases: [anyOf(WARRANT, DEFECT)] }],
   cues: [
     { weight: 5, phrases: [WARRANTY_PERIOD] },
+    { weight: 2, phrases: [/warrants|guarantees/, DEFECT], maxGap: FAR },
     { weight: 6, phrases: [WARRANT, /for|period|within|during|until|lasts|expires/, DURATION], maxGap: FAR },
     { weight: 5, phrases: [DURATION, WARRANT], maxGap: FAR },
     { weight: 5, phrases: [DURATION, /warranty|guarantee/], maxGap: ADJACENT },
@@ -73,7 +80,10 @@ export const AUDIT_RIGHTS: ClausePattern = {
         /(?:business|working|office) hours|reasonable times?|reasonable (?:prior |advance )?(?:written )?notice/,
       ],
     },
-    { weight: 1, phrases: [/audit/] },
+    { weight: 2, phrases: [/audits?|auditors?|accountants?/] },
+    { weight: 2, phrases: [/verify(?:ing)?|underpayment/] },
+    // An inspection by a regulator is not a right of the other party.
+    { weight: -4, phrases: [/fda|(?:regulatory|governmental) (?:authorit|agenc)(?:y|ies)/] },
     { weight: -4, phrases: [/audited (?:[a-z]+ )?(?:financial|accounts)/] },
     DEFINITION_CUE,
   ],

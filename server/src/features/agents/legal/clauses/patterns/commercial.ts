@@ -1,5 +1,5 @@
 import { AMOUNT, DEFINITION_CUE, DURATION, OBLIGATION, THIRD_PARTY } from './common';
-import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
+import { ADJACENT, anyOf, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
 
 const PAY = /pays?|paid|payable|payments?|due|settled?|remit(?:ted)?/;
 const INVOICE = /invoice[sd]?|bill(?:s|ing|ed)?/;
@@ -21,6 +21,7 @@ export const PAYMENT_TERMS: ClausePattern = {
       ],
     },
     { weight: 6, phrases: [DURATION, /of|after|from|following/, INVOICE] },
+    { weight: 4, phrases: [/(?:is|are|be|falls?|becomes?) due/, DURATION], maxGap: CLOSE },
     { weight: 10, phrases: [/net (?:[a-z-]+ \()?\d{1,3}|days net/] },
     { weight: 5, phrases: [/payment (?:terms?|period)|terms of payment|^payment:/] },
     { weight: 4, phrases: [INVOICE] },
@@ -30,7 +31,7 @@ export const PAYMENT_TERMS: ClausePattern = {
   ],
 };
 
-const BUY = /purchases?|buys?|orders?|takes?|spends?/;
+const BUY = /purchases?(?! order)|buys?|(?<!each |purchase |the |an )orders?|spends?/;
 const AT_LEAST = /at least|(?:no|not) (?:less|fewer) than|a minimum/;
 const VOLUME =
   /purchases?|orders?|quantit(?:y|ies)|volumes?|commitments?|sales|royalt(?:y|ies)|spend|revenues?|guarantees?|units|batch(?:es)?|impressions|payments?|fees?/;
@@ -38,29 +39,34 @@ const PER_PERIOD =
   /(?:per|each|every|any|a) (?:calendar |contract )?(?:year|quarter|month)|annual(?:ly)?|yearly|quarterly|monthly/;
 
 export const MINIMUM_COMMITMENT: ClausePattern = {
-  topic: anyOf(AT_LEAST, /minimums?|take[- ]or[- ]pay|quotas?|commits?|guarantee[sd]?/),
+  topic: anyOf(AT_LEAST, /minimums?|take[- ]or[- ]pay|quotas?|commit(?:s|ments?)?|guarantee[sd]?/),
   headingCues: [{ weight: 4, phrases: [/minimums?|commitments?|quotas?|volumes?/] }],
   cues: [
-    { weight: 8, phrases: [/minimum/, VOLUME], maxGap: ADJACENT * 2 },
+    { weight: 8, phrases: [/minimum/, VOLUME], maxGap: CLOSE },
     { weight: 8, phrases: [anyOf(BUY, /sell|deliver|achieve|generate/), AT_LEAST] },
     { weight: 10, phrases: [/take[- ]or[- ]pay|commits to (?:purchas|buy|order)(?:e|ing)?/] },
+    { weight: 8, phrases: [/guarantee[sd]?/, /impressions|clicks?|page views|volumes?|quantit(?:y|ies)/] },
+    { weight: 3, phrases: [/meets?|meeting|achieves?|reach(?:es)?|maintain|satisfy|purchase|pay/, /minimum/] },
+    { weight: 6, phrases: [AT_LEAST, /units|impressions|page views|tonnes|tons|pieces|batches/] },
+    { weight: 6, phrases: [AT_LEAST, AMOUNT, PER_PERIOD], maxGap: CLOSE },
+    { weight: 8, phrases: [/(?:annual|quarterly|monthly|purchase|sales) minimums?|(?:purchase|volume) commitments?/] },
     { weight: 5, phrases: [/quotas?|shortfall|guaranteed minimum/] },
     { weight: 2, phrases: [OBLIGATION] },
     { weight: 2, phrases: [PER_PERIOD] },
     { weight: 2, phrases: [anyOf(AMOUNT, /units|tonnes|pieces|\d,000/)] },
     // "at least 30 days" is a notice period.
-    { weight: -7, phrases: [AT_LEAST, /days?|hours|weeks|months/], maxGap: ADJACENT + 10 },
+    { weight: -7, phrases: [AT_LEAST, /days?|hours|weeks|months/], maxGap: CLOSE },
     {
       weight: -12,
       phrases: [/no|not (?:be )?(?:obliged|obligated|required|commit(?:ted)?)/, /minimum/],
-      maxGap: ADJACENT * 2,
+      maxGap: CLOSE,
     },
     { weight: -10, phrases: [/insurance|coverage|shelf[- ]life/] },
     DEFINITION_CUE,
   ],
 };
 
-const BETTER = /(?:more|less|as|most) (?:favou?rable|advantageous)|lower|lowest|better|best|no (?:higher|greater)/;
+const BETTER = /(?:more|less|as|most) (?:favou?rabl[ey]|advantageous)|lower|lowest|better|best|no (?:higher|greater)/;
 const TERMS = /prices?|pricing|terms|rates?|discounts?|fees?/;
 const OTHER_CUSTOMER = anyOf(
   THIRD_PARTY,
@@ -75,6 +81,7 @@ export const MOST_FAVORED_NATION: ClausePattern = {
     { weight: 10, phrases: [MOST_FAVORED] },
     { weight: 4, phrases: [BETTER, TERMS], maxGap: ADJACENT },
     { weight: 4, phrases: [TERMS, BETTER] },
+    { weight: 4, phrases: [/(?:no less|at least as) favou?rabl[ey]/] },
     {
       weight: 6,
       phrases: [

@@ -2,7 +2,8 @@ import { AGREEMENT } from './common';
 import { ADJACENT, type ClausePattern, FAR } from '../clause-pattern';
 
 const LAW = /laws?/;
-const GOVERNED = /governed|construed|interpreted|enforced|determined|decided|adjudicated/;
+const GOVERNED =
+  /governed|construed|interpreted|(?:enforced|determined|decided|adjudicated|controlled) (?:under|in accordance|according|by the laws?)/;
 /** "the laws of Sweden" or "German law", as opposed to "applicable law". */
 const NAMED_LAW =
   /laws?(?: and [a-z]+| \([a-z ]{1,60}\))? (?:of|in force in|applicable in)|(?:[a-z]+(?:ish|ian|ese)|german|french|dutch|swiss|czech|greek|israeli|prc|york|delaware|california|texas|florida|singapore|kong|state) (?:substantive )?laws?/;
@@ -13,9 +14,13 @@ export const GOVERNING_LAW: ClausePattern = {
   cues: [
     { weight: 7, phrases: [GOVERNED, LAW], maxGap: FAR },
     { weight: 3, phrases: [/governed/, LAW] },
-    { weight: 7, phrases: [NAMED_LAW, /governs?|appl(?:y|ies)|controls?/], maxGap: FAR },
+    {
+      weight: 7,
+      phrases: [NAMED_LAW, /governs?|appl(?:y|ies)|(?:shall|will) control|(?:is|be) applicable/],
+      maxGap: FAR,
+    },
     { weight: 6, phrases: [AGREEMENT, /subject to|made under/, NAMED_LAW] },
-    { weight: 8, phrases: [/governing law|applicable law:|proper law/] },
+    { weight: 10, phrases: [/(?:governing|applicable|proper) law(?::| (?:is|shall be|will be|of this|for this))/] },
     { weight: 3, phrases: [NAMED_LAW] },
     { weight: 2, phrases: [AGREEMENT] },
     { weight: 3, phrases: [/(?:conflicts?|choice)[- ]of[- ]laws?/] },
@@ -25,6 +30,6 @@ export const GOVERNING_LAW: ClausePattern = {
       phrases: [/organi[sz]ed|incorporated|existing|standing|formed|registered/, /under/, LAW],
       maxGap: ADJACENT,
     },
-    { weight: -4, phrases: [/comply|compliance|invalid|unenforceable|illegal/] },
+    { weight: -4, phrases: [/comply|compliance|invalid|unenforceable|illegal|violates?|infringe/] },
   ],
 };

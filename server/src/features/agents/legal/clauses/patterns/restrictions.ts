@@ -1,10 +1,11 @@
 import { DEFINITION_CUE, PROHIBITION, RECITAL_CUE, THIRD_PARTY } from './common';
-import { ADJACENT, anyOf, type ClausePattern, type Cue, FAR } from '../clause-pattern';
+import { ADJACENT, anyOf, type ClausePattern, CLOSE, type Cue, FAR } from '../clause-pattern';
 
-const COMPETE = /compet(?:e|es|ing|itive|itors?|ition)/;
+const COMPETE = /compet(?:e|es|ing|itors?|ition)|competitive(?! pric| rate| bid)/;
 const NON_COMPETITION = /non-? ?compet[a-z]+|not to compete|restrictive covenants?|restraint of trade/;
 const TRADE = anyOf(
-  /engage[d]?|carry on|own|operate|participate|invest|work|represent|enter into|establish/,
+  /engaged?|carry|own|operate|participate|invest|work|represent|enter into|establish|conduct|handle|deal|act as/,
+  /endorse|sponsors?|advertising|advertisements?|render|perform|solicit|launch/,
   /sell|market|distribute|manufacture|develop|promote|provide|supply|offer|produce|commerciali[sz]e|advertise|display|license/,
 );
 const RESTRICTED_PERIOD =
@@ -19,7 +20,7 @@ const FREEDOM_CUE: Cue = {
 export const NON_COMPETE: ClausePattern = {
   topic: anyOf(COMPETE, PROHIBITION),
   headingCues: [
-    { weight: 6, phrases: [anyOf(NON_COMPETITION, COMPETE)] },
+    { weight: 7, phrases: [anyOf(NON_COMPETITION, COMPETE)] },
     { weight: 2, phrases: [/exclusiv(?:e|ity)/] },
   ],
   cues: [
@@ -32,6 +33,8 @@ export const NON_COMPETE: ClausePattern = {
     },
     { weight: 3, phrases: [PROHIBITION, TRADE], maxGap: FAR },
     { weight: 2, phrases: [/directly or indirectly/] },
+    { weight: 5, phrases: [PROHIBITION, /engage|carry on|operate/, /(?:any|the) business/] },
+    { weight: 5, phrases: [NON_COMPETITION] },
     { weight: 2, phrases: [RESTRICTED_PERIOD] },
     { weight: -5, phrases: [/assign|confidential information|reverse engineer|unfair competition|competition laws?/] },
     FREEDOM_CUE,
@@ -50,20 +53,44 @@ export const EXCLUSIVITY: ClausePattern = {
   topic: anyOf(/exclusiv[a-z]+|sole(?:ly)?|only|requirements/, PROHIBITION),
   headingCues: [{ weight: 5, phrases: [/(?<!non-|no )exclusiv(?:e|ity)(?! remed| juris)/] }],
   cues: [
-    { weight: 10, phrases: [anyOf(EXCLUSIVE, /sole/), TRADING_ROLE], maxGap: ADJACENT * 2 },
-    { weight: 7, phrases: [EXCLUSIVE, /rights?|licen[sc]e|basis/] },
+    {
+      weight: 10,
+      phrases: [
+        anyOf(EXCLUSIVE, /sole(?! discretion| cost| expense| option| responsib| remed| risk| property)/),
+        TRADING_ROLE,
+      ],
+      maxGap: CLOSE,
+    },
+    { weight: 7, phrases: [EXCLUSIVE, /rights?(?! and remed| or remed)|(?:sub)?licen[sc]e|basis/], maxGap: FAR },
     { weight: 4, phrases: [/grants?|granted|appoints?|appointed|gives?/, EXCLUSIVE], maxGap: FAR },
     { weight: 3, phrases: [EXCLUSIVE, /rights?/, anyOf(BUY, SELL, /promote/)] },
-    { weight: 10, phrases: [anyOf(BUY, SELL, /work|deal/), EXCLUSIVELY] },
+    {
+      weight: 10,
+      phrases: [anyOf(BUY, SELL, /work|deal|use/), /(?<!non-|not )exclusively (?:from|to|for|with|through)/],
+      maxGap: FAR,
+    },
     { weight: 10, phrases: [EXCLUSIVELY, anyOf(BUY, SELL, /use|promote/)], maxGap: ADJACENT },
     { weight: 10, phrases: [BUY, /(?:only|solely) from/] },
     { weight: 10, phrases: [BUY, /all|100%|entire/, /requirements|needs/, /from/] },
-    { weight: 7, phrases: [PROHIBITION, anyOf(BUY, SELL, /appoint|grant|enter into|engage/), THIRD_PARTY] },
+    {
+      weight: 7,
+      phrases: [PROHIBITION, anyOf(BUY, SELL, /appoint|grant|enter into|engage|license|authori[sz]e/), THIRD_PARTY],
+    },
+    {
+      weight: 2,
+      phrases: [PROHIBITION, anyOf(BUY, SELL, /appoint|grant/), /(?:in|within) the territory/],
+      maxGap: FAR,
+    },
     { weight: 3, phrases: [PROHIBITION, anyOf(BUY, /appoint/), /any other|another/] },
     { weight: 5, phrases: [/(?<!non-|no )exclusivity/] },
+    { weight: 3, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: FAR },
+    { weight: -8, phrases: [/not (?:grant|confer|give|create)|nothing/, /exclusiv(?:e|ity)/] },
     { weight: 2, phrases: [RESTRICTED_PERIOD] },
-    { weight: -8, phrases: [/exclusive (?:remed(?:y|ies)|jurisdiction|venue|property|owner(?:ship)?|of)/] },
-    { weight: -5, phrases: [/confidential information|defen[cs]e|defend/] },
+    {
+      weight: -8,
+      phrases: [/exclusive (?:remed(?:y|ies)|jurisdiction|venue|forum|property|owner(?:ship)?|of|right, title)/],
+    },
+    { weight: -5, phrases: [/confidential information|defen[cs]e|defend|prosecute|assign/] },
     FREEDOM_CUE,
     DEFINITION_CUE,
     RECITAL_CUE,
@@ -80,6 +107,6 @@ export const EMPLOYEE_NON_SOLICITATION: ClausePattern = {
     { weight: 7, phrases: [PROHIBITION, RECRUIT, STAFF], maxGap: FAR },
     { weight: 3, phrases: [RECRUIT, STAFF] },
     { weight: 3, phrases: [/directly or indirectly|to leave|general (?:advertis|solicit)[a-z]+|entice/] },
-    { weight: -8, phrases: [/debarred|child|forced labou?r|discriminate/] },
+    { weight: -8, phrases: [/debarred|child|forced labou?r|discriminat(?:e|ion)/] },
   ],
 };

@@ -9,8 +9,9 @@ const FURTHER = /successive|additional|further|consecutive|subsequent|another|li
 const PERIOD = /terms?|periods?|years?|months?/;
 const PERIODICALLY = /(?:year|month)[- ](?:to|by)[- ](?:year|month)|(?:annual|yearly) basis|evergreen/;
 const CONTRACT_TERM = anyOf(AGREEMENT, /term|^(?:thereafter,? )?it/);
-const TERMINATE = /terminat(?:e|es|ed|able)|cancel(?:s|l?ed)?|end (?:this|the|it)/;
-const NON_RENEWAL = /non-?renewal|not (?:to |be |wish to |intend to |desire to )?(?:renew|extend)(?:ed)?/;
+const TERMINATE = /terminat(?:e|es|ed)|terminable|cancel(?:s|l?ed)?|end (?:this|the|it)/;
+const NON_RENEWAL =
+  /non-?(?:renewal|extension)|not (?:wish |intend |desire |want )?(?:to )?(?:be |so )?(?:renew|extend)(?:ed)?/;
 const TERM_HEADING = /term|duration|renewals?|extension|period/;
 /** Periods that are extended without the contract being renewed. */
 const OTHER_EXTENSION = /force majeure|cure|insurance|polic(?:y|ies)|warrant(?:y|ies)|delay(?:s|ed)?|credit/;
@@ -25,6 +26,13 @@ export const RENEWAL_TERM: ClausePattern = {
     { weight: 8, phrases: [anyOf(RENEW, CONTINUE), PERIODICALLY] },
     { weight: 4, phrases: [RENEW, /for|by/, DURATION] },
     { weight: 4, phrases: [RENEW, /annually|yearly|monthly|(?:each|every) year|indefinite(?:ly)?/] },
+    {
+      weight: 4,
+      phrases: [/(?:renewal|extension|extended) (?:term|period)s?/, /of|shall be|will be|is/, DURATION],
+      maxGap: ADJACENT,
+    },
+    { weight: 4, phrases: [/thereafter/, CONTINUE, /until|indefinite(?:ly)?/] },
+    { weight: 4, phrases: [CONTINUE, /thereafter/, /until|unless/] },
     { weight: 3, phrases: [CONTRACT_TERM, anyOf(RENEW, CONTINUE)], maxGap: FAR },
     { weight: 7, phrases: [PERMISSION, RENEW, CONTRACT_TERM], maxGap: ADJACENT },
     { weight: 4, phrases: [CONTRACT_TERM, /(?:may|can) be (?:renewed|extended)|renewable/] },
@@ -38,17 +46,19 @@ export const RENEWAL_NOTICE: ClausePattern = {
   cues: [
     { weight: 7, phrases: [NON_RENEWAL] },
     {
-      weight: 7,
+      weight: 8,
       phrases: [
         anyOf(RENEW, PERIODICALLY, /successive/),
         /unless|until|provided|except/,
-        anyOf(NOTICE, TERMINATE, /objects?/),
+        anyOf(NOTICE, TERMINATE, /objects?|in writing/),
       ],
       maxGap: FAR,
     },
     { weight: 7, phrases: [/unless|if neither|if no/, anyOf(NOTICE, TERMINATE), RENEW], maxGap: FAR },
     { weight: 4, phrases: [DURATION, /prior|before|in advance/, /end|expir[a-z]+|renewal|anniversary/] },
     { weight: 2, phrases: [NOTICE] },
+    { weight: 2, phrases: [AUTOMATICALLY] },
+    { weight: 2, phrases: [/notice of termination|inten(?:t|tion) to (?:terminate|renew|extend)/] },
     { weight: 2, phrases: [/then[- ]current|renewal (?:term|period|date)/] },
     { weight: -6, phrases: [OTHER_EXTENSION] },
   ],
@@ -60,10 +70,10 @@ const WITHOUT_CAUSE = anyOf(
 );
 const CAUSE = anyOf(
   /breach(?:es|ed|ing)?|defaults?|fail(?:s|ed|ure)?|violat[a-z]+|for (?:good )?cause|cured?/,
-  /insolven(?:t|cy)|bankrupt(?:cy)?|force majeure|change (?:of|in) control/,
+  /insolven(?:t|cy)|bankrupt(?:cy)?|receiver|liquidation|ceases|force majeure|change (?:of|in) control/,
 );
 const CONDITION =
-  /if|in (?:the|such|which|that) (?:event|case)|in case|should|occurrence|following(?: [a-z]+)?:|as follows|where|because/;
+  /if|in (?:the|such|which|that) (?:event|case)|in case|should|occurrence|following(?: [a-z]+)?:|as follows|where|when|because/;
 
 export const TERMINATION_FOR_CONVENIENCE: ClausePattern = {
   topic: TERMINATE,
@@ -73,14 +83,24 @@ export const TERMINATION_FOR_CONVENIENCE: ClausePattern = {
   ],
   cues: [
     { weight: 4, phrases: [PERMISSION, TERMINATE], maxGap: FAR },
+    { weight: 4, phrases: [/terminable/] },
+    { weight: 4, phrases: [/until|unless/, /terminated|cancell?ed/, /by/, EITHER_PARTY], maxGap: ADJACENT },
     { weight: 7, phrases: [PERMISSION, TERMINATE, WITHOUT_CAUSE], maxGap: FAR },
     { weight: 6, phrases: [WITHOUT_CAUSE, TERMINATE, AGREEMENT] },
     { weight: 2, phrases: [TERMINATE, anyOf(AGREEMENT, /it|agreement|contract/)], maxGap: ADJACENT },
     { weight: 2, phrases: [AGREEMENT, /be (?:terminated|cancell?ed)|terminable/] },
     { weight: 4, phrases: [DURATION, NOTICE] },
-    { weight: 4, phrases: [/notice(?: period)? of|(?:by|upon|with|giving) (?:prior )?(?:written )?notice/, DURATION] },
-    { weight: 3, phrases: [/at any time/] },
+    {
+      weight: 4,
+      phrases: [
+        /(?:notice|notification)(?: period)? of|(?:by|upon|with|giving) (?:prior )?(?:written )?notice/,
+        DURATION,
+      ],
+    },
+    { weight: 3, phrases: [/at any ?time|(?:sole|absolute|its) discretion|without penalty/] },
     { weight: 1, phrases: [EITHER_PARTY] },
+    { weight: 1, phrases: [TERMINATE, NOTICE], maxGap: FAR },
+    { weight: 2, phrases: [EITHER_PARTY, /(?:up)?on|by|with/, /written notice/] },
     { weight: -7, phrases: [CAUSE] },
     { weight: -6, phrases: [CONDITION] },
     { weight: -4, phrases: [RENEW] },
