@@ -15,6 +15,7 @@ import { TimelineRowView } from './timeline-row-view';
 
 /** Within this fraction of the list's height from its end, the list follows new messages and the keyboard. */
 const FOLLOW_THRESHOLD = 0.3;
+const END_TOLERANCE = 8;
 /** The next page is requested this many list heights before an edge. */
 const PAGING_THRESHOLD = 2;
 const CONTENT_STYLE = { paddingBottom: 6 };
@@ -40,6 +41,8 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
   const olderPage = usePageLoader(() => timelines.loadOlderMessages(address));
   const newerPage = usePageLoader(() => timelines.loadNewerMessages(address));
   const hasLayoutRef = useRef(false);
+  // isPinned holds from reaching the end until the user scrolls up.
+  const scrollStateRef = useRef({ offset: 0, isPinned: false });
   const hasNewer = timeline?.hasNewer ?? false;
   const isAtLatest = isNearEnd && !hasNewer;
 
@@ -60,6 +63,16 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
     setIsNearEnd(distanceFromEnd <= FOLLOW_THRESHOLD * layoutMeasurement.height);
+    const { offset, isPinned } = scrollStateRef.current;
+    scrollStateRef.current = {
+      offset: contentOffset.y,
+      isPinned: !hasNewer && (distanceFromEnd <= END_TOLERANCE || (isPinned && contentOffset.y >= offset)),
+    };
+  }
+
+  /** FlashList follows new rows, but misses a row that grows just after it scrolled, as when a card loads. */
+  function handleContentSizeChange(): void {
+    if (scrollStateRef.current.isPinned) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: true });
   }
 
   /** FlashList derives viewability from an estimated offset until it scrolls, which a short list never does. */
@@ -110,7 +123,10 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
         onEndReached={hasNewer ? newerPage.loadPage : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
         onScroll={handleScroll}
-        onViewableItemsChanged={({ viewableItems }) => reportVisibleRows(viewableItems.flatMap(({ item }) => item ?? []))}
+        onContentSizeChange={handleContentSizeChange}
+        onViewableItemsChanged={({ viewableItems }) =>
+          reportVisibleRows(viewableItems.flatMap(({ item }) => item ?? []))
+        }
         onCommitLayoutEffect={handleCommit}
         contentContainerStyle={CONTENT_STYLE}
         keyboardDismissMode="interactive"

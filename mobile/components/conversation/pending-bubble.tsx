@@ -46,12 +46,18 @@ export function PendingBubble({ row }: { row: PendingRow }): ReactNode {
 }
 
 function PendingMedia({ entry }: EntryProps): ReactNode {
-  const { idempotencyKey, files, voice } = entry;
+  const { idempotencyKey, errorMessage, files, voice } = entry;
   const { outbox } = useChatEngine();
-  const progress = useChatState(({ uploadProgress }) => uploadProgress[idempotencyKey] ?? null);
+  const progress = useChatState(({ uploadProgress }) => uploadProgress[idempotencyKey] ?? 0);
   if (!files[0]) return null;
   if (voice) return <VoicePlayer source={files[0]} {...voice} />;
-  return <PendingFileList files={files} progress={progress} onCancel={() => outbox.removeEntry(idempotencyKey)} />;
+  return (
+    <PendingFileList
+      files={files}
+      progress={errorMessage === null ? progress : null}
+      onCancel={() => outbox.removeEntry(idempotencyKey)}
+    />
+  );
 }
 
 function PendingStatus({ isRefused, onPress }: { isRefused: boolean; onPress: () => void }): ReactNode {
