@@ -9,12 +9,7 @@ export function getMessageRows(page: Page, text?: string | RegExp): Locator {
 }
 
 export async function openMessageMenu(page: Page, text: string): Promise<void> {
-  const messageText = getMessageRows(page).getByText(text);
-  // Headless Chromium ends a touch of any length with a click, which would hit the sheet that has opened under it.
-  await messageText.evaluate((element) => {
-    element.addEventListener('touchend', (event) => event.preventDefault(), { once: true });
-  });
-  await longPressElement(messageText);
+  await longPressElement(getMessageRows(page).getByText(text));
 }
 
 export function getComposerField(page: Page): Locator {
