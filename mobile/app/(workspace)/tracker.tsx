@@ -27,10 +27,16 @@ export default function TrackerScreen(): ReactNode {
       <Screen>
         <StackHeader title="Work Tracker">
           <TrackerTotals filter={filter} selection={selection} onSelect={setSelection} />
-          <TrackerFilters filter={filter} selection={selection} onChange={setFilter} onSelect={setSelection} />
+          <TrackerFilters filter={filter} onChange={setFilter} />
         </StackHeader>
         {selection ? (
-          <TrackerSelectionList key={selection} filter={filter} selection={selection} onItemPress={openSheet} />
+          <TrackerSelectionList
+            key={selection}
+            filter={filter}
+            selection={selection}
+            onSelect={setSelection}
+            onItemPress={openSheet}
+          />
         ) : (
           <TrackerGroups filter={filter} onSelect={setSelection} onItemPress={openSheet} />
         )}

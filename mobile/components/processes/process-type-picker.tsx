@@ -13,7 +13,7 @@ import { ProcessTypeTile } from './process-type-tile';
 const TYPE_DESCRIPTIONS: Record<ProcessType, string> = {
   hr_leave: 'Ask your manager for time off',
   finance_invoice: 'Get a supplier’s invoice approved',
-  support: 'Ask a colleague to fix or set up something',
+  support: 'Ask a colleague for help',
   approval: 'Get a decision on a file or a text',
 };
 

@@ -1,6 +1,7 @@
 import type { TrackerFilter, TrackerItem, TrackerSelection } from '@paraph/api-schema';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { ItemList } from '@/components/ui/item-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Row, ROW_INSETS } from '@/components/ui/row';
@@ -15,14 +16,11 @@ import { TrackerRow } from './tracker-row';
 interface TrackerListProps {
   filter: TrackerFilter;
   onItemPress: (item: TrackerItem) => void;
+  onSelect: (selection: TrackerSelection | undefined) => void;
 }
 
 /** The oldest items of every state. */
-export function TrackerGroups({
-  filter,
-  onItemPress,
-  onSelect,
-}: TrackerListProps & { onSelect: (selection: TrackerSelection) => void }): ReactNode {
+export function TrackerGroups({ filter, onItemPress, onSelect }: TrackerListProps): ReactNode {
   const query = useApiQuery('getTracker', filter);
   return (
     <QueryView query={query}>
@@ -53,12 +51,14 @@ export function TrackerGroups({
 export function TrackerSelectionList({
   filter,
   onItemPress,
+  onSelect,
   selection,
 }: TrackerListProps & { selection: TrackerSelection }): ReactNode {
   const query = useApiList('listTrackerItems', { ...filter, selection });
   return (
     <ItemList
       query={query}
+      header={<Button label="Show all states" variant="secondary" isCompact onPress={() => onSelect(undefined)} />}
       getSectionTitle={() => TRACKER_SELECTION_LABELS[selection]}
       separatorInset={ROW_INSETS.tile}
       renderItem={(item) => <TrackerRow item={item} onPress={onItemPress} />}

@@ -67,7 +67,7 @@ const trackerFilterSchema = z.object({
 });
 export type TrackerFilter = z.infer<typeof trackerFilterSchema>;
 
-export const trackerSelectionSchema = z.enum([...trackerStateSchema.options, 'stale']);
+const trackerSelectionSchema = z.enum([...trackerStateSchema.options, 'stale']);
 export type TrackerSelection = z.infer<typeof trackerSelectionSchema>;
 
 export const trackerEndpoints = {

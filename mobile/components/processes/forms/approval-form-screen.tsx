@@ -4,14 +4,13 @@ import { useWatch } from 'react-hook-form';
 
 import { FormFileField } from '@/components/attachments/form-file-field';
 import { FormApproversField } from '@/components/documents/forms/approvers-field';
-import { FormScreen } from '@/components/ui/form-screen';
 import { FormSelectField } from '@/components/ui/select-field';
 import { FormTextField } from '@/components/ui/text-field';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { DOCUMENT_KIND_LABELS } from '@/lib/documents/document-labels';
 import { type ApprovalFields, approvalFieldsSchema } from '@/lib/processes/process-forms';
 
-import type { ProcessFormProps } from './process-form-props';
+import { type ProcessFormProps, ProcessFormScreen } from './process-form-screen';
 
 const KIND_OPTIONS = approvalDetailsSchema.shape.kind.options.map((value) => ({
   value,
@@ -29,7 +28,7 @@ export function ApprovalFormScreen({
   const [kind, file] = useWatch({ control, name: ['kind', 'file'] });
 
   return (
-    <FormScreen {...screenProps} form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}>
+    <ProcessFormScreen {...screenProps} form={form} isUploading={isUploading}>
       <FormTextField control={control} name="title" label="Title" placeholder="What needs approval?" />
       <FormSelectField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
       <FormApproversField control={control} name="approverIds" kind={kind} />
@@ -43,6 +42,6 @@ export function ApprovalFormScreen({
           multiline
         />
       )}
-    </FormScreen>
+    </ProcessFormScreen>
   );
 }

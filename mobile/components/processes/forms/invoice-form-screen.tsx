@@ -6,7 +6,6 @@ import { FormFileField } from '@/components/attachments/form-file-field';
 import { FormApproversField } from '@/components/documents/forms/approvers-field';
 import { FormAmountField } from '@/components/ui/amount-field';
 import { FormDateField } from '@/components/ui/date-field';
-import { FormScreen } from '@/components/ui/form-screen';
 import { Notice } from '@/components/ui/notice';
 import { FormTextField } from '@/components/ui/text-field';
 import { useApiQuery } from '@/hooks/use-api';
@@ -16,7 +15,7 @@ import { optionalAmountInputSchema } from '@/lib/format/amount-input';
 import { formatDate } from '@/lib/format/dates';
 import { type InvoiceFields, invoiceFieldsSchema } from '@/lib/processes/process-forms';
 
-import type { CorrectableFormProps } from './process-form-props';
+import { type CorrectableFormProps, ProcessFormScreen } from './process-form-screen';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
@@ -34,7 +33,7 @@ export function InvoiceFormScreen({
   const { data: amount } = optionalAmountInputSchema.safeParse(amountInput);
 
   return (
-    <FormScreen {...screenProps} form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}>
+    <ProcessFormScreen {...screenProps} form={form} isUploading={isUploading}>
       <FormFileField control={control} name="file" label="Invoice file" onUploadingChange={setIsUploading} />
       <FormTextField control={control} name="supplier" label="Supplier" autoCapitalize="words" autoCorrect={false} />
       <FormTextField control={control} name="invoiceNumber" label="Invoice number" {...CODE_INPUT_PROPS} />
@@ -43,7 +42,7 @@ export function InvoiceFormScreen({
       <FormDateField control={control} name="dueDate" label="Due date" />
       <FormTextField control={control} name="iban" label="IBAN (optional)" {...CODE_INPUT_PROPS} />
       <FormApproversField control={control} name="approverIds" kind="invoice" amount={amount} />
-    </FormScreen>
+    </ProcessFormScreen>
   );
 }
 

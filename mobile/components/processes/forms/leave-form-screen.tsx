@@ -11,7 +11,6 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { FormApproversField } from '@/components/documents/forms/approvers-field';
 import { FormDateField } from '@/components/ui/date-field';
-import { FormScreen } from '@/components/ui/form-screen';
 import { Notice } from '@/components/ui/notice';
 import { FormSelectField, SelectField } from '@/components/ui/select-field';
 import { FormTextField } from '@/components/ui/text-field';
@@ -20,7 +19,7 @@ import { useColleagueOptions } from '@/hooks/use-colleague-options';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { describeWorkingDays } from '@/lib/processes/process-labels';
 
-import type { CorrectableFormProps } from './process-form-props';
+import { type CorrectableFormProps, ProcessFormScreen } from './process-form-screen';
 
 const LEAVE_TYPE_OPTIONS = leaveTypeSchema.options.map((value) => ({ value, label: LEAVE_TYPE_LABELS[value] }));
 
@@ -37,13 +36,14 @@ export function LeaveFormScreen({
   const colleagueOptions = useColleagueOptions();
 
   return (
-    <FormScreen {...screenProps} form={form}>
+    <ProcessFormScreen {...screenProps} form={form}>
       <FormSelectField control={control} name="leaveType" label="Leave type" options={LEAVE_TYPE_OPTIONS} />
       <FormDateField control={control} name="firstDay" label="First day" />
       <FormDateField control={control} name="lastDay" label="Last day" minimumDate={firstDay || undefined} />
       {leavePeriodSchema.safeParse({ firstDay, lastDay }).success && (
         <PeriodSummary firstDay={firstDay} lastDay={lastDay} documentId={documentId} />
       )}
+      <FormApproversField control={control} name="approverIds" kind="leave" />
       <SelectField
         label="Substitute (optional)"
         options={[{ value: '', label: 'Nobody' }, ...colleagueOptions]}
@@ -58,8 +58,7 @@ export function LeaveFormScreen({
         hint="Only your approvers and managers see this request."
         multiline
       />
-      <FormApproversField control={control} name="approverIds" kind="leave" />
-    </FormScreen>
+    </ProcessFormScreen>
   );
 }
 

@@ -8,7 +8,6 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Field } from '@/components/ui/field';
-import { FormScreen } from '@/components/ui/form-screen';
 import { Segments } from '@/components/ui/segments';
 import { FormSelectField } from '@/components/ui/select-field';
 import { FormTextField } from '@/components/ui/text-field';
@@ -19,7 +18,7 @@ import { type SupportFields, supportFieldsSchema } from '@/lib/processes/process
 import { TASK_PRIORITY_LABELS } from '@/lib/tasks/task-labels';
 
 import { FileListField } from './file-list-field';
-import type { ProcessFormProps } from './process-form-props';
+import { type ProcessFormProps, ProcessFormScreen } from './process-form-screen';
 
 const PRIORITY_OPTIONS = taskPrioritySchema.options.map((value) => ({ value, label: TASK_PRIORITY_LABELS[value] }));
 
@@ -37,7 +36,7 @@ export function SupportFormScreen({
   const dueDayCount = SUPPORT_WORKING_DAYS[priority];
 
   return (
-    <FormScreen {...screenProps} form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}>
+    <ProcessFormScreen {...screenProps} form={form} isUploading={isUploading}>
       <FormTextField control={control} name="subject" label="Subject" placeholder="What do you need help with?" />
       <FormSelectField
         control={control}
@@ -59,6 +58,6 @@ export function SupportFormScreen({
         onChange={setFiles}
         onUploadingChange={setIsUploading}
       />
-    </FormScreen>
+    </ProcessFormScreen>
   );
 }

@@ -4,6 +4,8 @@ import { startTestServer } from '@paraph/dev/testing/test-server';
 import { createWorkTeam, getProcessDocument, LEAVE_FORM, startLeave } from '@paraph/dev/work-actors';
 import { describe, expect, it } from 'vitest';
 
+import { getAttachmentText } from '#features/attachments/attachment-text';
+
 const server = await startTestServer();
 const { admin, manager, employee, colleague } = await createWorkTeam(server);
 
@@ -49,9 +51,8 @@ describe('POST /processes/leave', () => {
   it('writes the form into the PDF', async () => {
     const process = await startLeave(employee, { substituteId: colleague.id });
     const { versions } = await getProcessDocument(manager, process);
-    await server.runJobs();
 
-    const fileText = await manager.api.getAttachmentText({ attachmentId: String(versions[0]?.attachment.id) });
+    const fileText = await getAttachmentText(server.services, String(versions[0]?.attachment.id));
 
     expect(JSON.stringify(fileText)).toMatch(/Employee: Mira Kovač.*Working days: 5.*Substitute: Tomas Reyes/);
   });
