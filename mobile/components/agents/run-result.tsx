@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { formatCount } from '@/lib/format/text';
 
 import { FindingCard } from './finding-card';
+import { LeaveProposalView } from './leave-proposal';
 
 const MAX_COLLAPSED_FINDINGS = 3;
 
@@ -25,6 +26,12 @@ export function RunResult({ run }: { run: AgentRun }): ReactNode {
 function Proposal({ run, children }: { run: AgentRun; children: ReactNode }): ReactNode {
   const { proposal } = run;
   switch (proposal?.type) {
+    case 'leave':
+      return (
+        <LeaveProposalView run={run} proposal={proposal}>
+          {children}
+        </LeaveProposalView>
+      );
     default:
       return children;
   }

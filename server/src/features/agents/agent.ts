@@ -5,7 +5,7 @@ import type { AgentContext } from './agent-context';
 export interface AgentRequest {
   /** The requester's message, without its mentions of agents. */
   text: string;
-  /** The requester's earlier messages in the thread, oldest first. */
+  /** What the requester has already told this agent in the thread, oldest first. */
   earlierTexts: string[];
   /** The files of the request, or else the nearest ones before it. Never audio. */
   attachments: Attachment[];

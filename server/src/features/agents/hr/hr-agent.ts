@@ -1,3 +1,10 @@
+import { prepareLeave } from './prepare-leave';
 import type { Agent } from '../agent';
 
-export const runHrAgent: Agent = () => Promise.reject(new Error('agent hr is not implemented'));
+/** After this many follow-ups the agent answers only a mention, so that it stays out of a thread that has moved on. */
+const MAX_FOLLOW_UPS = 2;
+
+export const runHrAgent: Agent = async (context, { text, earlierTexts, timeZone }) => {
+  const answer = await prepareLeave(context, [...earlierTexts, text], timeZone);
+  return { ...answer, isQuestion: answer.isQuestion && earlierTexts.length < MAX_FOLLOW_UPS };
+};

@@ -82,7 +82,7 @@ async function getAnswer(services: ServiceContext, run: ClaimedRun): Promise<Age
   if (!(await listEnabledAgents(services.database, workspaceId)).includes(agent)) return AGENT_OFF_ANSWER;
   await services.rateLimiter.consumeAttempt(RUN_LIMIT, run.requesterId);
   const context = createAgentContext(services, { id: run.requesterId, role: run.requesterRole, workspaceId });
-  return AGENTS[agent](context, await buildMessageRequest(context, run.triggerMessageId));
+  return AGENTS[agent](context, await buildMessageRequest(context, agent, run.triggerMessageId));
 }
 
 function finishRun(

@@ -1,4 +1,4 @@
-import { type Attachment, getAttachmentKind, isAgentKind, type Message } from '@paraph/api-schema';
+import { type AgentKind, type Attachment, getAttachmentKind, isAgentKind, type Message } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { selectAttachmentJson } from '#features/attachments/attachment-queries';
@@ -12,14 +12,18 @@ const MAX_EARLIER_REPLIES = 100;
 /** Outside a thread, "this" refers only to a file that was posted shortly before. */
 const MAX_EARLIER_ROOT_MESSAGES = 5;
 
-export async function buildMessageRequest(context: AgentContext, triggerMessageId: string): Promise<AgentRequest> {
+export async function buildMessageRequest(
+  context: AgentContext,
+  agent: AgentKind,
+  triggerMessageId: string,
+): Promise<AgentRequest> {
   const { database, member } = context;
   const trigger = await requireVisibleMessage(database, member.id, triggerMessageId);
   const earlierMessages = await listEarlierMessages(context, trigger);
   const ownThreadMessages = earlierMessages.filter(({ authorId }) => trigger.parentId && authorId === member.id);
   return {
     text: removeAgentMentions(trigger),
-    earlierTexts: ownThreadMessages.map(removeAgentMentions).reverse(),
+    earlierTexts: (await selectOpenRequests(context, agent, ownThreadMessages)).map(removeAgentMentions).reverse(),
     attachments: await findNearestFiles(context, trigger, earlierMessages),
     timeZone: await getMemberTimeZone(database, member.id),
   };
@@ -34,6 +38,24 @@ async function listEarlierMessages({ database, member }: AgentContext, trigger: 
     ORDER BY sequence_number DESC
     LIMIT ${parentId ? MAX_EARLIER_REPLIES : MAX_EARLIER_ROOT_MESSAGES}`);
   return parentId ? [...messages, await requireVisibleMessage(database, member.id, parentId)] : messages;
+}
+
+/** Keeps the root and the requests to `agent`, back to the last one that led to a document. Both lists are newest first. */
+async function selectOpenRequests(
+  { database }: AgentContext,
+  agent: AgentKind,
+  messages: Message[],
+): Promise<Message[]> {
+  const runs = await database.queryRows<{ triggerMessageId: string; hasDocument: boolean }>(sql`
+    SELECT trigger_message_id, EXISTS (SELECT FROM agent_run_documents WHERE agent_run_id = agent_runs.id) AS has_document
+    FROM agent_runs WHERE trigger_message_id = ANY(${messages.map(({ id }) => id)}) AND agent = ${agent}`);
+  const openRequests: Message[] = [];
+  for (const message of messages) {
+    const run = runs.find(({ triggerMessageId }) => triggerMessageId === message.id);
+    if (run?.hasDocument) break;
+    if (run || !message.parentId) openRequests.push(message);
+  }
+  return openRequests;
 }
 
 /** In a document's discussion, the document's current version replaces a file that was posted before it. */
