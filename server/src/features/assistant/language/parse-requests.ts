@@ -1,4 +1,11 @@
+import { DateTime } from 'luxon';
+
+import { buildRequest } from './build-request';
+import { classifyIntent } from './classify-intent';
+import { refineRequest } from './refine-request';
 import type { AssistantRequest } from './request';
+import { splitClauses } from './split-clauses';
+import { tokenizeMessage } from './text/tokenize';
 
 export interface ParseContext {
   now: Date;
@@ -9,8 +16,10 @@ export interface ParseContext {
 }
 
 /** Returns between 1 and MAX_REQUESTS_PER_MESSAGE requests, in the order of `message`. */
-export function parseRequests(message: string, _context: ParseContext): AssistantRequest[] {
-  if (/approv|waiting/i.test(message)) return [{ intent: 'list_approvals', personName: null, documentKind: null }];
-  if (/summar/i.test(message)) return [{ intent: 'summarize_day', dateRange: null }];
-  return [{ intent: 'unsupported', topic: 'other' }];
+export function parseRequests(message: string, { now, timeZone, previousRequest }: ParseContext): AssistantRequest[] {
+  const today = DateTime.fromJSDate(now, { zone: timeZone }).startOf('day');
+  return splitClauses(tokenizeMessage(message)).map((clause) => {
+    const refinedRequest = previousRequest && refineRequest(previousRequest, clause, today);
+    return refinedRequest ?? buildRequest(classifyIntent(clause), clause, today);
+  });
 }

@@ -94,3 +94,7 @@ export const assistantRequestSchema = z.discriminatedUnion('intent', [
 export type AssistantRequest = z.infer<typeof assistantRequestSchema>;
 export type Intent = AssistantRequest['intent'];
 export type RequestOf<TIntent extends Intent> = Extract<AssistantRequest, { intent: TIntent }>;
+
+export function hasField(intent: Intent, fieldName: string): boolean {
+  return assistantRequestSchema.options.some(({ shape }) => shape.intent.value === intent && fieldName in shape);
+}

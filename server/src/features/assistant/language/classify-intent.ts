@@ -1,0 +1,40 @@
+import { INTENT_DEFINITIONS } from './intents';
+import type { Intent } from './request';
+import { anyOf, compilePattern } from './text/pattern';
+import { removeClosingCourtesy, removeOpeningCourtesy } from './text/courtesy';
+import { joinWords, type Token } from './text/tokens';
+
+const CUE_LEVELS = ['frames', 'phrases', 'subjects', 'hints'] as const;
+type CueLevel = (typeof CUE_LEVELS)[number];
+
+/** Bounds the backtracking of cues with several word gaps. */
+const MAX_CLASSIFIED_WORDS = 40;
+
+const MATCHERS = INTENT_DEFINITIONS.map((definition) => ({
+  intent: definition.intent,
+  exclusion: definition.exclusions && compilePattern(anyOf(...definition.exclusions)),
+  cues: CUE_LEVELS.flatMap((level) =>
+    (definition[level] ?? []).map((source) => ({ level, pattern: compilePattern(source) })),
+  ),
+}));
+
+function findMatches(text: string, level: CueLevel): { intent: Intent; endIndex: number }[] {
+  return MATCHERS.flatMap(({ intent, exclusion, cues }) =>
+    cues
+      .filter((cue) => cue.level === level)
+      .flatMap(({ pattern }) => {
+        const match = pattern.exec(text);
+        return match && !exclusion?.test(text) ? [{ intent, endIndex: match.index + match[0].length }] : [];
+      }),
+  );
+}
+
+export function classifyIntent(tokens: Token[]): Intent {
+  const text = joinWords(removeClosingCourtesy(removeOpeningCourtesy(tokens.slice(0, MAX_CLASSIFIED_WORDS))));
+  for (const level of CUE_LEVELS) {
+    const matches = findMatches(text, level);
+    if (level === 'subjects') matches.sort((first, second) => first.endIndex - second.endIndex);
+    if (matches[0]) return matches[0].intent;
+  }
+  return 'unsupported';
+}

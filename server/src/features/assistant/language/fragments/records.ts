@@ -1,0 +1,33 @@
+import { anyOf } from '../text/pattern';
+
+export const MAIL = anyOf('(e ?)?mails?|inbox|mailbox|outlook|gmail');
+export const CHAT = anyOf('(chat|thread|conversation|convo|discussion|dm)s?');
+export const MEETING = anyOf('(meeting|appointment|standup|one on one|1 1)s?');
+export const CALENDAR = anyOf('calendars?|diary|agenda|(my|today|tomorrow|on the) schedule');
+
+export const TASK = anyOf('(task|todo|reminder|chore|errand|action item)s?|to dos');
+export const TASK_LIST = anyOf(
+  `(${TASK}|to do|agenda) lists?`,
+  `lists? of (\\w+ ){0,2}(${TASK}|to (do|remember|complete|accomplish)|housework)`,
+  `my (to )?list|list to do|my (${TASK}|to do)`,
+);
+
+export const LEAVE = anyOf(
+  'pto|vacations?|vacay|sabbatical|absence|(time|days?|weeks?|morning|afternoon) off|days? of request',
+  '(annual|sick|parental|maternity|paternity|unpaid|paid|my|for|on|some|of|book|request|take) leave',
+  '(my|on|a|some|book|request|take) holidays?|(leave|holiday) (requests?|application|days?|from)',
+  '(sick|personal) days?',
+);
+
+/** The first word is position 1. */
+export const POSITION_WORDS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
+const ORDINAL = anyOf(...POSITION_WORDS, '[1-9]\\d?(st|nd|rd|th)|top');
+const RESULT_NOUN = anyOf('one|result|item|document|file|contract|invoice|letter|task|email|mail|message|meeting|event');
+
+/** "The last invoice" means the newest invoice, so "last" refers to the previous answer only in "the last one". */
+export const RESULT_REFERENCE = anyOf(
+  `(the )?${ORDINAL}( ${RESULT_NOUN})?`,
+  '(the )?(last|bottom) (one|result|item)',
+  '((number|no|item|task) )?[1-9]\\d?',
+  '(that|this)( one)?|it',
+);

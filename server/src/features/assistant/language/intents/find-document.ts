@@ -1,0 +1,69 @@
+import type { IntentDefinition } from './intent-definition';
+import { ANY_DOCUMENT, DOCUMENT, GENERIC_DOCUMENT, POSSIBLE_DOCUMENT } from '../fragments/documents';
+import {
+  ANYONE,
+  AUXILIARY,
+  DESIRE,
+  FEW_WORDS,
+  QUESTION_WORD,
+  SEARCH_VERB,
+  SHOW_VERB,
+  WORD,
+} from '../fragments/grammar';
+import { LEAVE, MAIL, MEETING } from '../fragments/records';
+import { anyOf } from '../text/pattern';
+
+const LOOKUP = anyOf(
+  SEARCH_VERB,
+  SHOW_VERB,
+  DESIRE,
+  'where|get|pull|(send|point|take|link|hand|pass|bring|direct) me|link to|access|i am after|lost|misplaced|look at',
+  `(do|did) (we|you|i) (still )?(have|keep|get|receive)|have (we|you|i) (got|seen)|${ANYONE} (seen|have|got)|(is|are) there`,
+  '(if|whether) (we|you) have|^got|^any|what happened to',
+);
+const STORED = anyOf('saved?|stored?|filed?|put|keep|kept|upload(ed)?|shared?|scanned|attached|signed');
+const NOT_A_QUESTION = `^(?!(${QUESTION_WORD}|${AUXILIARY}|i|you|tell|order|plan|report|record|return) )`;
+
+export const findDocument: IntentDefinition = {
+  intent: 'find_document',
+  phrases: [
+    `(${MEETING}|${MAIL}|${LEAVE}|leave|holiday|approval|signature) (notes|minutes|slides|policy|form|template|letter|guidelines?|attachments?)`,
+    `^${SEARCH_VERB} ... (${LEAVE}|purchase|travel) requests?`,
+  ],
+  subjects: [
+    DOCUMENT,
+    `${LOOKUP} ... ${POSSIBLE_DOCUMENT}`,
+    `${NOT_A_QUESTION}(${WORD} ){0,5}?${POSSIBLE_DOCUMENT}(?=$| (from|for|to|with|by|of|on|about|that|we|i|\\w*\\d+)\\b)`,
+    `(our|which) ${FEW_WORDS}${POSSIBLE_DOCUMENT}|${POSSIBLE_DOCUMENT} ${FEW_WORDS}(${STORED}|sent|wrote|called|named|titled)`,
+  ],
+  hints: [
+    `${SEARCH_VERB} (me |for )?(the|that|our|those|anything|everything|something|what|whatever)`,
+    `^${SEARCH_VERB} (for )?(?!(me|a|an|my|some|how) )${WORD}( ${WORD}){0,2}$`,
+    `where ... (we|i|${ANYONE}|is|are|did) ... ${STORED}|where (is|are) (our|that|those)|on file`,
+    `(do we have|have we got) (anything|something)|(what|thing|one) (did |have )?${WORD} (sign|signed|upload|uploaded)`,
+    `${LOOKUP} ... (q[1-4]|signed)`,
+  ],
+  exclusions: [
+    `^(why|what (is|are) an?|how (do|does|can|should|to|long|much))(?! ${FEW_WORDS}(${SEARCH_VERB}|get to|open|the|our))`,
+    `^(create|make|write|delete|translate|print|pay|cancel|renew|rename) ... ${ANY_DOCUMENT}`,
+    'nearest|closest|cheapest|near me|nearby|weather|the best',
+  ],
+  stopWords: [GENERIC_DOCUMENT, 'sign|scanned|final'],
+  examples: [
+    'Find the Nordlicht contract',
+    'contracts from Mira last month',
+    "where's the signed NDA with Halden",
+    'I need the Q3 budget',
+    'Do we have a travel policy?',
+    'dig up the offer that Jonas sent',
+    "I can't find the office lease",
+    'fire safety certificate',
+    'invoice 2027-0042',
+    'where did we put the board meeting minutes',
+    'anyone seen the vacation policy',
+    'the contract Mira emailed on Monday',
+    'what did we sign with Halden',
+    'search for Nordlicht',
+    'fnd the suplier agreemnt',
+  ],
+};

@@ -1,0 +1,41 @@
+import type { IntentDefinition } from './intent-definition';
+import { FEW_WORDS } from '../fragments/grammar';
+import { MAIL, MEETING } from '../fragments/records';
+import type { RequestOf } from '../request';
+import { anyOf } from '../text/pattern';
+
+export const TOPIC_PHRASES: [RequestOf<'unsupported'>['topic'], string][] = [
+  ['greeting', '^(hi|hello|hey|hiya|howdy|yo|(good )?(morning|afternoon|evening))( there| assistant)?$|how are you( today| doing)?$'],
+  ['thanks', `^${FEW_WORDS}(thanks|thank you|cheers)( a lot| so much| very much)?$|^(great|perfect|ok|okay|cool|nice|got it)$`],
+  [
+    'help',
+    anyOf(
+      '^help( me)?$|^i need help$|^(who|what) are you$|^how (do you|does this) work$',
+      '(what|how) (else )?(can you|do you|you can) (do|help)( me| for me)?( with)?$|what can i (ask|say)( you)?$',
+    ),
+  ],
+  ['decision', '^(approve|reject|decline|countersign|sign)(?! (off )?(queue|list|requests|pending|needed)| offs| up| in\\b)'],
+];
+
+/** The calendar and the mailbox are read-only. */
+const READ_ONLY_CHANGE = anyOf(
+  `^(schedule|book|set up|arrange|create|add|cancel|move|reschedule|delete) (?!of |for )${FEW_WORDS}(${MEETING}|event|call)`,
+  `^(delete|archive|block|unsubscribe) ${FEW_WORDS}${MAIL}`,
+);
+
+export const unsupported: IntentDefinition = {
+  intent: 'unsupported',
+  frames: [...TOPIC_PHRASES.map(([, phrase]) => phrase), READ_ONLY_CHANGE],
+  examples: [
+    'Good morning',
+    'thanks a lot',
+    'What can you do?',
+    'approve the Halden invoice',
+    'cancel my next meeting',
+    'delete all my mail',
+    'how tall is the Eiffel Tower',
+    'find the nearest pharmacy',
+    'what is an NDA',
+    "what's new in particle physics",
+  ],
+};

@@ -1,0 +1,52 @@
+import { ANY_DOCUMENT } from '../fragments/documents';
+import { CHAT, MAIL, MEETING, TASK } from '../fragments/records';
+import { STOP_WORD } from '../fragments/stop-words';
+import { anyOf, compilePattern } from '../text/pattern';
+import { type Extraction, formatSlotText, matchTokens, type Token } from '../text/tokens';
+
+const MAX_NAME_WORDS = 3;
+const NOT_A_NAME = compilePattern(`^${anyOf(STOP_WORD, ANY_DOCUMENT, CHAT, MAIL, MEETING, TASK)}$`);
+const POSSESSIVE_ENDING = /['’]s\b/;
+const AUTHOR_VERB = compilePattern('sent|send|shared|uploaded|submitted|wrote|emailed|replied|email me');
+
+function isNameWord(token: Token): boolean {
+  return !NOT_A_NAME.test(token.word) || /^(Will|Bill)\b/.test(token.source);
+}
+
+/** Extracts the name that `tokens` start with. Only capitalized words continue it, and punctuation ends it. */
+export function extractLeadingName(tokens: Token[]): Extraction<string> {
+  const nameTokens: Token[] = [];
+  for (const token of tokens.slice(0, MAX_NAME_WORDS)) {
+    if (!isNameWord(token) || (nameTokens.length > 0 && !/^\p{Lu}[\p{Ll}'’]/u.test(token.source))) break;
+    nameTokens.push(token);
+    if (!/[\p{L}\p{N}] $/u.test(token.source) || POSSESSIVE_ENDING.test(token.source)) break;
+  }
+  return {
+    value: formatSlotText(nameTokens)?.replace(POSSESSIVE_ENDING, '') ?? null,
+    remainder: tokens.slice(nameTokens.length),
+  };
+}
+
+/** Extracts the first name that follows a match of `preposition`. */
+export function extractNameAfter(tokens: Token[], preposition: RegExp): Extraction<string> {
+  const match = matchTokens(tokens, preposition);
+  if (!match) return { value: null, remainder: tokens };
+  const name = extractLeadingName(match.after);
+  if (name.value) return { value: name.value, remainder: [...match.before, ...name.remainder] };
+
+  const laterName = extractNameAfter(match.after, preposition);
+  const skippedTokens = tokens.slice(0, tokens.length - match.after.length);
+  return { value: laterName.value, remainder: [...skippedTokens, ...laterName.remainder] };
+}
+
+/** Extracts the name in "Mira's contract" and "the contract Mira sent". */
+export function extractAuthorName(tokens: Token[]): Extraction<string> {
+  const author = tokens.find(
+    (token, index) =>
+      isNameWord(token) && (POSSESSIVE_ENDING.test(token.source) || AUTHOR_VERB.test(tokens[index + 1]?.word ?? '')),
+  );
+  return {
+    value: author ? extractLeadingName([author]).value : null,
+    remainder: tokens.filter((token) => token !== author),
+  };
+}

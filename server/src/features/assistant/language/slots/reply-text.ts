@@ -1,0 +1,54 @@
+import { AUXILIARY, QUESTION_WORD } from '../fragments/grammar';
+import { compilePattern } from '../text/pattern';
+import { capitalizeText, hasMatch, joinSource, matchTokens, type Token } from '../text/tokens';
+
+const CONNECTOR = compilePattern(
+  '^(?<connector>((and|to) )?(say|saying|(tell|telling|ask|asking) (him|her|them)|asking|ask|(let|letting) (him|her|them) know)( that)?|that(?! (is|was|will|would|works|sounds)\\b)|with)',
+);
+const ASK_VERB = compilePattern('ask|asking');
+const THANK_VERB = compilePattern('^thank');
+const DIRECT_QUESTION = compilePattern(`^(${QUESTION_WORD} ${AUXILIARY}|${AUXILIARY} (you|we|i))`);
+const INDIRECT_QUESTION = compilePattern(`^(if|whether|${QUESTION_WORD})`);
+const QUOTATION = /^["“'‘](?<content>.+)["”'’][.!?]?$/s;
+
+const SECOND_PERSON_VERBS: Record<string, string> = { is: 'are', was: 'were', has: 'have', does: 'do', goes: 'go' };
+
+/** "if she has time" becomes "if you have time". */
+function convertToSecondPerson(text: string): string {
+  return text
+    .replace(/\bs?he['’]s\b/i, "you're")
+    .replace(/\bs?he (\w+)/i, (_match, verb: string) => `you ${SECOND_PERSON_VERBS[verb] ?? verb.replace(/s$/, '')}`);
+}
+
+function formatSentence(text: string, punctuation: string): string {
+  return capitalizeText(text) + (/[\p{L}\p{N}]$/u.test(text) ? punctuation : '');
+}
+
+function formatQuestion(text: string): string {
+  return formatSentence(text.replace(/[.!]$/, ''), '?');
+}
+
+/** Turns reported speech ("ask Mira to call me") into the words that the recipient reads. A quotation is verbatim. */
+export function composeReplyText(instruction: Token[], dictation: Token[]): string | null {
+  const connectorMatch = QUOTATION.test(joinSource(dictation)) ? null : matchTokens(dictation, CONNECTOR);
+  const content = connectorMatch?.after ?? dictation;
+  const text = joinSource(content).replace(/[,;]$/, '');
+  const quotation = QUOTATION.exec(text)?.groups?.content;
+  if (quotation) return quotation;
+  if (hasMatch(instruction, THANK_VERB)) return formatSentence(`thank you ${text}`.trim(), '.');
+  if (!text) return null;
+
+  const isAsking = hasMatch([...instruction, ...(connectorMatch?.groups.connector ?? [])], ASK_VERB);
+  const firstWord = content[0]?.word;
+  const rest = joinSource(content.slice(1));
+  if (firstWord === 'to') return isAsking ? formatQuestion(`could you ${rest}`) : formatSentence(`please ${rest}`, '.');
+  if (firstWord === 'about') {
+    return isAsking ? formatQuestion(`could you update me on ${rest}`) : formatSentence(`I'm writing ${text}`, '.');
+  }
+  if (isAsking && firstWord === 'for') return formatQuestion(`could you send me ${rest}`);
+  if (hasMatch(content, DIRECT_QUESTION)) return formatQuestion(text);
+  if (isAsking && hasMatch(content, INDIRECT_QUESTION)) {
+    return formatQuestion(`could you let me know ${convertToSecondPerson(text)}`);
+  }
+  return formatSentence(/^s?he\b/i.test(text) ? convertToSecondPerson(text) : text, '.');
+}
