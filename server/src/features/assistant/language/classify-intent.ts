@@ -1,10 +1,10 @@
 import { INTENT_DEFINITIONS } from './intents';
 import type { Intent } from './request';
-import { anyOf, compilePattern } from './text/pattern';
 import { removeClosingCourtesy, removeOpeningCourtesy } from './text/courtesy';
+import { anyOf, compilePattern } from './text/pattern';
 import { joinWords, type Token } from './text/tokens';
 
-const CUE_LEVELS = ['frames', 'phrases', 'subjects', 'hints'] as const;
+const CUE_LEVELS = ['frames', 'phrases', 'subjects', 'hints', 'fallbacks'] as const;
 type CueLevel = (typeof CUE_LEVELS)[number];
 
 /** Bounds the backtracking of cues with several word gaps. */

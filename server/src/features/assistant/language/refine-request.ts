@@ -10,8 +10,8 @@ import { extractLeadingName, extractNameAfter } from './slots/person-name';
 import { anyOf, compilePattern } from './text/pattern';
 import { matchTokens, removeAllMatches, type Token } from './text/tokens';
 
-const OPENER = anyOf('and|but|ok|now|only|just|also|(what|how) about|same (for|but)|show( me)? (only|just)');
-const FOLLOW_UP_OPENING = compilePattern(`^${OPENER}( ${OPENER})*`);
+const OPENER = anyOf('and|but|now|only|just|also|(what|how) about|same (for|but)|show( me)? (only|just)');
+const FOLLOW_UP_OPENING = compilePattern(`^(ok )?${OPENER}( ${OPENER})*`);
 const NAME_PREPOSITION = compilePattern('from|by|with');
 const FILTER_WORD = compilePattern(
   anyOf(

@@ -6,8 +6,9 @@ export const MONTH = anyOf(
   'jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec',
 );
 export const YEAR = '20\\d\\d';
-export const ORDINAL_DAY = '\\d\\d?(?:st|nd|rd|th)';
-export const DAY_NUMBER = anyOf(ORDINAL_DAY, '\\d\\d?');
+const DAY_OF_MONTH = anyOf('0?[1-9]|[12]\\d|3[01]');
+export const ORDINAL_DAY = `${DAY_OF_MONTH}(?:st|nd|rd|th)`;
+export const DAY_NUMBER = anyOf(ORDINAL_DAY, DAY_OF_MONTH);
 
 export const CALENDAR_DATE = anyOf(
   `${MONTH} (the )?${DAY_NUMBER}( ${YEAR})?`,

@@ -14,7 +14,7 @@ export const DOCUMENT = anyOf(
   '(purchase|sales|work|change) orders?|(credit|debit|delivery) notes?|(term|balance|spec|data|fact) sheets?',
   '(offer|cover|engagement|termination|resignation|reference|warning|cancellation) letters?',
   '(expense|annual|audit|quarterly|monthly|financial|sales|inspection) (report|claim|statement)s?',
-  '(pitch|slide|sales|board) decks?|org chart|price list|rate card|one pager|code of conduct|p&l',
+  '(pitch|slide|sales|board) decks?|org chart|price list|rate card|one pager|code of conduct|p&l|w ?[249]|1099',
 );
 
 /** Nouns that name a document only where something is looked for: "find the plan", but not "what is the plan". */
@@ -23,7 +23,7 @@ export const POSSIBLE_DOCUMENT = anyOf(
   '(letter|report|form|note|paper|record|draft|sheet|deck|slide|presentation|transcript|protocol)s?|minutes',
   '(bill|receipt|quote|offer|estimate|bid|tender|order|statement|budget|forecast|claim|slip|return|filing)s?',
   '(certificate|cert|licen[cs]e|permit|deed|notice|resolution|declaration|renewal|confirmation|consent)s?|terms',
-  '(guideline|manual|procedure|checklist|playbook|assessment|audit|questionnaire|application)s?|policy|policies',
+  '(guideline|manual|procedure|checklist|playbook|assessment|audit|questionnaire|application)s?|policy|policies|instructions',
   '(plan|roadmap|spec|specification|drawing|blueprint|cv|resume|description|release)s?|warranty|financials|analysis',
 );
 

@@ -11,7 +11,9 @@ export const QUESTION_WORD = anyOf('what|which|when|where|who|whose|how|why');
 export const ANYTHING = anyOf('anything|something|everything|stuff|things?|items?|what|whatever');
 export const ANYONE = anyOf('anyone|anybody|someone|somebody|people|who|colleagues');
 export const OBLIGATION = anyOf('(need|needs|have|has|got|supposed|meant|expected|required|asked|yet) to|should|must');
-export const DESIRE = anyOf('(i|we) (really |just |urgently |still |will )?(need|want|would like|would love)|^need|^want');
+export const DESIRE = anyOf(
+  '(i|we) (really |just |urgently |still |will )?(need|want|would like|would love)|^need|^want',
+);
 
 export const SHOW_VERB = anyOf(
   'show|list|display|open|view|see|read|check|give me|get me|tell me|let me (see|know|hear)',
@@ -24,7 +26,7 @@ export const SEARCH_VERB = anyOf(
 export const SUMMARY = anyOf(
   'summary|summaries|summarize|sum (it |things |everything )?up|recap|overview|digest|briefing|debrief|tl ?dr',
   'run ?down|round ?up|wrap ?up|low ?down|break ?down|highlights|gist|snapshot|synopsis|takeaways',
-  '(key|main|bullet) points|(short|quick) version|big picture|at a glance|in a nutshell',
+  '(key|main|bullet) points|(short|quick|second|minute) version|cliffs? notes|big picture|at a glance|in a nutshell',
 );
 export const CATCH_UP = anyOf(
   'catch (me )?up|caught up|(fill|clue) me in|up to (speed|date)|(brief|update) me',

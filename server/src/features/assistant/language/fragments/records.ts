@@ -15,14 +15,16 @@ export const TASK_LIST = anyOf(
 export const LEAVE = anyOf(
   'pto|vacations?|vacay|sabbatical|absence|(time|days?|weeks?|morning|afternoon) off|days? of request',
   '(annual|sick|parental|maternity|paternity|unpaid|paid|my|for|on|some|of|book|request|take) leave',
-  '(my|on|a|some|book|request|take) holidays?|(leave|holiday) (requests?|application|days?|from)',
+  '(my|on|some|book|request|(book|take|request) a) holidays?|(leave|holiday)(?= i )|(leave|holiday) (requests?|application|days?|from)',
   '(sick|personal) days?',
 );
 
 /** The first word is position 1. */
 export const POSITION_WORDS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
 const ORDINAL = anyOf(...POSITION_WORDS, '[1-9]\\d?(st|nd|rd|th)|top');
-const RESULT_NOUN = anyOf('one|result|item|document|file|contract|invoice|letter|task|email|mail|message|meeting|event');
+const RESULT_NOUN = anyOf(
+  'one|result|item|document|file|contract|invoice|letter|task|email|mail|message|meeting|event',
+);
 
 /** "The last invoice" means the newest invoice, so "last" refers to the previous answer only in "the last one". */
 export const RESULT_REFERENCE = anyOf(

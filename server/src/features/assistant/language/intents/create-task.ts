@@ -19,7 +19,7 @@ export const createTask: IntentDefinition = {
     `(${CREATE_VERB}|${DESIRE}|how about|get|have) ${FEW_WORDS}(a|an|another|new) (\\w+ )?${ONE_TASK}(?! list)`,
     `^(create|add|make|set( up)?|assign|new) (the |this |my )?${ONE_TASK}(?! list)|^set ${FEW_WORDS}reminders`,
     `^${ONE_TASK} (?!(lists?|items|status|overview|summary|\\d+)\\b)[^ ]+`,
-    `remind (?!me (again )?(of |about )?(${QUESTION_WORD}|the things|everything|all|my ${FEW_WORDS}(reminders|tasks|list)))[^ ]+`,
+    `remind (?!me (again )?(of |about )?(${QUESTION_WORD}|the (things|date|time)|everything|all|my ${FEW_WORDS}(reminders|tasks|list)))[^ ]+`,
     `(${ADD_VERB}|added|needs? to (go|be)) ... (to|on|onto|in|into) ... ${TASK_LIST}`,
     `${TASK_LIST} ... (add|added|put|include)|${DESIRE} (?!to )${WORD} ... on (my |the )?${TASK_LIST}`,
     `be (reminded|notified|alerted)|(notify|alert|nudge|ping|tell) me (later )?to|not (let me )?forget`,

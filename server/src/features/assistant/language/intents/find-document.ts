@@ -1,4 +1,5 @@
 import type { IntentDefinition } from './intent-definition';
+import { MONTH } from '../fragments/dates';
 import { ANY_DOCUMENT, DOCUMENT, GENERIC_DOCUMENT, POSSIBLE_DOCUMENT } from '../fragments/documents';
 import {
   ANYONE,
@@ -27,13 +28,14 @@ const NOT_A_QUESTION = `^(?!(${QUESTION_WORD}|${AUXILIARY}|i|you|tell|order|plan
 export const findDocument: IntentDefinition = {
   intent: 'find_document',
   phrases: [
-    `(${MEETING}|${MAIL}|${LEAVE}|leave|holiday|approval|signature) (notes|minutes|slides|policy|form|template|letter|guidelines?|attachments?)`,
-    `^${SEARCH_VERB} ... (${LEAVE}|purchase|travel) requests?`,
+    `(${MEETING}|${MAIL}|${LEAVE}|leave|holiday|approval|signature) (notes|minutes|slides|policy|forms?$|template|letter|guidelines?|attachments?)`,
+    `^${SEARCH_VERB} ... (${LEAVE}|leave|holiday|purchase|travel) requests?`,
+    `(${SEARCH_VERB}|where is) the ${FEW_WORDS}(agenda|schedule)`,
   ],
   subjects: [
     DOCUMENT,
     `${LOOKUP} ... ${POSSIBLE_DOCUMENT}`,
-    `${NOT_A_QUESTION}(${WORD} ){0,5}?${POSSIBLE_DOCUMENT}(?=$| (from|for|to|with|by|of|on|about|that|we|i|\\w*\\d+)\\b)`,
+    `${NOT_A_QUESTION}(${WORD} ){0,5}?${POSSIBLE_DOCUMENT}(?=$| (from|for|to|with|by|of|on|about|that|we|i|${MONTH}|\\w*\\d+)\\b)`,
     `(our|which) ${FEW_WORDS}${POSSIBLE_DOCUMENT}|${POSSIBLE_DOCUMENT} ${FEW_WORDS}(${STORED}|sent|wrote|called|named|titled)`,
   ],
   hints: [
@@ -43,10 +45,14 @@ export const findDocument: IntentDefinition = {
     `(do we have|have we got) (anything|something)|(what|thing|one) (did |have )?${WORD} (sign|signed|upload|uploaded)`,
     `${LOOKUP} ... (q[1-4]|signed)`,
   ],
+  fallbacks: [
+    `(where( is| are| did| would)?|open|pull|(show|get|send) me|(point|take) me to|link to|${DESIRE}( to see)?|seen|^got|(we|you) have) (the|our|that)`,
+    `${SEARCH_VERB}|(the|my|our|that|${STORED}|sent|wrote|was an?) ${FEW_WORDS}${POSSIBLE_DOCUMENT}`,
+  ],
   exclusions: [
     `^(why|what (is|are) an?|how (do|does|can|should|to|long|much))(?! ${FEW_WORDS}(${SEARCH_VERB}|get to|open|the|our))`,
     `^(create|make|write|delete|translate|print|pay|cancel|renew|rename) ... ${ANY_DOCUMENT}`,
-    'nearest|closest|cheapest|near me|nearby|weather|the best',
+    'nearest|closest|cheapest|near me|nearby|(the best|a good)',
   ],
   stopWords: [GENERIC_DOCUMENT, 'sign|scanned|final'],
   examples: [

@@ -21,7 +21,7 @@ export const getRequestStatus: IntentDefinition = {
   intent: 'get_request_status',
   phrases: [
     `(${STATUS}|${DECIDED}|approve|approval|hear|heard|(say|said) yes|going on with|happened (to|with)) ... ${REQUEST}`,
-    `${REQUEST} ... (${DECIDED}|status|approval|been allowed|stands?|stuck|a go|yet)`,
+    `${REQUEST} ... (${DECIDED}|${STATUS}|approval|been allowed|stands?|stuck|a go|yet)`,
     `^(how is|where is|where are|who has|check( on)?|track|tell me about|what about|did|has) ... (${OWN_REQUEST}|my ${LEAVE}|my leave)`,
     `(did i get|will i (get|be (allowed|able))|going to (let me|be able|get)) ... ${LEAVE}`,
     `${LEAVE} ${FEW_WORDS}i (asked|requested|applied|submitted|put in)`,
@@ -31,8 +31,17 @@ export const getRequestStatus: IntentDefinition = {
     'what am i (still )?waiting (on|for)',
   ],
   hints: ['my (\\w+ )?(requests?|submissions?)'],
-  exclusions: [`^(?!.*my ${LEAVE}).*${DECISION_BY_USER}`, `${LEAVE} (policy|form)`, '^(any |show )?pending ... requests'],
-  stopWords: [LEAVE, STATUS, DECIDED, 'requests?|submissions?|submitted|asked|approve|approval|sign|stand|stuck|holding|sitting|blocking|waiting|hear|happened'],
+  exclusions: [
+    `^(?!.*my ${LEAVE}).*${DECISION_BY_USER}`,
+    `${LEAVE} (policy|form)`,
+    '^(any |show )?pending ... requests',
+  ],
+  stopWords: [
+    LEAVE,
+    STATUS,
+    DECIDED,
+    'requests?|submissions?|submitted|asked|approve|approval|sign|stand|stuck|holding|sitting|blocking|waiting|hear|happened',
+  ],
   examples: [
     'Was my leave granted?',
     "where's my purchase request",

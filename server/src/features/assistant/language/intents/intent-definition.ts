@@ -1,6 +1,6 @@
 import type { Intent } from '../request';
 
-/** Cues are sources for `compilePattern`. The four cue levels are listed from the strongest to the weakest. */
+/** Cues are sources for `compilePattern`. The cue levels are listed from the strongest to the weakest. */
 export interface IntentDefinition {
   intent: Intent;
   /** Sentence frames whose free text may name anything: "remind me to find the contract" searches for nothing. */
@@ -9,8 +9,10 @@ export interface IntentDefinition {
   phrases?: string[];
   /** Nouns of the intent. The earliest one decides, so "the mail about the contract" asks for mail. */
   subjects?: string[];
-  /** Vague wordings, which count only when no stronger cue of any intent matches. */
+  /** Wordings that suggest the intent without naming its subject: "anything booked?". */
   hints?: string[];
+  /** Broad guesses, for read-only intents, where a wrong answer costs the user less than no answer. */
+  fallbacks?: string[];
   /** Wordings that rule the intent out, whatever else matches. */
   exclusions?: string[];
   /** Words of the cues that are left out of the search text, in addition to STOP_WORD. */

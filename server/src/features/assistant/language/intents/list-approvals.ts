@@ -1,11 +1,14 @@
 import type { IntentDefinition } from './intent-definition';
 import { ANY_DOCUMENT } from '../fragments/documents';
-import { ANYONE, ANYTHING, FEW_WORDS, OBLIGATION } from '../fragments/grammar';
+import { ANYONE, ANYTHING, CATCH_UP, FEW_WORDS, OBLIGATION, SUMMARY } from '../fragments/grammar';
 import { MAIL, MEETING, TASK } from '../fragments/records';
 import { anyOf } from '../text/pattern';
 
 const APPROVE = anyOf('approve|sign|countersign|authorize|green ?light|rubber ?stamp|ok|okay|reject');
-const DECIDE = anyOf(APPROVE, 'review|decide|clear|confirm|validate|release|action|bless|unblock|look over|weigh in|act on');
+const DECIDE = anyOf(
+  APPROVE,
+  'review|decide|clear|confirm|validate|release|action|bless|unblock|look over|weigh in|act on',
+);
 const APPROVAL = anyOf('approvals?|sign ?offs?|signatures?|authorizations?');
 const DECISION = anyOf(
   APPROVAL,
@@ -24,7 +27,7 @@ const ITEM = anyOf(ANYTHING, ANY_DOCUMENT, 'requests?|expenses?|submissions?');
 /** Wordings in which the user is the one who decides. */
 export const DECISION_BY_USER = anyOf(
   `my (final |pending |open |outstanding )?${APPROVAL}`,
-  `(${WAITING}|${NEEDS}|for|on|without|requested) my (final )?(${DECISION}|input|call|say|eyes)(?! ${ANY_DOCUMENT})`,
+  `(${WAITING}|${NEEDS}|for|on|without|requested) my (final )?(${DECISION}|name|input|call|say|eyes)(?! ${ANY_DOCUMENT})`,
   `me to ${DECIDE}|me for (a |an )?${DECISION}|${DECISION} ${FEW_WORDS}from me`,
   `i (still |also )?${OBLIGATION} (be )?(${DECIDE}|${DECIDING})|(should|must|can) i (be )?(${DECIDE}|${DECIDING})`,
   `${WAITING} ${FEW_WORDS}((on|for|with|at|by|because of) )?(me|my (desk|side|end|step))`,
@@ -45,13 +48,21 @@ export const listApprovals: IntentDefinition = {
     `(am i|i am|me as) ${FEW_WORDS}(bottleneck|blocker|hold ?up|approver|reviewer|signer|signatory)`,
     `keeping ${FEW_WORDS}waiting|(ball|${ITEM}) ... in my court|my (queue|in ?tray)|${ITEM} ... on my desk`,
     `${ANYONE} ... (needs?|wants?) ... ${DECIDED}|(pending|open|outstanding|incoming) (\\w+ )?requests`,
-    `mine to ${DECIDE}|say yes (or no )?to$|yes or no from me`,
+    `${ITEM} ... (i|me) ... (and|or) ${APPROVE}|my (name|signature) on|unapproved ... (me|my)`,
+    `(requests?|submissions?) ... (i ${OBLIGATION}|me to|from my (team|reports))|(until|unless) i (have )?(${DECIDE}|${DECIDED}|look|act|say)`,
+    `(attention|${SUMMARY}|${CATCH_UP}) ... approvals?`,
+    `(mine|my turn) to ${DECIDE}|say yes (or no )?to$|yes or no from me`,
   ],
   subjects: ['approvals?|sign ?offs?'],
   hints: [
     `approve|approving|^(any )?signatures`,
     `${ANYTHING} ${FEW_WORDS}(pending|waiting|outstanding)|(my|show|list|any|all) pending|^pending`,
     `(needs?|needed|requires?) ${FEW_WORDS}(me|my action)$|requests ... (for|to) me|any (new )?requests`,
+  ],
+  fallbacks: [
+    `${DECIDE} ... ${ANYTHING}$|(${ITEM}|i) ... (${APPROVE}|review|decide)|decisions?|${DECIDING}|signatures?|approvers?|unapproved`,
+    `(${ITEM}|${ANYONE}) ... ((submitted|routed|escalated|passed|forwarded|up|down) to|on|from|without|because of) me`,
+    `${WAITING} ... (me|my)|(${ANYTHING}|i|my) ... ${WAITING}|my (${DECISION}|turn|desk|court)|queue|backlog|requests`,
   ],
   exclusions: [
     `^${FEW_WORDS}(${TASK}|${MEETING}|${MAIL}|messages?) ${FEW_WORDS}${WAITING} (on|for) me$`,

@@ -14,7 +14,7 @@ export const listEvents: IntentDefinition = {
     `(am i|i am|will i be) (free|busy|available|booked|double booked) ... (${ANY_DATE}|at|between)|when am i free`,
     `(what ... i|i ... what) ... to do on ${NAMED_DAY}`,
   ],
-  subjects: [MEETING, CALENDAR],
+  subjects: [MEETING, CALENDAR, 'event (called|named|titled)'],
   hints: [
     `(i|anything|something|what is) ${FEW_WORDS}${PLANNED}`,
     `(my|i have|have i got) ${FEW_WORDS}${EVENT}|${EVENT} (do i have|have i got)|^(any |upcoming |list |show )*events( (for |on )?${ANY_DATE})?$`,

@@ -14,7 +14,12 @@ export const summarizeChat: IntentDefinition = {
     '(did|have) i miss(ed)? in (?!the (last|past|morning|afternoon|meantime))[^ ]+',
   ],
   subjects: [`(my|the|unread|new|any) ${FEW_WORDS}${CHAT}`],
-  stopWords: [SUMMARY, CATCH_UP, CONVERSATION, 'messages|unread|happened|happening|discuss(ed|ing)?|talk(ed|ing)?|decided'],
+  stopWords: [
+    SUMMARY,
+    CATCH_UP,
+    CONVERSATION,
+    'messages|unread|happened|happening|discuss(ed|ing)?|talk(ed|ing)?|decided',
+  ],
   examples: [
     'Summarize the Finance chat',
     'catch me up on my conversation with Mira',

@@ -31,14 +31,18 @@ export const summarizeDay: IntentDefinition = {
     `(i ${OBLIGATION}|should i) (know|focus|prioritize|be aware|worry|care|start|tackle|pay attention|deal)( (on|of|about|with|to))?${NO_TOPIC}`,
     `(anything|what is|what) (most )?(important|urgent|pressing|critical|big|major|notable|matters( most)?|on fire)( ${HAPPENING}| happen)?${NO_TOPIC}`,
     `(my|today|top) priorities|priorities (for )?${DAY}|(game )?plan for ${DAY}$|needs? my attention`,
+    `(going on|what is on) (for me |for )?${TODAY}$|my (work ?)?day(?! off?\\b)`,
     `where (do )?(things|i|we) stand${NO_TOPIC}|state of (play|things)|lay of the land|how are things looking`,
   ],
   hints: [
-    `^(what is |what about )?${DAY}( like)?$|my (work ?)?day`,
+    `^(what is |what about )?${DAY}( like)?$`,
     `^${FEW_WORDS}(an|any|the|my|quick) (updates?|brief|latest|status|situation|plan|scoop|deal)${NO_TOPIC}`,
     `^(status|brief|updates?)$|${SUMMARY} ... (what|where|things|work)`,
     `(everything|what is on|what (do i have|have i got)( on| going on)?|dealing with|expect|walking into) (for )?${DAY}`,
     `(everything|important|urgent|essentials) ... ${DAY}`,
+  ],
+  fallbacks: [
+    `${DAY}|daily|overnight|briefing|recap|${ABSENCE}|(in|into|out of) the loop|loop me in|what (have we got|do we have|have you got)( for me)?$`,
   ],
   exclusions: [
     `(${BRIEFING}|${CATCH_UP}) ((of|on|about|for|with|all|any|my|the|today|new|unread|incoming) )*(${SOURCE}|${CALENDAR}|${TASK_LIST})(?! (and |my )*${SOURCE})\\b`,

@@ -5,16 +5,25 @@ import type { RequestOf } from '../request';
 import { anyOf } from '../text/pattern';
 
 export const TOPIC_PHRASES: [RequestOf<'unsupported'>['topic'], string][] = [
-  ['greeting', '^(hi|hello|hey|hiya|howdy|yo|(good )?(morning|afternoon|evening))( there| assistant)?$|how are you( today| doing)?$'],
-  ['thanks', `^${FEW_WORDS}(thanks|thank you|cheers)( a lot| so much| very much)?$|^(great|perfect|ok|okay|cool|nice|got it)$`],
+  [
+    'greeting',
+    '^(hi|hello|hey|hiya|howdy|yo|(good )?(morning|afternoon|evening))( there| assistant)?$|how are you( today| doing)?$',
+  ],
+  [
+    'thanks',
+    `^${FEW_WORDS}(thanks|thank you|cheers)( a lot| so much| very much)?$|^(great|perfect|ok|okay|cool|nice|got it)$`,
+  ],
   [
     'help',
     anyOf(
-      '^help( me)?$|^i need help$|^(who|what) are you$|^how (do you|does this) work$',
+      '^(please |can you |i need )?help( me)?$|^(who|what) are you$|^how (do you|does this) work$',
       '(what|how) (else )?(can you|do you|you can) (do|help)( me| for me)?( with)?$|what can i (ask|say)( you)?$',
     ),
   ],
-  ['decision', '^(approve|reject|decline|countersign|sign)(?! (off )?(queue|list|requests|pending|needed)| offs| up| in\\b)'],
+  [
+    'decision',
+    '^(approve|reject|decline|countersign|sign)(?! (off )?(queue|list|requests|pending|needed)| offs| up| in\\b)',
+  ],
 ];
 
 /** The calendar and the mailbox are read-only. */
@@ -23,9 +32,17 @@ const READ_ONLY_CHANGE = anyOf(
   `^(delete|archive|block|unsubscribe) ${FEW_WORDS}${MAIL}`,
 );
 
+const GENERAL_KNOWLEDGE = anyOf(
+  'weather|rain|snow|temperature|sunset|sunrise|traffic|news|stocks?|markets?|exchange rate|prices?|bank|horoscope',
+  'games?|sports?|scores?|won|play|playing|movies?|films?|tv|videos?|music|songs?|jokes?',
+  'eat|wear|cook|food|menu|lunch|dinner|recipes?|restaurants?|stores?|flights?|hotels?|phone|keys|car',
+  'what (time|day|date) is (it|today)|(the|today) date|of the day$|^(why|how (to|do|does|can|long))',
+);
+
 export const unsupported: IntentDefinition = {
   intent: 'unsupported',
   frames: [...TOPIC_PHRASES.map(([, phrase]) => phrase), READ_ONLY_CHANGE],
+  hints: [GENERAL_KNOWLEDGE],
   examples: [
     'Good morning',
     'thanks a lot',

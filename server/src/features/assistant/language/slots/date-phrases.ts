@@ -14,9 +14,11 @@ export interface DateReference {
 /** The first and the last day. */
 export type DayInterval = [DateTime, DateTime];
 
+type MatchGroups = Partial<Record<string, string>>;
+
 interface DatePhrase {
   source: string;
-  resolve: (groups: Partial<Record<string, string>>, reference: DateReference) => DayInterval | null;
+  resolve: (groups: MatchGroups, reference: DateReference) => DayInterval | null;
 }
 
 type CalendarUnit = 'day' | 'week' | 'month' | 'quarter' | 'year';
@@ -27,7 +29,7 @@ const VAGUE_COUNTS: Record<string, number> = { a: 1, 'couple of': 2, few: 3 };
 const COUNT = `(a )?(?<count>${anyOf('\\d{1,3}', ...NUMBER_WORDS, ...Object.keys(VAGUE_COUNTS))})`;
 const OFFSETS: Record<string, number> = { last: -1, previous: -1, next: 1, coming: 1 };
 /** Without a preposition, a month or year is part of a title, as in "the March invoice". */
-const AFTER_PREPOSITION = '(?<=\\b(in|from|since|during|for|by) )';
+const AFTER_PREPOSITION = '(?<=\\b(in|from|since|during|by) )';
 
 function parseCount(text = 'a'): number {
   return VAGUE_COUNTS[text] ?? (NUMBER_WORDS.includes(text) ? NUMBER_WORDS.indexOf(text) : Number(text));
@@ -39,7 +41,12 @@ function getPeriod(day: DateTime, unit = 'day', offset = 0): DayInterval {
 }
 
 /** Moves `day` by one `cycle` if the `unit` that contains it lies on the wrong side of today. */
-function getDirectedPeriod(day: DateTime, unit: CalendarUnit, cycle: CalendarUnit, reference: DateReference): DayInterval {
+function getDirectedPeriod(
+  day: DateTime,
+  unit: CalendarUnit,
+  cycle: CalendarUnit,
+  reference: DateReference,
+): DayInterval {
   const [start, end] = getPeriod(day, unit);
   if (reference.direction === 'future' && end < reference.today) return getPeriod(day.plus({ [cycle]: 1 }), unit);
   if (reference.direction === 'past' && start > reference.today) return getPeriod(day.minus({ [cycle]: 1 }), unit);
@@ -57,6 +64,25 @@ function resolveNamedDate(text: string, unit: 'day' | 'month', reference: DateRe
   return getDirectedPeriod(day, unit, date.isCertain('month') ? 'year' : 'week', reference);
 }
 
+function resolveDaySpan({ firstDay = '', lastDay = '' }: MatchGroups, reference: DateReference): DayInterval | null {
+  const interval = resolveNamedDate(lastDay, 'day', reference);
+  if (!interval) return null;
+  const [end] = interval;
+  const day = parseInt(firstDay, 10);
+  return [end.minus({ months: day > end.day ? 1 : 0 }).set({ day }), end];
+}
+
+function resolveNamedDay({ text = '', relation }: MatchGroups, reference: DateReference): DayInterval | null {
+  if (!relation) return resolveNamedDate(text, 'day', reference);
+  const [monday] = getPeriod(reference.today, 'week', OFFSETS[relation]);
+  return resolveNamedDate(text, 'day', { today: monday, direction: 'future' });
+}
+
+function resolveWeekend({ relation = '' }: MatchGroups, { today }: DateReference): DayInterval {
+  const [, sunday] = getPeriod(today, 'week', OFFSETS[relation]);
+  return [sunday.minus({ days: 1 }), sunday];
+}
+
 /** A phrase that contains another one is listed before it. */
 export const DATE_PHRASES: DatePhrase[] = [
   { source: '(the )?day after tomorrow', resolve: (_groups, { today }) => getPeriod(today, 'day', 2) },
@@ -66,18 +92,11 @@ export const DATE_PHRASES: DatePhrase[] = [
   { source: 'yesterday|last night', resolve: (_groups, { today }) => getPeriod(today, 'day', -1) },
   {
     source: `(?<firstDay>${DAY_NUMBER}) (to|until|and) (?<lastDay>${DAY_NUMBER} (of )?${MONTH})`,
-    resolve: ({ firstDay = '', lastDay = '' }, reference) => {
-      const interval = resolveNamedDate(lastDay, 'day', reference);
-      return interval && [interval[0].set({ day: parseInt(firstDay, 10) }), interval[1]];
-    },
+    resolve: resolveDaySpan,
   },
   {
     source: `(?<text>${NAMED_DAY})( (of )?(?<relation>next|last) week)?`,
-    resolve: ({ text = '', relation }, reference) => {
-      if (!relation) return resolveNamedDate(text, 'day', reference);
-      const [monday] = getPeriod(reference.today, 'week', OFFSETS[relation]);
-      return resolveNamedDate(text, 'day', { today: monday, direction: 'future' });
-    },
+    resolve: resolveNamedDay,
   },
   {
     source: `(?<=\\b(on|by|for|since|until|about) )the (?<day>${ORDINAL_DAY})(?! (one|floor|time|quarter))`,
@@ -102,10 +121,7 @@ export const DATE_PHRASES: DatePhrase[] = [
   },
   {
     source: '(?<relation>this|the|next|last) weekend',
-    resolve: ({ relation = '' }, { today }) => {
-      const [, sunday] = getPeriod(today, 'week', OFFSETS[relation]);
-      return [sunday.minus({ days: 1 }), sunday];
-    },
+    resolve: resolveWeekend,
   },
   {
     source: `((the )?end of )?(?<relation>this|last|previous|next|coming|(the )?end of( the)?|(my|the)(?= week)) ${UNIT}`,

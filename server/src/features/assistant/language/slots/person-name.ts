@@ -2,12 +2,12 @@ import { ANY_DOCUMENT } from '../fragments/documents';
 import { CHAT, MAIL, MEETING, TASK } from '../fragments/records';
 import { STOP_WORD } from '../fragments/stop-words';
 import { anyOf, compilePattern } from '../text/pattern';
-import { type Extraction, formatSlotText, matchTokens, type Token } from '../text/tokens';
+import { type Extraction, formatSlotText, hasMatch, matchTokens, type Token } from '../text/tokens';
 
 const MAX_NAME_WORDS = 3;
 const NOT_A_NAME = compilePattern(`^${anyOf(STOP_WORD, ANY_DOCUMENT, CHAT, MAIL, MEETING, TASK)}$`);
 const POSSESSIVE_ENDING = /['’]s\b/;
-const AUTHOR_VERB = compilePattern('sent|send|shared|uploaded|submitted|wrote|emailed|replied|email me');
+const AUTHOR_VERB = compilePattern('^(sent|send|shared|uploaded|submitted|wrote|emailed|reply|replied|email me)');
 
 function isNameWord(token: Token): boolean {
   return !NOT_A_NAME.test(token.word) || /^(Will|Bill)\b/.test(token.source);
@@ -43,7 +43,8 @@ export function extractNameAfter(tokens: Token[], preposition: RegExp): Extracti
 export function extractAuthorName(tokens: Token[]): Extraction<string> {
   const author = tokens.find(
     (token, index) =>
-      isNameWord(token) && (POSSESSIVE_ENDING.test(token.source) || AUTHOR_VERB.test(tokens[index + 1]?.word ?? '')),
+      isNameWord(token) &&
+      (POSSESSIVE_ENDING.test(token.source) || hasMatch(tokens.slice(index + 1, index + 3), AUTHOR_VERB)),
   );
   return {
     value: author ? extractLeadingName([author]).value : null,

@@ -21,7 +21,7 @@ const REFERENCE_INTRODUCTION = compilePattern('(to|tell|ask|let|email|message|an
 const BARE_REPLY = compilePattern('(reply|respond|response|back)$');
 const GROUP_NAME = compilePattern(`^(the|my|our) (?<name>${WORD}( ${WORD})??) (team|group|chat|channel)`);
 const ROLE_NAME = compilePattern(`^(the|my|our) (?<name>${WORD})`);
-const CHANNEL_PHRASE = compilePattern(`^((${MESSAGE_PHRASE}|know|back)( ${VIA_CHANNEL})?|${VIA_CHANNEL})`);
+const CHANNEL_PHRASE = compilePattern(`^(((?!the )${MESSAGE_PHRASE}|know|back)( ${VIA_CHANNEL})?|${VIA_CHANNEL})`);
 const MAIL_CHANNEL = compilePattern(`${MAIL}|${WORD}@${WORD}`);
 const CHAT_CHANNEL = compilePattern('chat|dm|ping|text|group|channel|^message');
 

@@ -8,7 +8,15 @@ import { TASK_LIST } from '../fragments/records';
 import { ADD_VERB, ONE_TASK } from '../intents/create-task';
 import type { DateRange, RequestOf } from '../request';
 import { anyOf, compilePattern } from '../text/pattern';
-import { capitalizeText, type Extraction, formatSlotText, hasMatch, matchTokens, removeMatch, type Token } from '../text/tokens';
+import {
+  capitalizeText,
+  type Extraction,
+  formatSlotText,
+  hasMatch,
+  matchTokens,
+  removeMatch,
+  type Token,
+} from '../text/tokens';
 
 const LIST_DESTINATION = compilePattern(
   `((added|put|needs to (go|be)) )?(to|on|onto|in|into) (my|the) (${WORD} ){0,2}?(${TASK_LIST}|list|tasks|to dos?|reminders)( of .*)?( for me)?|(as|into) an? ${ONE_TASK}`,

@@ -2,7 +2,7 @@ import { anyOf, compilePattern } from './pattern';
 import { removeMatch, type Token } from './tokens';
 
 const OPENING = anyOf(
-  '(hi|hello|hey|yo)( there)?|good (morning|afternoon|evening)|assistant|paraph|thanks|thank you|sorry',
+  '(hi|hello|hey|yo)( there)?|good (morning|afternoon|evening)|assistant|paraph|(thanks|thank you)( a lot| so much| very much)?|sorry',
   'ok|okay|so|well|um|oh|alright|and|also|then|now|plus|just|quickly|quick question|by the way|actually',
   'please|kindly|(can|could|would|will) you( be able to| mind| possibly)?|you can|go ahead and|be sure to',
   'i (need|want|would like) you to|help me( to)?',

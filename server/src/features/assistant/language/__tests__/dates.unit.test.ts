@@ -1,0 +1,39 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseMessage } from './parse-message';
+
+describe('dateRange on Wednesday 2027-01-13', () => {
+  it.each([
+    ['meetings this afternoon', '2027-01-13', '2027-01-13'],
+    ['meetings the day after tomorrow', '2027-01-15', '2027-01-15'],
+    ['meetings on Monday', '2027-01-18', '2027-01-18'],
+    ['meetings on Thursday next week', '2027-01-21', '2027-01-21'],
+    ['meetings next week', '2027-01-18', '2027-01-24'],
+    ['meetings this weekend', '2027-01-16', '2027-01-17'],
+    ['meetings in the next three days', '2027-01-13', '2027-01-16'],
+    ['meetings Monday to Wednesday', '2027-01-18', '2027-01-20'],
+    ['meetings from 3 to 14 Feb', '2027-02-03', '2027-02-14'],
+    ['meetings on the 5th', '2027-02-05', '2027-02-05'],
+    ['meetings on 20 October', '2027-10-20', '2027-10-20'],
+    ['tasks due by Friday', '2027-01-13', '2027-01-15'],
+    ['mail from Friday', '2027-01-08', '2027-01-08'],
+    ['mail since Monday', '2027-01-11', '2027-01-13'],
+    ['mail from two days ago', '2027-01-11', '2027-01-11'],
+    ['invoices from last month', '2026-12-01', '2026-12-31'],
+    ['invoices from the last 3 months', '2026-10-13', '2027-01-13'],
+    ['invoices from March', '2026-03-01', '2026-03-31'],
+    ['invoices from 2025', '2025-01-01', '2025-12-31'],
+  ])('resolves "%s"', (message, startDate, endDate) => {
+    expect(parseMessage(message)).toMatchObject([{ dateRange: { startDate, endDate } }]);
+  });
+
+  it.each(['meetings on 31 Feb', 'meetings on the 45th', 'meetings on 2027-13-40'])('is null for "%s"', (message) => {
+    expect(parseMessage(message)).toMatchObject([{ dateRange: null }]);
+  });
+
+  it('resolves "today" in timeZone', () => {
+    const requests = parseMessage('meetings today', { timeZone: 'Pacific/Honolulu' });
+
+    expect(requests).toMatchObject([{ dateRange: { startDate: '2027-01-12', endDate: '2027-01-12' } }]);
+  });
+});

@@ -1,0 +1,27 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseMessage } from './parse-message';
+
+describe('filters', () => {
+  it.each([
+    ['contracts from Mira last month', { documentKind: 'contract', personName: 'Mira', searchText: null }],
+    ["where's the signed NDA with Halden?", { documentState: 'signed', searchText: 'NDA Halden' }],
+    ['invoice INV-2027-0042', { documentKind: 'invoice', searchText: 'INV-2027-0042' }],
+    ["Mira's invoices", { personName: 'Mira' }],
+    ['dig up the offer that Jonas sent', { personName: 'Jonas', searchText: 'offer' }],
+    ['the March invoice from Halden Logistics', { personName: 'Halden Logistics', searchText: 'March' }],
+    ['which invoices need my OK', { intent: 'list_approvals', documentKind: 'invoice' }],
+    ['unread mail from Mira about the invoice', { isUnreadOnly: true, personName: 'Mira', searchText: 'invoice' }],
+    ['did Jonas email me', { personName: 'Jonas', searchText: null }],
+    ['my next meeting with Mira', { isNextOnly: true, personName: 'Mira' }],
+    ['meetings next week', { isNextOnly: false }],
+    ['when is the budget meeting', { searchText: 'budget' }],
+    ['overdue tasks', { isOverdueOnly: true }],
+    ['summarize the Office move chat', { conversationName: 'Office move' }],
+    ['catch me up on my conversation with Mira', { conversationName: 'Mira' }],
+    ['status of the Halden contract', { documentKind: 'contract', searchText: 'Halden' }],
+    ['was my leave granted', { documentKind: 'leave', searchText: null }],
+  ])('reads "%s"', (message, expectedFields) => {
+    expect(parseMessage(message)).toMatchObject([expectedFields]);
+  });
+});
