@@ -16,6 +16,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   renewal_term: {
     positives: [
+      'The agreement renews for 24 months unless cancelled.',
       'This Agreement renews automatically for successive periods of 12 months.',
       'It is then tacitly extended by one year at a time.',
       'The Customer may extend the term for two further years.',
@@ -24,6 +25,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   renewal_notice: {
     positives: [
+      "Either party may stop the renewal by giving 90 days' written notice.",
       "The contract renews each year unless either party gives three months' notice.",
       'Notice of non-renewal must be given at least 90 days before the end of the term.',
     ],
@@ -43,6 +45,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   liability_cap: {
     positives: [
+      "The Supplier's maximum liability is EUR 100,000.",
       "The Supplier's total liability is limited to EUR 50,000.",
       "Each party's liability shall not exceed the fees paid in the previous 12 months.",
       'Liability is capped at the contract value.',
@@ -56,6 +59,8 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   uncapped_liability: {
     positives: [
+      'Except for breaches of Section 9, neither party shall be liable for consequential damages.',
+      "The Supplier's liability shall not be subject to any cap.",
       "The Customer's liability under this Agreement is unlimited.",
       'The Supplier is liable without limit for any loss that it causes.',
       'Nothing in this Agreement limits liability for fraud or personal injury.',
@@ -76,6 +81,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   indemnity: {
     positives: [
+      'The Supplier shall compensate the Customer for all third-party claims.',
       'The Supplier shall indemnify the Customer against third-party claims.',
       'The Customer holds the Agency harmless from any resulting loss.',
     ],
@@ -83,6 +89,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   insurance: {
     positives: [
+      'The Contractor must be insured for at least EUR 1 million.',
       'The Supplier shall maintain product liability insurance of at least EUR 2 million.',
       'The Customer shall be named as an additional insured.',
     ],
@@ -90,6 +97,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   warranty_duration: {
     positives: [
+      'Warranty: 12 months.',
       'The warranty period is 24 months from delivery.',
       'The Seller warrants that the goods are free from defects for twelve (12) months.',
       'The goods carry a two-year warranty.',
@@ -101,6 +109,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   non_compete: {
     positives: [
+      'Distributor shall not actively solicit orders for the Products outside the Territory.',
       'The Distributor shall not sell competing products during the term.',
       'For two years after termination the Consultant will not compete with the Company.',
     ],
@@ -108,6 +117,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   exclusivity: {
     positives: [
+      "The Supplier is the Customer's only supplier of packaging.",
       'The Company appoints the Dealer as its exclusive distributor in Norway.',
       'The Customer shall purchase the Products exclusively from the Supplier.',
       'The Buyer shall not buy packaging from any other supplier.',
@@ -124,6 +134,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   anti_assignment: {
     positives: [
+      'This Agreement is personal to Licensee and is non-assignable.',
       "Neither party may assign this Agreement without the other's written consent.",
       'The rights under this contract cannot be sold or transferred.',
       'Any assignment of this Agreement requires the prior consent of the Customer.',
@@ -135,6 +146,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   change_of_control: {
     positives: [
+      'Licensor may terminate if Licensee sells all or substantially all of its assets.',
       'The Customer may terminate if the Supplier undergoes a change of control.',
       'The Supplier shall notify the Customer of any change in its ownership.',
     ],
@@ -142,6 +154,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   ip_assignment: {
     positives: [
+      'The Customer owns all deliverables.',
       'The Contractor hereby assigns to the Client all intellectual property in the work.',
       'All results created under this Agreement become the property of the Customer.',
       'All intellectual property rights in the deliverables vest in the Client.',
@@ -150,6 +163,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   payment_terms: {
     positives: [
+      'Fees must be paid within 75 days.',
       'Invoices are payable within 60 days.',
       'The Customer shall pay within thirty (30) days of receipt.',
       'Payment terms: net 45.',
@@ -159,7 +173,11 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
     negatives: ['The Customer may dispute an invoice within 10 days of the invoice date.'],
   },
   minimum_commitment: {
-    positives: ['The Buyer shall purchase at least 5,000 units per year.', 'The minimum order quantity is 200 units.'],
+    positives: [
+      'If Distributor fails to achieve the sales targets in any year, Company may convert the appointment to non-exclusive.',
+      'The Buyer shall purchase at least 5,000 units per year.',
+      'The minimum order quantity is 200 units.',
+    ],
     negatives: [
       'There is no minimum purchase obligation.',
       'The Buyer shall order at least 30 days before delivery.',
@@ -175,6 +193,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   audit_rights: {
     positives: [
+      "Supplier shall allow Customer's representatives to visit the Facility.",
       'The Customer may audit the Supplier once a year.',
       'The Licensee shall keep its books open for inspection by the Licensor.',
     ],
@@ -182,6 +201,7 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
   },
   confidentiality: {
     positives: [
+      'The parties are bound to secrecy.',
       "Each party shall keep the other's information confidential.",
       'The Recipient shall not disclose Confidential Information to any third party.',
       'The duty of confidentiality continues for five years after termination.',

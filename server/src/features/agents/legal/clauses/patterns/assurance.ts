@@ -1,5 +1,5 @@
 import { AMOUNT, DEFINITION_CUE, DURATION, OBLIGATION, PERMISSION } from './common';
-import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
+import { ADJACENT, anyOf, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
 
 const COVER =
   /insurances?(?! compan| department| law| subsidiar| regulat)|(?<!warranty )coverages?|liability (?:cover|polic(?:y|ies))/;
@@ -26,14 +26,15 @@ export const INSURANCE: ClausePattern = {
     { weight: 10, phrases: [/(?:additional|named) insureds?|loss payee/] },
     { weight: 6, phrases: [/certificates? of insurance|insurance certificates?|per (?:occurrence|claim)/] },
     { weight: 6, phrases: [OBLIGATION, /insured|insure (?!that)[a-z]+/] },
-    { weight: 3, phrases: [COVER, AMOUNT], maxGap: FAR },
+    { weight: 4, phrases: [anyOf(COVER, /insured/), AMOUNT], maxGap: FAR },
     { weight: -5, phrases: [/(?:social|health|unemployment|life|deposit) insurance|freight|taxes/] },
     DEFINITION_CUE,
   ],
 };
 
 const WARRANT = /warrant(?:s|y|ies|ed)?|guarantee[sd]?/;
-const DEFECT = /defects?|defective|errors?|faults?|workmanship|(?:non-?)?conform[a-z]*|specifications?|malfunctions?/;
+const DEFECT =
+  /defects?|defective|errors?|faults?|workmanship|(?:non-?)?conform[a-z]*|specifications?|documentation|malfunctions?/;
 const WARRANTY_PERIOD = /(?:warranty|guarantee|defects liability) (?:period|term)/;
 
 export const WARRANTY_DURATION: ClausePattern = {
@@ -54,11 +55,14 @@ export const WARRANTY_DURATION: ClausePattern = {
         /deliver(?:y|ed)|acceptance|shipment|installation|purchase|completion|manufacture|commissioning/,
       ],
     },
+    { weight: 4, phrases: [/warrants|guarantees|warranted|guaranteed/, /for/, DURATION], maxGap: CLOSE },
+    { weight: 4, phrases: [/free (?:from|of)|will (?:perform|conform|operate)/, /for/, DURATION], maxGap: FAR },
+    { weight: 10, phrases: [/(?:warranty|guarantee):/, DURATION], maxGap: ADJACENT },
     { weight: -5, phrases: [/terminate|invoices?|insurance/] },
   ],
 };
 
-const INSPECT = /audit(?:s|ed|ing)?|inspect(?:s|ed|ing|ions?)?|examin(?:e|ed|ation|ing)/;
+const INSPECT = /audit(?:s|ed|ing)?|inspect(?:s|ed|ing|ions?)?|examin(?:e|ed|ation|ing)|visit|verify/;
 const RECORDS = /books|records?|accounts|ledgers/;
 const PREMISES =
   /facilit(?:y|ies)|premises|plants?|factor(?:y|ies)|(?:manufacturing|production) sites?|operations|warehouses?|offices?/;
@@ -66,11 +70,11 @@ const AUDIT_SUBJECT = anyOf(RECORDS, PREMISES, /compliance/);
 const ALLOW = anyOf(PERMISSION, /permits?|allows?|grants?|affords?|gives?|provide/);
 
 export const AUDIT_RIGHTS: ClausePattern = {
-  topic: anyOf(INSPECT, /access|visit|review/),
+  topic: anyOf(INSPECT, /access|review/),
   headingCues: [{ weight: 3, phrases: [anyOf(INSPECT, RECORDS)] }],
   cues: [
     { weight: 5, phrases: [ALLOW, INSPECT], maxGap: FAR },
-    { weight: 5, phrases: [anyOf(INSPECT, /visit|review/), AUDIT_SUBJECT] },
+    { weight: 5, phrases: [anyOf(INSPECT, /review/), AUDIT_SUBJECT] },
     { weight: 5, phrases: [ALLOW, /audits?/] },
     { weight: 10, phrases: [AUDIT_SUBJECT, /available|open|subject to|accessible/, INSPECT], maxGap: FAR },
     { weight: 7, phrases: [anyOf(ALLOW, /have/), /access/, RECORDS] },
@@ -82,6 +86,7 @@ export const AUDIT_RIGHTS: ClausePattern = {
     },
     { weight: 2, phrases: [/audits?|auditors?|accountants?/] },
     { weight: 2, phrases: [/verify(?:ing)?|underpayment/] },
+    { weight: 5, phrases: [PERMISSION, /review/, RECORDS] },
     // An inspection by a regulator is not a right of the other party.
     { weight: -4, phrases: [/fda|(?:regulatory|governmental) (?:authorit|agenc)(?:y|ies)/] },
     { weight: -4, phrases: [/audited (?:[a-z]+ )?(?:financial|accounts)/] },

@@ -15,7 +15,7 @@ export const PAYMENT_TERMS: ClausePattern = {
     {
       weight: 4,
       phrases: [
-        /pays?|payable|payment (?:is due|(?:shall|must|will) be made)/,
+        /pays?|payable|be paid|payment (?:is due|(?:shall|must|will) be made)/,
         /within|(?:no|not) later than/,
         DURATION,
       ],
@@ -35,15 +35,16 @@ const BUY = /purchases?(?! order)|buys?|(?<!each |purchase |the |an )orders?|spe
 const AT_LEAST = /at least|(?:no|not) (?:less|fewer) than|a minimum/;
 const VOLUME =
   /purchases?|orders?|quantit(?:y|ies)|volumes?|commitments?|sales|royalt(?:y|ies)|spend|revenues?|guarantees?|units|batch(?:es)?|impressions|payments?|fees?/;
+const SALES_TARGET = /(?:sales|purchase|volume|performance) (?:targets?|goals?|quotas?|requirements?)/;
 const PER_PERIOD =
   /(?:per|each|every|any|a) (?:calendar |contract )?(?:year|quarter|month)|annual(?:ly)?|yearly|quarterly|monthly/;
 
 export const MINIMUM_COMMITMENT: ClausePattern = {
-  topic: anyOf(AT_LEAST, /minimums?|take[- ]or[- ]pay|quotas?|commit(?:s|ments?)?|guarantee[sd]?/),
+  topic: anyOf(AT_LEAST, SALES_TARGET, /minimums?|take[- ]or[- ]pay|quotas?|commit(?:s|ments?)?|guarantee[sd]?/),
   headingCues: [{ weight: 4, phrases: [/minimums?|commitments?|quotas?|volumes?/] }],
   cues: [
-    { weight: 8, phrases: [/minimum/, VOLUME], maxGap: CLOSE },
-    { weight: 8, phrases: [anyOf(BUY, /sell|deliver|achieve|generate/), AT_LEAST] },
+    { weight: 8, phrases: [/(?<!at a )minimum/, VOLUME], maxGap: CLOSE },
+    { weight: 8, phrases: [anyOf(BUY, /sell|deliver|achieve|generate|invest|devote/), AT_LEAST] },
     { weight: 10, phrases: [/take[- ]or[- ]pay|commits to (?:purchas|buy|order)(?:e|ing)?/] },
     { weight: 8, phrases: [/guarantee[sd]?/, /impressions|clicks?|page views|volumes?|quantit(?:y|ies)/] },
     { weight: 3, phrases: [/meets?|meeting|achieves?|reach(?:es)?|maintain|satisfy|purchase|pay/, /minimum/] },
@@ -54,6 +55,15 @@ export const MINIMUM_COMMITMENT: ClausePattern = {
     { weight: 2, phrases: [OBLIGATION] },
     { weight: 2, phrases: [PER_PERIOD] },
     { weight: 2, phrases: [anyOf(AMOUNT, /units|tonnes|pieces|\d,000/)] },
+    {
+      weight: 10,
+      phrases: [
+        /fail(?:s|ure)? to|does not/,
+        /meet|achieve|reach|purchase|order/,
+        anyOf(SALES_TARGET, /minimums?|quotas?/),
+      ],
+      maxGap: CLOSE,
+    },
     // "at least 30 days" is a notice period.
     { weight: -7, phrases: [AT_LEAST, /days?|hours|weeks|months/], maxGap: CLOSE },
     {
@@ -66,11 +76,12 @@ export const MINIMUM_COMMITMENT: ClausePattern = {
   ],
 };
 
-const BETTER = /(?:more|less|as|most) (?:favou?rabl[ey]|advantageous)|lower|lowest|better|best|no (?:higher|greater)/;
+const BETTER =
+  /(?:more|less|as|most) (?:favou?rabl[ey]|advantageous)|lower|lowest|better|best|(?:no|not be) (?:higher|greater|worse)|less than (?:th[a-z]{1,3} )?(?:price|rate)s?/;
 const TERMS = /prices?|pricing|terms|rates?|discounts?|fees?/;
 const OTHER_CUSTOMER = anyOf(
   THIRD_PARTY,
-  /(?:other|any) (?:[a-z]+ ){0,2}(?:customer|client|purchaser|buyer|licensee|distributor)s?/,
+  /(?:other|any) (?:[a-z]+ ){0,2}(?:customer|client|purchaser|buyer|licensee|distributor|reseller|partner)s?|similarly[- ]situated/,
 );
 const MOST_FAVORED = /most[- ]favou?red/;
 
@@ -79,6 +90,7 @@ export const MOST_FAVORED_NATION: ClausePattern = {
   headingCues: [{ weight: 7, phrases: [anyOf(MOST_FAVORED, /best pric[a-z]+|price (?:protection|parity)/)] }],
   cues: [
     { weight: 10, phrases: [MOST_FAVORED] },
+    // A comparison of terms counts only together with another customer.
     { weight: 4, phrases: [BETTER, TERMS], maxGap: ADJACENT },
     { weight: 4, phrases: [TERMS, BETTER] },
     { weight: 4, phrases: [/(?:no less|at least as) favou?rabl[ey]/] },

@@ -19,7 +19,7 @@ export const GOVERNING_LAW: ClausePattern = {
       phrases: [NAMED_LAW, /governs?|appl(?:y|ies)|(?:shall|will) control|(?:is|be) applicable/],
       maxGap: FAR,
     },
-    { weight: 6, phrases: [AGREEMENT, /subject to|made under/, NAMED_LAW] },
+    { weight: 6, phrases: [AGREEMENT, /subject to|(?:made|is) under/, NAMED_LAW] },
     { weight: 10, phrases: [/(?:governing|applicable|proper) law(?::| (?:is|shall be|will be|of this|for this))/] },
     { weight: 3, phrases: [NAMED_LAW] },
     { weight: 2, phrases: [AGREEMENT] },

@@ -1,13 +1,15 @@
 import type { ClauseCategory } from '@paraph/api-schema';
 
+import { ANTI_ASSIGNMENT, CHANGE_OF_CONTROL } from './assignment';
 import { AUDIT_RIGHTS, INSURANCE, WARRANTY_DURATION } from './assurance';
 import { MINIMUM_COMMITMENT, MOST_FAVORED_NATION, PAYMENT_TERMS } from './commercial';
 import { GOVERNING_LAW } from './governing-law';
 import { CONFIDENTIALITY, DATA_PROTECTION } from './information';
-import { INDEMNITY, LIABILITY_CAP, LIQUIDATED_DAMAGES, UNCAPPED_LIABILITY } from './liability';
+import { IP_ASSIGNMENT } from './intellectual-property';
+import { LIABILITY_CAP, UNCAPPED_LIABILITY } from './liability';
+import { INDEMNITY, LIQUIDATED_DAMAGES } from './remedies';
 import { EMPLOYEE_NON_SOLICITATION, EXCLUSIVITY, NON_COMPETE } from './restrictions';
 import { RENEWAL_NOTICE, RENEWAL_TERM, TERMINATION_FOR_CONVENIENCE } from './term';
-import { ANTI_ASSIGNMENT, CHANGE_OF_CONTROL, IP_ASSIGNMENT } from './transfers';
 import type { ClausePattern } from '../clause-pattern';
 
 export const CLAUSE_PATTERNS: Record<ClauseCategory, ClausePattern> = {

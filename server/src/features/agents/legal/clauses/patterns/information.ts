@@ -23,6 +23,7 @@ export const CONFIDENTIALITY: ClausePattern = {
     { weight: 4, phrases: [SECRET_INFORMATION, PROHIBITION, DISCLOSE], maxGap: FAR },
     { weight: 6, phrases: [PROHIBITION, DISCLOSE], maxGap: FAR },
     { weight: 10, phrases: [OBLIGATION, /protect|safeguard|use/, SECRET_INFORMATION] },
+    { weight: 6, phrases: [/(?:is|are) (?:strictly )?confidential|bound (?:to|by) (?:secrecy|confidentiality)/] },
     // How long the duty lasts.
     {
       weight: 6,

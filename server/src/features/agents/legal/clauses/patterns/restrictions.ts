@@ -4,7 +4,7 @@ import { ADJACENT, anyOf, type ClausePattern, CLOSE, type Cue, FAR } from '../cl
 const COMPETE = /compet(?:e|es|ing|itors?|ition)|competitive(?! pric| rate| bid)/;
 const NON_COMPETITION = /non-? ?compet[a-z]+|not to compete|restrictive covenants?|restraint of trade/;
 const TRADE = anyOf(
-  /engaged?|carry|own|operate|participate|invest|work|represent|enter into|establish|conduct|handle|deal|act as/,
+  /engaged?|carry|own|operate|participate|invest|work|represent|enter into|establish|conduct|handle|deal|act as|concerned/,
   /endorse|sponsors?|advertising|advertisements?|render|perform|solicit|launch/,
   /sell|market|distribute|manufacture|develop|promote|provide|supply|offer|produce|commerciali[sz]e|advertise|display|license/,
 );
@@ -16,6 +16,7 @@ const FREEDOM_CUE: Cue = {
   phrases: [/nothing|not be (?:construed|deemed)/, /(?:prevent|prohibit|restrict|preclude|limit)(?:s|ing)?/],
   maxGap: FAR,
 };
+const SIMILAR_BUSINESS = /similar (?:to|business|products?|services?|goods)/;
 
 export const NON_COMPETE: ClausePattern = {
   topic: anyOf(COMPETE, PROHIBITION),
@@ -25,17 +26,14 @@ export const NON_COMPETE: ClausePattern = {
   ],
   cues: [
     { weight: 10, phrases: [PROHIBITION, /compete/] },
-    { weight: 7, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: FAR },
-    {
-      weight: 5,
-      phrases: [PROHIBITION, TRADE, /similar (?:to|business|products?|services?|goods)|outside (?:of )?the territory/],
-      maxGap: FAR,
-    },
+    { weight: 8, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: FAR },
+    { weight: 5, phrases: [PROHIBITION, TRADE, SIMILAR_BUSINESS], maxGap: FAR },
     { weight: 3, phrases: [PROHIBITION, TRADE], maxGap: FAR },
     { weight: 2, phrases: [/directly or indirectly/] },
     { weight: 5, phrases: [PROHIBITION, /engage|carry on|operate/, /(?:any|the) business/] },
     { weight: 5, phrases: [NON_COMPETITION] },
     { weight: 2, phrases: [RESTRICTED_PERIOD] },
+    { weight: 7, phrases: [PROHIBITION, TRADE, /outside (?:of )?the territory/], maxGap: FAR },
     { weight: -5, phrases: [/assign|confidential information|reverse engineer|unfair competition|competition laws?/] },
     FREEDOM_CUE,
     DEFINITION_CUE,
@@ -44,52 +42,43 @@ export const NON_COMPETE: ClausePattern = {
 
 const EXCLUSIVE = /(?<!non-|non |not |not an |no )exclusive/;
 const EXCLUSIVELY = /(?<!non-|not )exclusively/;
-const TRADING_ROLE =
-  /(?:distribut|suppli|provid|resell|manufactur|vend|deal|sponso|partn|retail)[eo]?r(?:s|ship)?|agent|representative|source|licensee/;
+const TRADING_ROLE = anyOf(
+  /(?:distributor|supplier|provider|reseller|manufacturer|vendor|dealer|sponsor|partner|retailer)(?:s|ship)?/,
+  /agent|representative|source|licensee/,
+);
+const GOODS = /products?|goods|services/;
 const BUY = /purchases?|buys?|orders?|obtains?|procures?|sources?/;
 const SELL = /sells?|suppl(?:y|ies)|distributes?|manufactures?|markets?/;
+const SOLE = /sole(?! discretion| cost| expense| option| responsib| remed| risk| property)/;
+const EXCLUSIVELY_WITH = /(?<!non-|not )exclusively (?:from|to|for|with|through)/;
+const DEAL_WITH = anyOf(BUY, SELL, /appoint|grant|enter into|engage|license|authori[sz]e/);
+const IN_TERRITORY = /(?:in|within) the territory/;
+/** Uses of "exclusive" that restrict no trade. */
+const OTHER_EXCLUSIVE = /exclusive (?:remed(?:y|ies)|jurisdiction|venue|forum|property|owner(?:ship)?|of|right, title)/;
 
 export const EXCLUSIVITY: ClausePattern = {
   topic: anyOf(/exclusiv[a-z]+|sole(?:ly)?|only|requirements/, PROHIBITION),
   headingCues: [{ weight: 5, phrases: [/(?<!non-|no )exclusiv(?:e|ity)(?! remed| juris)/] }],
   cues: [
-    {
-      weight: 10,
-      phrases: [
-        anyOf(EXCLUSIVE, /sole(?! discretion| cost| expense| option| responsib| remed| risk| property)/),
-        TRADING_ROLE,
-      ],
-      maxGap: CLOSE,
-    },
+    { weight: 10, phrases: [anyOf(EXCLUSIVE, SOLE), TRADING_ROLE], maxGap: CLOSE },
     { weight: 7, phrases: [EXCLUSIVE, /rights?(?! and remed| or remed)|(?:sub)?licen[sc]e|basis/], maxGap: FAR },
     { weight: 4, phrases: [/grants?|granted|appoints?|appointed|gives?/, EXCLUSIVE], maxGap: FAR },
-    { weight: 3, phrases: [EXCLUSIVE, /rights?/, anyOf(BUY, SELL, /promote/)] },
-    {
-      weight: 10,
-      phrases: [anyOf(BUY, SELL, /work|deal|use/), /(?<!non-|not )exclusively (?:from|to|for|with|through)/],
-      maxGap: FAR,
-    },
+    { weight: 3, phrases: [EXCLUSIVE, /rights?/, anyOf(BUY, SELL, /promote|offer|provide|commerciali[sz]e/)] },
+    { weight: 10, phrases: [anyOf(BUY, SELL, /work|deal|use/), EXCLUSIVELY_WITH], maxGap: FAR },
     { weight: 10, phrases: [EXCLUSIVELY, anyOf(BUY, SELL, /use|promote/)], maxGap: ADJACENT },
     { weight: 10, phrases: [BUY, /(?:only|solely) from/] },
     { weight: 10, phrases: [BUY, /all|100%|entire/, /requirements|needs/, /from/] },
-    {
-      weight: 7,
-      phrases: [PROHIBITION, anyOf(BUY, SELL, /appoint|grant|enter into|engage|license|authori[sz]e/), THIRD_PARTY],
-    },
-    {
-      weight: 2,
-      phrases: [PROHIBITION, anyOf(BUY, SELL, /appoint|grant/), /(?:in|within) the territory/],
-      maxGap: FAR,
-    },
+    // A ban on dealing with others.
+    { weight: 7, phrases: [PROHIBITION, DEAL_WITH, THIRD_PARTY] },
+    { weight: 3, phrases: [PROHIBITION, anyOf(BUY, SELL, /appoint|grant/), IN_TERRITORY], maxGap: FAR },
     { weight: 3, phrases: [PROHIBITION, anyOf(BUY, /appoint/), /any other|another/] },
     { weight: 5, phrases: [/(?<!non-|no )exclusivity/] },
     { weight: 3, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: FAR },
+    { weight: 1, phrases: [PROHIBITION, SELL, GOODS, THIRD_PARTY] },
+    { weight: 10, phrases: [/(?:the|its|[a-z]{1,20}'s) only/, TRADING_ROLE], maxGap: ADJACENT },
     { weight: -8, phrases: [/not (?:grant|confer|give|create)|nothing/, /exclusiv(?:e|ity)/] },
     { weight: 2, phrases: [RESTRICTED_PERIOD] },
-    {
-      weight: -8,
-      phrases: [/exclusive (?:remed(?:y|ies)|jurisdiction|venue|forum|property|owner(?:ship)?|of|right, title)/],
-    },
+    { weight: -8, phrases: [OTHER_EXCLUSIVE] },
     { weight: -5, phrases: [/confidential information|defen[cs]e|defend|prosecute|assign/] },
     FREEDOM_CUE,
     DEFINITION_CUE,
@@ -98,7 +87,7 @@ export const EXCLUSIVITY: ClausePattern = {
 };
 
 const RECRUIT = /solicit(?:s|ing)?|recruit(?:s|ing)?|entice|induce|poach|hir(?:e|ing)|employ|offer employment/;
-const STAFF = /employees?|personnel|staff|employed|employment/;
+const STAFF = /employees?|personnel|staff|employed|employment|[a-z]{1,20}'s consultants|(?:person|anyone) engaged/;
 
 export const EMPLOYEE_NON_SOLICITATION: ClausePattern = {
   topic: RECRUIT,

@@ -1,5 +1,5 @@
 import { AGREEMENT, DURATION, EITHER_PARTY, NOTICE, PERMISSION } from './common';
-import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
+import { ADJACENT, anyOf, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
 
 const RENEW = /(?:auto-)?renew(?:s|ed|able|ing)?|extend(?:s|ed|able)?|prolong(?:s|ed)?|rolls? over/;
 const RENEWAL = /renewals?|extensions?/;
@@ -34,8 +34,15 @@ export const RENEWAL_TERM: ClausePattern = {
     { weight: 4, phrases: [/thereafter/, CONTINUE, /until|indefinite(?:ly)?/] },
     { weight: 4, phrases: [CONTINUE, /thereafter/, /until|unless/] },
     { weight: 3, phrases: [CONTRACT_TERM, anyOf(RENEW, CONTINUE)], maxGap: FAR },
+    // An option to renew.
     { weight: 7, phrases: [PERMISSION, RENEW, CONTRACT_TERM], maxGap: ADJACENT },
     { weight: 4, phrases: [CONTRACT_TERM, /(?:may|can) be (?:renewed|extended)|renewable/] },
+    {
+      weight: 3,
+      phrases: [/renews|(?:shall|will) (?:be )?renew(?:ed)?|continues?/, /successive|consecutive|additional|further/],
+      maxGap: CLOSE,
+    },
+    { weight: 3, phrases: [/renews/] },
     { weight: -6, phrases: [OTHER_EXTENSION] },
   ],
 };
@@ -60,6 +67,8 @@ export const RENEWAL_NOTICE: ClausePattern = {
     { weight: 2, phrases: [AUTOMATICALLY] },
     { weight: 2, phrases: [/notice of termination|inten(?:t|tion) to (?:terminate|renew|extend)/] },
     { weight: 2, phrases: [/then[- ]current|renewal (?:term|period|date)/] },
+    { weight: 8, phrases: [/stop|prevent|cancel|object to|opt out of/, RENEWAL], maxGap: ADJACENT },
+    { weight: 2, phrases: [TERMINATE, /(?:at|as of) the (?:end|expiration)/] },
     { weight: -6, phrases: [OTHER_EXTENSION] },
   ],
 };
@@ -83,11 +92,14 @@ export const TERMINATION_FOR_CONVENIENCE: ClausePattern = {
   ],
   cues: [
     { weight: 4, phrases: [PERMISSION, TERMINATE], maxGap: FAR },
-    { weight: 4, phrases: [/terminable/] },
     { weight: 4, phrases: [/until|unless/, /terminated|cancell?ed/, /by/, EITHER_PARTY], maxGap: ADJACENT },
     { weight: 7, phrases: [PERMISSION, TERMINATE, WITHOUT_CAUSE], maxGap: FAR },
     { weight: 6, phrases: [WITHOUT_CAUSE, TERMINATE, AGREEMENT] },
-    { weight: 2, phrases: [TERMINATE, anyOf(AGREEMENT, /it|agreement|contract/)], maxGap: ADJACENT },
+    {
+      weight: 2,
+      phrases: [TERMINATE, anyOf(AGREEMENT, /it|agreement|contract|statement of work|services|with|by giving/)],
+      maxGap: ADJACENT,
+    },
     { weight: 2, phrases: [AGREEMENT, /be (?:terminated|cancell?ed)|terminable/] },
     { weight: 4, phrases: [DURATION, NOTICE] },
     {
@@ -101,6 +113,7 @@ export const TERMINATION_FOR_CONVENIENCE: ClausePattern = {
     { weight: 1, phrases: [EITHER_PARTY] },
     { weight: 1, phrases: [TERMINATE, NOTICE], maxGap: FAR },
     { weight: 2, phrases: [EITHER_PARTY, /(?:up)?on|by|with/, /written notice/] },
+    // A right that depends on an event or on the end of a term.
     { weight: -7, phrases: [CAUSE] },
     { weight: -6, phrases: [CONDITION] },
     { weight: -4, phrases: [RENEW] },
