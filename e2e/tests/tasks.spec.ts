@@ -6,6 +6,7 @@ import { enableAirplaneMode } from '../support/airplane-mode';
 import { getMessageRows, openMessageMenu } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
 import { selectOption, tapButton } from '../support/forms';
+import { holdRequests } from '../support/requests';
 
 test('acceptance 08: a message becomes a task in the assignee’s Tasks, linked to the message', async ({
   stack,
@@ -44,6 +45,21 @@ test('loads the chips of a conversation with one request', async ({ stack, creat
 
   await expect(getMessageRows(page, 'Task · You')).toHaveCount(3);
   expect(requestUrls.filter((url) => url.includes('/message-links'))).toHaveLength(1);
+});
+
+test('keeps the latest message in view when chips load after the messages', async ({ stack, createPhone }) => {
+  const { employee, chat } = await createWorkTeam(stack);
+  for (let index = 1; index <= 20; index++) {
+    await createTask(employee, { messageId: (await sendMessage(employee, chat, `Message ${index}.`)).id });
+  }
+  const page = await createPhone(employee);
+  const releaseRequests = await holdRequests(page, 'listMessageLinks');
+  await page.goto(`/chats/${chat.id}`);
+  await expect(getMessageRows(page, 'Message 20.')).toBeInViewport();
+
+  await releaseRequests();
+
+  await expect(getMessageRows(page, 'Message 20.').getByText('Task · You')).toBeInViewport();
 });
 
 test('opens a listed task offline after a cold start', async ({ stack, openPhone }) => {
