@@ -24,7 +24,7 @@ test('approvals', async ({ demo, openPhone }) => {
   const page = await openPhone(demo.members.omar, '/approvals');
   await page.getByRole('tab', { name: 'Decided' }).tap();
   await captureWithText(page, 'You returned', 'approvals', 'decided');
-  await page.getByRole('tab', { name: 'Waiting' }).tap();
+  await page.getByRole('tab', { name: /^Waiting/ }).tap();
   await captureWithText(page, 'Motor supply agreement', 'approvals', 'waiting');
 
   const touch = await holdElement(getButton(page, /Motor supply agreement/), 0.2);

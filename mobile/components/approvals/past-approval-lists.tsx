@@ -8,10 +8,9 @@ import { StateMessage } from '@/components/ui/state-message';
 import { useApiList } from '@/hooks/use-api';
 import { useMemberDirectory } from '@/hooks/use-members';
 import { formatDateTime } from '@/lib/format/dates';
-import { joinDetails } from '@/lib/format/text';
 import { formatMemberName } from '@/lib/members/member-directory';
 
-const DECISION_LABELS = { approved: 'You approved', returned: 'You returned', rejected: 'You rejected' };
+const DECISION_LABELS = { approved: 'You approved it', returned: 'You returned it', rejected: 'You rejected it' };
 
 export function SentList(): ReactNode {
   const query = useApiList('listDocuments', { scope: 'sent' });
@@ -41,13 +40,10 @@ export function SentList(): ReactNode {
 
 export function DecidedList(): ReactNode {
   const query = useApiList('listDocuments', { scope: 'decided' });
-  const directory = useMemberDirectory();
   return (
     <DocumentList
       query={query}
-      getSubtitle={({ viewerDecision, ownerId }) =>
-        joinDetails(viewerDecision && DECISION_LABELS[viewerDecision], formatMemberName(directory.get(ownerId)))
-      }
+      getSubtitle={({ viewerDecision }) => (viewerDecision ? DECISION_LABELS[viewerDecision] : '')}
       emptyState={
         <StateMessage
           icon="history"
