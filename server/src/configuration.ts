@@ -14,6 +14,15 @@ const commaSeparatedListSchema = z
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be a URL that starts with https:// or http://' });
 
+/** When the first variable of a pair is set, the second is required. */
+const DEPENDENT_VARIABLES = [
+  ['LANGUAGE_MODEL_URL', 'LANGUAGE_MODEL_NAME'],
+  ['S3_ENDPOINT', 'S3_BUCKET'],
+  ['S3_ACCESS_KEY_ID', 'S3_BUCKET'],
+  ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['S3_SECRET_ACCESS_KEY', 'S3_ACCESS_KEY_ID'],
+] as const;
+
 const configurationSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -32,13 +41,23 @@ const configurationSchema = z
     WORKSPACE_CREATOR_EMAILS: commaSeparatedListSchema,
     OUTBOUND_ALLOWED_HOSTS: commaSeparatedListSchema,
     SIGN_ON_REDIRECT_URLS: commaSeparatedListSchema,
+    REDIS_URL: z
+      .url({ protocol: /^rediss?$/, error: 'must be a URL that starts with redis:// or rediss://' })
+      .optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: httpUrlSchema.optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     TIMESTAMP_AUTHORITY_URL: httpUrlSchema.optional(),
     LANGUAGE_MODEL_URL: httpUrlSchema.optional(),
     LANGUAGE_MODEL_NAME: z.string().optional(),
     LANGUAGE_MODEL_API_KEY: z.string().optional(),
   })
-  .refine((variables) => !variables.LANGUAGE_MODEL_URL || variables.LANGUAGE_MODEL_NAME, {
-    path: ['LANGUAGE_MODEL_NAME'],
+  .superRefine((variables, context) => {
+    for (const [name, requiredName] of DEPENDENT_VARIABLES) {
+      if (variables[name] && !variables[requiredName]) context.addIssue({ code: 'custom', path: [requiredName] });
+    }
   });
 
 export type Configuration = z.infer<typeof configurationSchema>;
@@ -57,5 +76,5 @@ export function parseConfiguration(environment: Record<string, string | undefine
     const name = String(issue.path[0]);
     return `  ${name}: ${name in variables ? issue.message : 'is required'}`;
   });
-  throw new ConfigurationError(['Invalid configuration:', ...lines].join('\n'));
+  throw new ConfigurationError(['Invalid configuration:', ...new Set(lines)].join('\n'));
 }

@@ -13,6 +13,7 @@ import { createDatabase } from '#infrastructure/database/database';
 import { createHttpApp } from '#infrastructure/http/http-app';
 import { createRateLimiter } from '#infrastructure/rate-limiter';
 import { createRealtime } from '#infrastructure/realtime/realtime';
+import type { RedisConnection } from '#infrastructure/realtime/redis-connection';
 import { registerSocketHandlers } from '#infrastructure/realtime/socket-server';
 
 import { routes, socketHandlers } from './features';
@@ -20,6 +21,7 @@ import { routes, socketHandlers } from './features';
 /** The caller owns these and closes them after `ParaphServer.close`. */
 export interface ServerDependencies extends Omit<ServiceContext, 'database' | 'rateLimiter' | 'realtime'> {
   pool: Pool;
+  redis?: RedisConnection;
 }
 
 export interface ParaphServer {
@@ -35,8 +37,9 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 const authenticator: Authenticator = { requireSession, requireMembership };
 
-export function createServer({ pool, ...dependencies }: ServerDependencies): ParaphServer {
+export function createServer({ pool, redis, ...dependencies }: ServerDependencies): ParaphServer {
   const io = new SocketServer({ maxHttpBufferSize: MAX_PAYLOAD_BYTES, serveClient: false });
+  redis?.attachAdapter(io);
   const services: ServiceContext = {
     ...dependencies,
     database: createDatabase(pool),

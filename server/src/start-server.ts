@@ -9,7 +9,9 @@ import { createLogger } from '#infrastructure/logger';
 import { createSmtpMailer } from '#infrastructure/mailer/mailer';
 import { createOutboundPolicy } from '#infrastructure/outbound/outbound-policy';
 import { resolveHostWithDns } from '#infrastructure/outbound/resolve-target';
+import { createRedisConnection } from '#infrastructure/realtime/redis-connection';
 import { createDiskFileStorage } from '#infrastructure/storage/disk-file-storage';
+import { createS3FileStorage } from '#infrastructure/storage/s3-file-storage';
 
 import { createServer, type ServerDependencies } from './create-server';
 import { jobHandlers } from './features';
@@ -28,18 +30,22 @@ export function createDependencies(configuration: Configuration, fileWorkerUrl: 
     logger,
     clock: systemClock,
     pool: createPool(configuration.DATABASE_URL, logger),
+    redis: configuration.REDIS_URL ? createRedisConnection(configuration.REDIS_URL, logger) : undefined,
     mailer: createSmtpMailer(configuration),
     outbound: createOutboundPolicy({
       allowedHosts: configuration.OUTBOUND_ALLOWED_HOSTS,
       resolveHost: resolveHostWithDns,
     }),
     languageModel: createLanguageModel(configuration),
-    fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
+    fileStorage: configuration.S3_BUCKET
+      ? createS3FileStorage(configuration.S3_BUCKET, configuration)
+      : createDiskFileStorage(configuration.STORAGE_DIRECTORY),
     fileProcessor: createFileProcessor(fileWorkerUrl),
   };
 }
 
-export async function closeDependencies({ fileProcessor, pool }: ServerDependencies): Promise<void> {
+export async function closeDependencies({ fileProcessor, pool, redis }: ServerDependencies): Promise<void> {
+  redis?.close();
   await fileProcessor.close();
   await pool.end();
 }
