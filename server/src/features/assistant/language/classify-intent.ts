@@ -2,13 +2,10 @@ import { INTENT_DEFINITIONS } from './intents';
 import type { Intent } from './request';
 import { removeClosingCourtesy, removeOpeningCourtesy } from './text/courtesy';
 import { anyOf, compilePattern } from './text/pattern';
-import { joinWords, type Token } from './text/tokens';
+import { joinWords, MAX_ANALYZED_WORDS, type Token } from './text/tokens';
 
 const CUE_LEVELS = ['frames', 'phrases', 'subjects', 'hints', 'fallbacks'] as const;
 type CueLevel = (typeof CUE_LEVELS)[number];
-
-/** Bounds the backtracking of cues with several word gaps. */
-const MAX_CLASSIFIED_WORDS = 40;
 
 const MATCHERS = INTENT_DEFINITIONS.map((definition) => ({
   intent: definition.intent,
@@ -30,7 +27,7 @@ function findMatches(text: string, level: CueLevel): { intent: Intent; endIndex:
 }
 
 export function classifyIntent(tokens: Token[]): Intent {
-  const text = joinWords(removeClosingCourtesy(removeOpeningCourtesy(tokens.slice(0, MAX_CLASSIFIED_WORDS))));
+  const text = joinWords(removeClosingCourtesy(removeOpeningCourtesy(tokens.slice(0, MAX_ANALYZED_WORDS))));
   for (const level of CUE_LEVELS) {
     const matches = findMatches(text, level);
     if (level === 'subjects') matches.sort((first, second) => first.endIndex - second.endIndex);

@@ -1,6 +1,6 @@
 import { anyOf } from '../text/pattern';
 
-export const WEEKDAY = anyOf('monday|tuesday|wednesday|thursday|friday|saturday|sunday|mon|tues?|wed|thu|thurs|fri');
+const WEEKDAY = anyOf('monday|tuesday|wednesday|thursday|friday|saturday|sunday|mon|tues?|wed|thu|thurs|fri');
 export const MONTH = anyOf(
   'january|february|march|april|may|june|july|august|september|october|november|december',
   'jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec',

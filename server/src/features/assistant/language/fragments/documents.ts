@@ -23,7 +23,8 @@ export const POSSIBLE_DOCUMENT = anyOf(
   '(letter|report|form|note|paper|record|draft|sheet|deck|slide|presentation|transcript|protocol)s?|minutes',
   '(bill|receipt|quote|offer|estimate|bid|tender|order|statement|budget|forecast|claim|slip|return|filing)s?',
   '(certificate|cert|licen[cs]e|permit|deed|notice|resolution|declaration|renewal|confirmation|consent)s?|terms',
-  '(guideline|manual|procedure|checklist|playbook|assessment|audit|questionnaire|application)s?|policy|policies|instructions',
+  '(guideline|manual|procedure|checklist|playbook|assessment|audit|questionnaire|application)s?|policy',
+  'policies|instructions',
   '(plan|roadmap|spec|specification|drawing|blueprint|cv|resume|description|release)s?|warranty|financials|analysis',
 );
 

@@ -24,9 +24,10 @@ export const SEARCH_VERB = anyOf(
   '(look|looking|hunt|hunting) (for|up)|(dig|fish|pull) (up|out)|(track|hunt) down|bring up',
 );
 export const SUMMARY = anyOf(
-  'summary|summaries|summarize|sum (it |things |everything )?up|recap|overview|digest|briefing|debrief|tl ?dr',
+  'summary|summaries|summarize|sum (it |it all |things |everything )?up|recap|overview|digest|briefing|debrief|tl ?dr',
   'run ?down|round ?up|wrap ?up|low ?down|break ?down|highlights|gist|snapshot|synopsis|takeaways',
-  '(key|main|bullet) points|(short|quick|second|minute) version|cliffs? notes|big picture|at a glance|in a nutshell',
+  '(key|main|bullet) points|(short|quick|second|minute) version|cliffs? notes|(big|full|whole) picture',
+  'at a glance|in a nutshell',
 );
 export const CATCH_UP = anyOf(
   'catch (me )?up|caught up|(fill|clue) me in|up to (speed|date)|(brief|update) me',

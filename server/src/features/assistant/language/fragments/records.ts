@@ -1,6 +1,6 @@
 import { anyOf } from '../text/pattern';
 
-export const MAIL = anyOf('(e ?)?mails?|inbox|mailbox|outlook|gmail');
+export const MAIL = anyOf('(e ?)?mails?|inbox|mailbox|(?<!the )outlook|gmail');
 export const CHAT = anyOf('(chat|thread|conversation|convo|discussion|dm)s?');
 export const MEETING = anyOf('(meeting|appointment|standup|one on one|1 1)s?');
 export const CALENDAR = anyOf('calendars?|diary|agenda|(my|today|tomorrow|on the) schedule');
@@ -8,14 +8,15 @@ export const CALENDAR = anyOf('calendars?|diary|agenda|(my|today|tomorrow|on the
 export const TASK = anyOf('(task|todo|reminder|chore|errand|action item)s?|to dos');
 export const TASK_LIST = anyOf(
   `(${TASK}|to do|agenda) lists?`,
-  `lists? of (\\w+ ){0,2}(${TASK}|to (do|remember|complete|accomplish)|housework)`,
-  `my (to )?list|list to do|my (${TASK}|to do)`,
+  `lists? of (\\w+ ){0,2}(${TASK}|to (do|remember|complete|accomplish))`,
+  `my list|(?<=(on|to|off|from) )the list(?! of)|my (${TASK}|to do)`,
 );
 
 export const LEAVE = anyOf(
-  'pto|vacations?|vacay|sabbatical|absence|(time|days?|weeks?|morning|afternoon) off|days? of request',
+  'pto|vacations?|vacay|sabbatical|absence|(time|days?|weeks?|morning|afternoon) off',
   '(annual|sick|parental|maternity|paternity|unpaid|paid|my|for|on|some|of|book|request|take) leave',
-  '(my|on|some|book|request|(book|take|request) a) holidays?|(leave|holiday)(?= i )|(leave|holiday) (requests?|application|days?|from)',
+  '(my|on|some|book|request|(book|take|request) a) holidays?|(leave|holiday)(?= i )',
+  '(leave|holiday) (requests?|application|days?|from)',
   '(sick|personal) days?',
 );
 

@@ -4,21 +4,24 @@ import { RESULT_REFERENCE, TASK, TASK_LIST } from '../fragments/records';
 import { anyOf } from '../text/pattern';
 
 export const DONE = anyOf('done|complete|completed|finished|closed|resolved');
-export const REMOVE_VERB = anyOf('remove|delete|erase|clear|wipe|empty|drop|cancel|scrap|nix|nuke|blank|reset|get rid');
-export const TICK_VERB = anyOf('tick|check|cross|scratch|strike|knock|mark|take');
+const REMOVE_VERB = anyOf('remove|delete|erase|clear|wipe|empty|drop|cancel|scrap|blank|reset|get rid');
+const TICK_VERB = anyOf('tick|check|cross|scratch|strike|knock|mark|take');
 
 export const completeTask: IntentDefinition = {
   intent: 'complete_task',
   frames: [
     `^(mark|set|flag) ... ${DONE}$`,
     `^(${REMOVE_VERB}|complete|finish|close|resolve) ... (${TASK_LIST}|${TASK})`,
-    `(off|off of) (on )?(my |the )?${TASK_LIST}|^(tick|check|cross) ... off`,
-    `^(complete|finish|close|done with) ${RESULT_REFERENCE}$|^${RESULT_REFERENCE} (is )?${DONE}$`,
-    `^i (have |am )?(just |already )?(finished|completed|done)`,
+    `(off|off of) (on )?(my |the )?${TASK_LIST}`,
+    '^(tick|check|cross) ... off|(tick|check|cross) (it|that) off',
+    `^(complete|finish|close|done with) ${RESULT_REFERENCE}$`,
+    `^${RESULT_REFERENCE} (is )?${DONE}$`,
+    '^i (have |am )?(just |already )?(finished|completed|done)',
   ],
   phrases: [
     `(${REMOVE_VERB}|no longer need|do not need) ... ${TASK_LIST}`,
-    `${TASK_LIST} ... (${REMOVE_VERB}|cleared|removed|deleted|erased|emptied)|(removed|deleted) from ... ${TASK_LIST}`,
+    `${TASK_LIST} ... (${REMOVE_VERB}|cleared|removed|deleted|erased|emptied)`,
+    `from (my |the )?${TASK_LIST}`,
     `task ... is ${DONE}`,
   ],
   hints: [`is (now |all )?(done|finished|completed)$|^(done|finished) with`],

@@ -3,26 +3,30 @@ import { AUXILIARY, DESIRE, FEW_WORDS, QUESTION_WORD, WORD } from '../fragments/
 import { TASK_LIST } from '../fragments/records';
 import { anyOf } from '../text/pattern';
 
-export const CREATE_VERB = anyOf('create|add|make|set( up)?|setup|schedule|assign|log|put( in)?|open( up)?|start|give');
+const CREATE_VERB = anyOf('create|add|make|set( up)?|setup|schedule|assign|log|put( in)?|open( up)?|start|give');
 export const ADD_VERB = anyOf('add|put|include|place|insert|append|stick|throw|pop|(jot|write|note|mark) down|note');
 export const ONE_TASK = anyOf('task|todo|to do|reminder|action item');
 
 /** A question about the list, which changes nothing even if it has a verb such as "add" or "remove". */
 export const TASK_QUESTION = anyOf(
-  `^((?!can|could)${AUXILIARY}(?! not)|(?!how about|when )${QUESTION_WORD}|when ${AUXILIARY})`,
+  `^((?!can|could)${AUXILIARY}(?! not)|(?!when )${QUESTION_WORD}|when ${AUXILIARY})`,
   '^(tell me|let me know|show|read|(check|see|look) (to see )?(if|whether))',
 );
 
 export const createTask: IntentDefinition = {
   intent: 'create_task',
   frames: [
-    `(${CREATE_VERB}|${DESIRE}|how about|get|have) ${FEW_WORDS}(a|an|another|new) (\\w+ )?${ONE_TASK}(?! list)`,
-    `^(create|add|make|set( up)?|assign|new) (the |this |my )?${ONE_TASK}(?! list)|^set ${FEW_WORDS}reminders`,
-    `^${ONE_TASK} (?!(lists?|items|status|overview|summary|\\d+)\\b)[^ ]+`,
-    `remind (?!me (again )?(of |about )?(${QUESTION_WORD}|the (things|date|time)|everything|all|my ${FEW_WORDS}(reminders|tasks|list)))[^ ]+`,
+    `(${CREATE_VERB}|${DESIRE}|get|have) ${FEW_WORDS}(a|an|another|new) (\\w+ )?${ONE_TASK}(?! list)`,
+    `^(create|add|make|set( up)?|assign|new) (the |this |my )?${ONE_TASK}(?! list)`,
+    `^set ${FEW_WORDS}reminders`,
+    `^${ONE_TASK} (?!(lists?|items|approvals|status|overview|summary|\\d+)\\b)[^ ]+`,
+    `remind (?!me (again )?(of |about )?(${QUESTION_WORD}|everything|all|my ${FEW_WORDS}(reminders|tasks|list)))[^ ]+`,
     `(${ADD_VERB}|added|needs? to (go|be)) ... (to|on|onto|in|into) ... ${TASK_LIST}`,
-    `${TASK_LIST} ... (add|added|put|include)|${DESIRE} (?!to )${WORD} ... on (my |the )?${TASK_LIST}`,
-    `be (reminded|notified|alerted)|(notify|alert|nudge|ping|tell) me (later )?to|not (let me )?forget`,
+    `${TASK_LIST} ... (add|added|put|include)`,
+    `${DESIRE} (?!to )${WORD} ... on (my |the )?${TASK_LIST}`,
+    'be (reminded|notified|alerted)|(notify|alert|nudge|ping|tell) me (later )?to',
+    'not (let me |want to )?forget',
+    `(make sure|ensure) ... on ... ${TASK_LIST}|${DESIRE} to remember`,
     `^(remember to|note to self|make a note|make sure i)|as a ${ONE_TASK}|into a ${ONE_TASK}`,
   ],
   exclusions: [TASK_QUESTION],

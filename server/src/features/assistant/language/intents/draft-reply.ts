@@ -2,9 +2,7 @@ import type { IntentDefinition } from './intent-definition';
 import { DESIRE, FEW_WORDS, WORD } from '../fragments/grammar';
 import { anyOf } from '../text/pattern';
 
-export const COMPOSE_VERB = anyOf(
-  'send|sent|write|draft|compose|create|start|prepare|make|shoot|drop|fire off|forward',
-);
+export const COMPOSE_VERB = anyOf('send|write|draft|compose|create|start|prepare|make|shoot|drop|fire off|forward');
 export const MESSAGE = anyOf('(e ?)?mail|message|reply|response|answer|dm|text');
 export const ADDRESS_VERB = anyOf(
   '(reply|respond|write|get) back|reply|respond|answer|tell|ask|inform|notify|thank',
@@ -22,12 +20,15 @@ export const draftReply: IntentDefinition = {
   intent: 'draft_reply',
   frames: [
     `${COMMAND_START}${ADDRESS_VERB} (?!${NOT_A_RECIPIENT}\\b)${WORD}`,
-    `${COMMAND_START}${COMPOSE_VERB} (?!me |(a |new )*(task|todo|reminder) (?!email))(${WORD} ){0,4}${MESSAGE}`,
+    `${COMMAND_START}${COMPOSE_VERB} (?!me |(a |new )*(task|todo|reminder) (to|for) )(${WORD} ){0,4}${MESSAGE}`,
     `${COMMAND_START}(reply|respond|write to|let (?!me )${FEW_WORDS}know)`,
-    `${COMMAND_START}(send|shoot|drop|write) (?!me )${FEW_WORDS}(note|line)|^say ${FEW_WORDS}to ${WORD}`,
-    `^(new )?${MESSAGE} to`,
+    `${COMMAND_START}(send|shoot|drop|write) (?!me )${FEW_WORDS}(note|line)`,
+    `^say ${FEW_WORDS}to ${WORD}`,
+    `^((open )?(a )?new )?${MESSAGE} to`,
+    `${DESIRE} an? ${MESSAGE} (sent )?to`,
+    `^write ${FEW_WORDS}(that|saying)`,
   ],
-  phrases: [`(and|then|to) (send|write|compose|draft) (a |an |new )*${MESSAGE}|and (reply|respond|write that)`],
+  phrases: [`(and|then|to) (send|write|compose|draft) (a |an |new )*${MESSAGE}|and (reply|respond)`],
   hints: [`^send (?!me )${WORD} ... to`, `^${WORD}@${WORD}`],
   examples: [
     "Tell Jonas we'll pay on Monday",

@@ -1,5 +1,5 @@
 import type { IntentDefinition } from './intent-definition';
-import { MONTH } from '../fragments/dates';
+import { ANY_DATE, MONTH } from '../fragments/dates';
 import { ANY_DOCUMENT, DOCUMENT, GENERIC_DOCUMENT, POSSIBLE_DOCUMENT } from '../fragments/documents';
 import {
   ANYONE,
@@ -19,7 +19,9 @@ const LOOKUP = anyOf(
   SHOW_VERB,
   DESIRE,
   'where|get|pull|(send|point|take|link|hand|pass|bring|direct) me|link to|access|i am after|lost|misplaced|look at',
-  `(do|did) (we|you|i) (still )?(have|keep|get|receive)|have (we|you|i) (got|seen)|${ANYONE} (seen|have|got)|(is|are) there`,
+  '(do|did) (we|you|i) (still )?(have|keep|get|receive)|have (we|you|i) (got|seen)',
+  `${ANYONE} (seen|have|got)`,
+  '(is|are) there',
   '(if|whether) (we|you) have|^got|^any|what happened to',
 );
 const STORED = anyOf('saved?|stored?|filed?|put|keep|kept|upload(ed)?|shared?|scanned|attached|signed');
@@ -27,6 +29,7 @@ const NOT_A_QUESTION = `^(?!(${QUESTION_WORD}|${AUXILIARY}|i|you|tell|order|plan
 
 export const findDocument: IntentDefinition = {
   intent: 'find_document',
+  frames: [`^${SEARCH_VERB} (me )?(the|that) (?!.* (me|my)\\b)${DOCUMENT}`],
   phrases: [
     `(${MEETING}|${MAIL}|${LEAVE}|leave|holiday|approval|signature) (notes|minutes|slides|policy|forms?$|template|letter|guidelines?|attachments?)`,
     `^${SEARCH_VERB} ... (${LEAVE}|leave|holiday|purchase|travel) requests?`,
@@ -36,22 +39,27 @@ export const findDocument: IntentDefinition = {
     DOCUMENT,
     `${LOOKUP} ... ${POSSIBLE_DOCUMENT}`,
     `${NOT_A_QUESTION}(${WORD} ){0,5}?${POSSIBLE_DOCUMENT}(?=$| (from|for|to|with|by|of|on|about|that|we|i|${MONTH}|\\w*\\d+)\\b)`,
-    `(our|which) ${FEW_WORDS}${POSSIBLE_DOCUMENT}|${POSSIBLE_DOCUMENT} ${FEW_WORDS}(${STORED}|sent|wrote|called|named|titled)`,
+    `(our|which) ${FEW_WORDS}${POSSIBLE_DOCUMENT}`,
+    `${POSSIBLE_DOCUMENT} ${FEW_WORDS}(${STORED}|sent|wrote|called|named|titled)`,
   ],
   hints: [
     `${SEARCH_VERB} (me |for )?(the|that|our|those|anything|everything|something|what|whatever)`,
     `^${SEARCH_VERB} (for )?(?!(me|a|an|my|some|how) )${WORD}( ${WORD}){0,2}$`,
-    `where ... (we|i|${ANYONE}|is|are|did) ... ${STORED}|where (is|are) (our|that|those)|on file`,
-    `(do we have|have we got) (anything|something)|(what|thing|one) (did |have )?${WORD} (sign|signed|upload|uploaded)`,
+    `where ... (we|i|${ANYONE}|is|are|did) ... ${STORED}`,
+    'where (is|are) (our|that|those)|on file',
+    '(do we have|have we got) (anything|something)|(we have|we got) (on|about)',
+    `(what|thing|one) (did |have )?${WORD} (sign|signed|upload|uploaded)`,
     `${LOOKUP} ... (q[1-4]|signed)`,
   ],
   fallbacks: [
     `(where( is| are| did| would)?|open|pull|(show|get|send) me|(point|take) me to|link to|${DESIRE}( to see)?|seen|^got|(we|you) have) (the|our|that)`,
-    `${SEARCH_VERB}|(the|my|our|that|${STORED}|sent|wrote|was an?) ${FEW_WORDS}${POSSIBLE_DOCUMENT}`,
+    `${SEARCH_VERB}`,
+    `(the|my|our|that|${STORED}|sent|wrote|was an?) ${FEW_WORDS}${POSSIBLE_DOCUMENT}`,
   ],
   exclusions: [
     `^(why|what (is|are) an?|how (do|does|can|should|to|long|much))(?! ${FEW_WORDS}(${SEARCH_VERB}|get to|open|the|our))`,
     `^(create|make|write|delete|translate|print|pay|cancel|renew|rename) ... ${ANY_DOCUMENT}`,
+    `my plans|plans (for |on )?${ANY_DATE}`,
     'nearest|closest|cheapest|near me|nearby|(the best|a good)',
   ],
   stopWords: [GENERIC_DOCUMENT, 'sign|scanned|final'],
@@ -70,6 +78,7 @@ export const findDocument: IntentDefinition = {
     'the contract Mira emailed on Monday',
     'what did we sign with Halden',
     'search for Nordlicht',
+    'where are the brand assets',
     'fnd the suplier agreemnt',
   ],
 };

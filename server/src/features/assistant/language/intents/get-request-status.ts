@@ -13,7 +13,7 @@ const REQUEST = anyOf(LEAVE, OWN_REQUEST);
 const NAMED_DOCUMENT = `(my|the|our) ${FEW_WORDS}${DOCUMENT}`;
 const STATUS = anyOf('status|updates?|news|progress|word|latest|info|information|decision|verdict|answer|response');
 const DECIDED = anyOf(
-  'approved|accepted|granted|authorized|confirmed|cleared|okayed|signed|reviewed|processed|acknowledged|updated',
+  'approved|accepted|granted|authorized|confirmed|cleared|okayed|signed|reviewed|processed|updated',
   'denied|rejected|declined|refused|returned|turned down|pending|(go|gone|went|come|came) through',
 );
 
@@ -21,13 +21,16 @@ export const getRequestStatus: IntentDefinition = {
   intent: 'get_request_status',
   phrases: [
     `(${STATUS}|${DECIDED}|approve|approval|hear|heard|(say|said) yes|going on with|happened (to|with)) ... ${REQUEST}`,
-    `${REQUEST} ... (${DECIDED}|${STATUS}|approval|been allowed|stands?|stuck|a go|yet)`,
-    `^(how is|where is|where are|who has|check( on)?|track|tell me about|what about|did|has) ... (${OWN_REQUEST}|my ${LEAVE}|my leave)`,
-    `(did i get|will i (get|be (allowed|able))|going to (let me|be able|get)) ... ${LEAVE}`,
-    `${LEAVE} ${FEW_WORDS}i (asked|requested|applied|submitted|put in)`,
-    `(status|progress) (of|on) ${NAMED_DOCUMENT}|${DOCUMENT} status|where does ${NAMED_DOCUMENT} stand`,
+    `${REQUEST} ... (${DECIDED}|${STATUS}|approval|stands?|stuck|good to go|yet)`,
+    `^(is|was|how is|where is|where are|who has|check( on)?|track|tell me about|what about|did|has) ... (${OWN_REQUEST}|my ${LEAVE}|my leave)`,
+    `(did i get|(was|have) i (been )?given|(know|find out) about|will i (get|be (allowed|able))|going to (let me|be able|get)) ... ${LEAVE}`,
+    `${LEAVE} ${FEW_WORDS}i (asked|wanted|requested|applied|submitted|put in)`,
+    `(status|progress) (of|on) ${NAMED_DOCUMENT}`,
+    `${DOCUMENT} status`,
+    `where does ${NAMED_DOCUMENT} stand`,
     `(^(is|was|has|did)|if|whether) ${NAMED_DOCUMENT} ${FEW_WORDS}(${DECIDED}|approval)`,
-    `^(has|did) ${FEW_WORDS}(approved?|sign|signed) ${NAMED_DOCUMENT}|who is (holding up|sitting on|blocking)`,
+    `^(has|did) ${FEW_WORDS}(approved?|sign|signed) ${NAMED_DOCUMENT}`,
+    'who is (holding up|sitting on|blocking)',
     'what am i (still )?waiting (on|for)',
   ],
   hints: ['my (\\w+ )?(requests?|submissions?)'],
@@ -40,7 +43,8 @@ export const getRequestStatus: IntentDefinition = {
     LEAVE,
     STATUS,
     DECIDED,
-    'requests?|submissions?|submitted|asked|approve|approval|sign|stand|stuck|holding|sitting|blocking|waiting|hear|happened',
+    'requests?|submissions?|submitted|asked|approve|approval|sign|stand|stuck|holding|sitting|blocking',
+    'waiting|hear|happened',
   ],
   examples: [
     'Was my leave granted?',

@@ -4,10 +4,13 @@ import { ANYONE, ANYTHING, CATCH_UP, FEW_WORDS, OBLIGATION, SUMMARY } from '../f
 import { MAIL, MEETING, TASK } from '../fragments/records';
 import { anyOf } from '../text/pattern';
 
-const APPROVE = anyOf('approve|sign|countersign|authorize|green ?light|rubber ?stamp|ok|okay|reject');
+const APPROVE = anyOf(
+  'approve|sign|countersign|authorize|green ?light|rubber ?stamp|ok|okay|reject|accept|decline|deny',
+);
 const DECIDE = anyOf(
   APPROVE,
-  'review|decide|clear|confirm|validate|release|action|bless|unblock|look over|weigh in|act on',
+  'review|decide|clear|confirm|validate|release|action|bless|unblock|look over|check over|vet|verify',
+  'process|wave through|weigh in|act on',
 );
 const APPROVAL = anyOf('approvals?|sign ?offs?|signatures?|authorizations?');
 const DECISION = anyOf(
@@ -17,19 +20,25 @@ const DECISION = anyOf(
 );
 const DECIDING = anyOf('approving|signing|reviewing|authorizing|deciding|okaying');
 const DECIDED = anyOf('approved|signed|reviewed|authorized|decided|okayed|actioned');
+const UNDECIDED = anyOf('unapproved|unsigned|unreviewed');
+const DELAYING = anyOf(`blocking|holding ${FEW_WORDS}(up|back)|sitting on|delaying|stalling|slowing|in the way`);
 const WAITING = anyOf(
-  'waiting|waits?|awaiting|awaits?|pending|outstanding|stuck|blocked|stalled|held up|on hold',
+  'waiting|waits?|awaiting|awaits?|pending|outstanding|stuck|blocked|stalled|held up|on hold|held',
+  'lingering|languishing|gathering dust|riding|depends?|depending',
   'sitting|parked|queued( up)?|(piled|piling|stacked|stacking) up|hanging',
 );
-const NEEDS = anyOf('needs?|needing|requires?|requiring|wants?|missing|(up|ready|due|submitted|sent|in|me) for');
+const NEEDS = anyOf(
+  'needs?|needing|in need of|requires?|requiring|wants?|missing|(up|ready|due|submitted|sent|in|me) for',
+);
 const ITEM = anyOf(ANYTHING, ANY_DOCUMENT, 'requests?|expenses?|submissions?');
 
 /** Wordings in which the user is the one who decides. */
 export const DECISION_BY_USER = anyOf(
   `my (final |pending |open |outstanding )?${APPROVAL}`,
-  `(${WAITING}|${NEEDS}|for|on|without|requested) my (final )?(${DECISION}|name|input|call|say|eyes)(?! ${ANY_DOCUMENT})`,
+  `(${WAITING}|${NEEDS}|for|on|without|requested) my (final )?(${DECISION}|name|action|response|feedback|input|call|say|eyes)(?! ${ANY_DOCUMENT})`,
   `me to ${DECIDE}|me for (a |an )?${DECISION}|${DECISION} ${FEW_WORDS}from me`,
-  `i (still |also )?${OBLIGATION} (be )?(${DECIDE}|${DECIDING})|(should|must|can) i (be )?(${DECIDE}|${DECIDING})`,
+  `i (am |was |have )?(still |also )?${OBLIGATION} (be )?(${DECIDE}|${DECIDING})`,
+  `(should|must|can) i (be )?(${DECIDE}|${DECIDING})`,
   `${WAITING} ${FEW_WORDS}((on|for|with|at|by|because of) )?(me|my (desk|side|end|step))`,
 );
 
@@ -37,32 +46,69 @@ export const listApprovals: IntentDefinition = {
   intent: 'list_approvals',
   phrases: [
     DECISION_BY_USER,
+
+    // Something needs a decision: "what needs signing", "contracts to sign".
     `(${WAITING}|${NEEDS}|open) (for |on )?(a |an )?(${APPROVAL}|reviews?|decisions?|${DECIDING}|to be ${DECIDED})`,
-    `(${ITEM}|left|there|have|got|much|many|more|else) to (${APPROVE}|review|decide|be ${DECIDED})`,
-    `^to (${APPROVE}|review|be ${DECIDED})|(${ITEM}|any) for (${APPROVAL}|review|${DECIDING})`,
+    `(${ITEM}|left|there|have|got|much|many|more|else) to (${DECIDE}|be ${DECIDED})`,
+    `(${ITEM}|any) ... (i|me) ... to ${APPROVE}`,
+    `(${ITEM}|any) for (${APPROVAL}|review|${DECIDING})`,
+    `${ITEM} ... (and|or) ${APPROVE}`,
+    `${ITEM} ${FEW_WORDS}(needs?|needing|requires?) me`,
+    `^to (${APPROVE}|review|be ${DECIDED})`,
+    `${ANYONE} ... (needs?|wants?) ... ${DECIDED}`,
+    `${DECISION} ${FEW_WORDS}(${WAITING}|needed|required|i owe)`,
+    `give (it )?(my|the|a) ${DECISION}`,
+    'my (name|signature) on|say yes (or no )?to$|a yes or no|yes or no from me',
+
+    // The list by its name: "my review queue".
+    'approvals|sign ?offs|my (queue|in ?tray)',
     `(${DECISION}|${DECIDING}|to ${DECIDE}|approve) (queue|backlog|list|pile|inbox|tray|requests)`,
-    `${DECISION} ${FEW_WORDS}(${WAITING}|needed|required|i owe)|i owe ... ${DECISION}`,
+    `(attention|${SUMMARY}|${CATCH_UP}) ... approval`,
+    '(pending|open|outstanding|incoming) (\\w+ )?requests',
+    `(requests|submissions) ... (i ${OBLIGATION}|me to|from my (team|reports))`,
+
+    // What the user has not decided yet: "what haven't I approved".
     `(i (still )?(have|did) not|(have|did) (not i|i not)) (yet )?(${DECIDED}|${APPROVE})`,
-    `i (forget|forgot|forgotten|miss|missed) ${FEW_WORDS}(to ${APPROVE}|${APPROVAL})|have i ${DECIDED} (everything|all)`,
-    `(am i|i am) (still |currently |the one )?(blocking|holding ${FEW_WORDS}(up|back)|sitting on|delaying|stalling)`,
-    `(am i|i am|me as) ${FEW_WORDS}(bottleneck|blocker|hold ?up|approver|reviewer|signer|signatory)`,
-    `keeping ${FEW_WORDS}waiting|(ball|${ITEM}) ... in my court|my (queue|in ?tray)|${ITEM} ... on my desk`,
-    `${ANYONE} ... (needs?|wants?) ... ${DECIDED}|(pending|open|outstanding|incoming) (\\w+ )?requests`,
-    `${ITEM} ... (i|me) ... (and|or) ${APPROVE}|my (name|signature) on|unapproved ... (me|my)`,
-    `(requests?|submissions?) ... (i ${OBLIGATION}|me to|from my (team|reports))|(until|unless) i (have )?(${DECIDE}|${DECIDED}|look|act|say)`,
-    `(attention|${SUMMARY}|${CATCH_UP}) ... approvals?`,
-    `(mine|my turn) to ${DECIDE}|say yes (or no )?to$|yes or no from me`,
+    `i (forget|forgot|forgotten|miss|missed) ${FEW_WORDS}(to ${APPROVE}|${APPROVAL})`,
+    `i (still )?owe ... ${DECISION}`,
+    `have i ${DECIDED} (everything|all)`,
+    `(be|been|not|not yet) ${DECIDED} (off )?by me`,
+    `${UNDECIDED} ... (me|my)|left ${UNDECIDED}`,
+    'requests ... (not i|i not|i have not)',
+
+    // The user delays others: "am I holding anyone up".
+    `(am i|i am) (still |currently |the one )?${DELAYING}`,
+    `(am i|i am|me as) ${FEW_WORDS}(bottleneck|blocker|reason|hold ?up|approver|reviewer|signer|signatory)`,
+    `keeping ${FEW_WORDS}waiting`,
+    `(until|unless) i (have )?(${DECIDE}|${DECIDED}|look|act|say)`,
+
+    // It is the turn of the user: "is the ball in my court".
+    `(ball|${ITEM}) ... (in my court|on my desk)`,
+    '(at|reached) my (step|stage|level)',
+    `(mine|my turn) to ${DECIDE}`,
   ],
-  subjects: ['approvals?|sign ?offs?'],
+  subjects: ['approval|sign ?off'],
   hints: [
-    `approve|approving|^(any )?signatures`,
-    `${ANYTHING} ${FEW_WORDS}(pending|waiting|outstanding)|(my|show|list|any|all) pending|^pending`,
-    `(needs?|needed|requires?) ${FEW_WORDS}(me|my action)$|requests ... (for|to) me|any (new )?requests`,
+    'approve|approving|^(any )?signatures',
+    `${ANYTHING} ${FEW_WORDS}(pending|waiting|outstanding)`,
+    '(my|show|list|any|all) pending|^pending',
+    `(needs?|needed|requires?) ${FEW_WORDS}(me|my action)$`,
+    'requests ... (for|to) me|any (new )?requests',
   ],
   fallbacks: [
-    `${DECIDE} ... ${ANYTHING}$|(${ITEM}|i) ... (${APPROVE}|review|decide)|decisions?|${DECIDING}|signatures?|approvers?|unapproved`,
+    `(anything|something|stuff|things|items|anyone|anybody|someone) ... (i ${OBLIGATION}|(for|with) me|needs?|submitted)`,
+    `(${NEEDS}|${WAITING}|give|giving) ... ${DECISION}|my (end|side|way|hands|name)$`,
+    `${DECIDE} ... ${ANYTHING}$`,
+    `(${ITEM}|i) ... (${APPROVE}|review|decide)`,
+    'decisions?',
+    `${DECIDING}`,
+    'signatures?|approvers?|unapproved',
     `(${ITEM}|${ANYONE}) ... ((submitted|routed|escalated|passed|forwarded|up|down) to|on|from|without|because of) me`,
-    `${WAITING} ... (me|my)|(${ANYTHING}|i|my) ... ${WAITING}|my (${DECISION}|turn|desk|court)|queue|backlog|requests`,
+    `${WAITING} ... (me|my)`,
+    `(${ANYTHING}|i|my) ... ${WAITING}`,
+    `my (${DECISION}|turn|desk|court)`,
+    'queue|backlog|requests',
+    `(i|me|my) ... (${WAITING}|${DECIDED}|blocking|holding|needed)`,
   ],
   exclusions: [
     `^${FEW_WORDS}(${TASK}|${MEETING}|${MAIL}|messages?) ${FEW_WORDS}${WAITING} (on|for) me$`,
@@ -82,6 +128,9 @@ export const listApprovals: IntentDefinition = {
     'any leave requests for me to approve',
     'I was wondering whether something is stuck with me',
     'contracts to sign',
+    'which items are at my stage',
+    "is there anything that can't move without me",
+    'time off requests from my team',
     'what needs signing',
     'any aprovals pls',
   ],

@@ -7,7 +7,8 @@ export const listMail: IntentDefinition = {
   subjects: [MAIL, 'emailed|mailed', '(new|unread|any|my|latest|recent|last) (messages?|reply|replies|responses?)'],
   hints: [
     `(did|has|have) ${FEW_WORDS}(reply|replied|respond|responded|answered|(write|written) (to me|me|back)|(get|got|gotten) back)`,
-    `(messages?|reply|anything( new)?|heard?( back)?) from|unread|(did|has) ${FEW_WORDS}(send|sent|contact|contacted) me`,
+    '(messages?|reply|anything( new)?|heard?( back)?) from|unread',
+    `(did|has) ${FEW_WORDS}(send|sent|contact|contacted) me`,
   ],
   stopWords: [MAIL, 'unread|messages?'],
   examples: [

@@ -9,13 +9,13 @@ export const listTasks: IntentDefinition = {
   ],
   phrases: [
     TASK_LIST,
-    `${ANYTHING} ... (i (still )?${OBLIGATION}|left to|remains to|(should|must) i) (do|finish|complete|get done|accomplish|work on)(?! (to|if|when|about|in|with)\\b)`,
-    `(${ANYTHING} ... i|(did|was|have) i) ... (remember|reminded|remind me|(not|want) to forget|keep in mind|recall)`,
-    'remember what|(am i|i am) forgetting|what did i forget',
+    `${ANYTHING} ... (i (still |was |am )?${OBLIGATION}|left to|remains to|(should|must) i) (do|finish|complete|get done|accomplish|work on)(?! (to|if|when|about|in|with)\\b)`,
+    `(${ANYTHING} ... i|(did|was|have) i) ... (remember|reminded|remind me|forget|keep in mind|recall)`,
+    '(am i|i am) forgetting|what did i forget',
     `${ANYTHING} (is |are )?(overdue|due|assigned to me)|(my|any|upcoming) deadlines`,
   ],
   subjects: [TASK, '^to do$'],
-  hints: ['(things|items) ... i have ... (today|tomorrow)|needs? (to be done|to get done|doing)|i (behind|late) on'],
+  hints: ['needs? (to be done|to get done|doing)|i (behind|late) on'],
   exclusions: ['(on|in) (my|the) calendar'],
   examples: [
     'Show my tasks',

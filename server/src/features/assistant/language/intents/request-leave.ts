@@ -5,13 +5,20 @@ import { LEAVE } from '../fragments/records';
 
 export const requestLeave: IntentDefinition = {
   intent: 'request_leave',
+  frames: [
+    `^(how (do|can) i|how to|can i|i (need|want|would like) to) (get|request|ask for|apply for) (?!my |the |an update )${FEW_WORDS}${LEAVE}`,
+  ],
   phrases: [
     `(take|taking|have|get|book|need|want|like|request) ... (${ANY_DATE}|\\d+(st|nd|rd|th)?) off`,
-    `i (am|will be) (off|out|away|ooo) ${FEW_WORDS}(from|until|${ANY_DATE})`,
-    `^(i am |i feel |feeling |off |out |home )*(sick|ill|unwell)($| ${FEW_WORDS}${ANY_DATE})|(call|calling) (me )?in sick`,
+    `((i am|i will be|to be) (off|out|away|ooo)|i will not be in|(need|request|take|ask) off) ${FEW_WORDS}(from|until|${ANY_DATE})`,
+    `^(i am |i feel |feeling |off |out |home )*(sick|ill|unwell)($| ${FEW_WORDS}${ANY_DATE})`,
+    '(call|calling) (me )?in sick',
   ],
   subjects: [LEAVE],
-  exclusions: [`how (many|much) ... (left|remaining|used)|(best|good|cheap|popular) ... ${LEAVE}`],
+  exclusions: [
+    `(i was|been|back from) ${FEW_WORDS}${LEAVE}`,
+    `how (many|much) ... (left|remaining|used)|(best|good|cheap|popular) ... ${LEAVE}`,
+  ],
   examples: [
     "I'm off from 3 to 14 Feb",
     'sick today',

@@ -1,5 +1,5 @@
 import { correctSpelling } from './spelling';
-import type { Token } from './tokens';
+import { MAX_ANALYZED_WORDS, type Token } from './tokens';
 import { WORD_VARIANTS } from './vocabulary';
 
 const EMAIL_ADDRESS = /[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)*/;
@@ -27,11 +27,11 @@ function expandContraction(word: string): string {
   return contraction ? word.replace(...contraction).trim() : word;
 }
 
-function normalizeWord(typedWord: string, isFirstWord: boolean): string[] {
+function normalizeWord(typedWord: string, wordIndex: number): string[] {
   const word = typedWord.toLowerCase().replace(/[’‘`´]/g, "'");
   const words = (NORMALIZED_FORMS.get(word) ?? expandContraction(word)).split(' ');
-  const isProperName = !isFirstWord && /^\p{Lu}\p{Ll}/u.test(typedWord);
-  return isProperName ? words : words.map(correctSpelling);
+  const isProperName = wordIndex > 0 && /^\p{Lu}\p{Ll}/u.test(typedWord);
+  return isProperName || wordIndex >= MAX_ANALYZED_WORDS ? words : words.map(correctSpelling);
 }
 
 export function tokenizeMessage(message: string): Token[] {
@@ -42,7 +42,7 @@ export function tokenizeMessage(message: string): Token[] {
   );
   return matches.flatMap(([typedWord], matchIndex) => {
     const source = message.slice(startIndexes[matchIndex], startIndexes[matchIndex + 1]);
-    return normalizeWord(typedWord, matchIndex === 0).map((word, wordIndex) => ({
+    return normalizeWord(typedWord, matchIndex).map((word, wordIndex) => ({
       word,
       source: wordIndex === 0 ? source : '',
     }));

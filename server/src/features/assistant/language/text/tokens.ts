@@ -1,3 +1,6 @@
+/** Only this many words are spell-checked and classified, which bounds the work for a long message. */
+export const MAX_ANALYZED_WORDS = 40;
+
 export interface Token {
   /** Lower case, without punctuation, and with its spelling corrected. Patterns match this. */
   word: string;
@@ -5,7 +8,7 @@ export interface Token {
   source: string;
 }
 
-export interface TokenMatch {
+interface TokenMatch {
   /** The tokens of each named group that took part in the match. */
   groups: Partial<Record<string, Token[]>>;
   before: Token[];

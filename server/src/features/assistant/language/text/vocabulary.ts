@@ -31,6 +31,7 @@ export const WORD_VARIANTS: Record<string, string> = {
   authorization: 'authorisation',
   authorize: 'authorise',
   authorized: 'authorised',
+  authorizing: 'authorising',
   calendar: 'cal calender',
   day: 'dya',
   for: 'fro fr',
