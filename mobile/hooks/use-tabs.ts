@@ -18,6 +18,7 @@ export function useTabs(): (Tab & { isAllowed: boolean })[] {
       isAllowed: isStaff,
       badgeCount: inbox?.pendingApprovals.count,
     },
+    { routeName: 'assistant', label: 'Assistant', icon: 'auto-awesome', isAllowed: isStaff },
     { routeName: 'more', label: 'More', icon: 'apps', isAllowed: isStaff },
     {
       routeName: 'to-sign',

@@ -9,18 +9,18 @@ import { formatMemberName } from '@/lib/members/member-directory';
 
 import { DocumentKindTile } from './document-kind-tile';
 
-interface DocumentRowProps extends Pick<RowProps, 'trailing'> {
+interface DocumentRowProps extends Pick<RowProps, 'subtitle' | 'trailing'> {
   document: DocumentSummary;
 }
 
 /** Opens the document. Its separators align with `ROW_INSETS.tile`. */
-export function DocumentRow({ document, trailing }: DocumentRowProps): ReactNode {
+export function DocumentRow({ document, subtitle, trailing }: DocumentRowProps): ReactNode {
   const owner = useMember(document.ownerId);
   return (
     <Row
       leading={<DocumentKindTile kind={document.kind} />}
       title={document.title}
-      subtitle={describeDocument(document, formatMemberName(owner))}
+      subtitle={subtitle ?? describeDocument(document, formatMemberName(owner))}
       trailing={trailing}
       onPress={() => router.push(`/documents/${document.id}`)}
     />

@@ -1,1 +1,3 @@
-export const assistantEndpoints = {};
+export * from './answer';
+export * from './endpoints';
+export * from './suggestions';

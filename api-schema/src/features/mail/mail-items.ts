@@ -15,7 +15,7 @@ const MAX_MAIL_REPLY_LENGTH = 20_000;
 const mailAddressSchema = z.object({ name: z.string(), address: z.string() });
 export type MailAddress = z.infer<typeof mailAddressSchema>;
 
-const mailItemSchema = z.object({
+export const mailItemSchema = z.object({
   id: idSchema,
   subject: z.string().nullable(),
   from: mailAddressSchema.nullable(),

@@ -47,14 +47,25 @@ export async function listCalendarEvents(
 }
 
 export async function getCalendarEvent(
-  { database, member }: ReadContext,
+  context: ReadContext,
   { eventId, timeZone }: Input<'getCalendarEvent'>,
 ): Promise<CalendarEventDetails> {
+  const [event] = await listEventDetails(context, [eventId], timeZone);
+  if (!event) throw new ApiError('not_found', 'This event was cancelled or is no longer in your calendar.');
+  return event;
+}
+
+/** Returns the member's own events among `eventIds`, in that order. */
+export async function listEventDetails(
+  { database, member }: ReadContext,
+  eventIds: string[],
+  timeZone: string,
+): Promise<CalendarEventDetails[]> {
   const columns = sql`${EVENT_COLUMNS}, description, attendees, attendee_count, connection.name AS calendar_name`;
-  const row = await database.queryOptionalRow<EventRow<CalendarEventDetails>>(sql`
-    ${selectOwnEvents(member.id, columns)} AND occurrence.id = ${eventId}`);
-  if (!row) throw new ApiError('not_found', 'This event was cancelled or is no longer in your calendar.');
-  return { ...row, ...localizeTimes(row, timeZone) };
+  const rows = await database.queryRows<EventRow<CalendarEventDetails>>(sql`
+    ${selectOwnEvents(member.id, columns)} AND occurrence.id = ANY(${eventIds})
+    ORDER BY array_position(${eventIds}::uuid[], occurrence.id)`);
+  return rows.map((row) => ({ ...row, ...localizeTimes(row, timeZone) }));
 }
 
 /** An event without duration belongs to the day on which it starts. */

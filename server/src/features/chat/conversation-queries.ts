@@ -19,7 +19,7 @@ import { HAS_UNREAD_MESSAGES, LAST_READ_SEQUENCE_NUMBER, UNREAD_COUNT_COLUMNS } 
 
 type SummaryRow = Omit<ConversationSummary, 'lastMessage'> & { lastMessageId: string | null };
 
-const HAS_PARTNER = sql`EXISTS (
+export const HAS_PARTNER = sql`EXISTS (
   SELECT FROM conversation_members partner JOIN members ON members.id = partner.member_id
   WHERE partner.conversation_id = conversations.id AND partner.is_partner AND members.status <> 'removed')`;
 

@@ -16,7 +16,7 @@ export interface MessageReference {
 
 export type StoredMailItem = MailItem & MessageReference & { sizeBytes: number };
 
-const MAIL_ITEM_COLUMNS = sql`
+export const MAIL_ITEM_COLUMNS = sql`
   id, subject, sender AS "from", received_at, snippet, is_read, is_answered, has_attachments`;
 
 const FILTER_CONDITIONS = { all: empty, unread: sql`AND NOT is_read`, attachments: sql`AND has_attachments` };

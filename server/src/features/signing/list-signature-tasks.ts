@@ -11,7 +11,7 @@ const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 /** Leaves out a request that is overdue but that the expiry job has not closed yet. */
 export async function listSignatureTasks(
-  { clock, database, member }: MemberContext,
+  { clock, database, member }: Pick<MemberContext, 'clock' | 'database' | 'member'>,
   { status, cursor, limit }: Input<'listSignatureTasks'>,
 ): Promise<Page<SignatureTask>> {
   const sortKey = decodeCursor(sortKeySchema, cursor);

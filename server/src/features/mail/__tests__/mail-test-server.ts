@@ -1,12 +1,12 @@
 import { createWorkspace, type MemberActor } from '@paraph/dev/api-actors';
 import { getMailAccount } from '@paraph/dev/mail/mail-account';
 import { type MailDraft, startMailProvider } from '@paraph/dev/mail/mail-provider';
-import { startTestServer } from '@paraph/dev/testing/test-server';
+import { startTestServer, type TestServerOptions } from '@paraph/dev/testing/test-server';
 import { afterAll } from 'vitest';
 
 /** A test server and the fake mail provider. Submitted replies arrive in `server.mailbox`. */
-export async function startMailTestServer() {
-  const server = await startTestServer();
+export async function startMailTestServer(options?: TestServerOptions) {
+  const server = await startTestServer(options);
   const provider = await startMailProvider(server.network, (email) => server.mailbox.addEmail(email));
   afterAll(() => provider.close());
 

@@ -1,0 +1,27 @@
+import type { Task } from '@paraph/api-schema';
+
+import type { RequestOf } from '../../language/request';
+import { type Answer, type AnswerContext, createReferences } from '../answer';
+import { describeDateRange } from '../dates';
+import { filterTasksDueBefore, listOwnTasks } from '../queries/tasks';
+import { describeTruncation, formatList, joinText, spellCount } from '../wording';
+
+export async function answerListTasks(context: AnswerContext, request: RequestOf<'list_tasks'>): Promise<Answer> {
+  const openTasks = await listOwnTasks(context, request.dateRange);
+  const tasks = request.isOverdueOnly ? filterTasksDueBefore(openTasks, context.today) : openTasks;
+  return {
+    text: joinText(`You have ${describeTasks(tasks, request, context.today)}.`, describeTruncation(tasks.length)),
+    results: createReferences('task', tasks),
+  };
+}
+
+function describeTasks(tasks: Task[], { dateRange, isOverdueOnly }: RequestOf<'list_tasks'>, today: string): string {
+  if (isOverdueOnly) return spellCount(tasks.length, 'overdue task');
+
+  const overdueCount = filterTasksDueBefore(tasks, dateRange?.startDate ?? today).length;
+  const overdueText = overdueCount > 0 && spellCount(overdueCount, 'overdue task');
+  if (!dateRange) return spellCount(tasks.length, 'open task') + (overdueText ? `, including ${overdueText}` : '');
+
+  const dueText = `${spellCount(tasks.length - overdueCount, 'task')} due ${describeDateRange(dateRange, today)}`;
+  return formatList([dueText, overdueText]);
+}
