@@ -12,6 +12,8 @@ const commaSeparatedListSchema = z
       .filter(Boolean),
   );
 
+const portSchema = z.coerce.number('must be a number').int().min(0).max(65_535);
+
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be a URL that starts with https:// or http://' });
 
 /** When the first variable of a pair is set, the second is required. */
@@ -31,7 +33,10 @@ const configurationSchema = z
     PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
     SECRET_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits; generate it with `openssl rand -hex 32`'),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+    PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
+    SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number('must be a number').positive().max(3600).default(25),
     STORAGE_DIRECTORY: z
       .string()
       .default('storage')

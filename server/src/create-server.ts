@@ -8,9 +8,11 @@ import { Server as SocketServer } from 'socket.io';
 
 import { requireSession } from '#features/auth/sessions';
 import { requireMembership } from '#features/workspaces/membership';
+import { HOUR_MS } from '#infrastructure/clock';
 import type { Authenticator, ServiceContext } from '#infrastructure/context';
 import { createDatabase } from '#infrastructure/database/database';
 import { createHttpApp } from '#infrastructure/http/http-app';
+import { createMetricsServer } from '#infrastructure/metrics/metrics-server';
 import { createRateLimiter } from '#infrastructure/rate-limiter';
 import { createRealtime } from '#infrastructure/realtime/realtime';
 import type { RedisConnection } from '#infrastructure/realtime/redis-connection';
@@ -26,7 +28,7 @@ export interface ServerDependencies extends Omit<ServiceContext, 'database' | 'r
 
 export interface ParaphServer {
   services: ServiceContext;
-  /** Listens on HOST and PORT, and returns the bound port. */
+  /** Listens on PORT and METRICS_PORT, and returns the port that PORT was bound to. */
   listen(): Promise<number>;
   /** Disconnects sockets and waits for the requests in progress. */
   close(): Promise<void>;
@@ -34,6 +36,9 @@ export interface ParaphServer {
 
 /** Above the 60 seconds for which common reverse proxies reuse an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Node's default of 5 minutes would end a 100 MB upload that is slower than 2.8 Mbit/s. */
+const REQUEST_TIMEOUT_MS = HOUR_MS;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 const authenticator: Authenticator = { requireSession, requireMembership };
 
@@ -48,15 +53,27 @@ export function createServer({ pool, redis, ...dependencies }: ServerDependencie
   };
   const httpServer = createHttpServer(createHttpApp(services, authenticator, routes));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
   registerSocketHandlers(io, services, authenticator, socketHandlers);
   io.attach(httpServer);
+
+  const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.configuration;
+  const metricSources = { database: services.database, httpServer, io, pool, redis };
+  const metricsServer = METRICS_PORT ? createMetricsServer(metricSources) : undefined;
 
   return {
     services,
     async listen() {
-      await once(httpServer.listen(services.configuration.PORT, services.configuration.HOST), 'listening');
+      if (metricsServer) await once(metricsServer.listen(METRICS_PORT, METRICS_HOST), 'listening');
+      await once(httpServer.listen(PORT, HOST), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
-    close: () => io.close(),
+    async close() {
+      metricsServer?.close().closeAllConnections();
+      // Node closes only the connections that are idle now. The others would stay open for KEEP_ALIVE_TIMEOUT_MS.
+      const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      await io.close();
+      clearInterval(timer);
+    },
   };
 }

@@ -6,12 +6,21 @@ import { createDependencies, startServer } from './start-server';
 async function main(): Promise<void> {
   const configuration = parseConfiguration(process.env);
   const dependencies = createDependencies(configuration, new URL('./file-worker.js', import.meta.url));
+  const { logger } = dependencies;
+  // graphile-worker does not catch a failure to save a job's result, so a database restart would end the process.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'unhandled promise rejection'));
+
   const server = await startServer(dependencies);
-  dependencies.logger.info({ host: configuration.HOST, port: server.port }, 'server listening');
+  logger.info({ host: configuration.HOST, port: server.port }, 'server listening');
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  logger.info('server stopping');
+  setTimeout(() => {
+    logger.error(`shutdown exceeded SHUTDOWN_TIMEOUT_SECONDS ${configuration.SHUTDOWN_TIMEOUT_SECONDS}`);
+    process.exit(1);
+  }, configuration.SHUTDOWN_TIMEOUT_SECONDS * 1000).unref();
   await server.stop();
-  dependencies.logger.info('server stopped');
+  logger.info('server stopped');
 }
 
 try {

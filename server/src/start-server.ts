@@ -50,18 +50,17 @@ export async function closeDependencies({ fileProcessor, pool, redis }: ServerDe
   await pool.end();
 }
 
-/** Migrates the database, then serves requests and runs jobs. */
+/** Migrates the database, then runs jobs and serves requests. */
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   await migrateDatabase(dependencies.pool, dependencies.logger);
   const server = createServer(dependencies);
+  const jobRunner = await startJobRunner(server.services, jobHandlers);
   const port = await server.listen();
-  const jobRunner = await startJobRunner(dependencies.pool, server.services, jobHandlers);
 
   return {
     port,
     async stop() {
-      await server.close();
-      await jobRunner.stop();
+      await Promise.all([server.close(), jobRunner.stop()]);
       await closeDependencies(dependencies);
     },
   };

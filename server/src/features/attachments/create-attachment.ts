@@ -10,7 +10,8 @@ import type { FileStorage } from '#infrastructure/storage/file-storage';
 import { STORED_ATTACHMENT_COLUMNS, type StoredAttachment } from './attachment-queries';
 import { normalizeFileName } from './file-name';
 import { detectMimeType } from './file-type/detect-mime-type';
-import { generateObjectKey, getKeyPrefix } from './object-keys';
+import { deleteScheduledObject, scheduleObjectDeletion } from './object-deletions';
+import { generateObjectKey } from './object-keys';
 import { measureFile } from './parse-stored-file';
 
 const UNUSED_ATTACHMENT_LIFETIME_MS = 7 * DAY_MS;
@@ -26,10 +27,11 @@ export async function createAttachment(
   writeFile: (objectKey: string) => Promise<StoredFile>,
 ): Promise<StoredAttachment> {
   const objectKey = generateObjectKey();
+  await scheduleObjectDeletion(context, objectKey);
   try {
     return await insertAttachment(context, owner, await writeFile(objectKey));
   } catch (error) {
-    await context.fileStorage.deleteObjects(getKeyPrefix(objectKey));
+    await deleteScheduledObject(context, objectKey);
     throw error;
   }
 }
@@ -65,6 +67,7 @@ async function insertAttachment(
   const { pageCount, width, height } = await measureFile(context, { ...file, mimeType });
 
   return context.database.queryRow(sql`
+    WITH cancelled_deletion AS (DELETE FROM pending_object_deletions WHERE object_key = ${file.objectKey})
     INSERT INTO attachments (workspace_id, uploaded_by, object_key, file_name, mime_type, size_bytes, sha256,
       page_count, width, height, created_at, expires_at)
     VALUES (${owner.workspaceId}, ${owner.uploadedBy}, ${file.objectKey}, ${fileName}, ${mimeType}, ${file.sizeBytes},

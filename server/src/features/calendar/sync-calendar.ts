@@ -18,7 +18,7 @@ import { decryptSource } from './sources/source-encryption';
 export const syncCalendarJob = defineJob({
   name: 'sync-calendar',
   payloadSchema: z.object({ connectionId: idSchema }),
-  isLowPriority: true,
+  workerGroup: 'sync',
 });
 
 interface StoredConnection {

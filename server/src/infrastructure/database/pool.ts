@@ -3,18 +3,33 @@ import type { Logger } from 'pino';
 
 const MAX_CONNECTIONS = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+const SESSION_SETTINGS = [
+  // JIT compilation costs hundreds of milliseconds on the visibility views and never pays back on such short queries.
+  'jit=off',
+  // A machine that loses power closes no connection, and its transactions would keep their row locks for hours.
+  'idle_in_transaction_session_timeout=60s',
+];
+
+export function createPool(databaseUrl: string, logger: Logger, maxConnections = MAX_CONNECTIONS): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: MAX_CONNECTIONS,
+    max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation costs hundreds of milliseconds on the visibility views and never pays back on such short queries.
-    options: '-c jit=off',
+    // Without TCP keep-alive, a query waits forever for a database host that has disappeared.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
+
+  function logConnectionError(error: Error): void {
+    // pool.end() resolves before the sockets have closed, so a database that is dropped next still reaches them.
+    if (!pool.ending) logger.warn({ reason: error.message }, 'database connection lost');
+  }
+
   // Without both listeners, a dropped connection is an unhandled 'error' event that ends the process.
-  const logConnectionError = (error: Error): void => logger.warn({ reason: error.message }, 'database connection lost');
-  pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  pool.on('error', () => logger.debug('idle database connection removed'));
   return pool;
 }

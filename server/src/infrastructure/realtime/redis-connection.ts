@@ -4,11 +4,11 @@ import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
 
 const RECONNECT_DELAY_MS = 500;
-/** Above the 5 seconds for which the adapter's XREAD blocks. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 15_000;
 const PUBLISH_TIMEOUT_MS = 250;
 
-const SHARED_OPTIONS: RedisOptions = { retryStrategy: () => RECONNECT_DELAY_MS, socketTimeout: SOCKET_TIMEOUT_MS };
+const SHARED_OPTIONS: RedisOptions = { retryStrategy: () => RECONNECT_DELAY_MS, keepAlive: KEEP_ALIVE_DELAY_MS };
 
 /** The adapter delivers an event to local sockets only after its XADD has settled, so XADD must never wait. */
 const PUBLISHER_OPTIONS: RedisOptions = {
@@ -16,6 +16,7 @@ const PUBLISHER_OPTIONS: RedisOptions = {
   enableOfflineQueue: false,
   autoResendUnfulfilledCommands: false,
   commandTimeout: PUBLISH_TIMEOUT_MS,
+  socketTimeout: SOCKET_TIMEOUT_MS,
 };
 
 /** The adapter repeats a failed XREAD without a delay and never catches a failed SUBSCRIBE, so both must wait. */

@@ -17,7 +17,11 @@ interface SentReply extends MessageReference {
   source: Buffer;
 }
 
-export const saveSentReplyJob = defineJob({ name: 'save-sent-reply', payloadSchema: z.object({ replyId: idSchema }) });
+export const saveSentReplyJob = defineJob({
+  name: 'save-sent-reply',
+  payloadSchema: z.object({ replyId: idSchema }),
+  workerGroup: 'sync',
+});
 
 /** Flags the original as answered and copies the reply to Sent, so that the user's other mail apps show both. */
 export async function saveSentReply(context: ServiceContext, { replyId }: { replyId: string }): Promise<void> {

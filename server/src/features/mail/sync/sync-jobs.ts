@@ -11,7 +11,7 @@ const SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 export const syncMailboxJob = defineJob({
   name: 'sync-mailbox',
   payloadSchema: z.object({ memberId: idSchema }),
-  isLowPriority: true,
+  workerGroup: 'sync',
 });
 
 export const scheduleMailboxSyncsJob = defineJob({
