@@ -1,13 +1,20 @@
 import { spawnSync } from 'node:child_process';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-const USAGE = 'Usage: npm run screenshots -- <directory> [<scenario file name>...] [--grep <title>] [--narrow]';
+const USAGE =
+  'Usage: npm run screenshots -- <directory> [<scenario file name>...] [--grep <title>] [--narrow] [--axe] [--workers <count>]';
 
 const { positionals, values } = parseArgs({
   allowPositionals: true,
-  options: { grep: { type: 'string', default: '.' }, narrow: { type: 'boolean' } },
+  options: {
+    grep: { type: 'string', default: '.' },
+    narrow: { type: 'boolean' },
+    axe: { type: 'boolean' },
+    workers: { type: 'string', default: '1' },
+  },
 });
 const [outputDirectory, ...scenarioNames] = positionals;
 if (!outputDirectory) {
@@ -15,17 +22,25 @@ if (!outputDirectory) {
   process.exit(1);
 }
 
+// npm runs scripts in the repository root, and sets INIT_CWD to the directory in which it was called.
+const screenshotDirectory = path.resolve(process.env.INIT_CWD ?? '.', outputDirectory);
+const axeReportPath = values.axe ? path.join(screenshotDirectory, 'axe-violations.txt') : undefined;
+mkdirSync(screenshotDirectory, { recursive: true });
+if (axeReportPath) writeFileSync(axeReportPath, '');
+
 const playwrightArguments = [
   createRequire(import.meta.url).resolve('@playwright/test/cli'),
   'test',
   ...scenarioNames.map((name) => `screenshots/${name}`),
   `--project=${values.narrow ? 'narrow-screenshots' : 'screenshots'}`,
   `--grep=${values.grep}`,
+  `--workers=${values.workers}`,
 ];
 const { status } = spawnSync(process.execPath, playwrightArguments, {
   cwd: import.meta.dirname,
-  // npm runs scripts in the repository root, and sets INIT_CWD to the directory in which it was called.
-  env: { ...process.env, SCREENSHOT_DIRECTORY: path.resolve(process.env.INIT_CWD ?? '.', outputDirectory) },
+  env: { ...process.env, SCREENSHOT_DIRECTORY: screenshotDirectory, AXE_REPORT_PATH: axeReportPath },
   stdio: 'inherit',
 });
-process.exit(status ?? 1);
+const violations = axeReportPath ? readFileSync(axeReportPath, 'utf8') : '';
+if (violations) console.error(`axe found serious violations; see ${axeReportPath}`);
+process.exit(violations ? 1 : (status ?? 1));

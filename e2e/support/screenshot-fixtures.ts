@@ -1,3 +1,4 @@
+import { appendFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type DemoCompany, signInDemoCompany } from '@paraph/dev/demo/company';
@@ -5,6 +6,7 @@ import { seedDemoCompany } from '@paraph/dev/demo/seed';
 import { createTemporaryData, deleteData } from '@paraph/dev/server-data';
 import type { Page } from '@playwright/test';
 
+import { listSeriousViolations } from './accessibility';
 import { test as phoneTest } from './fixtures';
 
 export { expect } from './fixtures';
@@ -50,9 +52,15 @@ export async function captureScreen(page: Page, screen: string, state: string): 
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForFunction(
-      () => document.fonts.status === 'loaded' && Array.from(document.images).every((image) => image.complete),
+      () =>
+        document.fonts.status === 'loaded' &&
+        Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
     );
     await captureStableFrame(page, path.join(outputDirectory, `${screen}-${state}-${colorScheme}.png`));
+  }
+  if (process.env.AXE_REPORT_PATH) {
+    const violations = await listSeriousViolations(page);
+    await appendFile(process.env.AXE_REPORT_PATH, violations.map((line) => `${screen}-${state} ${line}\n`).join(''));
   }
 }
 

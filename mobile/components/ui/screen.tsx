@@ -14,7 +14,7 @@ const FOOTER_PADDING = 10;
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+    <View testID="screen" className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <OfflineBanner />
       {children}
     </View>

@@ -12,7 +12,7 @@ import { createAppServices } from '@/lib/session/app-services';
 import { server } from './server';
 import { createFakeDeviceServices } from '../../../dev/device-fakes/fake-device-services';
 
-const routeContext = getMockContext(path.join(__dirname, '../../app'));
+export const routeContext = getMockContext(path.join(__dirname, '../../app'));
 // With an empty cache, transforming the app takes longer than a test's timeout.
 routeContext.keys().forEach((routePath) => routeContext(routePath));
 
