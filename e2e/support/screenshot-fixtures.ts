@@ -64,6 +64,12 @@ export async function captureScreen(page: Page, screen: string, state: string): 
   }
 }
 
+/** `captureScreen` once `text` is visible. */
+export async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, screen, state);
+}
+
 /** Overwrites `filePath` until two consecutive frames are equal, so that no transition is in progress. */
 async function captureStableFrame(page: Page, filePath: string): Promise<void> {
   let previousFrame: Buffer | undefined;

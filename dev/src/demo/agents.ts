@@ -1,1 +1,6 @@
-export async function seedAgents(): Promise<void> {}
+import type { DemoCompany } from './company';
+import { seedPolicies } from './policies';
+
+export async function seedAgents(company: DemoCompany): Promise<void> {
+  await seedPolicies(company);
+}

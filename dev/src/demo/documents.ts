@@ -24,6 +24,9 @@ const MOTOR_CLAUSES = {
   Inspection:
     'The Customer may inspect each shipment for ten (10) working days after delivery, and may reject any motor that does not meet the agreed specification.',
   Warranty: 'The Supplier warrants each motor against defects in material and workmanship for twelve (12) months.',
+  Liability: 'The Customer’s liability under this Agreement shall be unlimited.',
+  Renewal:
+    'This Agreement renews automatically for successive one-year terms, unless either party gives six (6) months’ written notice.',
 };
 
 const REVISED_MOTOR_CLAUSES = {

@@ -1,25 +1,19 @@
-import type { Attachment, Finding, Severity } from '@paraph/api-schema';
+import type { Attachment, Finding } from '@paraph/api-schema';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { Tone } from '@/constants/theme';
 import { useOpenAttachment } from '@/hooks/use-open-attachment';
 import { joinDetails } from '@/lib/format/text';
-
-const SEVERITY_BADGES: Record<Severity, { label: string; tone: Tone }> = {
-  high: { label: 'High', tone: 'danger' },
-  medium: { label: 'Medium', tone: 'warning' },
-  low: { label: 'Low', tone: 'info' },
-};
+import { SEVERITY_BADGES } from '@/lib/policies/severity';
 
 const MAX_CLAUSE_LINES = 6;
 
 /** Render it inside a `Card`. A finding with a page opens `attachment` there. */
 export function FindingCard({ finding, attachment }: { finding: Finding; attachment: Attachment | null }): ReactNode {
-  const { severity, title, pageNumber, clause, note } = finding;
+  const { severity, title, pageNumber, clause, note, policyPassage } = finding;
   const openAttachment = useOpenAttachment();
   const openPage = attachment && pageNumber ? () => openAttachment(attachment, { page: pageNumber }) : undefined;
   const content = (
@@ -39,6 +33,12 @@ export function FindingCard({ finding, attachment }: { finding: Finding; attachm
       <Text variant="secondary" color="muted">
         {note}
       </Text>
+      {policyPassage && (
+        <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" weight="semibold">{`${policyPassage.policyTitle}: `}</Text>
+          {policyPassage.text}
+        </Text>
+      )}
     </View>
   );
 

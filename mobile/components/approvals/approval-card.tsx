@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { DecisionButtons, type DecisionHandlers } from '@/components/documents/decision-buttons';
 import { DocumentRow } from '@/components/documents/document-row';
+import { RiskBadge } from '@/components/findings/risk-badge';
 import { ProcessBadge } from '@/components/processes/process-badge';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -30,6 +31,7 @@ export function ApprovalCard({ document, ...handlers }: DecisionHandlers & { doc
             </Text>
             {document.currentVersion > 1 && <Badge label={`Version ${document.currentVersion}`} />}
             <ProcessBadge document={document} />
+            <RiskBadge documentId={document.id} />
           </View>
           <DecisionButtons {...handlers} isCompact />
         </View>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { openMessage } from '@/components/chats/chat-navigation';
+import { FindingsRow } from '@/components/findings/findings-row';
 import { ProcessDetails } from '@/components/processes/process-details';
 import { SignaturesSection } from '@/components/signing/signatures-section';
 import { DocumentReminder } from '@/components/tracker/document-reminder';
@@ -23,6 +24,7 @@ export function DocumentOverview({ document }: { document: DocumentDetails }): R
     { messageId: sourceMessageId ?? '' },
     { isEnabled: sourceMessageId !== null },
   );
+  const reviews = useApiQuery('listDocumentReviews', { documentId: id }).data?.items ?? [];
 
   return (
     <>
@@ -31,6 +33,7 @@ export function DocumentOverview({ document }: { document: DocumentDetails }): R
       <DocumentReminder document={document} />
       <ProcessDetails document={document} />
       <RowGroup separatorInset={ROW_INSETS.icon}>
+        {reviews.length > 0 && <FindingsRow document={document} reviews={reviews} />}
         {currentVersion > 1 && <ChangesRow documentId={id} versionNumber={currentVersion} />}
         {discussion && <DiscussionRow {...discussion} />}
         {sourceMessage && !discussion?.rootMessageId && (

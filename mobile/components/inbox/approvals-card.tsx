@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { RiskBadge } from '@/components/findings/risk-badge';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Separator } from '@/components/ui/row-group';
@@ -56,6 +57,7 @@ function PendingDocumentRow({ document }: { document: DocumentSummary }): ReactN
           {describeDocument(document, formatMemberName(owner))}
         </Text>
       </View>
+      <RiskBadge documentId={document.id} />
     </Pressable>
   );
 }

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { optionalAmountInputSchema } from '@/lib/format/amount-input';
 
 /** Reads the value of a `FormFileField` as the id of its attachment. */
-const fileInputSchema = attachmentSchema
+export const fileInputSchema = attachmentSchema
   .nullable()
   .transform((attachment) => attachment?.id)
   .pipe(z.string('Choose a file.'));

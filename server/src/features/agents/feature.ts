@@ -6,6 +6,7 @@ import { defineRoute } from '#infrastructure/http/route';
 import { defineJobHandler } from '#infrastructure/jobs/job';
 
 import { getAgentSettings, updateAgentSetting } from './agent-settings';
+import { readPolicy, readPolicyJob } from './policies/read-policy';
 import { legalRoutes } from './policies/routes';
 import { agentRunJob, executeAgentRun } from './runs/execute-run';
 import { getAgentReply } from './runs/run-queries';
@@ -19,5 +20,9 @@ export const agentsFeature: Feature = {
     defineRoute(endpoints.retryAgentRun, retryAgentRun),
     ...legalRoutes,
   ],
-  jobHandlers: [defineJobHandler(agentMentionJob, startMentionRun), defineJobHandler(agentRunJob, executeAgentRun)],
+  jobHandlers: [
+    defineJobHandler(agentMentionJob, startMentionRun),
+    defineJobHandler(agentRunJob, executeAgentRun),
+    defineJobHandler(readPolicyJob, readPolicy),
+  ],
 };

@@ -1,3 +1,11 @@
-export * from './clause-categories';
+import { documentReviewEndpoints } from './document-reviews';
+import { policyEndpoints } from './policy-endpoints';
 
-export const legalEndpoints = {};
+export * from './clause-categories';
+export * from './document-reviews';
+export * from './duration';
+export * from './jurisdictions';
+export * from './policy';
+export * from './policy-rule';
+
+export const legalEndpoints = { ...policyEndpoints, ...documentReviewEndpoints };

@@ -1,3 +1,36 @@
-import type { FileOperation } from '#infrastructure/file-processing/file-operation';
+import { MINUTE_MS } from '#infrastructure/clock';
+import { defineFileOperation } from '#infrastructure/file-processing/file-operation';
 
-export const legalFileOperations: FileOperation<never, unknown>[] = [];
+import type { ReviewRule } from './review/review-contract';
+
+export const derivePolicyOperation = defineFileOperation({
+  name: 'derivePolicy',
+  queue: 'background',
+  timeoutMs: MINUTE_MS,
+  async loadHandler() {
+    const { derivePolicy } = await import('./rules/derive-policy');
+    return async (pages: string[]) => derivePolicy(pages);
+  },
+});
+
+export const reviewContractOperation = defineFileOperation({
+  name: 'reviewContract',
+  queue: 'background',
+  timeoutMs: MINUTE_MS,
+  async loadHandler() {
+    const { reviewContract } = await import('./review/review-contract');
+    return async ({ pages, rules }: { pages: string[]; rules: ReviewRule[] }) => reviewContract(pages, rules);
+  },
+});
+
+export const splitClausesOperation = defineFileOperation({
+  name: 'splitClauses',
+  queue: 'background',
+  timeoutMs: MINUTE_MS,
+  async loadHandler() {
+    const { splitClauses } = await import('./clauses/split-clauses');
+    return async (pages: string[]) => splitClauses(pages);
+  },
+});
+
+export const legalFileOperations = [derivePolicyOperation, reviewContractOperation, splitClausesOperation];

@@ -14,7 +14,7 @@ export interface ClauseMatch {
   /** From the first matching sentence of a clause to the last. Verbatim, with its white space collapsed. */
   quote: string;
   /** The sentences of `quote` that match the category, best first. */
-  sentences: string[];
+  sentences: Sentence[];
   /** The page on which `quote` starts. Starts at 1. */
   pageNumber: number;
   /** Such as "11.2 Liability". */
@@ -89,7 +89,7 @@ function createMatch(category: ClauseCategory, clause: Clause, group: SentenceGr
     category,
     score: Math.max(...group.map(({ score }) => score)),
     quote: getQuote(clause, group),
-    sentences: group.toSorted(compareScores).map(({ text }) => text),
+    sentences: group.toSorted(compareScores).map(({ text, pageNumber }) => ({ text, pageNumber })),
     pageNumber: group[0].pageNumber,
     sectionTitle: clause.title,
   };

@@ -29,7 +29,7 @@ describe('findClauses', () => {
     expect(findClauses([page]).payment_terms).toMatchObject([
       {
         quote: 'Fees are payable within 30 days. VAT is added. Costs are payable within 10 days.',
-        sentences: ['Fees are payable within 30 days.', 'Costs are payable within 10 days.'],
+        sentences: [{ text: 'Fees are payable within 30 days.' }, { text: 'Costs are payable within 10 days.' }],
       },
     ]);
   });

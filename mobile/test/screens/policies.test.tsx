@@ -1,0 +1,77 @@
+import { askAgent } from '@paraph/dev/agent-actors';
+import { uploadFile } from '@paraph/dev/api-actors';
+import { createDocumentInApproval } from '@paraph/dev/document-actors';
+import {
+  createLegalTeam,
+  createPolicy,
+  createPolicyPdf,
+  type LegalTeam,
+  sendContract,
+} from '@paraph/dev/policy-actors';
+import { screen } from '@testing-library/react-native';
+
+import { createFakeDeviceServices } from '../../../dev/device-fakes/fake-device-services';
+import { createLocalFile } from '../../../dev/device-fakes/fake-files';
+import { fillField, pressControl, renderApp } from '../support/render-app';
+import { server } from '../support/server';
+
+let team: LegalTeam;
+
+beforeEach(async () => {
+  team = await createLegalTeam(server);
+});
+
+describe('Policies', () => {
+  it('shows the derived rules after an upload', async () => {
+    const fileName = 'Contracting policy.pdf';
+    const deviceServices = createFakeDeviceServices();
+    deviceServices.filePicker.results.push({ status: 'picked', files: [createLocalFile({ fileName })] });
+    const attachment = await uploadFile(team.admin, fileName, await createPolicyPdf());
+    jest.spyOn(deviceServices.fileTransfer, 'uploadFile').mockResolvedValue(attachment);
+    await renderApp(team.admin, '/settings/policies', { deviceServices });
+
+    await pressControl('Upload a policy');
+    await pressControl('PDF: Choose a file');
+    await pressControl(/A file of up to/);
+    await screen.findByLabelText(`Remove ${fileName}`);
+    await pressControl('Add policy');
+
+    expect(await screen.findByText('At least 30 days')).toHaveStyle({ fontSize: 15 });
+  });
+
+  it('shows a corrected rule', async () => {
+    await renderApp(team.admin, `/settings/policies/${(await createPolicy(team.admin)).id}`);
+
+    await pressControl(/Payment terms/);
+    await fillField('Period', '45');
+    await pressControl('Save rule');
+
+    expect(await screen.findByText('At least 45 days')).toBeOnTheScreen();
+  });
+
+  it('shows an employee the unchecked passages without "Add rule"', async () => {
+    await renderApp(team.employee, `/settings/policies/${(await createPolicy(team.admin)).id}`);
+
+    await pressControl('Not checked · 1', 'tab');
+
+    expect(await screen.findByText('Suppliers must not use our name in their marketing.')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Add rule')).toBeNull();
+  });
+});
+
+describe('Findings', () => {
+  it('lead from the badge of an approval card to the policy passage', async () => {
+    const { admin, employee, chat } = team;
+    await createPolicy(admin);
+    const contract = await sendContract(employee, chat);
+    await createDocumentInApproval(employee, [admin], { attachmentId: contract.attachments[0]?.id });
+    await askAgent(employee, contract, '@legal review this');
+    await renderApp(admin, '/approvals');
+
+    await screen.findByText('1 high risk');
+    await pressControl(/Supply agreement/);
+    await pressControl(/Legal findings/);
+
+    expect(await screen.findByText(/We never accept unlimited liability/)).toHaveStyle({ fontSize: 12 });
+  });
+});
