@@ -34,7 +34,7 @@ export function TrackerTotals({ filter, selection, onSelect }: TrackerTotalsProp
           <Pressable
             key={total}
             role="button"
-            aria-selected={total === selection}
+            accessibilityState={{ selected: total === selection }}
             onPress={() => toggleSelection(total)}
             className={clsx(
               'flex-1 items-center rounded-group py-2.5 active:opacity-60',

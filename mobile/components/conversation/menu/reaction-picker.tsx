@@ -65,7 +65,7 @@ function ReactionButton({ label, isSelected, onPress, children }: ReactionButton
     <Pressable
       role="button"
       aria-label={label}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={!isOnline}
       onPress={onPress}
       className="w-[16.6%] items-center active:opacity-60"
