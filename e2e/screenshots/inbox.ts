@@ -43,7 +43,7 @@ test('a new workspace', async ({ stack, createPhone }) => {
 
   await stopFailing();
   await tapButton(page, 'Retry');
-  await page.getByText('Pending approvals').waitFor();
+  await page.getByText('Get started').waitFor();
   await captureScreen(page, 'inbox', 'empty');
 
   await tapButton(page, 'Notifications');

@@ -20,7 +20,7 @@ beforeAll(async () => {
 it.each(routePaths)('renders %s with native styles in an empty workspace', async (routePath) => {
   await renderApp(routePath.startsWith('/sign-in') ? null : admin, routePath.replace(/\[\w+\]/g, UNKNOWN_ID));
 
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 
   expect(screen.queryByText('Something went wrong')).toBeNull();
   expect(screen.getAllByTestId('screen').at(-1)).toHaveStyle({ backgroundColor: '#f2f2f7' });

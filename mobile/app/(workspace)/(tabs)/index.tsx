@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { InboxContent } from '@/components/inbox/inbox-content';
 import { InboxSkeleton } from '@/components/inbox/inbox-skeleton';
+import { SetupGuide } from '@/components/inbox/setup-guide';
 import { WorkspaceSwitcher } from '@/components/inbox/workspace-switcher';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { PermissionNotice } from '@/components/notifications/permission-notice';
@@ -33,6 +34,7 @@ export default function InboxScreen(): ReactNode {
           <ScrollContent onRefresh={query.refetch}>
             <PermissionNotice />
             <InboxContent inbox={inbox} />
+            <SetupGuide />
           </ScrollContent>
         )}
       </QueryView>

@@ -1,0 +1,33 @@
+import { createWorkspace, inviteMember } from '@paraph/dev/api-actors';
+import { createApprovalTeam, createDocumentInApproval } from '@paraph/dev/document-actors';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressControl, renderApp } from '../support/render-app';
+import { server } from '../support/server';
+
+it('counts an approval that arrives while it is open', async () => {
+  const { owner, firstApprover } = await createApprovalTeam(server);
+  await renderApp(firstApprover);
+  await screen.findByLabelText('Pending approvals: 0');
+
+  await createDocumentInApproval(owner, [firstApprover]);
+
+  expect(await screen.findByLabelText('Pending approvals: 1')).toBeOnTheScreen();
+});
+
+it('shows a new admin how many setup steps are done', async () => {
+  const admin = await createWorkspace(server);
+  await inviteMember(admin);
+
+  await renderApp(admin);
+
+  expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
+});
+
+it('hides the setup steps on request', async () => {
+  await renderApp(await createWorkspace(server));
+
+  await pressControl('Hide these steps');
+
+  await waitFor(() => expect(screen.queryAllByText('Get started').length).toBe(0));
+});
