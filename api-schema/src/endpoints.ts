@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { agentEndpoints } from './features/agents';
 import { assistantEndpoints } from './features/assistant';
 import { attachmentMetadataEndpoints } from './features/attachments';
+import { auditLogEndpoints } from './features/audit-log';
 import { authEndpoints } from './features/auth';
 import { calendarEndpoints } from './features/calendar';
 import { chatEndpoints } from './features/chat';
@@ -14,6 +15,7 @@ import { memberEndpoints } from './features/members';
 import { notificationEndpoints } from './features/notifications';
 import { processEndpoints } from './features/processes';
 import { searchEndpoints } from './features/search';
+import { sessionEndpoints } from './features/sessions';
 import { signingEndpoints } from './features/signing';
 import { ssoEndpoints } from './features/sso';
 import { systemEndpoints } from './features/system';
@@ -25,8 +27,10 @@ import { workspaceEndpoints } from './features/workspaces';
 export const endpoints = {
   ...systemEndpoints,
   ...authEndpoints,
+  ...sessionEndpoints,
   ...workspaceEndpoints,
   ...memberEndpoints,
+  ...auditLogEndpoints,
   ...attachmentMetadataEndpoints,
   ...chatEndpoints,
   ...documentEndpoints,

@@ -42,10 +42,14 @@ export function generateEmail(): string {
   return `user-${crypto.randomUUID().slice(0, 8)}@paraph.example`;
 }
 
-export async function signInUser(server: ServerHandle, email = generateEmail()): Promise<UserActor> {
+export async function signInUser(
+  server: ServerHandle,
+  email = generateEmail(),
+  deviceName?: string,
+): Promise<UserActor> {
   const anonymousApi = createApiClient({ baseUrl: server.baseUrl });
   await anonymousApi.requestSignInCode({ email });
-  const { token } = await anonymousApi.verifySignInCode({ email, code: server.getSignInCode(email) });
+  const { token } = await anonymousApi.verifySignInCode({ email, code: server.getSignInCode(email), deviceName });
   const connection = { baseUrl: server.baseUrl, token };
   return { email, connection, api: createApiClient(connection) };
 }

@@ -16,9 +16,12 @@ CREATE TABLE sessions (
   user_id uuid NOT NULL REFERENCES users,
   token_hash bytea NOT NULL UNIQUE,
   device_name text,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  last_used_at timestamptz NOT NULL,
+  expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (expires_at);
 
 -- The columns are those that rate-limiter-flexible reads and writes.
 CREATE UNLOGGED TABLE rate_limits (

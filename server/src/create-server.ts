@@ -6,7 +6,7 @@ import { MAX_PAYLOAD_BYTES } from '@paraph/api-schema';
 import type { Pool } from 'pg';
 import { Server as SocketServer } from 'socket.io';
 
-import { requireSession } from '#features/auth/sessions';
+import { filterValidSessionIds, requireSession } from '#features/auth/sessions';
 import { requireMembership } from '#features/workspaces/membership';
 import { HOUR_MS } from '#infrastructure/clock';
 import type { Authenticator, ServiceContext } from '#infrastructure/context';
@@ -16,6 +16,7 @@ import { createMetricsServer } from '#infrastructure/metrics/metrics-server';
 import { createRateLimiter } from '#infrastructure/rate-limiter';
 import { createRealtime } from '#infrastructure/realtime/realtime';
 import type { RedisConnection } from '#infrastructure/realtime/redis-connection';
+import { startSessionCheck } from '#infrastructure/realtime/session-check';
 import { registerSocketHandlers } from '#infrastructure/realtime/socket-server';
 
 import { routes, socketHandlers } from './features';
@@ -48,7 +49,7 @@ export function createServer({ pool, redis, ...dependencies }: ServerDependencie
   const services: ServiceContext = {
     ...dependencies,
     database: createDatabase(pool),
-    rateLimiter: createRateLimiter(pool),
+    rateLimiter: createRateLimiter(pool, dependencies),
     realtime: createRealtime(io),
   };
   const httpServer = createHttpServer(createHttpApp(services, authenticator, routes));
@@ -56,6 +57,8 @@ export function createServer({ pool, redis, ...dependencies }: ServerDependencie
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
   registerSocketHandlers(io, services, authenticator, socketHandlers);
   io.attach(httpServer);
+  const stopSessionCheck = startSessionCheck(io, services, filterValidSessionIds);
+  httpServer.on('close', stopSessionCheck);
 
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.configuration;
   const metricSources = { database: services.database, httpServer, io, pool, redis };

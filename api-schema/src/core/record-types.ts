@@ -1,5 +1,6 @@
 export type RecordType =
   | 'account'
+  | 'session'
   | 'member'
   | 'conversation'
   | 'message'

@@ -1,9 +1,15 @@
 import { ApiError } from '@paraph/api-schema';
+import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
+import type { Logger } from 'pino';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { MINUTE_MS } from './clock';
+import { BatchedCounter } from './batched-counter';
+import { type Clock, MINUTE_MS } from './clock';
+import { createDatabase } from './database/database';
 import { hashToken } from './secrets';
+
+const IPV6_NETWORK_BYTES = 8;
 
 export interface RateLimit {
   name: string;
@@ -13,13 +19,30 @@ export interface RateLimit {
 
 /** Counts in PostgreSQL, so a limit holds across processes and restarts. */
 export interface RateLimiter {
-  /** Counts one attempt by `subject`, and throws `rate_limited` when it exceeds `limit.maxAttempts`. */
-  consumeAttempt(limit: RateLimit, subject: string): Promise<void>;
+  /** Counts an attempt by `subject` `weight` times, and throws `rate_limited` above `limit.maxAttempts`. */
+  consumeAttempt(limit: RateLimit, subject: string, weight?: number): Promise<void>;
+  /** For frequent attempts: it runs no statement, and other processes learn of it a second later. */
+  consumeBatchedAttempt(limit: RateLimit, subject: string): void;
   /** Takes back one attempt, for limits that count only failures. */
   refundAttempt(limit: RateLimit, subject: string): Promise<void>;
 }
 
-export function createRateLimiter(pool: Pool): RateLimiter {
+export class RateLimitError extends ApiError {
+  readonly retryAfterMs: number;
+
+  constructor(retryAfterMs: number) {
+    const minuteCount = Math.ceil(retryAfterMs / MINUTE_MS);
+    super(
+      'rate_limited',
+      `Too many attempts. Try again in ${minuteCount > 1 ? `${minuteCount} minutes` : 'a minute'}.`,
+    );
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+export function createRateLimiter(pool: Pool, { clock, logger }: { clock: Clock; logger: Logger }): RateLimiter {
+  const batchedCounter = new BatchedCounter(createDatabase(pool), logger);
+
   function createCounter({ name, maxAttempts, windowMinutes }: RateLimit): RateLimiterPostgres {
     return new RateLimiterPostgres({
       storeClient: pool,
@@ -34,12 +57,18 @@ export function createRateLimiter(pool: Pool): RateLimiter {
   }
 
   return {
-    async consumeAttempt(limit, subject) {
+    async consumeAttempt(limit, subject, weight = 1) {
       try {
-        await createCounter(limit).consume(hashSubject(subject));
+        await createCounter(limit).consume(hashSubject(subject), weight);
       } catch (error) {
-        throw error instanceof RateLimiterRes ? createRateLimitError(error.msBeforeNext) : error;
+        throw error instanceof RateLimiterRes ? new RateLimitError(error.msBeforeNext) : error;
       }
+    },
+    consumeBatchedAttempt({ name, maxAttempts, windowMinutes }, subject) {
+      const key = `${name}:${hashSubject(subject)}`;
+      const currentTime = clock.getCurrentTime().getTime();
+      const { count, windowEnd } = batchedCounter.incrementCount(key, currentTime, windowMinutes * MINUTE_MS);
+      if (count > maxAttempts) throw new RateLimitError(windowEnd - currentTime);
     },
     async refundAttempt(limit, subject) {
       await createCounter(limit).reward(hashSubject(subject));
@@ -47,13 +76,13 @@ export function createRateLimiter(pool: Pool): RateLimiter {
   };
 }
 
-/** The `key` column holds 255 characters, and an e-mail address alone can have 254. */
+/** Hashed, because the `key` column holds 255 characters and a subject can be a long address or a secret. */
 function hashSubject(subject: string): string {
-  return hashToken(subject).toString('base64url');
+  return hashToken(normalizeSubject(subject)).toString('base64url');
 }
 
-function createRateLimitError(retryAfterMs: number): ApiError {
-  const minuteCount = Math.ceil(retryAfterMs / MINUTE_MS);
-  const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
-  return new ApiError('rate_limited', `Too many attempts. Try again in ${delay}.`);
+/** One IPv6 client controls a whole /64 network, so all of its addresses share a counter. */
+function normalizeSubject(subject: string): string {
+  if (!subject.includes(':') || !ipaddr.IPv6.isValid(subject)) return subject;
+  return ipaddr.process(subject).toByteArray().slice(0, IPV6_NETWORK_BYTES).join('.');
 }

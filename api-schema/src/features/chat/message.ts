@@ -4,6 +4,8 @@ import { createTextSchema, idempotencyKeySchema, idSchema, timestampSchema } fro
 import { attachmentSchema } from '../attachments';
 import { mentionSchema } from './mentions';
 
+/** Per member. It leaves room for an outbox that is sent at once after a day offline. */
+export const MAX_MESSAGES_PER_MINUTE = 600;
 export const MAX_MESSAGE_LENGTH = 10_000;
 export const MAX_MESSAGE_ATTACHMENTS = 10;
 export const MAX_VOICE_DURATION_SEC = 300;

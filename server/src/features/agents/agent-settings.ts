@@ -1,6 +1,7 @@
 import { AGENT_KINDS, type AgentKind, type EmptyOutput, type Input, type Output } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
+import { appendAuditEvent } from '#features/workspaces/audit-log';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 
@@ -16,15 +17,20 @@ export async function getAgentSettings({ database, member }: MemberContext): Pro
 }
 
 export function updateAgentSetting(
-  { database, member: { workspaceId }, realtime }: MemberContext,
+  context: MemberContext,
   { agent, isEnabled }: Input<'updateAgentSetting'>,
 ): Promise<EmptyOutput> {
+  const { database, realtime } = context;
+  const { workspaceId } = context.member;
   return database.runTransaction(async (transaction) => {
-    await transaction.executeStatement(
+    const changedRowCount = await transaction.executeStatement(
       isEnabled
         ? sql`DELETE FROM disabled_agents WHERE workspace_id = ${workspaceId} AND agent = ${agent}`
         : sql`INSERT INTO disabled_agents (workspace_id, agent) VALUES (${workspaceId}, ${agent}) ON CONFLICT DO NOTHING`,
     );
+    if (changedRowCount === 0) return {};
+
+    await appendAuditEvent(context, transaction, { action: isEnabled ? 'agent.enabled' : 'agent.disabled', agent });
     const staffIds = await transaction.queryColumn<string>(sql`
       SELECT id FROM members WHERE workspace_id = ${workspaceId} AND status = 'active' AND role <> 'partner'`);
     realtime.publishRecordChange(transaction, staffIds, { recordType: 'agent_setting', recordId: workspaceId });

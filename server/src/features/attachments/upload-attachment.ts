@@ -6,15 +6,18 @@ import { z } from 'zod';
 
 import type { MemberContext } from '#infrastructure/context';
 import type { HttpExchange } from '#infrastructure/http/route';
+import type { RateLimit } from '#infrastructure/rate-limiter';
 
 import { createAttachment, type StoredFile, type StoredObject, writeHashedObject } from './create-attachment';
 
+const UPLOADS_PER_MEMBER: RateLimit = { name: 'uploads', maxAttempts: 600, windowMinutes: 10 };
 const MULTIPART_LIMITS = { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 10, fieldSize: 4096 };
 const INCOMPLETE_UPLOAD_MESSAGE = 'The upload did not contain one complete file. Try again.';
 
 const formFieldsSchema = z.object({ fileName: z.string().min(1) });
 
 export async function uploadAttachment(context: MemberContext, _input: object, exchange: HttpExchange): Promise<void> {
+  await context.rateLimiter.consumeAttempt(UPLOADS_PER_MEMBER, context.member.id);
   const owner = { workspaceId: context.member.workspaceId, uploadedBy: context.member.id };
   const attachment = await createAttachment(context, owner, (objectKey) => receiveFile(context, exchange, objectKey));
   exchange.response.json(attachmentSchema.parse(attachment));

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 
 import type { MemberContext, ServiceContext } from '#infrastructure/context';
+import type { Transaction } from '#infrastructure/database/database';
 import { defineJob, enqueueJob } from '#infrastructure/jobs/job';
 import type { RateLimit } from '#infrastructure/rate-limiter';
 
@@ -19,9 +20,7 @@ export const scheduleCalendarSyncsJob = defineJob({
 /** Also erases the credentials and events of removed members. */
 export function scheduleCalendarSyncs({ database }: ServiceContext): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    await transaction.executeStatement(sql`
-      DELETE FROM calendar_connections USING members
-      WHERE members.id = calendar_connections.member_id AND members.status = 'removed'`);
+    await deleteRemovedMembersCalendars(transaction);
     const connectionIds = await transaction.queryColumn<string>(sql`
       SELECT id FROM calendar_connections WHERE NOT is_login_refused ORDER BY synced_at NULLS FIRST`);
     for (const connectionId of connectionIds) await enqueueJob(transaction, syncCalendarJob, { connectionId });
@@ -38,4 +37,10 @@ export async function refreshCalendars({ database, member, rateLimiter }: Member
     for (const connectionId of connectionIds) await enqueueJob(transaction, syncCalendarJob, { connectionId });
     return {};
   });
+}
+
+export async function deleteRemovedMembersCalendars(transaction: Transaction): Promise<void> {
+  await transaction.executeStatement(sql`
+    DELETE FROM calendar_connections USING members
+    WHERE members.id = calendar_connections.member_id AND members.status = 'removed'`);
 }

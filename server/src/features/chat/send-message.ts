@@ -1,18 +1,22 @@
-import type { Input, Message } from '@paraph/api-schema';
+import { type Input, MAX_MESSAGES_PER_MINUTE, type Message } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { MemberContext, ServiceContext } from '#infrastructure/context';
 import type { Database } from '#infrastructure/database/database';
+import type { RateLimit } from '#infrastructure/rate-limiter';
 
 import { GroupCommitQueue } from './group-commit';
 import { insertMessages } from './insert-messages';
 import type { MessageDraft } from './message-draft';
 import { selectVisibleMessages } from './message-queries';
 
+const MESSAGES_PER_MEMBER: RateLimit = { name: 'messages', maxAttempts: MAX_MESSAGES_PER_MINUTE, windowMinutes: 1 };
+
 const queuesByDatabase = new WeakMap<Database, GroupCommitQueue<MessageDraft, Message>>();
 
 /** The one use case that shares its transaction: concurrent messages are committed together. */
 export async function sendMessage(context: MemberContext, input: Input<'sendMessage'>): Promise<Message> {
+  context.rateLimiter.consumeBatchedAttempt(MESSAGES_PER_MEMBER, context.member.id);
   try {
     return await getQueue(context).commitItem({ ...input, author: { kind: 'member', id: context.member.id } });
   } catch (error) {

@@ -8,6 +8,7 @@ import {
 import sql from 'sql-template-tag';
 
 import { assertActiveStaff } from '#features/workspaces/active-staff';
+import { appendAuditEvent } from '#features/workspaces/audit-log';
 import { lockWorkspaceMembers } from '#features/workspaces/member-queries';
 import type { MemberContext } from '#infrastructure/context';
 
@@ -25,11 +26,12 @@ export async function listApprovalTemplates({
 }
 
 export function saveApprovalTemplate(
-  { database, member: { workspaceId } }: MemberContext,
+  context: MemberContext,
   { kind, steps }: Input<'saveApprovalTemplate'>,
 ): Promise<ApprovalTemplate> {
+  const { workspaceId } = context.member;
   const approverIds = steps.map((step) => step.approverId).filter((approverId) => approverId !== null);
-  return database.runTransaction(async (transaction) => {
+  return context.database.runTransaction(async (transaction) => {
     await lockWorkspaceMembers(transaction, workspaceId);
     await assertActiveStaff(transaction, workspaceId, 'steps', approverIds);
 
@@ -40,6 +42,7 @@ export function saveApprovalTemplate(
         INSERT INTO approval_template_steps (workspace_id, kind, step_order, approver_id, above_amount)
         VALUES (${workspaceId}, ${kind}, ${index + 1}, ${approverId}, ${aboveAmount})`);
     }
+    await appendAuditEvent(context, transaction, { action: 'approval_template.saved', kind, steps });
     return { kind, steps };
   });
 }

@@ -1,13 +1,12 @@
 import { createFieldError, type EmptyOutput, type Input, type MemberWorkload } from '@paraph/api-schema';
 
-import { countDocumentWorkload, transferDocumentWorkload } from '#features/documents/member-workload';
-import { countOpenTasksInScope } from '#features/tasks/list-tasks';
-import { transferOpenTasks } from '#features/tasks/transfer-tasks';
 import { assertActiveStaff } from '#features/workspaces/active-staff';
-import { deactivateMember } from '#features/workspaces/deactivate-member';
+import { appendAuditEvent } from '#features/workspaces/audit-log';
 import { lockWorkspaceMembers, requireMember } from '#features/workspaces/member-queries';
+import { assertNotLastAdmin } from '#features/workspaces/member-rules';
 import type { MemberContext } from '#infrastructure/context';
-import type { Queryable } from '#infrastructure/database/database';
+
+import { countWorkload, endMembership, needsSuccessor, transferWorkload } from './end-membership';
 
 export async function getMemberWorkload(
   { database, member }: MemberContext,
@@ -25,22 +24,16 @@ export function removeMember(
   return context.database.runTransaction(async (transaction) => {
     await lockWorkspaceMembers(transaction, workspaceId);
     const member = await requireMember(transaction, workspaceId, memberId);
+    await assertNotLastAdmin(transaction, member);
     if (successorId === memberId) throw createFieldError('successorId', 'Choose someone who stays in the workspace.');
     if (successorId) await assertActiveStaff(transaction, workspaceId, 'successorId', [successorId]);
-
-    const workload = await countWorkload(transaction, memberId);
-    if (!successorId && Object.values(workload).some((count) => count > 0)) {
+    if (!successorId && needsSuccessor(await countWorkload(transaction, memberId))) {
       throw createFieldError('successorId', `Choose who takes over from ${member.displayName}.`);
     }
 
-    await deactivateMember(context, transaction, member);
-    await transferDocumentWorkload(context, transaction, member, successorId);
-    if (successorId) await transferOpenTasks(context, transaction, memberId, successorId);
+    await endMembership(context, transaction, member);
+    await transferWorkload(context, transaction, member, successorId);
+    await appendAuditEvent(context, transaction, { action: 'member.removed', memberId, successorId });
     return {};
   });
-}
-
-async function countWorkload(database: Queryable, memberId: string): Promise<MemberWorkload> {
-  const documentWorkload = await countDocumentWorkload(database, memberId);
-  return { ...documentWorkload, openTaskCount: await countOpenTasksInScope(database, memberId, 'assigned_to_me') };
 }

@@ -2,6 +2,11 @@ import type { DeliveryStatus } from '@paraph/api-schema';
 
 import { isPermanentRefusal, parseSmtpRefusal } from '#infrastructure/mailer/smtp-refusal';
 
+import type { RateLimit } from '#infrastructure/rate-limiter';
+
+/** Counts recipients, because a member can make the server write to any address. */
+export const EMAILS_PER_MEMBER: RateLimit = { name: 'signing-emails', maxAttempts: 500, windowMinutes: 60 };
+
 const MAX_SMTP_RESPONSE_LENGTH = 200;
 const MESSAGE_TOO_LARGE_REPLY_CODE = 552;
 

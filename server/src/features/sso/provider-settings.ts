@@ -7,6 +7,7 @@ import {
 } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
+import { appendAuditEvent } from '#features/workspaces/audit-log';
 import type { MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { encryptValue } from '#infrastructure/encryption';
@@ -52,6 +53,7 @@ export async function saveSignOnProvider(
       ON CONFLICT (workspace_id) DO UPDATE
       SET name = excluded.name, client_id = excluded.client_id,
         encrypted_client_secret = excluded.encrypted_client_secret`);
+    await appendAuditEvent(context, transaction, { action: 'sign_on.saved', issuer });
   });
   return getSignOnSettings(context);
 }
@@ -77,9 +79,12 @@ async function resolveClientSettings(context: MemberContext, input: ClientSettin
 }
 
 /** The deletion cascades to the provider's identities, tickets and sessions. */
-async function deleteProviderRow({ member, realtime }: MemberContext, transaction: Transaction): Promise<void> {
+async function deleteProviderRow(context: MemberContext, transaction: Transaction): Promise<void> {
+  const { member, realtime } = context;
   const sessionIds = await transaction.queryColumn<string>(sql`
     SELECT id FROM sessions WHERE sign_on_workspace_id = ${member.workspaceId}`);
-  await transaction.executeStatement(sql`DELETE FROM sign_on_providers WHERE workspace_id = ${member.workspaceId}`);
+  const provider = await transaction.queryOptionalRow<{ issuer: string }>(sql`
+    DELETE FROM sign_on_providers WHERE workspace_id = ${member.workspaceId} RETURNING issuer`);
+  if (provider) await appendAuditEvent(context, transaction, { action: 'sign_on.deleted', issuer: provider.issuer });
   for (const sessionId of sessionIds) transaction.onCommit(() => realtime.disconnectSession(sessionId));
 }

@@ -5,7 +5,6 @@ import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 
 import { publishMemberChange } from './member-events';
-import { assertNotLastAdmin } from './member-rules';
 
 /** Ends a membership and moves its direct reports up to its own manager. Needs the lock of `lockWorkspaceMembers`. */
 export async function deactivateMember(
@@ -13,7 +12,6 @@ export async function deactivateMember(
   transaction: Transaction,
   member: Member,
 ): Promise<void> {
-  await assertNotLastAdmin(transaction, member);
   await transaction.executeStatement(sql`
     UPDATE members SET status = 'removed', invitation_expires_at = NULL WHERE id = ${member.id}`);
   await transaction.executeStatement(sql`

@@ -4,6 +4,7 @@ import type { Feature } from '#infrastructure/feature';
 import { acceptSignOnSession, defineRoute } from '#infrastructure/http/route';
 import { defineJobHandler } from '#infrastructure/jobs/job';
 
+import { listAuditEvents } from './audit-log';
 import { createWorkspace } from './create-workspace';
 import { getAccount } from './get-account';
 import { invitationEmailJob, sendInvitationEmail } from './invitation-email';
@@ -23,6 +24,7 @@ export const workspacesFeature: Feature = {
     defineRoute(endpoints.resendInvitation, resendInvitation),
     defineRoute(endpoints.revokeInvitation, revokeInvitation),
     acceptSignOnSession(defineRoute(endpoints.acceptInvitation, acceptInvitation)),
+    defineRoute(endpoints.listAuditEvents, listAuditEvents),
   ],
   jobHandlers: [defineJobHandler(invitationEmailJob, sendInvitationEmail)],
 };

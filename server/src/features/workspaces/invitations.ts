@@ -14,15 +14,25 @@ import type { MemberContext, UserContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 import { enqueueJob } from '#infrastructure/jobs/job';
+import type { RateLimit } from '#infrastructure/rate-limiter';
 
+import { appendAuditEvent } from './audit-log';
 import { deactivateMember } from './deactivate-member';
 import { deriveDisplayName } from './display-name';
 import { invitationEmailJob } from './invitation-email';
 import { publishMemberChange } from './member-events';
-import { buildOwnMemberCondition, lockWorkspaceMembers, requireMember } from './member-queries';
+import { buildOwnMemberCondition, lockWorkspaceMembers, requireMember, SELECT_MEMBERS } from './member-queries';
 
-export function inviteMembers(context: MemberContext, input: Input<'inviteMembers'>): Promise<Output<'inviteMembers'>> {
-  const { clock, database, member: inviter } = context;
+// Counted per user, so that creating more workspaces does not raise it.
+const INVITATIONS_PER_USER: RateLimit = { name: 'invitations', maxAttempts: 2500, windowMinutes: 60 };
+const RESENDS_PER_INVITATION: RateLimit = { name: 'invitation-resends', maxAttempts: 5, windowMinutes: 60 };
+
+export async function inviteMembers(
+  context: MemberContext,
+  input: Input<'inviteMembers'>,
+): Promise<Output<'inviteMembers'>> {
+  const { clock, database, member: inviter, rateLimiter, session } = context;
+  await rateLimiter.consumeAttempt(INVITATIONS_PER_USER, session.userId, input.emails.length);
   return database.runTransaction(async (transaction) => {
     await lockWorkspaceMembers(transaction, inviter.workspaceId);
     const members: Member[] = [];
@@ -40,6 +50,11 @@ export function inviteMembers(context: MemberContext, input: Input<'inviteMember
         RETURNING id`);
       if (invitee) {
         await enqueueJob(transaction, invitationEmailJob, { memberId: invitee.id });
+        await appendAuditEvent(context, transaction, {
+          action: 'member.invited',
+          memberId: invitee.id,
+          role: input.role,
+        });
         members.push(await requireMember(transaction, inviter.workspaceId, invitee.id));
       } else {
         skippedEmails.push(email);
@@ -52,13 +67,18 @@ export function inviteMembers(context: MemberContext, input: Input<'inviteMember
   });
 }
 
-export function resendInvitation(context: MemberContext, { memberId }: Input<'resendInvitation'>): Promise<Member> {
+export async function resendInvitation(
+  context: MemberContext,
+  { memberId }: Input<'resendInvitation'>,
+): Promise<Member> {
+  await context.rateLimiter.consumeAttempt(RESENDS_PER_INVITATION, `${context.member.workspaceId}/${memberId}`);
   return context.database.runTransaction(async (transaction) => {
     const invitee = await lockInvitee(transaction, context.member.workspaceId, memberId);
     const expiresAt = getExpiryTime(context.clock);
     await transaction.executeStatement(sql`
       UPDATE members SET invited_by = ${context.member.id}, invitation_expires_at = ${expiresAt} WHERE id = ${memberId}`);
     await enqueueJob(transaction, invitationEmailJob, { memberId });
+    await appendAuditEvent(context, transaction, { action: 'member.invitation_resent', memberId });
     await publishMemberChange(context, transaction, memberId);
     return { ...invitee, invitationExpiresAt: expiresAt.toISOString() };
   });
@@ -71,25 +91,37 @@ export function revokeInvitation(
   return context.database.runTransaction(async (transaction) => {
     const invitee = await lockInvitee(transaction, context.member.workspaceId, memberId);
     await deactivateMember(context, transaction, invitee);
+    await appendAuditEvent(context, transaction, { action: 'member.invitation_revoked', memberId });
     return {};
   });
 }
 
-export function acceptInvitation(context: UserContext, input: Input<'acceptInvitation'>): Promise<Member> {
+export function acceptInvitation(
+  context: UserContext,
+  { memberId, displayName }: Input<'acceptInvitation'>,
+): Promise<Member> {
   const { clock, database, session } = context;
   return database.runTransaction(async (transaction) => {
     // An active row matches too, so that a retry after a lost response succeeds.
-    const membership = await transaction.queryOptionalRow<{ workspaceId: string }>(sql`
-      UPDATE members SET status = 'active', invitation_expires_at = NULL, display_name = ${input.displayName},
-        search_vector = ${buildSearchVector(input.displayName)}
-      WHERE id = ${input.memberId} AND ${buildOwnMemberCondition(session)}
+    const invitee = await transaction.queryOptionalRow<Member>(sql`
+      ${SELECT_MEMBERS}
+      WHERE members.id = ${memberId} AND ${buildOwnMemberCondition(session)}
         AND (status = 'active' OR invitation_expires_at > ${clock.getCurrentTime()})
-      RETURNING workspace_id`);
-    if (!membership) {
+      FOR NO KEY UPDATE OF members`);
+    if (!invitee) {
       throw new ApiError('not_found', 'This invitation has expired or was withdrawn. Ask an admin for a new one.');
     }
-    await publishMemberChange(context, transaction, input.memberId);
-    return requireMember(transaction, membership.workspaceId, input.memberId);
+
+    await transaction.executeStatement(sql`
+      UPDATE members SET status = 'active', invitation_expires_at = NULL, display_name = ${displayName},
+        search_vector = ${buildSearchVector(displayName)}
+      WHERE id = ${memberId}`);
+    if (invitee.status === 'invited') {
+      const memberContext = { ...context, member: invitee };
+      await appendAuditEvent(memberContext, transaction, { action: 'member.joined', memberId, role: invitee.role });
+    }
+    await publishMemberChange(context, transaction, memberId);
+    return requireMember(transaction, invitee.workspaceId, memberId);
   });
 }
 

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 
 import { convertToApiError } from '#infrastructure/errors';
+import { RateLimitError } from '#infrastructure/rate-limiter';
 
 /** Express and its body parser mark the errors that a malformed request causes with a 4xx `status`. */
 const malformedRequestErrorSchema = z.object({ status: z.int().min(400).max(499) });
@@ -16,6 +17,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.destroy();
       return;
     }
+    if (apiError instanceof RateLimitError)
+      response.set('Retry-After', String(Math.ceil(apiError.retryAfterMs / 1000)));
     response.status(apiError.status).json(apiError.toBody());
   };
 }

@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import type { Authenticator, ServiceContext } from '#infrastructure/context';
 import { parseInput } from '#infrastructure/errors';
 import { resolvePackagePath } from '#infrastructure/package-files';
+import type { RateLimit } from '#infrastructure/rate-limiter';
 
 import { createErrorHandler } from './error-handler';
 import { buildOpenApiDocument } from './openapi';
@@ -20,6 +21,8 @@ const CONTENT_SECURITY_POLICY = {
   frameAncestors: ["'none'"],
   objectSrc: ["'none'"],
 };
+
+const PUBLIC_REQUESTS: RateLimit = { name: 'public-requests-per-ip-address', maxAttempts: 1200, windowMinutes: 1 };
 
 export function createHttpApp(services: ServiceContext, authenticator: Authenticator, routes: Route[]): Express {
   const { configuration, logger } = services;
@@ -52,13 +55,20 @@ export function createHttpApp(services: ServiceContext, authenticator: Authentic
 
 function createRequestHandler(services: ServiceContext, authenticator: Authenticator, route: Route): RequestHandler {
   const { endpoint, acceptsSignOnSession } = route;
+  const isRateLimited = endpoint.access === 'public' && !isHealthCheck(endpoint);
   return async (request, response) => {
     response.set('Cache-Control', 'no-store');
+    if (isRateLimited) services.rateLimiter.consumeBatchedAttempt(PUBLIC_REQUESTS, request.ip ?? '');
     const context = await createRequestContext(services, authenticator, endpoint.access, request, acceptsSignOnSession);
     const fields = endpoint.method === 'GET' ? request.query : (request.body as object | undefined);
     const input = parseInput(endpoint.input, { ...fields, ...request.params });
     await route.handleRequest(context, input, { request, response });
   };
+}
+
+/** The only public endpoints that read JSON. A load balancer would take their 429 for an outage. */
+function isHealthCheck({ method, transfer }: Endpoint): boolean {
+  return method === 'GET' && !transfer;
 }
 
 /** Logs the path pattern and not the URL, which can hold a signing token or a search text. */

@@ -7,6 +7,7 @@ import { signatureRequestActivatedJob } from '#features/documents/signature-jobs
 import type { MemberContext } from '#infrastructure/context';
 import { enqueueJob } from '#infrastructure/jobs/job';
 
+import { EMAILS_PER_MEMBER } from '../email-delivery';
 import { getDocumentSignatures } from '../get-document-signatures';
 import { getSignature } from '../signature-queries';
 import { resetInvitation } from './send-invitation';
@@ -15,7 +16,8 @@ export async function resendSignatureRequest(
   context: MemberContext,
   { documentId, signatureId }: Input<'resendSignatureRequest'>,
 ): Promise<DocumentSignatures> {
-  const { database, member } = context;
+  const { database, member, rateLimiter } = context;
+  await rateLimiter.consumeAttempt(EMAILS_PER_MEMBER, member.id);
   await database.runTransaction(async (transaction) => {
     const document = await lockVisibleDocument(transaction, member, documentId);
     const command = { type: 'resend_signature', requestId: signatureId } as const;

@@ -9,6 +9,7 @@ import type { DocumentSnapshot, Signer } from '#features/documents/transitions/i
 import type { MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 
+import { EMAILS_PER_MEMBER } from '../email-delivery';
 import { getDocumentSignatures } from '../get-document-signatures';
 import { identifyRecipient } from '../identify-recipient';
 import { getVersionAttachment } from '../version-details';
@@ -19,7 +20,8 @@ export async function requestSignatures(
   context: MemberContext,
   input: RequestSignaturesInput,
 ): Promise<DocumentSignatures> {
-  const { database, member } = context;
+  const { database, member, rateLimiter } = context;
+  await rateLimiter.consumeAttempt(EMAILS_PER_MEMBER, member.id, input.signers.length);
   await assertDocumentVisible(database, member.id, input.documentId);
   // Opening a PDF can take seconds, so it happens before the lock, and the version is checked again under the lock.
   assertCurrentVersion(await loadSnapshot(database, input.documentId), input);

@@ -9,6 +9,7 @@ import type { CurrentMember, MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { enqueueJob } from '#infrastructure/jobs/job';
 
+import { EMAILS_PER_MEMBER } from '../email-delivery';
 import { getDocumentSignatures } from '../get-document-signatures';
 import { identifyRecipient } from '../identify-recipient';
 import { enqueueDeliveries } from './deliver-sealed-copy';
@@ -17,7 +18,8 @@ import { findLatestSealedCopy, type StoredSealedCopy } from './sealed-copy-queri
 type SendSealedCopyInput = Input<'sendSealedCopy'>;
 
 export async function sendSealedCopy(context: MemberContext, input: SendSealedCopyInput): Promise<DocumentSignatures> {
-  const { database, member } = context;
+  const { database, member, rateLimiter } = context;
+  await rateLimiter.consumeAttempt(EMAILS_PER_MEMBER, member.id, input.recipients.length);
   await database.runTransaction(async (transaction) => {
     const { document, sealedCopy } = await lockOwnSealedCopy(transaction, member, input.documentId);
     const repeatedCount = await transaction.executeStatement(sql`

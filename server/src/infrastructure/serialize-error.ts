@@ -1,0 +1,33 @@
+import pg from 'pg';
+import { z } from 'zod';
+
+/** These name a failure and hold no value. pg puts row values in `detail`, and body-parser the request in `body`. */
+const LOGGED_PROPERTIES = ['code', 'status', 'responseCode', 'table', 'column', 'constraint', 'routine'];
+
+/** SQLSTATE classes whose messages quote no value: connection, constraint, login, rollback, resources and shutdown. */
+const VALUE_FREE_SQLSTATE_PATTERN = /^(08|23|25|28|3D|40|53|55|57|58)/;
+
+/** Describes `error` for the log, without anything that a user or another server sent. */
+export function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  return {
+    type: error.constructor.name,
+    ...Object.fromEntries(Object.entries(error).filter(([name]) => LOGGED_PROPERTIES.includes(name))),
+    message: canQuoteInput(error) ? undefined : error.message,
+    stack: getStackFrames(error),
+  };
+}
+
+function canQuoteInput(error: Error): boolean {
+  if (error instanceof pg.DatabaseError) return !VALUE_FREE_SQLSTATE_PATTERN.test(error.code ?? '');
+  // An SMTP, IMAP or HTTP server's reply can repeat the subject, link or text that it refuses.
+  const hasServerReply = 'response' in error || 'headers' in error;
+  return hasServerReply || error instanceof SyntaxError || error instanceof z.ZodError;
+}
+
+function getStackFrames({ message, stack = '' }: Error): string | undefined {
+  return stack
+    .replace(message, '')
+    .match(/^ +at .*$/gm)
+    ?.join('\n');
+}
