@@ -1,5 +1,6 @@
 import { askAssistant } from '@paraph/dev/assistant-actors';
 import { sendMessage } from '@paraph/dev/chat-actors';
+import { runQuery } from '@paraph/dev/postgres';
 import { createWorkTeam } from '@paraph/dev/work-actors';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
@@ -52,9 +53,10 @@ test('answers and cards', async ({ demo, openPhone }) => {
 test('loading and failures', async ({ stack, createPhone }) => {
   const { employee, colleague, chat } = await createWorkTeam(stack);
   const message = await sendMessage(colleague, chat);
-  await askAssistant(employee, 'What did I miss?');
+  await askAssistant(employee, 'Catch me up on my chats');
   await colleague.api.deleteMessage({ messageId: message.id });
   await askAssistant(employee, 'When is my next meeting?');
+  await runQuery(stack.databaseUrl, "UPDATE assistant_messages SET model_status = 'failed' WHERE sequence_number = 2");
 
   const page = await createPhone(employee);
   const stopFailing = await failRequests(page, 'listAssistantMessages');

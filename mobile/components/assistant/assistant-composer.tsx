@@ -31,7 +31,16 @@ export function AssistantComposer({ assistant }: { assistant: AssistantState }):
           submitBehavior="blurAndSubmit"
           onSubmitEditing={canSend ? sendDraft : undefined}
         />
-        <IconButton icon="arrow-upward" label="Send" isFilled isDisabled={!canSend} onPress={sendDraft} />
+        <View className="rounded-button bg-control">
+          <IconButton
+            icon="arrow-upward"
+            label="Send"
+            color="foreground"
+            isFilled={canSend}
+            isDisabled={!canSend}
+            onPress={sendDraft}
+          />
+        </View>
       </View>
       <ConnectionHint />
     </View>

@@ -44,7 +44,7 @@ export function WelcomeMessage({ onSelect }: SuggestionProps): ReactNode {
 export function SuggestionChips({ onSelect }: SuggestionProps): ReactNode {
   if (!useIsOnline()) return null;
   return (
-    <View className="px-3">
+    <View className="px-4">
       <ChipRow>
         {Object.values(ASSISTANT_SUGGESTIONS).map((text) => (
           <Chip key={text} label={text} onPress={() => onSelect(text)} />

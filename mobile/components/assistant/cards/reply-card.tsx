@@ -39,7 +39,7 @@ export function ReplyCard({ card, address }: { card: AssistantCard<'send_reply'>
         <ExecuteButton label="Send drafted reply" input={{ ...address, text }} className="flex-1" />
       </View>
       <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title={heading}>
-        <TextField label="Your reply" multiline autoFocus defaultValue={text} onChangeText={setText} />
+        <TextField label="Your reply" multiline defaultValue={text} onChangeText={setText} />
         <Button label="Done" onPress={() => setIsEditing(false)} />
       </Sheet>
     </View>
@@ -52,7 +52,7 @@ function MailReplyHeader({ label }: { label: RecordLabel }): ReactNode {
   const addresses = mail?.replyRecipients.to.map((recipient) => recipient.address).join(', ');
   return (
     <Text variant="caption" color="muted">
-      {`In reply to ${mail ? joinDetails(getSubjectText(mail), addresses) : label.detail}`}
+      {mail ? `To ${addresses}\n${getSubjectText(mail)}` : label.detail}
     </Text>
   );
 }

@@ -90,7 +90,7 @@ describe('summarize_day', () => {
 
     const { text } = await getAnswer(manager, 'Summarize my day');
 
-    expect(text).toBe('Today you have one task due. Waiting for you: one approval and one unread chat.');
+    expect(text).toBe('Today you have one task due.\nWaiting for you: one approval and one unread chat.');
   });
 });
 

@@ -45,7 +45,8 @@ export async function interpretMessage(context: InterpretationContext, dialogue:
   const parseContext = { now: context.clock.getCurrentTime(), timeZone: context.timeZone, previousRequest };
   const requests = modelOutput?.requests ?? parseRequests(text, parseContext);
 
-  const reply = question && (findChoice(question, requests) ?? (!modelOutput && fillField(question, requests, text)));
+  const isNewSubject = modelOutput ? requests[0]?.intent !== question?.request.intent : NEW_SUBJECT_PATTERN.test(text);
+  const reply = question && (findChoice(question, requests) ?? (!isNewSubject && fillField(question, requests, text)));
   return reply ? [reply] : requests.map((request) => ({ request }));
 }
 
@@ -59,15 +60,15 @@ function findChoice(question: StoredAnswer, [request]: AssistantRequest[]): Sele
 /** Reads `text` as the value of the field that the question asks for, unless it is a request of its own. */
 function fillField(question: StoredAnswer, requests: AssistantRequest[], text: string): SelectedRequest | undefined {
   const { request, missingField } = question;
-  if (!missingField || NEW_SUBJECT_PATTERN.test(text)) return undefined;
+  if (!missingField) return undefined;
   const isUnrecognized = requests.every((parsed) => parsed.intent === 'unsupported' && parsed.topic === 'other');
 
   if (request.intent === 'request_leave') {
     const isAboutLeave = isUnrecognized || requests.every(({ intent }) => intent === request.intent);
     return isAboutLeave ? { request: { ...request, text: `${request.text}\n${text}` } } : undefined;
   }
-  // A title or a message such as "Send the contract to Mira" reads like a request.
   const filledRequest = { ...request, [missingField]: text };
+  // A title or a message such as "Send the contract to Mira" reads like a request.
   if (missingField === 'title' || missingField === 'text') return { request: filledRequest, choice: question.choice };
   return isUnrecognized ? { request: filledRequest } : undefined;
 }

@@ -1,6 +1,7 @@
 import type { DocumentKind } from '@paraph/api-schema';
 
 import { MAX_LISTED_RESULTS, QUERY_LIMIT } from './answer';
+import { capitalizeText } from '../language/text/tokens';
 
 type OptionalText = string | false | null | undefined;
 
@@ -34,10 +35,6 @@ export function joinText(...parts: OptionalText[]): string {
 /** "a, b and c" */
 export function formatList(parts: OptionalText[]): string {
   return LIST_FORMAT.format(parts.flatMap((part) => part || []));
-}
-
-export function capitalizeText(text: string): string {
-  return text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 }
 
 /** Joins the parts, capitalizes the result and ends it with a full stop. */

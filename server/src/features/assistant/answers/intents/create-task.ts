@@ -1,9 +1,9 @@
 import { MAX_TASK_TITLE_LENGTH, truncateText } from '@paraph/api-schema';
 
 import type { RequestOf } from '../../language/request';
+import { capitalizeText } from '../../language/text/tokens';
 import type { Answer, AnswerContext } from '../answer';
 import { resolveColleague } from '../names';
-import { capitalizeText } from '../wording';
 
 export async function answerCreateTask(
   context: AnswerContext,

@@ -5,12 +5,13 @@ import { requireMailItem } from '#features/mail/mail-queries';
 import { requireMember } from '#features/workspaces/member-queries';
 
 import type { RequestOf } from '../../language/request';
+import { capitalizeText } from '../../language/text/tokens';
 import type { Answer, AnswerContext } from '../answer';
 import { listChatMessages } from '../queries/messages';
 import { type Recipient, resolveRecipient } from '../recipients';
 import { loadRecordLabels } from '../record-labels';
 import { buildTranscript, type TranscriptLine } from '../transcript';
-import { capitalizeText, joinText } from '../wording';
+import { joinText } from '../wording';
 
 interface DraftSource {
   transcript: TranscriptLine[];

@@ -21,7 +21,7 @@ export async function answerSummarizeDay(context: AnswerContext, request: Reques
   if (range.endDate < today) return schedule;
 
   const backlog = await summarizeBacklog(context);
-  return { text: joinText(schedule.text, backlog.text), results: [...schedule.results, ...backlog.results] };
+  return { text: `${schedule.text}\n${backlog.text}`, results: [...schedule.results, ...backlog.results] };
 }
 
 async function summarizeSchedule(context: AnswerContext, range: DateRange): Promise<Summary> {

@@ -9,17 +9,18 @@ import { spellCount } from '../wording';
 
 const CAPABILITIES = [
   'Sum up your day or a chat',
-  'Show your approvals, tasks, meetings and mail',
-  'Find a document, or check where a request stands',
-  'Draft a reply for a chat or an e-mail',
-  'Prepare a task or a leave request',
+  'List approvals and tasks',
+  'Check your calendar and mail',
+  'Find or track a document',
+  'Draft a chat or mail reply',
+  'Prepare a task or leave',
 ]
   .map((capability) => `\n•  ${capability}`)
   .join('');
 
 const TEXTS_BY_TOPIC = {
   greeting: `Hello! Here’s what I can do:${CAPABILITIES}`,
-  thanks: 'You’re welcome.',
+  thanks: 'No problem.',
   help: `I prepare, and you decide. Here’s what I can do:${CAPABILITIES}`,
   other: `I can’t help with that. Here’s what I can do:${CAPABILITIES}`,
 };
