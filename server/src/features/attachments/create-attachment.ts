@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 
 import { DAY_MS, getOffsetTime } from '#infrastructure/clock';
 import type { ServiceContext } from '#infrastructure/context';
-import type { FileStorage } from '#infrastructure/storage/file-storage';
+import type { FileStorage, ObjectContent } from '#infrastructure/storage/file-storage';
 
 import { STORED_ATTACHMENT_COLUMNS, type StoredAttachment } from './attachment-queries';
 import { normalizeFileName } from './file-name';
@@ -40,7 +40,7 @@ export async function createAttachment(
 export async function writeHashedObject(
   fileStorage: FileStorage,
   objectKey: string,
-  content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+  content: ObjectContent,
 ): Promise<StoredObject> {
   const hash = createHash('sha256');
   let sizeBytes = 0;

@@ -6,10 +6,12 @@ export interface ByteRange {
   end: number;
 }
 
+export type ObjectContent = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
 /** An object store. A key is a slash-separated path that the server generates; it never contains user input. */
 export interface FileStorage {
   /** Resolves once the object is durable. If `content` or the write fails, nothing is stored. */
-  writeObject(key: string, content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<void>;
+  writeObject(key: string, content: ObjectContent): Promise<void>;
   /** Rejects if the object does not exist. The caller consumes or destroys the stream. */
   readObject(key: string, range?: ByteRange): Promise<Readable>;
   hasObject(key: string): Promise<boolean>;

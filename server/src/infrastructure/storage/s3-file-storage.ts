@@ -1,11 +1,11 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 
 import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
-import { Upload } from '@aws-sdk/lib-storage';
 
 import type { Configuration } from '#configuration';
 
 import type { FileStorage } from './file-storage';
+import { uploadObject } from './s3-upload';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_IDLE_TIMEOUT_MS = 60_000;
@@ -16,11 +16,7 @@ export function createS3FileStorage(bucketName: string, configuration: Configura
   const client = createS3Client(configuration);
 
   return {
-    async writeObject(key, content) {
-      const params = { Bucket: bucketName, Key: key, Body: Readable.from(content, { objectMode: false }) };
-      // Each queue slot buffers one 5 MB part.
-      await new Upload({ client, params, queueSize: 1 }).done();
-    },
+    writeObject: (key, content) => uploadObject(client, { Bucket: bucketName, Key: key }, content),
     async readObject(key, range) {
       const rangeHeader = range && `bytes=${range.start}-${range.end}`;
       const { Body } = await client.getObject({ Bucket: bucketName, Key: key, Range: rangeHeader });

@@ -15,6 +15,7 @@ type VersionKey = Input<'getVersionChanges'>;
 export const analyzeVersionJob = defineJob({
   name: 'analyze-document-version',
   payloadSchema: z.object({ documentId: idSchema, versionNumber: z.int() }),
+  workerGroup: 'extraction',
 });
 
 /** Extracts the text of a new version, indexes it for search and compares it with the version before. */
