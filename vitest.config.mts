@@ -4,28 +4,30 @@ import { defineConfig } from 'vitest/config';
 
 const alias = { '@': fileURLToPath(new URL('./mobile', import.meta.url)) };
 
+// Importing the server takes seconds, so the files that one worker runs share their modules.
+const sharedOptions = { isolate: false, restoreMocks: true, unstubEnvs: true, testTimeout: 60_000 };
+
 export default defineConfig({
   test: {
     projects: [
       {
         resolve: { alias },
         test: {
+          ...sharedOptions,
           name: 'unit',
           include: ['{api-schema/src,mobile/lib,mobile/stores}/**/*.test.ts', 'server/src/**/*.unit.test.ts'],
-          testTimeout: 60_000,
         },
       },
       {
         resolve: { alias },
         test: {
+          ...sharedOptions,
           name: 'server',
           include: ['{server,dev}/src/**/*.test.ts'],
           exclude: ['**/*.{unit,interop}.test.ts'],
           globalSetup: 'dev/src/testing/template-database.ts',
-          testTimeout: 60_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 15_000 } },
-          restoreMocks: true,
         },
       },
       {
