@@ -18,6 +18,8 @@ import { formatUtcTime, type TimeRange } from '../icalendar/event-time';
 /** tsdav parses XML on the event loop, so it is used only for discovery, whose responses are small. */
 const DISCOVERY_LIMITS = { timeoutMs: CONNECTION_TEST_TIMEOUT_MS, maxResponseBytes: 128 * 1024 };
 const DOWNLOAD_LIMITS = { timeoutMs: DOWNLOAD_TIMEOUT_MS, maxResponseBytes: MAX_CALENDAR_BYTES };
+/** A server that limits the number of results still answers 207, and adds a status element with this text. */
+const TRUNCATION_STATUS = 'status>HTTP/1.1 507';
 
 export const caldavClient: CalendarClient = { testConnection: discoverCalendarUrls, downloadEvents };
 
@@ -31,7 +33,10 @@ async function downloadEvents(policy: OutboundPolicy, source: CalendarSource, ra
   for (const url of calendarUrls) {
     const response = await sourceFetch(url, { method: 'REPORT', headers, body: buildCalendarQuery(range) });
     if (!response.ok) throw createStatusError(response);
-    const responseBody = new Uint8Array(await response.arrayBuffer());
+    const responseBody = Buffer.from(await response.arrayBuffer());
+    if (responseBody.includes(TRUNCATION_STATUS)) {
+      throw new CalendarSourceError('address', 'The calendar server sent only some of the events.');
+    }
     byteCount += responseBody.byteLength;
     if (byteCount > MAX_CALENDAR_BYTES) throw new OutboundError('response_too_large', new URL(url).hostname);
     responseBodies.push(responseBody);
@@ -49,7 +54,10 @@ async function discoverCalendarUrls(policy: OutboundPolicy, source: CalendarSour
   if (collection && isCalendar(collection)) return [source.address];
 
   const homeUrl = await discoverHomeUrl(sourceFetch, source.address);
-  const calendars = (await readCollections(homeUrl, '1')).filter(isCalendar);
+  const collections = await readCollections(homeUrl, '1');
+  // tsdav returns a failed request as a single response and does not throw.
+  if (collections.length === 1 && collections[0]?.ok === false) throw createStatusError(collections[0]);
+  const calendars = collections.filter(isCalendar);
   if (calendars.length === 0) throw new CalendarSourceError('address', 'This account has no calendars.');
   return calendars.map(({ href = '' }) => new URL(href, homeUrl).href);
 }

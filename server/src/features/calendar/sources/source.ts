@@ -46,6 +46,6 @@ export function createSourceFetch(policy: OutboundPolicy, source: CalendarSource
   };
 }
 
-export function createStatusError({ status }: Response): CalendarSourceError {
+export function createStatusError({ status }: { status: number }): CalendarSourceError {
   return new CalendarSourceError('address', `The calendar server answered with error ${status}. Try again later.`);
 }
