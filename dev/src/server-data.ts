@@ -1,4 +1,4 @@
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -16,6 +16,12 @@ export async function createTemporaryData(template: Partial<ServerData> = {}): P
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'paraph-test-'));
   if (template.storageDirectory) await cp(template.storageDirectory, storageDirectory, { recursive: true });
   return { databaseUrl, storageDirectory };
+}
+
+export async function listStoredKeys({ storageDirectory }: Pick<ServerData, 'storageDirectory'>): Promise<string[]> {
+  const entries = await readdir(storageDirectory, { recursive: true, withFileTypes: true });
+  const files = entries.filter((entry) => entry.isFile());
+  return files.map(({ parentPath, name }) => path.relative(storageDirectory, path.join(parentPath, name))).sort();
 }
 
 export async function deleteData({ databaseUrl, storageDirectory }: ServerData): Promise<void> {

@@ -86,6 +86,13 @@ export async function signInApp(signer: MemberActor, signature: Signature, mark 
   await signer.api.signDocument({ signatureId: signature.id, mark, hasConsented: true });
 }
 
+/** Returns the HTML that the verification page answers with. */
+export async function uploadForVerification(server: { baseUrl: string }, content: Uint8Array): Promise<string> {
+  const body = new FormData();
+  body.set('file', new Blob([new Uint8Array(content)]), 'sealed.pdf');
+  return (await fetch(`${server.baseUrl}/verify`, { method: 'POST', body })).text();
+}
+
 /** A scribble of `loopCount` slanted loops that shrink to the right, and an underline. */
 export function createDrawnMark(loopCount = 6): SignatureMark {
   const pointCount = 24 * loopCount;

@@ -25,7 +25,7 @@ export interface S3Server {
   /** The `S3_*` variables for an empty bucket. */
   environment: Record<string, string>;
   /** Includes the keys of incomplete multipart uploads. */
-  listKeys(): Promise<string[]>;
+  listKeys(prefix?: string): Promise<string[]>;
   /** Leaves what a killed process leaves: a multipart upload that is neither completed nor aborted. */
   startIncompleteUpload(key: string): Promise<void>;
   stop(): Promise<void>;
@@ -63,9 +63,9 @@ export async function startS3Server(): Promise<S3Server> {
       S3_ACCESS_KEY_ID: CREDENTIALS.accessKeyId,
       S3_SECRET_ACCESS_KEY: CREDENTIALS.secretAccessKey,
     },
-    async listKeys() {
-      const { Contents = [] } = await client.listObjectsV2(BUCKET);
-      const { Uploads = [] } = await client.listMultipartUploads(BUCKET);
+    async listKeys(prefix) {
+      const { Contents = [] } = await client.listObjectsV2({ ...BUCKET, Prefix: prefix });
+      const { Uploads = [] } = await client.listMultipartUploads({ ...BUCKET, Prefix: prefix });
       return [...Contents, ...Uploads].flatMap(({ Key }) => Key ?? []);
     },
     async startIncompleteUpload(key) {

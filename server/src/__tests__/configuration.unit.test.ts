@@ -19,8 +19,15 @@ describe('parseConfiguration', () => {
     ['SECRET_KEY', 'secret'],
     ['SMTP_URL', 'mail.paraph.example'],
     ['PORT', 'eighty'],
+    ['REDIS_URL', 'localhost:6379'],
   ])('names %s when it is %s', (name, value) => {
     expect(() => parseConfiguration({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name}: must be`);
+  });
+
+  it('requires S3_BUCKET with S3_ENDPOINT, so that files do not go to the local disk unnoticed', () => {
+    const variables = { ...REQUIRED_VARIABLES, S3_ENDPOINT: 'https://files.paraph.example' };
+
+    expect(() => parseConfiguration(variables)).toThrow('S3_BUCKET: is required');
   });
 
   it('uses the default of a variable that is empty', () => {

@@ -18,6 +18,7 @@ export async function deleteExpiredRows({ clock, database }: ServiceContext): Pr
   const currentTime = clock.getCurrentTime();
   const statements = [
     sql`DELETE FROM sign_in_codes WHERE expires_at <= ${currentTime}`,
+    sql`DELETE FROM sessions WHERE expires_at <= ${currentTime}`,
     sql`DELETE FROM sign_on_tickets WHERE expires_at <= ${currentTime}`,
     sql`DELETE FROM rate_limits WHERE expire <= ${currentTime.getTime()}`,
     sql`SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs

@@ -2,8 +2,8 @@ import nodemailer from 'nodemailer';
 
 import type { Configuration } from '#configuration';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
-const SOCKET_TIMEOUT_MS = 60_000;
+/** nodemailer's defaults are up to 10 minutes. */
+const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 60_000 };
 
 export interface Email {
   to: string;
@@ -22,9 +22,9 @@ export interface Mailer {
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Configuration): Mailer {
   // nodemailer ignores its other options when it is given a URL, and reads them from the query string.
   const url = new URL(SMTP_URL);
-  url.searchParams.set('connectionTimeout', String(CONNECTION_TIMEOUT_MS));
-  url.searchParams.set('greetingTimeout', String(CONNECTION_TIMEOUT_MS));
-  url.searchParams.set('socketTimeout', String(SOCKET_TIMEOUT_MS));
+  for (const [name, timeoutMs] of Object.entries(TIMEOUTS_MS)) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(timeoutMs));
+  }
   const transport = nodemailer.createTransport(url.href, { from: MAIL_FROM });
 
   return {

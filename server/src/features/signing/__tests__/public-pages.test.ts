@@ -1,20 +1,14 @@
 import { addVersion, getHistory } from '@paraph/dev/document-actors';
 import { createDocx } from '@paraph/dev/fixtures/office';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
-import { declineWithLink, getSigningUrl, signWithLink } from '@paraph/dev/signing-actors';
+import { declineWithLink, getSigningUrl, signWithLink, uploadForVerification } from '@paraph/dev/signing-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 
 import { DAY_MS } from '#infrastructure/clock';
 
-import {
-  changeByte,
-  createContractInSigning,
-  createSealedContract,
-  fetchText,
-  uploadForVerification,
-} from './signing-fixtures';
+import { changeByte, createContractInSigning, createSealedContract, fetchText } from './signing-fixtures';
 import { createAuthorityCredential } from '../cryptography/certificates';
 
 const server = await startTestServer();

@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createPdf } from '@paraph/dev/fixtures/pdf';
-import { createCounterparty } from '@paraph/dev/signing-actors';
+import { createCounterparty, uploadForVerification } from '@paraph/dev/signing-actors';
 import { startTestServer, type TestServer } from '@paraph/dev/testing/test-server';
 import { describe, expect, it } from 'vitest';
 
 import { createToolDirectory, startTimestampAuthority, type ToolDirectory } from './external-tools';
-import { changeByte, createSealedContract, fetchText, uploadForVerification } from './signing-fixtures';
+import { changeByte, createSealedContract, fetchText } from './signing-fixtures';
 
 interface CorpusEntry {
   file: string;

@@ -74,13 +74,6 @@ export async function fetchText(url: string): Promise<string> {
   return (await fetch(url)).text();
 }
 
-/** Returns the HTML that the verification page answers with. */
-export async function uploadForVerification(server: TestServer, content: Uint8Array): Promise<string> {
-  const body = new FormData();
-  body.set('file', new Blob([new Uint8Array(content)]), 'sealed.pdf');
-  return (await fetch(`${server.baseUrl}/verify`, { method: 'POST', body })).text();
-}
-
 export function changeByte(content: Buffer, offset: number): Buffer {
   const changedContent = Buffer.from(content);
   changedContent[offset] ^= 1;
