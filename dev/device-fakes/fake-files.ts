@@ -52,6 +52,7 @@ export function createFakeFileStore(): FakeFileStore {
     async deleteScope(scopeId) {
       fileStore.files = fileStore.files.filter((file) => file.scopeId !== scopeId);
     },
+    deleteCachedFiles: () => Promise.resolve(),
   };
   return fileStore;
 }

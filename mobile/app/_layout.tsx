@@ -34,6 +34,9 @@ export default function RootLayout(): ReactNode {
                 <Stack.Screen name="workspaces/new" />
                 <Stack.Screen name="invitations/[memberId]" />
               </Stack.Protected>
+              <Stack.Protected guard={sessionState.status === 'signedIn' && !sessionState.account.signOnWorkspaceId}>
+                <Stack.Screen name="delete-account" />
+              </Stack.Protected>
               <Stack.Protected guard={sessionState.status === 'signedOut'}>
                 <Stack.Screen name="sign-in/index" />
                 <Stack.Screen name="sign-in/code" />

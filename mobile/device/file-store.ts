@@ -15,4 +15,6 @@ export interface FileStore {
   deleteFile(file: StoredFile): Promise<void>;
   /** Deletes the saved files and the cached downloads of `scopeId`. */
   deleteScope(scopeId: string): Promise<void>;
+  /** Deletes every cached download, and the picked files and recordings, which belong to no scope. */
+  deleteCachedFiles(): Promise<void>;
 }

@@ -44,7 +44,13 @@ const auditChangeSchema = z.discriminatedUnion('action', [
 ]);
 export type AuditChange = z.infer<typeof auditChangeSchema>;
 
-const auditEventSchema = z.object({ id: idSchema, actorId: idSchema, change: auditChangeSchema, at: timestampSchema });
+const auditEventSchema = z.object({
+  id: idSchema,
+  actorId: idSchema,
+  category: auditCategorySchema,
+  change: auditChangeSchema,
+  at: timestampSchema,
+});
 export type AuditEvent = z.infer<typeof auditEventSchema>;
 
 export const auditLogEndpoints = {

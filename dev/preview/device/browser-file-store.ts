@@ -4,7 +4,9 @@ import type { FileStore } from '@/device/file-store';
 
 import { readBlob } from './blob-files';
 
-/** Saved files and cached downloads are IndexedDB entries with the key `[scopeId, id]`. */
+export const DOWNLOAD_KEY_SUFFIX = 'download';
+
+/** A file is an IndexedDB entry with the key `[scopeId, id]`, followed by DOWNLOAD_KEY_SUFFIX for a cached download. */
 export const browserFileStore: FileStore = {
   async saveFile(scopeId, { uri, ...metadata }) {
     const fileId = crypto.randomUUID();
@@ -19,5 +21,9 @@ export const browserFileStore: FileStore = {
   async deleteScope(scopeId) {
     const allKeys = await keys<[string, string]>();
     await delMany(allKeys.filter(([keyScopeId]) => keyScopeId === scopeId));
+  },
+  async deleteCachedFiles() {
+    const allKeys = await keys<string[]>();
+    await delMany(allKeys.filter((key) => key.at(-1) === DOWNLOAD_KEY_SUFFIX));
   },
 };

@@ -5,6 +5,7 @@ import type { FileTransfer, UploadOptions } from '@/device/file-transfer';
 import { deduplicateDownloads } from '@/lib/attachments/deduplicate-downloads';
 
 import { readBlob } from './blob-files';
+import { DOWNLOAD_KEY_SUFFIX } from './browser-file-store';
 
 export const browserFileTransfer: FileTransfer = {
   async uploadFile(request, file, options = {}) {
@@ -16,10 +17,10 @@ export const browserFileTransfer: FileTransfer = {
     return JSON.parse(await responseBody.text()) as Attachment;
   },
   downloadFile: deduplicateDownloads(async (request, { scopeId, cacheKey }, onProgress) => {
-    const cachedBlob = await get<Blob>([scopeId, cacheKey]);
+    const cachedBlob = await get<Blob>([scopeId, cacheKey, DOWNLOAD_KEY_SUFFIX]);
     if (cachedBlob) return URL.createObjectURL(cachedBlob);
     const blob = await sendRequest(request, null, { onProgress });
-    await set([scopeId, cacheKey], blob);
+    await set([scopeId, cacheKey, DOWNLOAD_KEY_SUFFIX], blob);
     return URL.createObjectURL(blob);
   }),
 };

@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 
+import { DeleteAccountRow } from '@/components/account/delete-account-row';
 import { NoWorkspaceMessage } from '@/components/account/no-workspace-message';
 import { SignOutRow } from '@/components/account/sign-out-row';
 import { WorkspaceList } from '@/components/account/workspace-list';
 import { StackHeader, TabHeader } from '@/components/ui/headers';
 import { Notice } from '@/components/ui/notice';
+import { ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import { useAppServices, useSessionState } from '@/hooks/use-app-services';
@@ -31,7 +33,8 @@ export default function WorkspacePickerScreen(): ReactNode {
         {account.signOnWorkspaceId && (
           <Notice message="Company sign-on opens this workspace only. To reach others, sign out and sign in by e-mail." />
         )}
-        <RowGroup>
+        <RowGroup separatorInset={ROW_INSETS.icon}>
+          {account.memberships.length === 0 && !account.signOnWorkspaceId && <DeleteAccountRow />}
           <SignOutRow />
         </RowGroup>
       </ScrollContent>

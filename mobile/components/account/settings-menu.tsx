@@ -6,14 +6,17 @@ import { Row, ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { ScrollContent } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useAccount } from '@/hooks/use-app-services';
 import { useHasAccess } from '@/hooks/use-workspace';
 
+import { DeleteAccountRow } from './delete-account-row';
 import { ProfileRow } from './profile-row';
 import { SignOutRow } from './sign-out-row';
 
 export function SettingsMenu(): ReactNode {
   const isStaff = useHasAccess('staff');
   const isAdmin = useHasAccess('admin');
+  const canManageAccount = !useAccount()?.signOnWorkspaceId;
   return (
     <ScrollContent>
       <RowGroup>
@@ -22,6 +25,7 @@ export function SettingsMenu(): ReactNode {
       <RowGroup title="Account" separatorInset={ROW_INSETS.icon}>
         <Row icon="notifications" title="Notifications" onPress={() => router.push('/settings/notifications')} />
         <Row icon="domain" title="Workspaces" onPress={() => router.push('/workspaces')} />
+        {canManageAccount && <Row icon="devices" title="Devices" onPress={() => router.push('/settings/devices')} />}
       </RowGroup>
       {isStaff && (
         <RowGroup title="Work" separatorInset={ROW_INSETS.icon}>
@@ -41,8 +45,13 @@ export function SettingsMenu(): ReactNode {
           <Row icon="policy" title="Policies" onPress={() => router.push('/settings/policies')} />
           <Row icon="smart-toy" title="Agents" onPress={() => router.push('/settings/agents')} />
           <Row icon="vpn-key" title="Company sign-on" onPress={() => router.push('/settings/sign-on')} />
+          <Row icon="history" title="Audit log" onPress={() => router.push('/settings/audit-log')} />
         </RowGroup>
       )}
+      <RowGroup separatorInset={ROW_INSETS.icon}>
+        <Row icon="domain-disabled" title="Leave workspace" onPress={() => router.push('/settings/leave')} />
+        {canManageAccount && <DeleteAccountRow />}
+      </RowGroup>
       <RowGroup>
         <SignOutRow />
       </RowGroup>

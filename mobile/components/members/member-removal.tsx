@@ -1,4 +1,4 @@
-import { endpoints, type Member, type MemberWorkload } from '@paraph/api-schema';
+import { endpoints, type Member } from '@paraph/api-schema';
 import { type ReactNode, useState } from 'react';
 
 import { SubmitButton } from '@/components/ui/form-screen';
@@ -9,8 +9,8 @@ import { FormSelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { useApiMutation, useApiQuery } from '@/hooks/use-api';
 import { useValidatedForm } from '@/hooks/use-validated-form';
-import { formatCount, joinDetails } from '@/lib/format/text';
 import { isActiveStaff } from '@/lib/members/member-directory';
+import { describeWorkload } from '@/lib/members/workload-text';
 import { showToast } from '@/stores/toast-store';
 
 import { useMemberOptions } from './member-options';
@@ -48,7 +48,7 @@ export function MemberRemoval({ member }: { member: Member }): ReactNode {
             control={form.control}
             name="successorId"
             label="Who takes over their work?"
-            hint={workload && describeWorkload(workload)}
+            hint={workload && (describeWorkload(workload) || 'They have nothing to hand over.')}
             options={successorOptions}
           />
         )}
@@ -56,13 +56,4 @@ export function MemberRemoval({ member }: { member: Member }): ReactNode {
       </Sheet>
     </>
   );
-}
-
-function describeWorkload({ documentCount, approvalStepCount, openTaskCount }: MemberWorkload): string {
-  const description = joinDetails(
-    documentCount > 0 && formatCount(documentCount, 'document'),
-    approvalStepCount > 0 && formatCount(approvalStepCount, 'approval step'),
-    openTaskCount > 0 && formatCount(openTaskCount, 'open task'),
-  );
-  return description || 'They have nothing to hand over.';
 }

@@ -4,7 +4,12 @@ import { File } from 'expo-file-system';
 import { getFileSuffix } from '@/lib/attachments/file-names';
 
 import type { FileStore, StoredFile } from '../file-store';
-import { deleteIfExists, getDownloadDirectory, getOutboxDirectory } from './scope-directories';
+import {
+  deleteIfExists,
+  getDownloadDirectory,
+  getOutboxDirectory,
+  listUserCacheDirectories,
+} from './scope-directories';
 
 export const nativeFileStore: FileStore = {
   async saveFile(scopeId, { uri, ...metadata }) {
@@ -24,6 +29,9 @@ export const nativeFileStore: FileStore = {
   async deleteScope(scopeId) {
     deleteIfExists(getOutboxDirectory(scopeId));
     deleteIfExists(getDownloadDirectory(scopeId));
+  },
+  async deleteCachedFiles() {
+    listUserCacheDirectories().forEach(deleteIfExists);
   },
 };
 

@@ -1,5 +1,9 @@
 import { Directory, type File, Paths } from 'expo-file-system';
 
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+/** Where the two pickers copy a picked file, and where expo-audio records on iOS and on Android. */
+const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ExpoAudio', 'Audio'];
+
 /** The system never evicts the document directory. */
 export function getOutboxDirectory(scopeId: string): Directory {
   return new Directory(Paths.document, 'outbox', encodeDirectoryName(scopeId));
@@ -7,7 +11,12 @@ export function getOutboxDirectory(scopeId: string): Directory {
 
 /** The system evicts the cache directory when storage runs low. */
 export function getDownloadDirectory(scopeId: string): Directory {
-  return new Directory(Paths.cache, 'downloads', encodeDirectoryName(scopeId));
+  return new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, encodeDirectoryName(scopeId));
+}
+
+/** The parts of the cache directory that hold a user's files. The rest holds fonts and other libraries' open files. */
+export function listUserCacheDirectories(): Directory[] {
+  return [DOWNLOAD_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES].map((name) => new Directory(Paths.cache, name));
 }
 
 /** Distinct ids give distinct names. `%` cannot be the escape character; see `sanitizePathSegment`. */

@@ -21,8 +21,9 @@ export interface AppServices extends AppOptions {
 
 export function createAppServices({ apiUrl, deviceServices }: AppOptions, deviceStorage: StringStorage): AppServices {
   const createApi = (token?: string): ApiClient => createApiClient({ baseUrl: apiUrl, token });
-  const scopes = createScopes(deviceStorage, deviceServices.fileStore);
+  const { fileStore, tokenStorage } = deviceServices;
+  const scopes = createScopes(deviceStorage, fileStore);
   const storage = createKeyValueStore(deviceStorage, 'session');
-  const session = new Session({ createApi, scopes, storage, tokenStorage: deviceServices.tokenStorage });
+  const session = new Session({ createApi, fileStore, scopes, storage, tokenStorage });
   return { apiUrl, deviceServices, createApi, scopes, session };
 }

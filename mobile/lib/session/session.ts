@@ -1,6 +1,7 @@
 import { type Account, type ApiClient, ApiError, type Membership } from '@paraph/api-schema';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { FileStore } from '@/device/file-store';
 import type { TokenStorage } from '@/device/token-storage';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { Scopes } from '@/lib/storage/scopes';
@@ -17,7 +18,8 @@ export type SessionState =
   | { status: 'signedIn'; token: string; account: Account; workspaceId: string | null };
 
 export interface SessionDependencies {
-  createApi(token: string): Pick<ApiClient, 'getAccount' | 'signOut'>;
+  createApi(token: string): Pick<ApiClient, 'getAccount' | 'signOut' | 'deleteAccount'>;
+  fileStore: Pick<FileStore, 'deleteCachedFiles'>;
   scopes: Scopes;
   storage: KeyValueStore;
   tokenStorage: TokenStorage;
@@ -104,18 +106,31 @@ export class Session {
   async signOut(): Promise<void> {
     const state = this.store.getState();
     if (state.status !== 'signedIn') return;
-    const { createApi, scopes, storage, tokenStorage } = this.dependencies;
-    await tokenStorage.deleteToken();
-    this.setState({ status: 'signedOut', hasExpired: false });
     // Offline the server cannot revoke the token, but the phone no longer has it.
-    createApi(state.token)
+    this.dependencies
+      .createApi(state.token)
       .signOut({})
       .catch(() => undefined);
-    const { userId } = state.account;
+    await this.eraseUserData(state.account.userId);
+  }
+
+  /** `email` is the user's confirmation. Nothing is erased when the server refuses. */
+  async deleteAccount(email: string): Promise<void> {
+    const state = this.store.getState();
+    if (state.status !== 'signedIn') return;
+    await this.dependencies.createApi(state.token).deleteAccount({ email });
+    await this.eraseUserData(state.account.userId);
+  }
+
+  private async eraseUserData(userId: string): Promise<void> {
+    const { fileStore, scopes, storage, tokenStorage } = this.dependencies;
+    await tokenStorage.deleteToken();
+    this.setState({ status: 'signedOut', hasExpired: false });
     await Promise.all((await this.readStoredScopes(userId)).map(({ scopeId }) => scopes.eraseScope(scopeId)));
     await Promise.all(
       [getAccountKey(userId), getScopesKey(userId), SELECTION_KEY].map((key) => storage.deleteValue(key)),
     );
+    await fileStore.deleteCachedFiles();
   }
 
   /** Keeps the outbox, the drafts and their files until the same user signs in again. */
@@ -123,6 +138,7 @@ export class Session {
     this.setState({ status: 'signedOut', hasExpired: true });
     await this.dependencies.tokenStorage.deleteToken();
     await Promise.all(getScopes(account).map(({ scopeId }) => this.dependencies.scopes.eraseCache(scopeId)));
+    await this.dependencies.fileStore.deleteCachedFiles();
   }
 
   /** Returns null when `token` is no longer valid. */
@@ -147,7 +163,7 @@ export class Session {
 
   /** A sign-on session lists one workspace, so the user's others have not ended and keep their outbox. */
   private async eraseEndedScopes(account: Account): Promise<void> {
-    const { scopes, storage } = this.dependencies;
+    const { fileStore, scopes, storage } = this.dependencies;
     const { userId, signOnWorkspaceId } = account;
     const previousScopes = await this.readStoredScopes(userId);
     const unlistedScopes = previousScopes.filter(
@@ -158,6 +174,7 @@ export class Session {
       ({ scopeId }) => !retainedScopes.some((scope) => scope.scopeId === scopeId),
     );
     await Promise.all(endedScopes.map(({ scopeId }) => scopes.eraseScope(scopeId)));
+    if (endedScopes.length > 0) await fileStore.deleteCachedFiles();
     await storage.writeValue(getScopesKey(userId), retainedScopes);
   }
 

@@ -76,6 +76,26 @@ describe('nativeFileStore', () => {
     expect(await nativeFileStore.resolveFile(storedFile)).toBeNull();
     expect(await nativeFileStore.resolveFile(otherFile)).not.toBeNull();
   });
+
+  it.each(['DocumentPicker', 'ImagePicker', 'ExpoAudio', 'Audio', 'downloads'])(
+    'deletes the cached files in %s',
+    async (directoryName) => {
+      const file = new File(Paths.cache, directoryName, 'copy');
+      file.create({ intermediates: true });
+
+      await nativeFileStore.deleteCachedFiles();
+
+      expect(file.exists).toBe(false);
+    },
+  );
+
+  it('keeps the saved files when the cached ones are deleted', async () => {
+    const storedFile = await nativeFileStore.saveFile(TARGET.scopeId, createPickedFile());
+
+    await nativeFileStore.deleteCachedFiles();
+
+    expect(await nativeFileStore.resolveFile(storedFile)).not.toBeNull();
+  });
 });
 
 describe('uploadFile', () => {

@@ -20,7 +20,9 @@ async function signInTwice(nextAccount: Account) {
     createApi: (token) => ({
       getAccount: async () => (token === 'first' ? createAccount(['a', 'b'], null) : nextAccount),
       signOut: async () => ({}),
+      deleteAccount: async () => ({}),
     }),
+    fileStore: { deleteCachedFiles: async () => {} },
     scopes: createScopes(deviceStorage, { deleteScope: async (scopeId) => void erasedScopeIds.push(scopeId) }),
     storage: createKeyValueStore(deviceStorage, 'session'),
     tokenStorage: { getToken: async () => null, setToken: async () => {}, deleteToken: async () => {} },

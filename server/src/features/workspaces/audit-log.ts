@@ -23,7 +23,7 @@ export async function listAuditEvents(
   // The cursor holds an id, because `sequence_number` also counts the events of other workspaces.
   const lastEventId = decodeCursor(idSchema, cursor);
   const rows = await database.queryRows<AuditEvent>(sql`
-    SELECT id, actor_id, change, at FROM audit_events
+    SELECT id, actor_id, category, change, at FROM audit_events
     WHERE workspace_id = ${member.workspaceId}
       ${category ? sql`AND category = ${category}` : empty}
       ${lastEventId ? sql`AND sequence_number < (SELECT sequence_number FROM audit_events WHERE id = ${lastEventId})` : empty}

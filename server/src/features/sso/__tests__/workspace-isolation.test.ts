@@ -14,6 +14,8 @@ import { startTestServer } from '@paraph/dev/testing/test-server';
 import { connectSocket } from '@paraph/dev/testing/test-socket';
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { DAY_MS } from '#infrastructure/clock';
+
 const server = await startTestServer();
 const provider = await startIdentityProvider(server.network, server.services.configuration);
 afterAll(provider.close);
@@ -35,6 +37,27 @@ describe('a sign-on session', () => {
 
     expect(await api.updateProfile({ displayName: 'Ben' })).toMatchObject({ displayName: 'Ben' });
   });
+
+  it('expires after 30 days despite use', async () => {
+    const { api } = await signOnMemberOfBothWorkspaces();
+    server.clock.advanceTime(29 * DAY_MS);
+    await api.getAccount({});
+
+    server.clock.advanceTime(DAY_MS);
+
+    await expect(api.getAccount({})).rejects.toMatchObject({ status: 401 });
+  });
+
+  it.each(['listSessions', 'revokeSession', 'revokeOtherSessions', 'deleteAccount'] as const)(
+    'gets 403 from %s',
+    async (endpointName) => {
+      const { api, email } = await signOnMemberOfBothWorkspaces();
+
+      await expect(api[endpointName]({ email, sessionId: crypto.randomUUID() } as never)).rejects.toMatchObject({
+        status: 403,
+      });
+    },
+  );
 
   it('lists no other workspace', async () => {
     const { api } = await signOnMemberOfBothWorkspaces();
