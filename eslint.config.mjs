@@ -2,6 +2,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
 
+const SERVER_SOURCE_DIRECTORY = `${import.meta.dirname}/server/src`;
 const TEST_FILES = ['**/__tests__/**', '**/*.{test,spec}.{ts,tsx}', 'mobile/test/**', 'e2e/**'];
 
 /** A server feature imports only features of earlier layers. */
@@ -15,6 +16,25 @@ const SERVER_FEATURE_LAYERS = [
   ['inbox', 'tracker', 'search', 'member-removal', 'notification-digest'],
   ['agents'],
   ['assistant'],
+];
+
+/** The code that decides what an agent or the assistant answers. Paths are relative to server/src. */
+const AGENT_LOGIC = [
+  'features/agents/{finance,hr,legal,records}/**',
+  'features/assistant/{answers,language}/**',
+  'features/agents/{agent,create-finding,model-fallback,named-colleagues,redact-error}.ts',
+];
+
+/** What AGENT_LOGIC may import besides itself. None of these approves, signs, sends or changes a record. */
+const READ_ONLY_MODULES = [
+  'features/**/{*-queries,list-*}.ts',
+  'features/agents/agent-context.ts',
+  'features/attachments/attachment-text.ts',
+  'features/chat/unread-counts.ts',
+  'features/documents/{document-access,routing-data,transitions/routing}.ts',
+  'features/processes/{leave/leave-text,working-days}.ts',
+  'infrastructure/{clock,context,language-model,package-files,database/database}.ts',
+  'infrastructure/{file-processing,full-text}/**',
 ];
 
 const DEV_IMPORTS = {
@@ -102,6 +122,26 @@ export default defineConfig(
     message: 'Infrastructure imports no feature.',
   }),
   SERVER_FEATURE_LAYERS.flatMap((names, layerIndex) => names.map((name) => restrictFeatureImports(name, layerIndex))),
+  {
+    files: AGENT_LOGIC.map((pattern) => `server/src/${pattern}`),
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: SERVER_SOURCE_DIRECTORY,
+          zones: [
+            {
+              target: '**',
+              from: '**',
+              except: [`${SERVER_SOURCE_DIRECTORY}/{${[...AGENT_LOGIC, ...READ_ONLY_MODULES].join(',')}}`],
+              message: 'Agents and the assistant import only READ_ONLY_MODULES; a user’s tap commits an action.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   restrictImports(['mobile/lib/**'], {
     regex: '^(react|expo|nativewind|@react-native|@expo|@/(app|components|hooks|stores)/)',
     message: 'mobile/lib/ imports neither React nor React Native; pass the dependency as a parameter.',

@@ -1,4 +1,4 @@
-import type { AgentRun, Message } from '@paraph/api-schema';
+import type { AgentRun, DocumentDetails, Message, RegistrationFields } from '@paraph/api-schema';
 
 import type { MemberActor } from './api-actors';
 import { sendMessage, sendReply } from './chat-actors';
@@ -49,6 +49,17 @@ export async function findAgentRun(viewer: MemberActor, trigger: Message): Promi
 /** The current state of `run` as `viewer` reads it, or null if they may not. */
 export async function readAgentRun(viewer: MemberActor, run: AgentRun): Promise<AgentRun | null> {
   return (await viewer.api.getAgentReply({ messageId: run.replyMessageId ?? '' })).run;
+}
+
+/** Registers what the records agent proposed in `run`. */
+export function acceptProposal(
+  actor: MemberActor,
+  run: AgentRun,
+  corrections: Partial<RegistrationFields> = {},
+): Promise<DocumentDetails> {
+  if (run.proposal?.type !== 'registration') throw new Error(`agent run ${run.id} has no registration proposal`);
+  const { kind, title, ownerId } = run.proposal;
+  return actor.api.registerProposal({ agentRunId: run.id, kind, title, ownerId, ...corrections });
 }
 
 function sendMention(author: MemberActor, location: MentionLocation, text: string): Promise<Message> {

@@ -24,6 +24,8 @@ CREATE TABLE mail_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   mailbox_id uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
   uid bigint NOT NULL,
+  -- The same for every copy of a message, in any mailbox and after any resync.
+  identity_key text NOT NULL,
   subject text,
   sender jsonb,
   received_at timestamptz NOT NULL,

@@ -13,7 +13,7 @@ CREATE TABLE agent_runs (
   requester_id uuid NOT NULL,
   trigger_message_id uuid,
   reply_message_id uuid UNIQUE,
-  mail_item_id uuid UNIQUE REFERENCES mail_items ON DELETE SET NULL,
+  mail_item_id uuid UNIQUE REFERENCES mail_items ON DELETE CASCADE,
   attachment_id uuid,
   -- The document that a user made from the proposal.
   document_id uuid,

@@ -10,6 +10,8 @@ import { useCurrentMember } from '@/hooks/use-workspace';
 import { AgentCard } from './agent-card';
 import { BuiltInLabel } from './built-in-label';
 
+export const REGISTERED_SUMMARY = 'Filed in Documents';
+
 interface AgentRunCardProps {
   run: AgentRun;
   trailing?: ReactNode;
@@ -20,6 +22,7 @@ interface AgentRunCardProps {
 export function AgentRunCard({ run, trailing, children }: AgentRunCardProps): ReactNode {
   const cardProps = { agent: run.agent, trailing };
   const hasDetails = run.findings.length > 0 || run.proposal !== null;
+  const summary = run.proposal?.type === 'registration' && run.documentId ? REGISTERED_SUMMARY : run.text;
 
   switch (run.status) {
     case 'queued':
@@ -37,7 +40,7 @@ export function AgentRunCard({ run, trailing, children }: AgentRunCardProps): Re
       );
     case 'done':
       return (
-        <AgentCard {...cardProps} subtitle={hasDetails ? run.text : undefined}>
+        <AgentCard {...cardProps} subtitle={hasDetails ? summary : undefined}>
           {!hasDetails && <Text>{run.text}</Text>}
           {run.modelStatus === 'failed' && <BuiltInLabel />}
           {children}

@@ -7,6 +7,7 @@ import { formatCount } from '@/lib/format/text';
 
 import { FindingCard } from './finding-card';
 import { LeaveProposalView } from './leave-proposal';
+import { RegistrationProposalView } from './records/registration-proposal';
 
 const MAX_COLLAPSED_FINDINGS = 3;
 
@@ -32,12 +33,14 @@ function Proposal({ run, children }: { run: AgentRun; children: ReactNode }): Re
           {children}
         </LeaveProposalView>
       );
+    case 'registration':
+      return <RegistrationProposalView run={run}>{children}</RegistrationProposalView>;
     default:
       return children;
   }
 }
 
-function FindingList({ run: { findings, attachment } }: { run: AgentRun }): ReactNode {
+export function FindingList({ run: { findings, attachment } }: { run: AgentRun }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleFindings = isExpanded ? findings : findings.slice(0, MAX_COLLAPSED_FINDINGS);
   const hiddenCount = findings.length - visibleFindings.length;

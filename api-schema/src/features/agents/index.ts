@@ -1,6 +1,7 @@
 import { agentSettingEndpoints } from './agent';
 import { agentRunEndpoints } from './agent-run';
 import { legalEndpoints } from './legal';
+import { registrationEndpoints } from './registration-endpoints';
 
 export * from './agent';
 export * from './agent-run';
@@ -10,4 +11,9 @@ export * from './leave-proposal';
 export * from './legal';
 export * from './registration-proposal';
 
-export const agentEndpoints = { ...agentSettingEndpoints, ...agentRunEndpoints, ...legalEndpoints };
+export const agentEndpoints = {
+  ...agentSettingEndpoints,
+  ...agentRunEndpoints,
+  ...legalEndpoints,
+  ...registrationEndpoints,
+};

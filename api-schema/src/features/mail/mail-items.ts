@@ -24,6 +24,8 @@ export const mailItemSchema = z.object({
   isRead: z.boolean(),
   isAnswered: z.boolean(),
   hasAttachments: z.boolean(),
+  /** Null also when the caller cannot see the document. */
+  registeredDocumentId: idSchema.nullable(),
 });
 export type MailItem = z.infer<typeof mailItemSchema>;
 

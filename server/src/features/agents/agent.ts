@@ -1,6 +1,11 @@
-import type { AgentProposal, Attachment, Finding, ModelStatus } from '@paraph/api-schema';
+import type { AgentProposal, Attachment, Finding, MailDetails, ModelStatus } from '@paraph/api-schema';
 
 import type { AgentContext } from './agent-context';
+
+export interface RequestMail extends Pick<MailDetails, 'subject' | 'from' | 'to' | 'receivedAt'> {
+  identityKey: string;
+  text: string;
+}
 
 export interface AgentRequest {
   /** The requester's message, without its mentions of agents. */
@@ -10,6 +15,8 @@ export interface AgentRequest {
   /** The files of the request, or else the nearest ones before it. Never audio. */
   attachments: Attachment[];
   timeZone: string;
+  /** Set when the run was started from the mail reader. */
+  mail?: RequestMail;
 }
 
 export interface AgentAnswer {

@@ -9,6 +9,8 @@ import { getAgentSettings, updateAgentSetting } from './agent-settings';
 import { readPolicy, readPolicyJob } from './policies/read-policy';
 import { legalRoutes } from './policies/routes';
 import { agentRunJob, executeAgentRun } from './runs/execute-run';
+import { getMailRun, startMailRun } from './runs/mail-runs';
+import { registerProposal } from './runs/register-proposal';
 import { getAgentReply } from './runs/run-queries';
 import { retryAgentRun, startMentionRun } from './runs/start-run';
 
@@ -18,6 +20,9 @@ export const agentsFeature: Feature = {
     defineRoute(endpoints.updateAgentSetting, updateAgentSetting),
     defineRoute(endpoints.getAgentReply, getAgentReply),
     defineRoute(endpoints.retryAgentRun, retryAgentRun),
+    defineRoute(endpoints.startMailRun, startMailRun),
+    defineRoute(endpoints.getMailRun, getMailRun),
+    defineRoute(endpoints.registerProposal, registerProposal),
     ...legalRoutes,
   ],
   jobHandlers: [

@@ -1,19 +1,17 @@
+import type { Member } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { tokenizeText } from '#infrastructure/full-text/tokenizer';
 
 import type { AgentContext } from './agent-context';
 
-export interface Colleague {
-  id: string;
-  displayName: string;
-}
+export type Colleague = Pick<Member, 'id' | 'displayName' | 'email'>;
 
 /** The active staff other than the requester. */
 export function listColleagues({ database, member }: AgentContext): Promise<Colleague[]> {
   return database.queryRows(sql`
-    SELECT id, display_name FROM members
-    WHERE workspace_id = ${member.workspaceId} AND status = 'active' AND role <> 'partner' AND id <> ${member.id}`);
+    SELECT members.id, display_name, email FROM members JOIN users ON users.id = user_id
+    WHERE workspace_id = ${member.workspaceId} AND status = 'active' AND role <> 'partner' AND members.id <> ${member.id}`);
 }
 
 /** The colleague whose whole name comes first in `text`, in any letter case and with or without accents. */

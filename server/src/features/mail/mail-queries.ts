@@ -17,7 +17,9 @@ export interface MessageReference {
 export type StoredMailItem = MailItem & MessageReference & { sizeBytes: number };
 
 export const MAIL_ITEM_COLUMNS = sql`
-  id, subject, sender AS "from", received_at, snippet, is_read, is_answered, has_attachments`;
+  id, subject, sender AS "from", received_at, snippet, is_read, is_answered, has_attachments,
+  (SELECT document_id FROM mail_documents
+    WHERE mail_documents.mailbox_id = visible_mail_items.mailbox_id AND source_key = identity_key) AS registered_document_id`;
 
 const FILTER_CONDITIONS = { all: empty, unread: sql`AND NOT is_read`, attachments: sql`AND has_attachments` };
 

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MailRegistration } from '@/components/agents/records/mail-registration';
 import { MailActions } from '@/components/mail/reader/mail-actions';
 import { MailBody } from '@/components/mail/reader/mail-body';
 import { MailFileRow } from '@/components/mail/reader/mail-file-row';
@@ -10,7 +11,7 @@ import { SentReplyCard } from '@/components/mail/reader/sent-reply-card';
 import { Card } from '@/components/ui/card';
 import { ScreenTitle, StackHeader } from '@/components/ui/headers';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, ScrollContent } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { useApiQuery } from '@/hooks/use-api';
 import { getSubjectText } from '@/lib/mail/mail-text';
 
@@ -22,7 +23,7 @@ export default function MailReaderScreen(): ReactNode {
       <StackHeader actions={query.data && <MailActions mail={query.data} />} />
       <QueryView query={query} skeleton={<MailSkeleton />}>
         {(mail) => (
-          <ScrollContent>
+          <MailRegistration mail={mail}>
             <ScreenTitle title={getSubjectText(mail)} />
             <Card className="gap-2 p-4">
               <MailHeader mail={mail} />
@@ -34,7 +35,7 @@ export default function MailReaderScreen(): ReactNode {
             {mail.replies.map((reply) => (
               <SentReplyCard key={reply.id} reply={reply} />
             ))}
-          </ScrollContent>
+          </MailRegistration>
         )}
       </QueryView>
     </Screen>

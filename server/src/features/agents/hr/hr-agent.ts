@@ -6,5 +6,10 @@ const MAX_FOLLOW_UPS = 2;
 
 export const runHrAgent: Agent = async (context, { text, earlierTexts, timeZone }) => {
   const answer = await prepareLeave(context, [...earlierTexts, text], timeZone);
-  return { ...answer, isQuestion: answer.isQuestion && earlierTexts.length < MAX_FOLLOW_UPS };
+  if (answer.proposal) return answer;
+  return {
+    ...answer,
+    text: `${answer.text} Answer in this thread with @hr.`,
+    isQuestion: earlierTexts.length < MAX_FOLLOW_UPS,
+  };
 };

@@ -69,9 +69,8 @@ async function completePeriod(
 
 function formatQuestion({ firstDay, lastDay, workingDayCount, problem }: ParsedLeave, error: z.ZodError): string {
   if (problem === 'invalid_date') return 'One of those dates isn’t in the calendar. Which days do you mean?';
-  if (!firstDay)
-    return 'Which days will you be away? Reply with something like “@hr 3 to 14 Feb” or “@hr next Friday”.';
+  if (!firstDay) return 'Which days will you be away? For example, “3 to 14 Feb” or “next Friday”.';
   if (lastDay || workingDayCount) return `${error.issues[0]?.message} Which days do you mean?`;
   const firstDayText = parseDay(firstDay).toFormat('cccc d MMMM');
-  return `Your leave starts on ${firstDayText}. When does it end? Reply with something like “@hr until Friday” or “@hr two weeks”.`;
+  return `Your leave starts on ${firstDayText}. When does it end? For example, “until Friday” or “two weeks”.`;
 }

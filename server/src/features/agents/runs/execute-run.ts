@@ -15,6 +15,7 @@ import type { ServiceContext } from '#infrastructure/context';
 import { defineJob } from '#infrastructure/jobs/job';
 import type { RateLimit } from '#infrastructure/rate-limiter';
 
+import { buildMailRequest } from './mail-request';
 import { buildMessageRequest } from './message-request';
 import { publishReply, publishRunChange } from './run-events';
 import type { Agent, AgentAnswer } from '../agent';
@@ -44,15 +45,16 @@ const UNEXPECTED_FAILURE_TEXT = 'Something went wrong on the server. Nothing was
 
 export const agentRunJob = defineJob({ name: 'execute-agent-run', payloadSchema: z.object({ agentRunId: idSchema }) });
 
-interface ClaimedRun {
+type RunTrigger = { triggerMessageId: string; mailItemId: null } | { triggerMessageId: null; mailItemId: string };
+
+type ClaimedRun = RunTrigger & {
   id: string;
   agent: AgentKind;
   workspaceId: string;
   requesterId: string;
   requesterRole: Role;
-  triggerMessageId: string;
   replyMessageId: string | null;
-}
+};
 
 export async function executeAgentRun(context: ServiceContext, { agentRunId }: { agentRunId: string }): Promise<void> {
   const run = await claimRun(context, agentRunId);
@@ -72,7 +74,7 @@ function claimRun(context: ServiceContext, agentRunId: string): Promise<ClaimedR
     await publishRunChange(context, transaction, agentRunId);
     return transaction.queryOptionalRow(sql`
       UPDATE agent_runs SET status = 'running' WHERE id = ${agentRunId} AND status IN ('queued', 'running')
-      RETURNING id, agent, workspace_id, requester_id, trigger_message_id, reply_message_id,
+      RETURNING id, agent, workspace_id, requester_id, trigger_message_id, mail_item_id, reply_message_id,
         (SELECT role FROM members WHERE members.id = requester_id) AS requester_role`);
   });
 }
@@ -82,7 +84,11 @@ async function getAnswer(services: ServiceContext, run: ClaimedRun): Promise<Age
   if (!(await listEnabledAgents(services.database, workspaceId)).includes(agent)) return AGENT_OFF_ANSWER;
   await services.rateLimiter.consumeAttempt(RUN_LIMIT, run.requesterId);
   const context = createAgentContext(services, { id: run.requesterId, role: run.requesterRole, workspaceId });
-  return AGENTS[agent](context, await buildMessageRequest(context, agent, run.triggerMessageId));
+  const request =
+    run.mailItemId === null
+      ? await buildMessageRequest(context, agent, run.triggerMessageId)
+      : await buildMailRequest({ ...services, member: context.member }, run.mailItemId);
+  return AGENTS[agent](context, request);
 }
 
 function finishRun(
@@ -95,7 +101,7 @@ function finishRun(
   const publicText = answer === AGENT_OFF_ANSWER ? text : formatAgentStatus(run.agent, status);
   return context.database.runTransaction(async (transaction) => {
     await transaction.executeStatement(sql`
-      UPDATE agent_runs SET status = ${status}, text = ${text}, attachment_id = coalesce(${attachmentId}, attachment_id),
+      UPDATE agent_runs SET status = ${status}, text = ${text}, attachment_id = ${attachmentId},
         findings = ${JSON.stringify(findings)}, proposal = ${proposal}, model_status = ${modelStatus},
         is_question = ${isQuestion}
       WHERE id = ${run.id}`);

@@ -77,7 +77,7 @@ async function findNearestFiles(
   return fileMessage ? getReadableFiles(fileMessage) : [];
 }
 
-function getReadableFiles({ attachments }: Message): Attachment[] {
+export function getReadableFiles({ attachments }: Pick<Message, 'attachments'>): Attachment[] {
   return attachments.filter(({ mimeType }) => getAttachmentKind(mimeType) !== 'audio');
 }
 

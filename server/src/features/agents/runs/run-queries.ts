@@ -1,4 +1,4 @@
-import type { AgentKind, AgentRun, Input, Output } from '@paraph/api-schema';
+import { type AgentKind, type AgentRun, ApiError, type Input, type Output } from '@paraph/api-schema';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { selectAttachmentJson } from '#features/attachments/attachment-queries';
@@ -18,6 +18,12 @@ export function queryVisibleRuns(database: Queryable, viewerId: string, clauses:
     FROM agent_runs
     WHERE EXISTS (SELECT FROM visible_agent_runs WHERE viewer_id = ${viewerId} AND agent_run_id = agent_runs.id OFFSET 0)
       AND ${clauses}`);
+}
+
+export async function requireOwnRun(database: Queryable, memberId: string, agentRunId: string): Promise<AgentRun> {
+  const [run] = await queryVisibleRuns(database, memberId, sql`id = ${agentRunId} AND requester_id = ${memberId}`);
+  if (!run) throw new ApiError('not_found', 'This request doesn’t exist, or someone else made it.');
+  return run;
 }
 
 export async function getAgentReply(

@@ -10,6 +10,7 @@ import { enqueueJob } from '#infrastructure/jobs/job';
 
 import { agentRunJob } from './execute-run';
 import { publishRunChange } from './run-events';
+import { requireOwnRun } from './run-queries';
 
 interface Trigger {
   workspaceId: string;
@@ -61,14 +62,11 @@ async function hasOpenQuestion(database: Queryable, trigger: Trigger): Promise<b
 
 export function retryAgentRun(context: MemberContext, { agentRunId }: Input<'retryAgentRun'>): Promise<EmptyOutput> {
   return context.database.runTransaction(async (transaction) => {
-    const [status] = await transaction.queryColumn(sql`
-      SELECT status FROM agent_runs WHERE id = ${agentRunId} AND requester_id = ${context.member.id} FOR UPDATE`);
-    if (!status) throw new ApiError('not_found', 'This request doesn’t exist, or someone else made it.');
-    if (status !== 'failed') throw new ApiError('conflict', 'The agent is already working on this, or has answered.');
+    await requireOwnRun(transaction, context.member.id, agentRunId);
+    const rowCount = await transaction.executeStatement(sql`
+      UPDATE agent_runs SET status = 'queued', text = '' WHERE id = ${agentRunId} AND status = 'failed'`);
+    if (rowCount === 0) throw new ApiError('conflict', 'The agent is already working on this, or has answered.');
 
-    await transaction.executeStatement(
-      sql`UPDATE agent_runs SET status = 'queued', text = '' WHERE id = ${agentRunId}`,
-    );
     await enqueueJob(transaction, agentRunJob, { agentRunId });
     await publishRunChange(context, transaction, agentRunId);
     return {};

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { type MailItem, removeUnstorableCharacters } from '@paraph/api-schema';
 
 import { buildSearchVector } from '#infrastructure/full-text/search-vector';
@@ -12,7 +14,7 @@ const INDEXED_TEXT_LENGTH = 5000;
 type ContentSummary = Pick<MailItem, 'subject' | 'from' | 'snippet'> & { searchVector: string };
 
 export type MailSummary = ContentSummary &
-  Omit<FetchedMessage, 'sourcePrefix' | 'fileNames'> & { hasAttachments: boolean };
+  Omit<FetchedMessage, 'sourcePrefix' | 'fileNames'> & { hasAttachments: boolean; identityKey: string };
 
 const UNREADABLE_SUMMARY: ContentSummary = { subject: null, from: null, snippet: '', searchVector: '' };
 
@@ -20,13 +22,23 @@ const UNREADABLE_SUMMARY: ContentSummary = { subject: null, from: null, snippet:
 export async function summarizeMessages(messages: FetchedMessage[]): Promise<MailSummary[]> {
   const summaries: MailSummary[] = [];
   for (const { sourcePrefix, fileNames, ...metadata } of messages) {
-    const contentSummary = await parseMail(sourcePrefix).then(
-      ({ content }) => summarizeContent(content, fileNames),
-      () => UNREADABLE_SUMMARY,
-    );
-    summaries.push({ ...metadata, ...contentSummary, hasAttachments: fileNames.length > 0 });
+    const content = (await parseMail(sourcePrefix).catch(() => undefined))?.content;
+    summaries.push({
+      ...metadata,
+      ...(content ? summarizeContent(content, fileNames) : UNREADABLE_SUMMARY),
+      hasAttachments: fileNames.length > 0,
+      identityKey: computeIdentityKey(content, sourcePrefix),
+    });
   }
   return summaries;
+}
+
+/** The sender and the subject are included because some scanners and scripts reuse one Message-ID. */
+function computeIdentityKey(content: MailContent | undefined, sourcePrefix: Uint8Array): string {
+  const identity = content?.messageId
+    ? JSON.stringify([content.messageId, content.from?.address, content.subject])
+    : sourcePrefix;
+  return createHash('sha256').update(identity).digest('base64url');
 }
 
 function summarizeContent({ subject, from, body }: MailContent, fileNames: string[]): ContentSummary {

@@ -22,11 +22,11 @@ export async function saveInboxChanges(
 
   await transaction.executeStatement(sql`
     INSERT INTO mail_items (mailbox_id, uid, subject, sender, received_at, snippet, size_bytes, is_read, is_answered,
-      has_attachments, search_vector)
+      has_attachments, search_vector, identity_key)
     SELECT ${mailboxId}, summaries.*
     FROM json_to_recordset(${JSON.stringify(summaries)})
       AS summaries (uid bigint, subject text, "from" jsonb, "receivedAt" timestamptz, snippet text, "sizeBytes" bigint,
-        "isRead" boolean, "isAnswered" boolean, "hasAttachments" boolean, "searchVector" tsvector)`);
+        "isRead" boolean, "isAnswered" boolean, "hasAttachments" boolean, "searchVector" tsvector, "identityKey" text)`);
 
   await transaction.executeStatement(sql`
     UPDATE mailboxes

@@ -1,0 +1,72 @@
+import type { MailDetails } from '@paraph/api-schema';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ConnectionHint } from '@/components/ui/notice';
+import { ScreenFooter, ScrollContent } from '@/components/ui/screen';
+import { useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { useRegistrationDraft } from '@/hooks/use-registration-draft';
+import { useIsOnline } from '@/stores/connection-store';
+
+import { RegisterButton } from './register-button';
+import { RegisteredDetails } from './registered-details';
+import { RegistrationDetails } from './registration-details';
+import { AgentCard } from '../agent-card';
+import { AgentRunCard, REGISTERED_SUMMARY } from '../agent-run-card';
+import { FindingList, OpenDocumentButton } from '../run-result';
+
+/** The mail reader's content, followed by the records agent's card, above a footer with the next action. */
+export function MailRegistration({ mail, children }: { mail: MailDetails; children: ReactNode }): ReactNode {
+  const run = useApiQuery('getMailRun', { mailItemId: mail.id }).data?.run;
+  const startRun = useApiMutation('startMailRun');
+  const draft = useRegistrationDraft(run);
+  const isOnline = useIsOnline();
+  const documentId = mail.registeredDocumentId;
+
+  function renderCard(): ReactNode {
+    if (documentId) {
+      return (
+        <AgentCard agent="records" subtitle={REGISTERED_SUMMARY}>
+          <RegisteredDetails documentId={documentId} />
+        </AgentCard>
+      );
+    }
+    if (!run) return null;
+    return (
+      <AgentRunCard run={run}>
+        {draft && (
+          <RegistrationDetails draft={draft} files={mail.files.flatMap(({ attachment }) => attachment ?? [])} />
+        )}
+        <FindingList run={run} />
+      </AgentRunCard>
+    );
+  }
+
+  function renderAction(): ReactNode {
+    if (documentId) return <OpenDocumentButton documentId={documentId} />;
+    if (draft) return <RegisterButton draft={draft} />;
+    return (
+      <>
+        <Button
+          label="Register"
+          icon="inventory-2"
+          variant="tinted"
+          isDisabled={!isOnline}
+          isLoading={run?.status === 'queued' || run?.status === 'running'}
+          onPress={() => startRun({ mailItemId: mail.id })}
+        />
+        <ConnectionHint />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        {children}
+        {renderCard()}
+      </ScrollContent>
+      <ScreenFooter>{renderAction()}</ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { type DocumentKind, type RegistrationFields, removeUnstorableCharacters } from '@paraph/api-schema';
+
+import { foldText } from '#infrastructure/full-text/tokenizer';
+
+import { GENERIC_WORDS, KIND_PATTERNS } from './kind-patterns';
+
+const MAX_HEADING_LINES = 12;
+const MAX_HEADING_WORDS = 8;
+const MAX_TITLE_LENGTH = 100;
+/** A name counts as much as this many typical phrases. */
+const NAME_WEIGHT = 3;
+
+interface IncomingFile {
+  fileName?: string;
+  /** Of the mail that it came with. */
+  subject?: string | null;
+  text: string;
+}
+
+export function describeFile({
+  fileName = '',
+  subject,
+  text,
+}: IncomingFile): Pick<RegistrationFields, 'kind' | 'title'> {
+  const lines = text.split('\n').filter(Boolean).slice(0, MAX_HEADING_LINES);
+  const heading = lines.find((line) => isHeading(line) && findNamedKind(line)) ?? '';
+  const names = [(subject ?? '').replace(/^((re|fwd?|aw|wg): *)+/i, ''), getFileTitle(fileName), heading];
+  const title = [...names, ...lines].find((name) => extractKeywords(name).length > 0) ?? 'Incoming document';
+  return {
+    kind: classifyKind(names, text),
+    title: removeUnstorableCharacters(title.slice(0, MAX_TITLE_LENGTH)).trim(),
+  };
+}
+
+/** The kind that `name` names first, so that "Notice under the lease" is a letter. */
+export function findNamedKind(name: string): DocumentKind | undefined {
+  const words = foldText(name).replace(/[^\p{L}]+/gu, ' ');
+  const matches = KIND_PATTERNS.map(({ kind, name: pattern }) => ({ kind, index: words.search(pattern) }));
+  return matches.filter(({ index }) => index !== -1).sort((first, second) => first.index - second.index)[0]?.kind;
+}
+
+export function extractKeywords(text: string): string[] {
+  const words = foldText(text).match(/(?<![\p{L}\d])\p{L}{3,}(?![\p{L}\d])/gu) ?? [];
+  return [...new Set(words)].filter((word) => !GENERIC_WORDS.has(word));
+}
+
+function classifyKind(names: string[], text: string): DocumentKind {
+  const namedKinds = names.map(findNamedKind);
+  const foldedText = foldText(text);
+  const scores = KIND_PATTERNS.map(({ kind, phrases }) => ({
+    kind,
+    score:
+      namedKinds.filter((namedKind) => namedKind === kind).length * NAME_WEIGHT +
+      phrases.filter((phrase) => phrase.test(foldedText)).length,
+  }));
+  return (
+    scores.filter(({ score }) => score > 0).sort((first, second) => second.score - first.score)[0]?.kind ?? 'other'
+  );
+}
+
+function isHeading(line: string): boolean {
+  return line.split(' ').length <= MAX_HEADING_WORDS && !/[.,?]$/.test(line);
+}
+
+export function getFileTitle(fileName: string): string {
+  return fileName.replace(/\.\w+$/, '').replaceAll('_', ' ');
+}
