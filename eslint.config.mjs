@@ -27,12 +27,16 @@ const AGENT_LOGIC = [
 
 /** What AGENT_LOGIC may import besides itself. None of these approves, signs, sends or changes a record. */
 const READ_ONLY_MODULES = [
-  'features/**/{*-queries,list-*}.ts',
-  'features/agents/agent-context.ts',
-  'features/attachments/attachment-text.ts',
-  'features/chat/unread-counts.ts',
-  'features/documents/{document-access,routing-data,transitions/routing}.ts',
-  'features/processes/{leave/leave-text,working-days}.ts',
+  'features/agents/{agent-context,policies/policy-queries}.ts',
+  'features/attachments/{attachment-queries,attachment-text}.ts',
+  'features/calendar/event-queries.ts',
+  'features/chat/{conversation-queries,message-queries,unread-counts}.ts',
+  'features/documents/{document-access,document-queries,list-documents,routing-data,transitions/routing}.ts',
+  'features/mail/{mail-queries,mailbox-queries}.ts',
+  'features/processes/{process-queries,working-days,leave/leave-{queries,text},invoices/invoice-{keys,queries}}.ts',
+  'features/signing/list-signature-tasks.ts',
+  'features/tasks/{list-tasks,task-queries}.ts',
+  'features/workspaces/member-queries.ts',
   'infrastructure/{clock,context,language-model,package-files,database/database}.ts',
   'infrastructure/{file-processing,full-text}/**',
 ];
@@ -155,6 +159,11 @@ export default defineConfig(
         NODE_ENV_SYNTAX,
         { selector: 'Literal[value="web"]', message: 'What a browser lacks is a member of DeviceServices.' },
         { selector: 'Literal[value=/#[0-9a-f]{6}|rgba?\\(/i]', message: 'Use a colour token from constants/theme.' },
+        {
+          selector:
+            'JSXOpeningElement[name.type=JSXMemberExpression] > JSXAttribute[name.name=className], JSXOpeningElement[name.name=/^(Image|Link|Svg|FlashList|MaterialIcons|SafeAreaView|BottomSheet|Keyboard|Gesture|Reanimated)/] > JSXAttribute[name.name=/className$/i]',
+          message: 'A phone drops className on this component; style an inner View.',
+        },
       ],
     },
   },

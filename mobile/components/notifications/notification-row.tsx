@@ -19,6 +19,7 @@ const TILES: Record<NotificationType, { icon: IconName; tone: Tone }> = {
   document_returned: { icon: 'undo', tone: 'danger' },
   document_rejected: { icon: 'block', tone: 'danger' },
   document_approved: { icon: 'check', tone: 'success' },
+  document_registered: { icon: 'inventory-2', tone: 'info' },
   document_reminder: REMINDER_TILE,
   signature_requested: { icon: 'draw', tone: 'primary' },
   signature_reminder: REMINDER_TILE,

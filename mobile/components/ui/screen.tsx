@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, type RefreshControlProps, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,16 +39,18 @@ export function useRefreshControl(
 }
 
 interface ScrollContentProps {
+  ref?: Ref<ScrollView>;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 
 /** A scrolling column with the screen margin, which ends above the home indicator. */
-export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactNode {
+export function ScrollContent({ ref, onRefresh, children }: ScrollContentProps): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      ref={ref}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       className="flex-1"

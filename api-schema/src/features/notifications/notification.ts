@@ -10,6 +10,7 @@ const notificationTypeSchema = z.enum([
   'document_returned',
   'document_rejected',
   'document_approved',
+  'document_registered',
   'document_reminder',
   'signature_requested',
   'signature_reminder',

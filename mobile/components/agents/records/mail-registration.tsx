@@ -1,5 +1,6 @@
 import type { MailDetails } from '@paraph/api-schema';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConnectionHint } from '@/components/ui/notice';
@@ -21,7 +22,19 @@ export function MailRegistration({ mail, children }: { mail: MailDetails; childr
   const startRun = useApiMutation('startMailRun');
   const draft = useRegistrationDraft(run);
   const isOnline = useIsOnline();
+  const scrollRef = useRef<ScrollView>(null);
+  const [isRequested, setIsRequested] = useState(false);
   const documentId = mail.registeredDocumentId;
+
+  function requestProposal(): Promise<unknown> {
+    setIsRequested(true);
+    return startRun({ mailItemId: mail.id });
+  }
+
+  /** Under a long mail the card is out of view. A mail that is only opened again starts at its top. */
+  function revealCard(): void {
+    if (isRequested) scrollRef.current?.scrollToEnd();
+  }
 
   function renderCard(): ReactNode {
     if (documentId) {
@@ -53,7 +66,7 @@ export function MailRegistration({ mail, children }: { mail: MailDetails; childr
           variant="tinted"
           isDisabled={!isOnline}
           isLoading={run?.status === 'queued' || run?.status === 'running'}
-          onPress={() => startRun({ mailItemId: mail.id })}
+          onPress={requestProposal}
         />
         <ConnectionHint />
       </>
@@ -62,9 +75,9 @@ export function MailRegistration({ mail, children }: { mail: MailDetails; childr
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         {children}
-        {renderCard()}
+        <View onLayout={revealCard}>{renderCard()}</View>
       </ScrollContent>
       <ScreenFooter>{renderAction()}</ScreenFooter>
     </>

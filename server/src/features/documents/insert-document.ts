@@ -2,6 +2,7 @@ import type { DocumentKind, Money } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { StoredAttachment } from '#features/attachments/attachment-queries';
+import { createNotifications } from '#features/notifications/create-notifications';
 import { assertActiveStaff, preventMemberRemoval } from '#features/workspaces/active-staff';
 import type { MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
@@ -65,6 +66,18 @@ export async function insertDocument(
   });
   await indexDocumentTitle(transaction, documentId);
   await updateDiscussion(context, transaction, document);
+  if (state === 'registered') {
+    await createNotifications(context, transaction, [
+      {
+        type: 'document_registered',
+        recipientIds: [ownerId],
+        actorId: memberId,
+        recordId: documentId,
+        subject: title,
+        path: `/documents/${documentId}`,
+      },
+    ]);
+  }
   await publishDocumentChange(context, transaction, documentId);
   return document;
 }

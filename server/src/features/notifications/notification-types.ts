@@ -26,6 +26,11 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
     predicate: 'rejected your document',
   },
   document_approved: { category: 'documents', title: 'Your document is approved' },
+  document_registered: {
+    category: 'documents',
+    title: 'A document was registered for you',
+    predicate: 'registered a document for you',
+  },
   document_reminder: {
     category: 'documents',
     title: 'Your document is waiting for you',

@@ -9,6 +9,7 @@ import { getMailAccount } from '@paraph/dev/mail/mail-account';
 import { createWorkTeam } from '@paraph/dev/work-actors';
 import { describe, expect, it } from 'vitest';
 
+import { getAttachmentText } from '#features/attachments/attachment-text';
 import { startMailTestServer } from '#features/mail/__tests__/mail-test-server';
 
 const { server, provider, createMailOwner } = await startMailTestServer();
@@ -120,6 +121,14 @@ describe('registering a proposal', () => {
     expect(await readAgentRun(colleague, run)).toMatchObject({ documentId: document.id });
   });
 
+  it('notifies the owner', async () => {
+    const { employee, colleague, chat } = await createWorkTeam(server);
+
+    await acceptProposal(employee, await proposeForFile(employee, chat), { ownerId: colleague.id });
+
+    expect((await colleague.api.listNotifications({})).items).toMatchObject([{ type: 'document_registered' }]);
+  });
+
   it('creates one document for two concurrent taps', async () => {
     const { employee, chat } = await createWorkTeam(server);
     const run = await proposeForFile(employee, chat);
@@ -153,7 +162,7 @@ describe('registering a mail', () => {
 
     const { versions } = await acceptProposal(owner, await proposeForLatestMail(owner));
 
-    expect(await owner.api.getAttachmentText({ attachmentId: versions[0]?.attachment.id ?? '' })).toMatchObject({
+    expect(await getAttachmentText(server.services, versions[0]?.attachment.id ?? '')).toMatchObject({
       pages: [expect.stringMatching(/From: Jonas Brandt.*Our prices rise in March\./s)],
     });
   });
