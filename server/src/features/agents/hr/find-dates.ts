@@ -1,7 +1,7 @@
 import type { DateTime } from 'luxon';
 
 import { DATE_PATTERNS, type DateParts, type SpanResolver } from './date-patterns';
-import { DATE_ROLE_PATTERNS, PAST_TENSE_PATTERN } from './leave-vocabulary';
+import { DATE_ROLE_PATTERNS, PAST_TENSE_PATTERN, PERIOD_END_PATTERN } from './leave-vocabulary';
 import type { DateReference } from './resolve-day';
 
 export interface FoundDate {
@@ -23,9 +23,7 @@ export function findDates(text: string, reference: DateReference): FoundDate[] {
   const matches = matchDatePatterns(text);
   const dates: FoundDate[] = [];
   for (const [index, match] of matches.entries()) {
-    const textBefore = text.slice(0, match.start);
-    const isEndOfBetween = index === 1 && /\bbetween .* and $/.test(textBefore);
-    const role = isEndOfBetween ? 'last' : DATE_ROLE_PATTERNS.find(([, pattern]) => pattern.test(textBefore))?.[0];
+    const role = findRole(text, match);
     // "Friday to Friday" spans a week, whereas "tomorrow, Friday" names one day twice.
     const earliestDay = dates.at(-1)?.firstDay.plus({ days: role && match.parts.weekday ? 1 : 0 });
     const [firstDay, lastDay = firstDay] = earliestDay
@@ -35,6 +33,11 @@ export function findDates(text: string, reference: DateReference): FoundDate[] {
     if (!firstDay.isValid) break;
   }
   return dates;
+}
+
+function findRole(text: string, { start, end }: DateMatch): FoundDate['role'] {
+  const role = DATE_ROLE_PATTERNS.find(([, pattern]) => pattern.test(text.slice(0, start)))?.[0];
+  return role ?? (PERIOD_END_PATTERN.test(text.slice(end)) ? 'first' : undefined);
 }
 
 function matchDatePatterns(text: string): DateMatch[] {

@@ -25,9 +25,13 @@ export const SUBSTITUTE_PATTERN = /\b(cover(s|ing|ed)?|substitute|deputy|stands?
 export const DATE_ROLE_PATTERNS = [
   ['return', /\b(back|return|returning)( (at|to|in) (work|the office))?( on| by)? $/],
   ['last', /(\b(until|till|til|through|thru|to|including|(ending|ends)( on)?|last day( is|:)?) |- ?)$/],
+  ['last', /\bbetween .{1,30} and $/],
   ['since', /\bsince $/],
   ['first', /\b(from|between|as of|(start|starts|starting|beginning)( on)?|1(st|th) day( is|:)?) $/],
 ] as const;
+
+/** After a date, these words start an end that may not be a date: "2 Dec until Christmas". */
+export const PERIOD_END_PATTERN = /^ (until|till|through|thru|to (the )?(new year|christmas|easter|beginning|middle))/;
 
 export const MONTH_NAMES = [
   'jan(?:uary)?',
@@ -55,10 +59,9 @@ export const WEEKDAY_NAMES = [
   'sunday',
 ];
 
-export const NUMBER_WORDS =
-  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty'.split(
-    ' ',
-  );
+export const NUMBER_WORDS = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
+  sixteen seventeen eighteen nineteen twenty twenty-one twenty-two twenty-three twenty-four twenty-five twenty-six
+  twenty-seven twenty-eight twenty-nine thirty thirty-one`.split(/\s+/);
 
 export const ORDINAL_WORDS =
   `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth

@@ -7,6 +7,7 @@ import type { DateReference } from './resolve-day';
 
 const DURATION_PATTERN =
   /(?<!\bin |[\d/.])\b(?<count>[1-9]\d{0,2})[ -](?<qualifier>(?:working|work|business|calendar|vacation|sick|pto) )?(?<unit>day|week|month|year)s?\b(?![ -](?:old|ago|left))/;
+const SPACED_NUMBER_PATTERN = new RegExp(`(twenty|thirty) (?=${[...NUMBER_WORDS, ...ORDINAL_WORDS].join('|')})`, 'g');
 const FRIDAY = 5;
 /** Bounds the time that the patterns take on the event loop. */
 const MAX_TEXT_LENGTH = 2000;
@@ -62,6 +63,7 @@ function normalizeText(text: string): string {
     .toLowerCase()
     .replace(/[‐‑–—]/g, '-')
     .replace(/\s+/g, ' ')
+    .replace(SPACED_NUMBER_PATTERN, '$1-')
     .replace(/(?:(?:twenty|thirty)-)?[a-z]+/g, (word) => {
       if (NUMBER_WORDS.includes(word)) return String(NUMBER_WORDS.indexOf(word) + 1);
       return ORDINAL_WORDS.includes(word) ? `${ORDINAL_WORDS.indexOf(word) + 1}th` : word;

@@ -4,7 +4,7 @@ import { foldText } from '#infrastructure/full-text/tokenizer';
 
 import { GENERIC_WORDS, KIND_PATTERNS } from './kind-patterns';
 
-const MAX_HEADING_LINES = 12;
+const MAX_HEADING_LINES = 20;
 const MAX_HEADING_WORDS = 8;
 const MAX_TITLE_LENGTH = 100;
 /** A name counts as much as this many typical phrases. */
@@ -22,13 +22,14 @@ export function describeFile({
   subject,
   text,
 }: IncomingFile): Pick<RegistrationFields, 'kind' | 'title'> {
-  const lines = text.split('\n').filter(Boolean).slice(0, MAX_HEADING_LINES);
+  // A wide gap separates two columns of a letterhead.
+  const lines = text.split(/\n|\s{3,}/).map((line) => line.trim()).filter(Boolean).slice(0, MAX_HEADING_LINES);
   const heading = lines.find((line) => isHeading(line) && findNamedKind(line)) ?? '';
   const names = [(subject ?? '').replace(/^((re|fwd?|aw|wg): *)+/i, ''), getFileTitle(fileName), heading];
   const title = [...names, ...lines].find((name) => extractKeywords(name).length > 0) ?? 'Incoming document';
   return {
     kind: classifyKind(names, text),
-    title: removeUnstorableCharacters(title.slice(0, MAX_TITLE_LENGTH)).trim(),
+    title: truncateTitle(title.replace(/\s+/g, ' ').trim()),
   };
 }
 
@@ -56,6 +57,11 @@ function classifyKind(names: string[], text: string): DocumentKind {
   return (
     scores.filter(({ score }) => score > 0).sort((first, second) => second.score - first.score)[0]?.kind ?? 'other'
   );
+}
+
+function truncateTitle(title: string): string {
+  if (title.length <= MAX_TITLE_LENGTH) return title;
+  return removeUnstorableCharacters(title.slice(0, MAX_TITLE_LENGTH).replace(/ \S*$/, ''));
 }
 
 function isHeading(line: string): boolean {

@@ -43,7 +43,11 @@ const RUN_LIMIT: RateLimit = {
 const AGENT_OFF_ANSWER: AgentAnswer = { text: AGENT_OFF_TEXT };
 const UNEXPECTED_FAILURE_TEXT = 'Something went wrong on the server. Nothing was changed.';
 
-export const agentRunJob = defineJob({ name: 'execute-agent-run', payloadSchema: z.object({ agentRunId: idSchema }) });
+export const agentRunJob = defineJob({
+  name: 'execute-agent-run',
+  payloadSchema: z.object({ agentRunId: idSchema }),
+  workerGroup: 'agents',
+});
 
 type RunTrigger = { triggerMessageId: string; mailItemId: null } | { triggerMessageId: null; mailItemId: string };
 

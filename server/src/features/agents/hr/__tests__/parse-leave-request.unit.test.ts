@@ -15,6 +15,7 @@ describe('parseLeaveRequest', () => {
     ['4 to 8 February 2030', '2030-02-04', '2030-02-08'],
     ['from March 1st through March 5th', '2027-03-01', '2027-03-05'],
     ['the third to the twenty-first of May', '2027-05-03', '2027-05-21'],
+    ['June twenty eight to June thirty', '2027-06-28', '2027-06-30'],
     ['Mon 1 Feb - Fri 5 Feb', '2027-02-01', '2027-02-05'],
     ['between 8 and 12 March', '2027-03-08', '2027-03-12'],
     ['28 to 3 Feb', '2027-01-28', '2027-02-03'],
@@ -83,8 +84,8 @@ describe('parseLeaveRequest', () => {
     expect(parseLeaveRequest([text], TODAY)).toEqual({});
   });
 
-  it('guesses no last day after "from"', () => {
-    expect(parseLeaveRequest(['from 3 Feb'], TODAY)).toEqual({ firstDay: '2027-02-03' });
+  it.each(['from 3 Feb', '3 Feb until Easter'])('guesses no last day for "%s"', (text) => {
+    expect(parseLeaveRequest([text], TODAY)).toEqual({ firstDay: '2027-02-03' });
   });
 
   it.each(['30 Feb', '27 to 30 Feb', '3 Feb to 31 April'])('reports the invalid date in "%s"', (text) => {
