@@ -5,6 +5,8 @@ import { appendAuditEvent } from '#features/workspaces/audit-log';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 
+import { publishToStaff } from './staff-events';
+
 export async function listEnabledAgents(database: Queryable, workspaceId: string): Promise<AgentKind[]> {
   const disabledAgents = await database.queryColumn(
     sql`SELECT agent FROM disabled_agents WHERE workspace_id = ${workspaceId}`,
@@ -20,9 +22,8 @@ export function updateAgentSetting(
   context: MemberContext,
   { agent, isEnabled }: Input<'updateAgentSetting'>,
 ): Promise<EmptyOutput> {
-  const { database, realtime } = context;
   const { workspaceId } = context.member;
-  return database.runTransaction(async (transaction) => {
+  return context.database.runTransaction(async (transaction) => {
     const changedRowCount = await transaction.executeStatement(
       isEnabled
         ? sql`DELETE FROM disabled_agents WHERE workspace_id = ${workspaceId} AND agent = ${agent}`
@@ -31,9 +32,7 @@ export function updateAgentSetting(
     if (changedRowCount === 0) return {};
 
     await appendAuditEvent(context, transaction, { action: isEnabled ? 'agent.enabled' : 'agent.disabled', agent });
-    const staffIds = await transaction.queryColumn<string>(sql`
-      SELECT id FROM members WHERE workspace_id = ${workspaceId} AND status = 'active' AND role <> 'partner'`);
-    realtime.publishRecordChange(transaction, staffIds, { recordType: 'agent_setting', recordId: workspaceId });
+    await publishToStaff(context, transaction, workspaceId, { recordType: 'agent_setting', recordId: workspaceId });
     return {};
   });
 }

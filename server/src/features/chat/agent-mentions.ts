@@ -34,23 +34,18 @@ export function getEditMentionTargets({ mentions }: Message, viewers: Participan
   return [...viewers, ...AGENT_MENTION_TARGETS.filter(({ id }) => getMentionedAgents(mentions).includes(id))];
 }
 
-/** Enqueues one job for each agent that a new message addresses. Any other message costs no statement. */
+/**
+ * Enqueues one job for each agent that a new message mentions. A reply without mentions to its author's own root
+ * addresses the agents of that root. Any other message costs no statement.
+ */
 export async function enqueueAgentMentions(
   transaction: Transaction,
   newMessages: { message: Message; root: Message | undefined }[],
 ): Promise<void> {
   for (const { message, root } of newMessages) {
-    for (const agent of getMentionedAgents(message.mentions)) {
-      await enqueueJob(transaction, agentMentionJob, { messageId: message.id, agent, isFollowUp: false });
-    }
-    if (root && isReplyToOwnHrRequest(message, root)) {
-      await enqueueJob(transaction, agentMentionJob, { messageId: message.id, agent: 'hr', isFollowUp: true });
+    const isFollowUp = root !== undefined && root.authorId === message.authorId && message.mentions.length === 0;
+    for (const agent of getMentionedAgents(isFollowUp ? root.mentions : message.mentions)) {
+      await enqueueJob(transaction, agentMentionJob, { messageId: message.id, agent, isFollowUp });
     }
   }
-}
-
-function isReplyToOwnHrRequest(reply: Message, root: Message): boolean {
-  return (
-    reply.mentions.length === 0 && reply.authorId === root.authorId && getMentionedAgents(root.mentions).includes('hr')
-  );
 }

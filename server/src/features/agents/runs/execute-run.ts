@@ -40,6 +40,9 @@ const RUN_LIMIT: RateLimit = {
   windowMinutes: AGENT_RUN_WINDOW_MINUTES,
 };
 
+/** After this many follow-ups an agent answers only a mention, so that it stays out of a thread that has moved on. */
+const MAX_FOLLOW_UPS = 2;
+
 const AGENT_OFF_ANSWER: AgentAnswer = { text: AGENT_OFF_TEXT };
 const UNEXPECTED_FAILURE_TEXT = 'Something went wrong on the server. Nothing was changed.';
 
@@ -92,7 +95,8 @@ async function getAnswer(services: ServiceContext, run: ClaimedRun): Promise<Age
     run.mailItemId === null
       ? await buildMessageRequest(context, agent, run.triggerMessageId)
       : await buildMailRequest({ ...services, member: context.member }, run.mailItemId);
-  return AGENTS[agent](context, request);
+  const answer = await AGENTS[agent](context, request);
+  return { ...answer, isQuestion: answer.isQuestion && request.earlierTexts.length < MAX_FOLLOW_UPS };
 }
 
 function finishRun(

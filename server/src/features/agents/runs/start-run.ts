@@ -1,4 +1,4 @@
-import { ApiError, type EmptyOutput, formatAgentStatus, type Input } from '@paraph/api-schema';
+import { type AgentKind, ApiError, type EmptyOutput, formatAgentStatus, type Input } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { AgentMention } from '#features/chat/agent-mentions';
@@ -30,7 +30,7 @@ export function startMentionRun(
       SELECT workspace_id, conversation_id, author_id, coalesce(parent_id, id) AS root_id, sequence_number FROM messages
       WHERE id = ${messageId} AND NOT deleted
         AND NOT EXISTS (SELECT FROM agent_runs WHERE trigger_message_id = ${messageId} AND agent = ${agent})`);
-    if (!trigger || (isFollowUp && !(await hasOpenQuestion(transaction, trigger)))) return;
+    if (!trigger || (isFollowUp && !(await hasOpenQuestion(transaction, agent, trigger)))) return;
 
     const reply = await insertMessage(context, transaction, {
       conversationId: trigger.conversationId,
@@ -46,11 +46,11 @@ export function startMentionRun(
   });
 }
 
-/** Whether an agent answered the author's previous message in the thread with a question. */
-async function hasOpenQuestion(database: Queryable, trigger: Trigger): Promise<boolean> {
+/** Whether `agent` answered the author's previous message in the thread with a question. */
+async function hasOpenQuestion(database: Queryable, agent: AgentKind, trigger: Trigger): Promise<boolean> {
   const question = await database.queryOptionalRow(sql`
     SELECT id FROM agent_runs
-    WHERE is_question AND trigger_message_id = coalesce(
+    WHERE agent = ${agent} AND is_question AND trigger_message_id = coalesce(
       (SELECT id FROM messages
         WHERE ${matchTimeline(trigger.conversationId, trigger.rootId)} AND author_id = ${trigger.authorId}
           AND sequence_number < ${trigger.sequenceNumber}
