@@ -5,7 +5,7 @@ import { createJobRunnerOptions } from '@paraph/server/infrastructure/jobs/job-r
 import type { Mailer } from '@paraph/server/infrastructure/mailer/mailer';
 import { closeDependencies } from '@paraph/server/start-server';
 import { runOnce } from 'graphile-worker';
-import { afterAll, afterEach, inject } from 'vitest';
+import { afterAll, afterEach, inject, vi } from 'vitest';
 
 import type { ServerHandle } from '../api-actors';
 import { createFakeNetwork, type FakeNetwork } from '../fake-network';
@@ -13,6 +13,8 @@ import { Mailbox } from '../mailbox';
 import { createTemporaryData, deleteData } from '../server-data';
 import { createDevDependencies } from '../server-dependencies';
 import { TestClock } from './test-clock';
+
+const JOB_RESULT_TIMEOUT_MS = 30_000;
 
 export interface TestServer extends ServerHandle {
   clock: TestClock;
@@ -52,6 +54,12 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const server = createServer(dependencies);
   const port = await server.listen();
 
+  const runningJobIds = new Set<string>();
+  async function areJobResultsSaved(): Promise<boolean> {
+    const statement = 'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL AND id <> ALL ($1)';
+    return (await dependencies.pool.query(statement, [[...runningJobIds]])).rowCount === 0;
+  }
+
   afterEach(() => clock.resetTime());
   afterAll(async () => {
     await server.close();
@@ -70,7 +78,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await dependencies.pool.query(
         'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs',
       );
-      await runOnce(createJobRunnerOptions(dependencies.pool, server.services, jobHandlers));
+      await runOnce(createJobRunnerOptions(dependencies.pool, server.services, jobHandlers, runningJobIds));
+      // runOnce does not await the statement that unlocks a failed job, and the next call would skip a locked one.
+      await vi.waitUntil(areJobResultsSaved, JOB_RESULT_TIMEOUT_MS);
     },
   };
 }
