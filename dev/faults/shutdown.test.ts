@@ -6,8 +6,8 @@ import { createWorkspace } from '../src/api-actors';
 import { createDeployment, type ProductionServer } from '../src/production-server';
 import { startRedisServer } from '../src/testing/redis';
 
-/** Above `testTimeout`, so that only a complete shutdown passes. */
-const WITHOUT_DEADLINE = { SHUTDOWN_TIMEOUT_SECONDS: '600' };
+/** Below the 65 seconds for which an idle connection would stay open. */
+const LONG_DEADLINE = { SHUTDOWN_TIMEOUT_SECONDS: '60' };
 
 const deployment = await createDeployment();
 
@@ -21,32 +21,28 @@ function isReady(server: ProductionServer): Promise<boolean> {
 
 describe('after SIGTERM the server', () => {
   it('refuses new requests and finishes an upload in progress', async () => {
-    const server = await deployment.startServer(WITHOUT_DEADLINE);
+    const server = await deployment.startServer(LONG_DEADLINE);
     const upload = await startUpload(await createWorkspace(server));
 
-    const exit = server.stop();
+    const exitCode = server.stop();
 
     await expect.poll(() => isReady(server)).toBe(false);
     expect(await upload.sendFile(1024)).toBe(200);
-    await exit;
+    expect(await exitCode).toBe(0);
   });
 
-  it('cuts a stalled upload after SHUTDOWN_TIMEOUT_SECONDS', async () => {
+  it('exits with status 1 when an upload outlasts SHUTDOWN_TIMEOUT_SECONDS', async () => {
     const server = await deployment.startServer({ SHUTDOWN_TIMEOUT_SECONDS: '1' });
-    const upload = await startUpload(await createWorkspace(server));
+    await startUpload(await createWorkspace(server));
 
-    await server.stop();
-
-    expect(await upload.sendFile(1024)).toBeUndefined();
+    expect(await server.stop()).toBe(1);
   });
 
-  it('exits when Redis has been unreachable since the start', async () => {
+  it('exits with status 0 when Redis has been unreachable since the start', async () => {
     const redis = await startRedisServer();
     await redis.stop();
-    const server = await deployment.startServer({ ...WITHOUT_DEADLINE, REDIS_URL: redis.url });
+    const server = await deployment.startServer({ ...LONG_DEADLINE, REDIS_URL: redis.url });
 
-    await server.stop();
-
-    expect(await isReady(server)).toBe(false);
+    expect(await server.stop()).toBe(0);
   });
 });

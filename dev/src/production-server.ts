@@ -16,8 +16,8 @@ type Environment = Record<string, string>;
 export interface ProductionServer extends ServerHandle {
   port: number;
   pid: number;
-  /** Sends `signal`, by default SIGTERM, and waits until the process has exited. */
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  /** Sends `signal`, by default SIGTERM, and returns the exit code, or undefined if a signal ended the process. */
+  stop(signal?: NodeJS.Signals): Promise<number | undefined>;
 }
 
 /** The database, storage directory, SMTP server and SECRET_KEY that the processes of one installation share. */
@@ -79,10 +79,12 @@ async function startServerProcess(environment: Environment, mailbox: Mailbox): P
     stdout: process.env.LOG_LEVEL ? 'inherit' : 'ignore',
     stderr: 'inherit',
     reject: false,
+    // The server has its own deadline, SHUTDOWN_TIMEOUT_SECONDS.
+    forceKillAfterDelay: false,
   });
-  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | undefined> {
     subprocess.kill(signal);
-    await subprocess;
+    return (await subprocess).exitCode;
   }
 
   const deadline = Date.now() + START_TIMEOUT_MS;
