@@ -55,10 +55,10 @@ export function createServer({ pool, redis, ...dependencies }: ServerDependencie
   const httpServer = createHttpServer(createHttpApp(services, authenticator, routes));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
-  registerSocketHandlers(io, services, authenticator, socketHandlers);
   io.attach(httpServer);
   const stopSessionCheck = startSessionCheck(io, services, filterValidSessionIds);
   httpServer.on('close', stopSessionCheck);
+  registerSocketHandlers(io, services, authenticator, socketHandlers);
 
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.configuration;
   const metricSources = { database: services.database, httpServer, io, pool, redis };

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { DAY_MS, getOffsetTime, HOUR_MS } from '#infrastructure/clock';
 import type { ServiceContext, Session } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 import { generateToken, hashToken } from '#infrastructure/secrets';
 
 /** `last_used_at` is written at most this often, so that a request normally only reads its session. */
@@ -34,11 +35,13 @@ export async function createSession(
 export async function requireSession(context: ServiceContext, token: string | undefined): Promise<Session> {
   const { clock, database } = context;
   if (!token) throw new ApiError('unauthenticated', 'Sign in to continue.');
-  const row = await database.queryOptionalRow<Session & { needsRenewal: boolean }>(sql`
+  const row = await database.queryOptionalRow<Session & { needsRenewal: boolean }>(
+    prepareStatement(sql`
     SELECT sessions.id, sessions.user_id, users.email, sessions.sign_on_workspace_id,
       sessions.last_used_at < ${getOffsetTime(clock, -RENEWAL_INTERVAL_MS)} AS needs_renewal
     FROM sessions JOIN users ON users.id = sessions.user_id
-    WHERE sessions.token_hash = ${hashToken(token)} AND sessions.expires_at > ${clock.getCurrentTime()}`);
+    WHERE sessions.token_hash = ${hashToken(token)} AND sessions.expires_at > ${clock.getCurrentTime()}`),
+  );
   if (!row) throw new ApiError('unauthenticated', 'Your session has ended. Sign in again.');
 
   const { needsRenewal, ...session } = row;

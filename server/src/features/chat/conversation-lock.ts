@@ -2,6 +2,7 @@ import type { Conversation } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { Transaction } from '#infrastructure/database/database';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 import { createConversationNotFoundError, listParticipants, type Participant } from './participants';
 
@@ -17,11 +18,13 @@ export async function lockConversations(
   transaction: Transaction,
   conversationIds: string[],
 ): Promise<Map<string, LockedConversation>> {
-  const rows = await transaction.queryRows<Omit<LockedConversation, 'participants'>>(sql`
+  const rows = await transaction.queryRows<Omit<LockedConversation, 'participants'>>(
+    prepareStatement(sql`
     SELECT id, workspace_id, type, title, revision FROM conversations
     WHERE id = ANY(${conversationIds})
     ORDER BY id
-    FOR NO KEY UPDATE`);
+    FOR NO KEY UPDATE`),
+  );
   const conversations = new Map<string, LockedConversation>(rows.map((row) => [row.id, { ...row, participants: [] }]));
   for (const participant of await listParticipants(transaction, conversationIds)) {
     conversations.get(participant.conversationId)?.participants.push(participant);

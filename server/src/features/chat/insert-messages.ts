@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { createNotifications } from '#features/notifications/create-notifications';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 import { buildSearchVector } from '#infrastructure/full-text/search-vector';
 
 import { enqueueAgentMentions } from './agent-mentions';
@@ -82,7 +83,8 @@ async function insertMessageRows(transaction: Transaction, preparedMessages: Pre
     id, workspace_id, conversation_id, parent_id, sequence_number, root_sequence_number, revision, author_id,
     author_kind, idempotency_key, text, search_vector, mentions, attachment_ids, voice_duration_sec, voice_waveform,
     created_at`;
-  await transaction.executeStatement(sql`
+  await transaction.executeStatement(
+    prepareStatement(sql`
     WITH inserted AS (
       INSERT INTO messages (${columns})
       SELECT ${columns} FROM json_populate_recordset(NULL::messages, ${JSON.stringify(rows)})
@@ -90,7 +92,8 @@ async function insertMessageRows(transaction: Transaction, preparedMessages: Pre
     )
     UPDATE conversations SET revision = latest.revision
     FROM (SELECT conversation_id, max(revision) AS revision FROM inserted GROUP BY conversation_id) latest
-    WHERE conversations.id = latest.conversation_id`);
+    WHERE conversations.id = latest.conversation_id`),
+  );
 }
 
 async function insertAttachmentRows(transaction: Transaction, preparedMessages: PreparedMessage[]): Promise<void> {
@@ -103,6 +106,7 @@ async function insertAttachmentRows(transaction: Transaction, preparedMessages: 
       conversation_id: conversation.id,
       sequence_number: message.sequenceNumber,
       search_vector: message.voiceDurationSec ? '' : buildSearchVector(attachment.fileName),
+      created_at: message.createdAt,
     })),
   );
   if (rows.length === 0) return;

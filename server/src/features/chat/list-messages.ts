@@ -2,6 +2,7 @@ import type { Input, Message, MessagePage } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { MemberContext } from '#infrastructure/context';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 import {
   createMessageNotFoundError,
@@ -31,8 +32,8 @@ export async function listMessages(context: MemberContext, input: Input<'listMes
   const timeline = sql`${selectVisibleMessages(member.id)} AND ${matchTimeline(input.conversationId, input.parentId)}`;
   const olderQuery = sql`${timeline} AND sequence_number <= ${pivot} ORDER BY sequence_number DESC LIMIT ${olderLimit + 1}`;
   const newerQuery = sql`${timeline} AND sequence_number > ${pivot} ORDER BY sequence_number LIMIT ${newerLimit + 1}`;
-  const olderMessages = await database.queryRows<Message>(olderQuery);
-  const newerMessages = pivot < revision ? await database.queryRows<Message>(newerQuery) : [];
+  const olderMessages = await database.queryRows<Message>(prepareStatement(olderQuery));
+  const newerMessages = pivot < revision ? await database.queryRows<Message>(prepareStatement(newerQuery)) : [];
 
   return {
     messages: [...olderMessages.slice(0, olderLimit).reverse(), ...newerMessages.slice(0, newerLimit)],

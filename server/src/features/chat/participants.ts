@@ -2,6 +2,7 @@ import { ApiError, type Member } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { Queryable } from '#infrastructure/database/database';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 /** An invited or active member of a conversation. */
 export interface Participant extends Pick<Member, 'id' | 'displayName' | 'status'> {
@@ -16,10 +17,12 @@ export function createConversationNotFoundError(): ApiError {
 }
 
 export function listParticipants(database: Queryable, conversationIds: string[]): Promise<Participant[]> {
-  return database.queryRows(sql`
+  return database.queryRows(
+    prepareStatement(sql`
     SELECT members.id, display_name, status, conversation_id, is_partner, is_muted, visible_after_revision
     FROM conversation_members JOIN members ON members.id = member_id
-    WHERE conversation_id = ANY(${conversationIds}) AND status <> 'removed'`);
+    WHERE conversation_id = ANY(${conversationIds}) AND status <> 'removed'`),
+  );
 }
 
 export function requireParticipant(participants: Participant[], memberId: string): Participant {
@@ -34,12 +37,14 @@ export async function requireConversationAccess(
   memberId: string,
   conversationId: string,
 ): Promise<{ revision: number }> {
-  const conversation = await database.queryOptionalRow<{ revision: number }>(sql`
+  const conversation = await database.queryOptionalRow<{ revision: number }>(
+    prepareStatement(sql`
     SELECT revision
     FROM conversations
     JOIN conversation_members ON conversation_id = conversations.id
     JOIN members ON members.id = member_id
-    WHERE conversations.id = ${conversationId} AND member_id = ${memberId} AND status = 'active'`);
+    WHERE conversations.id = ${conversationId} AND member_id = ${memberId} AND status = 'active'`),
+  );
   if (!conversation) throw createConversationNotFoundError();
   return conversation;
 }

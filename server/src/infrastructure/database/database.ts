@@ -1,18 +1,18 @@
 import type { Pool, PoolClient } from 'pg';
-import type { Sql } from 'sql-template-tag';
 
 import { columnTypes } from './column-types';
+import type { Statement } from './prepared-statement';
 
 /** Runs SQL. Column names arrive in camelCase: `display_name` becomes `displayName`. */
 export interface Queryable {
-  queryRows<TRow>(statement: Sql): Promise<TRow[]>;
-  queryOptionalRow<TRow>(statement: Sql): Promise<TRow | undefined>;
+  queryRows<TRow>(statement: Statement): Promise<TRow[]>;
+  queryOptionalRow<TRow>(statement: Statement): Promise<TRow | undefined>;
   /** Throws when the statement returns no row. */
-  queryRow<TRow>(statement: Sql): Promise<TRow>;
+  queryRow<TRow>(statement: Statement): Promise<TRow>;
   /** Returns the first column of every row. */
-  queryColumn<TValue>(statement: Sql): Promise<TValue[]>;
+  queryColumn<TValue>(statement: Statement): Promise<TValue[]>;
   /** Returns the number of affected rows. */
-  executeStatement(statement: Sql): Promise<number>;
+  executeStatement(statement: Statement): Promise<number>;
 }
 
 export interface Transaction extends Queryable {
@@ -39,7 +39,9 @@ async function runTransaction<TResult>(
   try {
     await client.query('BEGIN');
     result = await work({ ...createQueryable(client), onCommit: (callback) => commitCallbacks.push(callback) });
-    await client.query('COMMIT');
+    const { command } = await client.query('COMMIT');
+    // PostgreSQL answers ROLLBACK, without an error, when `work` has caught the error of a failed statement.
+    if (command !== 'COMMIT') throw new Error(`COMMIT of an aborted transaction returned command ${command}`);
   } catch (error) {
     await rollBackAndRelease(client);
     throw error;
@@ -60,37 +62,43 @@ async function rollBackAndRelease(client: PoolClient): Promise<void> {
 }
 
 function createQueryable(client: Pool | PoolClient): Queryable {
-  const runQuery = ({ text, values }: Sql) =>
-    client.query<unknown[]>({ text, values, rowMode: 'array', types: columnTypes });
+  const runQuery = ({ name, text, values }: Statement) =>
+    client.query<unknown[]>({ name, text, values, rowMode: 'array', types: columnTypes });
 
-  async function queryRows<TRow>(statement: Sql): Promise<TRow[]> {
+  async function queryRows<TRow>(statement: Statement): Promise<TRow[]> {
     const { fields, rows } = await runQuery(statement);
     const keys = fields.map((field) => convertToCamelCase(field.name));
-    return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as TRow);
+    return rows.map((values) => createRow(keys, values) as TRow);
   }
 
-  async function queryOptionalRow<TRow>(statement: Sql): Promise<TRow | undefined> {
+  async function queryOptionalRow<TRow>(statement: Statement): Promise<TRow | undefined> {
     const [row] = await queryRows<TRow>(statement);
     return row;
   }
 
-  async function queryRow<TRow>(statement: Sql): Promise<TRow> {
+  async function queryRow<TRow>(statement: Statement): Promise<TRow> {
     const row = await queryOptionalRow<TRow>(statement);
     if (row === undefined) throw new Error(`queryRow received no row from: ${statement.text}`);
     return row;
   }
 
-  async function queryColumn<TValue>(statement: Sql): Promise<TValue[]> {
+  async function queryColumn<TValue>(statement: Statement): Promise<TValue[]> {
     const { rows } = await runQuery(statement);
     return rows.map(([value]) => value as TValue);
   }
 
-  async function executeStatement(statement: Sql): Promise<number> {
+  async function executeStatement(statement: Statement): Promise<number> {
     const { rowCount } = await runQuery(statement);
     return rowCount ?? 0;
   }
 
   return { queryRows, queryOptionalRow, queryRow, queryColumn, executeStatement };
+}
+
+function createRow(keys: string[], values: unknown[]): Record<string, unknown> {
+  const row: Record<string, unknown> = {};
+  keys.forEach((key, index) => (row[key] = values[index]));
+  return row;
 }
 
 function convertToCamelCase(columnName: string): string {

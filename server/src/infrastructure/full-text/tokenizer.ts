@@ -12,6 +12,7 @@ const SEGMENT_PATTERN = new RegExp(`(?<unspacedRun>${UNSPACED_RUN})|${WORD}`, 'g
 const CHARACTER_PATTERN = /.[\p{M}\u1160-\u11FFﾞﾟ]*/gu;
 /** Accents of Latin, Greek and Cyrillic, and the vowel points of Hebrew and Arabic. */
 const OPTIONAL_MARK_PATTERN = /[\u0300-\u036F]|[\u0591-\u05C7]|[\u064B-\u065F]/g;
+const ASCII_WORD_PATTERN = /^[A-Za-z0-9]+$/;
 const NON_WORD_PATTERN = /[^\p{L}\p{N}\p{M}]/gu;
 
 /** Letters that Unicode does not decompose into a base letter and a mark. */
@@ -45,6 +46,8 @@ export function foldText(text: string): string {
 
 /** The result has only letters, digits and marks, so it needs no escaping. */
 export function convertToLexeme(word: string): string {
+  // Most words are ASCII, for which normalization changes nothing and is most of the cost.
+  if (ASCII_WORD_PATTERN.test(word)) return word.toLowerCase().slice(0, MAX_LEXEME_LENGTH);
   return [...foldText(word).replace(NON_WORD_PATTERN, '')].slice(0, MAX_LEXEME_LENGTH).join('');
 }
 

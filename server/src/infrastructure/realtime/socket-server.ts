@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Authenticator, MemberContext, ServiceContext } from '#infrastructure/context';
 import { convertToApiError, parseInput } from '#infrastructure/errors';
 
+import { configureEngineConnection } from './engine-connection';
 import { getMemberRoom, getSessionRoom } from './realtime';
 import type { SocketHandler } from './socket-handler';
 
@@ -12,12 +13,14 @@ type SocketIdentity = Pick<MemberContext, 'session' | 'member'>;
 
 const credentialsSchema = z.object({ token: z.string().optional(), workspaceId: z.string().optional() });
 
+/** `io` must be attached to its HTTP server. */
 export function registerSocketHandlers(
   io: Server,
   services: ServiceContext,
   authenticator: Authenticator,
   handlers: SocketHandler[],
 ): void {
+  io.engine.on('connection', configureEngineConnection);
   io.use((socket, next) => {
     authenticateSocket(services, authenticator, socket).then(
       (identity) => {
