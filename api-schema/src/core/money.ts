@@ -42,6 +42,11 @@ export function getCountryCurrency(countryCode: CountryCode): CurrencyCode {
   return countries[countryCode].currency[0] ?? 'USD';
 }
 
+/** Rounds `majorUnits` to the minor unit of `currency`. */
+export function convertToMoney(majorUnits: number, currency: CurrencyCode): Money {
+  return { minorUnits: Math.round(majorUnits * 10 ** currencies[currency].decimals), currency };
+}
+
 export function formatMoney({ minorUnits, currency }: Money): string {
   const { decimals } = currencies[currency];
   return (minorUnits / 10 ** decimals).toLocaleString('en-US', {

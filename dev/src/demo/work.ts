@@ -116,7 +116,7 @@ async function seedMessageTasks({ members, setClockDaysAgo }: DemoCompany, chat:
 }
 
 /** The local calendar date `dayCount` days from today. */
-function getRelativeDate(dayCount: number): string {
+export function getRelativeDate(dayCount: number): string {
   const today = new Date();
   const date = new Date(Date.UTC(today.getFullYear(), today.getMonth(), today.getDate() + dayCount));
   return date.toISOString().slice(0, 10);

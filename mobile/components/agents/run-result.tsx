@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { formatCount } from '@/lib/format/text';
 
 import { FindingCard } from './finding-card';
+import { InvoiceProposalView } from './invoice-proposal';
 import { LeaveProposalView } from './leave-proposal';
 import { RegistrationProposalView } from './records/registration-proposal';
 
@@ -27,6 +28,12 @@ export function RunResult({ run }: { run: AgentRun }): ReactNode {
 function Proposal({ run, children }: { run: AgentRun; children: ReactNode }): ReactNode {
   const { proposal } = run;
   switch (proposal?.type) {
+    case 'invoice':
+      return (
+        <InvoiceProposalView run={run} proposal={proposal}>
+          {children}
+        </InvoiceProposalView>
+      );
     case 'leave':
       return (
         <LeaveProposalView run={run} proposal={proposal}>

@@ -1,3 +1,53 @@
-import type { Agent } from '../agent';
+import { type Attachment, getCountryCurrency, UNREADABLE_FILE_MESSAGES, type Workspace } from '@paraph/api-schema';
+import sql from 'sql-template-tag';
 
-export const runFinanceAgent: Agent = () => Promise.reject(new Error('agent finance is not implemented'));
+import { buildProposal } from './build-proposal';
+import { checkInvoice } from './check-invoice';
+import { compareWithEarlierInvoices } from './compare-invoices';
+import type { Agent, AgentRequest } from '../agent';
+import { INVOICE_TITLES } from './labels/title';
+import { readInvoice } from './read-invoice';
+import { compilePhrases, foldCharacters } from './text/phrase-patterns';
+
+const NO_FILE_TEXT = 'Send me the invoice in this thread, as a PDF, a scan or a photo.';
+const INVOICE_FILE_NAME_PATTERN = compilePhrases(INVOICE_TITLES);
+
+export const runFinanceAgent: Agent = async (context, request) => {
+  const file = selectAttachment(request);
+  if (!file) return { text: NO_FILE_TEXT, isQuestion: request.earlierTexts.length === 0 };
+
+  const workspace = await context.database.queryRow<Pick<Workspace, 'name' | 'country'>>(
+    sql`SELECT name, country FROM workspaces WHERE id = ${context.member.workspaceId}`,
+  );
+  const result = await readInvoice(context.fileProcessor, async () => ({
+    content: await context.readFileContent(file.id),
+    mimeType: file.mimeType,
+    buyerName: workspace.name,
+  }));
+  if (result.status === 'unreadable') {
+    return { text: `I couldn’t read ${file.fileName}. ${UNREADABLE_FILE_MESSAGES[result.cause]}` };
+  }
+  if (result.status === 'not_invoice') {
+    return { text: `${file.fileName} doesn’t look like an invoice. If it is one, enter it with Start process.` };
+  }
+
+  const { invoice } = result;
+  const proposal = buildProposal(result, invoice.currency ?? getCountryCurrency(workspace.country));
+  const findings = [
+    ...(await compareWithEarlierInvoices(context, file.id, proposal)),
+    ...checkInvoice(invoice, proposal),
+  ];
+  const kindText = invoice.isCreditNote ? 'Credit note' : 'Invoice';
+  const subjectText = request.attachments.length > 1 ? `Only ${file.fileName}` : kindText;
+  const outcomeText = findings.length > 0 ? `${findings.length} to check` : 'nothing flagged';
+  return { text: `${subjectText} read · ${outcomeText}`, attachmentId: file.id, proposal, findings };
+};
+
+/** The file that the request names, or else the first whose name says that it is an invoice. */
+function selectAttachment({ attachments, text }: AgentRequest): Attachment | undefined {
+  return (
+    attachments.find(({ fileName }) => foldCharacters(text).includes(foldCharacters(fileName))) ??
+    attachments.find(({ fileName }) => INVOICE_FILE_NAME_PATTERN.test(foldCharacters(fileName))) ??
+    attachments[0]
+  );
+}

@@ -1,3 +1,18 @@
-import type { FileOperation } from '#infrastructure/file-processing/file-operation';
+import { MINUTE_MS } from '#infrastructure/clock';
+import { defineFileOperation } from '#infrastructure/file-processing/file-operation';
 
-export const financeFileOperations: FileOperation<never, unknown>[] = [];
+export const parseInvoiceOperation = defineFileOperation({
+  name: 'parseInvoice',
+  queue: 'background',
+  timeoutMs: MINUTE_MS,
+  loadHandler: async () => (await import('./parse-invoice')).parseInvoice,
+});
+
+export const recognizeInvoiceOperation = defineFileOperation({
+  name: 'recognizeInvoice',
+  queue: 'ocr',
+  timeoutMs: 10 * MINUTE_MS,
+  loadHandler: async () => (await import('./recognize-invoice')).recognizeInvoice,
+});
+
+export const financeFileOperations = [parseInvoiceOperation, recognizeInvoiceOperation];

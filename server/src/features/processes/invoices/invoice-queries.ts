@@ -11,20 +11,18 @@ type ReadContext = Pick<MemberContext, 'database' | 'member'>;
 
 const MAX_MATCHING_INVOICES = 50;
 
-/**
- * Finds the latest invoices that match every given field and were not rejected. The `workspace` scope includes
- * invoices that the member may not see, so its results must not be shown to them.
- */
+/** Finds the latest invoices that the member sees, that match every given field and that were not rejected. */
 export function findInvoices(
   { database, member }: ReadContext,
   { supplier, invoiceNumber, iban }: Partial<InvoiceIdentity>,
-  scope: 'visible' | 'workspace',
 ): Promise<Process<'finance_invoice'>[]> {
-  const conditions = [sql`workspace_id = ${member.workspaceId}`];
+  const conditions = [
+    sql`workspace_id = ${member.workspaceId}`,
+    isDocumentVisible(member.id, sql`invoice_keys.document_id`),
+  ];
   if (supplier) conditions.push(sql`supplier_key = ${buildSupplierKey(supplier)}`);
   if (invoiceNumber) conditions.push(sql`number_key = ${buildNumberKey(invoiceNumber)}`);
   if (iban) conditions.push(sql`iban = ${iban}`);
-  if (scope === 'visible') conditions.push(isDocumentVisible(member.id, sql`invoice_keys.document_id`));
   return database.queryRows(sql`
     ${selectProcesses(member.id)}
     WHERE state <> 'rejected' AND document_id IN (SELECT document_id FROM invoice_keys WHERE ${join(conditions, ' AND ')})
@@ -36,5 +34,5 @@ export async function listDuplicateInvoices(
   context: ReadContext,
   input: Input<'listDuplicateInvoices'>,
 ): Promise<Output<'listDuplicateInvoices'>> {
-  return { items: await findInvoices(context, input, 'visible') };
+  return { items: await findInvoices(context, input) };
 }

@@ -124,3 +124,22 @@ it('reads what was typed into a PDF form', async () => {
 
   expect(textLayer).toMatchObject({ pages: ['Supplier: Fjord Trading'] });
 });
+
+describe('PDF font without a Unicode map', () => {
+  it('marks the page as scanned', async () => {
+    const pdf = PDF.create();
+    pdf.addPage().drawText('AAAA');
+    const source = Buffer.from(await pdf.save()).toString('latin1');
+    const content = Buffer.from(
+      source
+        .replace('/BaseFont', '/Encoding <</Differences [65 /uniE000]>> /BaseFont')
+        .replace('/Encoding /WinAnsiEncoding', ''),
+      'latin1',
+    );
+
+    expect(await readTextLayer({ content, mimeType: 'application/pdf' })).toMatchObject({
+      pages: [''],
+      scannedPageNumbers: [1],
+    });
+  });
+});

@@ -6,6 +6,9 @@ import { joinTextRuns, type TextRun } from './text-layout';
 /** A scan often has a little real text, such as a page number or the id that a signing service stamped on it. */
 const MAX_SCAN_TEXT_LENGTH = 120;
 const IMAGE_OPERATORS = [OPS.paintImageXObject, OPS.paintImageMaskXObject, OPS.paintInlineImageXObject];
+/** A font without a Unicode map yields glyph indexes, which read as control or private-use characters. */
+const UNMAPPED_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\p{Co}\uFFFD]/gu;
+const MAX_UNMAPPED_CHARACTER_RATIO = 0.2;
 
 export async function readPdfTextLayer(pdf: PDFDocumentProxy): Promise<TextLayer> {
   const pages: string[] = [];
@@ -20,9 +23,10 @@ export async function readPdfTextLayer(pdf: PDFDocumentProxy): Promise<TextLayer
   return { status: 'parsed', pages, scannedPageNumbers };
 }
 
-async function readTextRuns(page: PDFPageProxy): Promise<TextRun[]> {
+/** Returns no runs for a page whose text layer is unreadable. */
+export async function readTextRuns(page: PDFPageProxy): Promise<TextRun[]> {
   const { items } = await page.getTextContent();
-  return items
+  const runs = items
     .filter((item) => 'str' in item)
     .map(({ str, width, transform }) => {
       const [scaleX = 1, skewY = 0, skewX = 0, scaleY = 1, x = 0, y = 0] = transform as number[];
@@ -35,6 +39,9 @@ async function readTextRuns(page: PDFPageProxy): Promise<TextRun[]> {
         baseline: x * Math.sin(angle) - y * Math.cos(angle),
       };
     });
+  const text = runs.map((run) => run.text).join('');
+  const unmappedCount = text.match(UNMAPPED_CHARACTER_PATTERN)?.length ?? 0;
+  return unmappedCount > text.length * MAX_UNMAPPED_CHARACTER_RATIO ? [] : runs;
 }
 
 /** What a person typed into a form is stored in annotations, outside the page's text. */
@@ -50,7 +57,7 @@ async function readFormValues(page: PDFPageProxy): Promise<string> {
     .join('\n');
 }
 
-async function needsOcr(page: PDFPageProxy, text: string): Promise<boolean> {
+export async function needsOcr(page: PDFPageProxy, text: string): Promise<boolean> {
   if (text.length === 0) return true;
   if (text.length > MAX_SCAN_TEXT_LENGTH) return false;
   const { fnArray } = await page.getOperatorList();
