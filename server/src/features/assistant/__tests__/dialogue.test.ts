@@ -131,6 +131,19 @@ describe('questions', () => {
     expect(choices.map(({ name }) => name)).toEqual(['Renew cargo insurance', 'Renew fleet insurance']);
   });
 
+  it('asks which of several listed tasks "it" is', async () => {
+    const owner = await createTaskOwner();
+    await getAnswer(owner, 'Show my tasks');
+
+    expect((await getAnswer(owner, 'Tick it off')).text).toBe('Which task do you mean?');
+  });
+
+  it('needs no question when the message itself explains "it"', async () => {
+    const { card } = await getAnswer(await createTaskOwner(), 'I booked the audit, tick it off');
+
+    expect(card).toMatchObject({ task: { name: 'Book the audit' } });
+  });
+
   it('takes a reply that reads like a request as the missing title', async () => {
     const owner = await createWorkspace(server);
     await getAnswer(owner, 'Create a task');

@@ -58,6 +58,14 @@ describe('list_events', () => {
 });
 
 describe('list_tasks', () => {
+  it('lists only the visible tasks of a colleague', async () => {
+    const { employee, colleague } = await createWorkTeam(server);
+    await createTask(colleague, { title: 'See the dentist' });
+    await createTask(employee, { title: 'Book the truck', assigneeId: colleague.id });
+
+    expect(getItemTitles(await getAnswer(employee, 'What tasks did I give to Tomas?'))).toEqual(['Book the truck']);
+  });
+
   it('adds overdue tasks to those that are due today', async () => {
     const owner = await createWorkspace(server);
     for (const dueDate of ['2027-03-10', '2027-03-08', '2027-03-11'])

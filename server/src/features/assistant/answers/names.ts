@@ -30,7 +30,7 @@ type MemberScope = 'staff' | 'contacts';
 
 const SELF_PATTERN = /^(i|me|my|mine|myself)$/i;
 
-export async function findMembers(
+async function findMembers(
   { database, member }: AnswerContext,
   name: string,
   scope: MemberScope,

@@ -43,7 +43,7 @@ export function buildRequest(intent: Intent, clause: Token[], today: DateTime): 
       return { intent, conversationName: searchText, dateRange };
     }
     case 'open_result':
-      return { intent, resultPosition: parseResultPosition(tokens) };
+      return { intent, resultPosition: parseResultPosition(tokens) ?? 1 };
     case 'unsupported':
       return { intent, topic: TOPIC_MATCHERS.find(({ pattern }) => hasMatch(tokens, pattern))?.topic ?? 'other' };
     default:

@@ -52,6 +52,7 @@ export const assistantRequestSchema = z.discriminatedUnion('intent', [
     isNextOnly: z.boolean().describe('The user asks only for the next event.'),
   }),
   defineRequest('list_tasks', 'List open tasks, to-dos or reminders.', {
+    personName: personName.describe('The colleague who has them, as typed. Null for the user.'),
     dateRange: dateRange.describe('The due dates, both inclusive.'),
     isOverdueOnly: z.boolean(),
   }),

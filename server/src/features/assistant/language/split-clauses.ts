@@ -32,7 +32,7 @@ const REQUEST_TO_ASSISTANT = compilePattern(
     `^(what|anything) ${FEW_WORDS}(waiting (on|for) me|my (calendar|schedule|tasks|approval|day))`,
   ),
 );
-const BACK_REFERENCE = compilePattern(`^${FEW_WORDS}(it|them)$|^(put|add) (it|them|that)`);
+const BACK_REFERENCE = compilePattern(`^${FEW_WORDS}(it|them)$|^(put|add|tick|check|cross) (it|them|that)`);
 
 function findBoundaryIndexes(tokens: Token[]): number[] {
   const indexes = tokens.flatMap((token, index) => {

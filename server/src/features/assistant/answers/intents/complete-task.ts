@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 
 import type { RequestOf } from '../../language/request';
 import { type Answer, type AnswerContext, createReferences, getResultAt, MAX_CHOICES } from '../answer';
-import { listOwnTasks, queryOpenTasks } from '../queries/tasks';
+import { listOpenTasks, queryCompletableTasks } from '../queries/tasks';
 import { matchTerms, sortByTitleMatch } from '../search-terms';
 
 export async function answerCompleteTask(context: AnswerContext, request: RequestOf<'complete_task'>): Promise<Answer> {
@@ -14,7 +14,7 @@ export async function answerCompleteTask(context: AnswerContext, request: Reques
     return { text: 'Shall I mark this task as done?', card };
   }
 
-  const openTasks = await listOwnTasks(context, null);
+  const openTasks = await listOpenTasks(context, null);
   const { searchText } = request;
   if (openTasks.length === 0) return { text: 'You have no open tasks.' };
   if (!searchText) return askForTask('Which of your open tasks is done?', openTasks);
@@ -28,13 +28,13 @@ async function findMatchingTasks(
   context: AnswerContext,
   { searchText, resultPosition }: RequestOf<'complete_task'>,
 ): Promise<Task[]> {
-  if (context.choice) return queryOpenTasks(context, sql`id = ${context.choice.id}`);
-  if (searchText && !resultPosition) return queryOpenTasks(context, matchTerms(sql`search_vector`, searchText));
+  if (context.choice) return queryCompletableTasks(context, sql`id = ${context.choice.id}`);
+  if (searchText && !resultPosition) return queryCompletableTasks(context, matchTerms(sql`search_vector`, searchText));
 
   // "It" or "the first one" refers to the tasks of the latest list.
   const listedTasks = context.previousResults.filter(({ type }) => type === 'task');
   const candidates = resultPosition ? [getResultAt(listedTasks, resultPosition)] : listedTasks;
-  return queryOpenTasks(context, sql`id = ANY(${candidates.flatMap((task) => task?.id ?? [])})`);
+  return queryCompletableTasks(context, sql`id = ANY(${candidates.flatMap((task) => task?.id ?? [])})`);
 }
 
 function askForTask(text: string, tasks: Task[]): Answer {

@@ -3,14 +3,20 @@ import type { Task } from '@paraph/api-schema';
 import type { RequestOf } from '../../language/request';
 import { type Answer, type AnswerContext, createReferences } from '../answer';
 import { describeDateRange } from '../dates';
-import { filterTasksDueBefore, listOwnTasks } from '../queries/tasks';
+import { resolveColleague } from '../names';
+import { filterTasksDueBefore, listOpenTasks } from '../queries/tasks';
 import { describeTruncation, formatList, joinText, spellCount } from '../wording';
 
 export async function answerListTasks(context: AnswerContext, request: RequestOf<'list_tasks'>): Promise<Answer> {
-  const openTasks = await listOwnTasks(context, request.dateRange);
+  const { record: assignee, question } = await resolveColleague(context, request.personName, 'personName');
+  if (question) return question;
+
+  const isOwnList = !assignee || assignee.id === context.member.id;
+  const subject = isOwnList ? 'You have' : `Among those that you can see, ${request.personName} has`;
+  const openTasks = await listOpenTasks(context, request.dateRange, assignee?.id);
   const tasks = request.isOverdueOnly ? filterTasksDueBefore(openTasks, context.today) : openTasks;
   return {
-    text: joinText(`You have ${describeTasks(tasks, request, context.today)}.`, describeTruncation(tasks.length)),
+    text: joinText(`${subject} ${describeTasks(tasks, request, context.today)}.`, describeTruncation(tasks.length)),
     results: createReferences('task', tasks),
   };
 }

@@ -7,7 +7,7 @@ import type { DateRange, RequestOf } from '../../language/request';
 import { type Answer, type AnswerContext, createReferences } from '../answer';
 import { describeDateRange } from '../dates';
 import { searchDocuments } from '../queries/documents';
-import { filterTasksDueBefore, listOwnTasks } from '../queries/tasks';
+import { filterTasksDueBefore, listOpenTasks } from '../queries/tasks';
 import { buildSentence, formatList, joinText, spellCount } from '../wording';
 
 type Summary = Required<Pick<Answer, 'text' | 'results'>>;
@@ -26,7 +26,7 @@ export async function answerSummarizeDay(context: AnswerContext, request: Reques
 
 async function summarizeSchedule(context: AnswerContext, range: DateRange): Promise<Summary> {
   const events = await listEvents(context, range);
-  const tasks = await listOwnTasks(context, range);
+  const tasks = await listOpenTasks(context, range);
   const overdueCount = filterTasksDueBefore(tasks, context.today).length;
   const counts = formatList([
     describeCount(events.length, 'event'),

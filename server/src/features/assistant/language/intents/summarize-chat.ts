@@ -11,6 +11,7 @@ export const summarizeChat: IntentDefinition = {
     `(${SUMMARY}|${CATCH_UP}) ... (${CONVERSATION}|messages)|${CONVERSATION} ${SUMMARY}`,
     `(what|anything) ... (new|happened|happening|going on|said|say|saying|discussed|decided) ... in ... ${CONVERSATION}`,
     `what (did|have|were|are) ${FEW_WORDS}(we|i|they|people) (been )?(discuss|discussed|discussing|(talk|talked|talking) about)`,
+    '^what (did|has) (?!i |you )[^ ]+ (say|said)( today| yesterday)?$',
     '(did|have) i miss(ed)? in (?!the (last|past|morning|afternoon|meantime))[^ ]+',
   ],
   subjects: [`(my|the|unread|new|any) ${FEW_WORDS}${CHAT}`],
@@ -18,7 +19,7 @@ export const summarizeChat: IntentDefinition = {
     SUMMARY,
     CATCH_UP,
     CONVERSATION,
-    'messages|unread|happened|happening|discuss(ed|ing)?|talk(ed|ing)?|decided',
+    'messages|unread|happened|happening|discuss(ed|ing)?|talk(ed|ing)?|decided|say|said',
   ],
   examples: [
     'Summarize the Finance chat',
@@ -27,6 +28,7 @@ export const summarizeChat: IntentDefinition = {
     'what did I miss in Finance',
     'tl;dr of the launch thread',
     'what did Jonas and I talk about yesterday',
+    'what did Mira say',
     'any unread chats?',
   ],
 };

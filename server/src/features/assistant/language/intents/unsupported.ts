@@ -11,7 +11,7 @@ export const TOPIC_PHRASES: [RequestOf<'unsupported'>['topic'], string][] = [
   ],
   [
     'thanks',
-    `^${FEW_WORDS}(thanks|thank you|cheers)( a lot| so much| very much)?$|^(great|perfect|ok|okay|cool|nice|got it)$`,
+    `^${FEW_WORDS}(thanks|thank you|cheers)( a lot| so much| very much)?$|^(great|perfect|ok|okay|cool|nice|got it|never ?mind|cancel|forget it)$`,
   ],
   [
     'help',

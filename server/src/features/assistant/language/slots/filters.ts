@@ -30,6 +30,7 @@ const SUBJECT_MARKER = compilePattern(
 const PAST_TENSE = compilePattern('since|happened|missed|(did|was|were) (?!i (add|put|set))[^ ]+');
 const SENDER_PREPOSITION = compilePattern('from|(owned |created |submitted )?by');
 const ATTENDEE_PREPOSITION = compilePattern('with|(?<=i )(meet|meeting|seeing)');
+const ASSIGNEE_PREPOSITION = compilePattern('(?<=i )(give|gave|given|assign|assigned)( to)?|assigned to|^(what|which) tasks does');
 const UNREAD = compilePattern('unread|unopened|unseen|new|not (yet )?(read|opened|seen)');
 const OVERDUE = compilePattern('overdue|late|past due|behind');
 const NEXT = compilePattern('next(?! (meetings|appointments|events|calls))');
@@ -54,8 +55,8 @@ const extractDocumentState = createPhraseExtractor(DOCUMENT_STATE_PHRASES);
 
 function extractPersonName(tokens: Token[], intent: Intent): Extraction<string> {
   if (intent === 'list_events') return extractNameAfter(tokens, ATTENDEE_PREPOSITION);
-  const sender = extractNameAfter(tokens, SENDER_PREPOSITION);
-  return sender.value ? sender : extractAuthorName(tokens);
+  const person = extractNameAfter(tokens, intent === 'list_tasks' ? ASSIGNEE_PREPOSITION : SENDER_PREPOSITION);
+  return person.value ? person : extractAuthorName(tokens);
 }
 
 function findMarkedSubject(tokens: Token[]): Token[] {
