@@ -27,6 +27,7 @@ test('sends an edited chat draft and a mail draft, each only after its tap', asy
   expect(await listMessages()).toMatchObject([{ authorId: employee.id, text: 'We’ll pay on Tuesday.' }]);
 
   await requestAnswer(page, 'E-mail Jonas that Monday suits us');
+  await page.getByText('To jonas@brandt.example').waitFor();
   expect(stack.mailbox.getEmails('jonas@brandt.example')).toEqual([]);
   await tapButton(page, 'Send drafted reply');
   await expect(page.getByText('Reply sent')).toBeVisible();

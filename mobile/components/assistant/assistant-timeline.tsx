@@ -1,10 +1,10 @@
-import type { AssistantMessage } from '@paraph/api-schema';
 import { isSameDay } from 'date-fns/isSameDay';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { DaySeparator } from '@/components/conversation/timeline-separators';
 import { Spinner } from '@/components/ui/spinner';
+import { useAnswerAnchor } from '@/hooks/use-answer-anchor';
 import type { AssistantState } from '@/hooks/use-assistant';
 
 import { AnsweredMessage, PendingMessage } from './assistant-message';
@@ -12,11 +12,7 @@ import { AnsweredMessage, PendingMessage } from './assistant-message';
 /** The list is inverted, so its end stays in view when an answer arrives or the keyboard opens. */
 export function AssistantTimeline({ assistant }: { assistant: AssistantState }): ReactNode {
   const { query, pendingText, sendMessage } = assistant;
-  const listRef = useRef<FlatList<AssistantMessage>>(null);
-
-  useEffect(() => {
-    if (pendingText) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [pendingText]);
+  const { listRef, setListHeight, setNewestMessage, releaseAnchor } = useAnswerAnchor(Boolean(pendingText));
 
   return (
     <FlatList
@@ -28,7 +24,7 @@ export function AssistantTimeline({ assistant }: { assistant: AssistantState }):
         const olderMessage = query.data?.[index + 1];
         const isFirstOfDay = !olderMessage || !isSameDay(olderMessage.createdAt, message.createdAt);
         return (
-          <View>
+          <View onLayout={({ nativeEvent }) => index === 0 && setNewestMessage(message.id, nativeEvent.layout.height)}>
             {isFirstOfDay && <DaySeparator timestamp={message.createdAt} />}
             <AnsweredMessage message={message} onChoose={index === 0 ? sendMessage : undefined} />
           </View>
@@ -37,6 +33,8 @@ export function AssistantTimeline({ assistant }: { assistant: AssistantState }):
       ListHeaderComponent={pendingText ? <PendingMessage text={pendingText} /> : null}
       ListFooterComponent={query.isLoadingNextPage ? <Spinner /> : null}
       initialNumToRender={4}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onScrollBeginDrag={releaseAnchor}
       onEndReached={query.loadNextPage}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -51,7 +51,8 @@ async function summarizeMessages(
   noun: string,
   rangeText: string | null,
 ): Promise<Answer> {
-  if (latestMessages.length === 0) return { text: buildSentence('I found no messages', rangeText), results: [] };
+  if (latestMessages.length === 0)
+    return { text: buildSentence('I found no messages', rangeText ?? 'in that chat'), results: [] };
   const viewerId = context.member.id;
   const messages = latestMessages.toReversed();
   const writtenMessages = messages.filter(({ voiceDurationSec }) => !voiceDurationSec);

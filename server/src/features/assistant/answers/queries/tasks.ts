@@ -20,7 +20,11 @@ export function queryCompletableTasks(context: AnswerContext, condition: Sql): P
 }
 
 /** A `range` that includes today also includes what is overdue. */
-export function listOpenTasks(context: AnswerContext, range: DateRange | null, assigneeId = context.member.id): Promise<Task[]> {
+export function listOpenTasks(
+  context: AnswerContext,
+  range: DateRange | null,
+  assigneeId = context.member.id,
+): Promise<Task[]> {
   const { today } = context;
   if (!range) return queryOpenTasks(context, sql`assignee_id = ${assigneeId}`);
   const startDate = range.startDate <= today && today <= range.endDate ? '-infinity' : range.startDate;

@@ -26,7 +26,14 @@ export const completeTask: IntentDefinition = {
   ],
   hints: [`is (now |all )?(done|finished|completed)$|^(done|finished) with`],
   exclusions: [TASK_QUESTION],
-  stopWords: [TASK_LIST, TASK, DONE, REMOVE_VERB, `^(${TICK_VERB}|set|flag|finish|close|resolve)|list|whole|entire`],
+  stopWords: [
+    `${TICK_VERB} (it|that) off`,
+    TASK_LIST,
+    TASK,
+    DONE,
+    REMOVE_VERB,
+    `^(${TICK_VERB}|set|flag|finish|close|resolve)|list|whole|entire`,
+  ],
   examples: [
     'Mark the first one done',
     'mark the Halden invoice as complete',

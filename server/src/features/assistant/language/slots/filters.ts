@@ -30,7 +30,9 @@ const SUBJECT_MARKER = compilePattern(
 const PAST_TENSE = compilePattern('since|happened|missed|(did|was|were) (?!i (add|put|set))[^ ]+');
 const SENDER_PREPOSITION = compilePattern('from|(owned |created |submitted )?by');
 const ATTENDEE_PREPOSITION = compilePattern('with|(?<=i )(meet|meeting|seeing)');
-const ASSIGNEE_PREPOSITION = compilePattern('(?<=i )(give|gave|given|assign|assigned)( to)?|assigned to|^(what|which) tasks does');
+const ASSIGNEE_PREPOSITION = compilePattern(
+  '(?<=i )(give|gave|given|assign|assigned)( to)?|assigned to|^(what|which) tasks does',
+);
 const UNREAD = compilePattern('unread|unopened|unseen|new|not (yet )?(read|opened|seen)');
 const OVERDUE = compilePattern('overdue|late|past due|behind');
 const NEXT = compilePattern('next(?! (meetings|appointments|events|calls))');
