@@ -2,7 +2,7 @@ import type { Message, Policy } from '@paraph/api-schema';
 
 import { addMember, createWorkspace, type MemberActor, type ServerHandle, uploadFile } from './api-actors';
 import { createGroup, sendFile } from './chat-actors';
-import { createContractPdf } from './fixtures/pdf';
+import { createPlainPdf } from './fixtures/plain-pdf';
 
 /** Maps each heading to its text. */
 type Sections = Record<string, string>;
@@ -37,13 +37,13 @@ export async function createLegalTeam(server: ServerHandle): Promise<LegalTeam> 
   return { admin, employee, chat: await createGroup(employee, [admin], 'Halden supply deal') };
 }
 
-export function createPolicyPdf(sections = POLICY_SECTIONS): Promise<Uint8Array> {
+export function createPolicyPdf(sections = POLICY_SECTIONS): Uint8Array {
   return createSectionsPdf(POLICY_TITLE, sections);
 }
 
 /** The policy's `status` is `reading` until the server has run its job. */
-export async function createPolicy(admin: MemberActor, content?: Uint8Array, title = POLICY_TITLE): Promise<Policy> {
-  const attachment = await uploadFile(admin, `${title}.pdf`, content ?? (await createPolicyPdf()));
+export async function createPolicy(admin: MemberActor, content = createPolicyPdf(), title = POLICY_TITLE): Promise<Policy> {
+  const attachment = await uploadFile(admin, `${title}.pdf`, content);
   return admin.api.createPolicy({ title, attachmentId: attachment.id });
 }
 
@@ -52,10 +52,11 @@ export async function sendContract(
   conversation: { id: string },
   sections = RISKY_CONTRACT_SECTIONS,
 ): Promise<Message> {
-  const content = await createSectionsPdf('Supply agreement', sections);
+  const content = createSectionsPdf('Supply agreement', sections);
   return sendFile(author, conversation, { fileName: 'Supply agreement.pdf', content });
 }
 
-function createSectionsPdf(title: string, sections: Sections): Promise<Uint8Array> {
-  return createContractPdf({ title, clauses: Object.entries(sections).map(([heading, text]) => ({ heading, text })) });
+function createSectionsPdf(title: string, sections: Sections): Uint8Array {
+  const lines = Object.entries(sections).flatMap(([heading, text], index) => ['', `${index + 1}. ${heading}`, text]);
+  return createPlainPdf([title, ...lines]);
 }

@@ -1,5 +1,6 @@
 import { addVersion } from '@paraph/dev/document-actors';
 import { createPasswordProtectedPdf } from '@paraph/dev/fixtures/pdf';
+import { API_PATH_PREFIX } from '@paraph/dev/gateway';
 import { createLegalTeam, createPolicy, createPolicyPdf, sendContract } from '@paraph/dev/policy-actors';
 
 import { sendText } from '../support/conversation';
@@ -42,7 +43,7 @@ test('policies of a new workspace', async ({ stack, createPhone }) => {
   await tapButton(page, 'Back');
 
   await createPolicy(admin, await createPasswordProtectedPdf(), 'Data protection policy');
-  await createPolicy(admin, await createPolicyPdf({ Gifts: 'Buyers must declare every gift.' }), 'Code of conduct');
+  await createPolicy(admin, createPolicyPdf({ Gifts: 'Buyers must declare every gift.' }), 'Code of conduct');
   const { id: policyId } = await createPolicy(
     admin,
     undefined,
@@ -65,7 +66,7 @@ test('policies of a new workspace', async ({ stack, createPhone }) => {
 test('policy that is being read', async ({ demo, createPhone }) => {
   const policy = await createPolicy(demo.members.ingrid);
   const page = await createPhone(demo.members.ingrid);
-  await page.route(`**/api/policies/${policy.id}`, (route) => route.fulfill({ json: policy }));
+  await page.route(`**${API_PATH_PREFIX}/policies/${policy.id}`, (route) => route.fulfill({ json: policy }));
   await page.goto(`/settings/policies/${policy.id}`);
   await captureWithText(page, 'Reading the policy', 'policy', 'reading');
 });

@@ -39,7 +39,7 @@ test('acceptance 07: without policies, the legal agent says that none are set', 
 
 test('an admin uploads a policy, deletes a rule and removes the policy', async ({ stack, openPhone }) => {
   const page = await openPhone((await createLegalTeam(stack)).admin, '/settings/policies');
-  const file = { name: 'Contracting policy.pdf', mimeType: 'application/pdf', content: await createPolicyPdf() };
+  const file = { name: 'Contracting policy.pdf', mimeType: 'application/pdf', content: createPolicyPdf() };
 
   await tapButton(page, 'Upload a policy');
   await tapButton(page, 'PDF: Choose a file');

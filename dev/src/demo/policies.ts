@@ -1,6 +1,7 @@
 import type { DemoCompany } from './company';
+import { buildPdf } from './document-files';
 import { askAgent } from '../agent-actors';
-import { createPolicy, createPolicyPdf } from '../policy-actors';
+import { createPolicy } from '../policy-actors';
 
 const CONTRACTING_POLICY = {
   Purpose: 'This policy sets the terms on which Kestrel Cycles buys parts and services.',
@@ -19,7 +20,8 @@ const CONTRACTING_POLICY = {
 /** An active policy, and a review of the contract that waits for Omar. */
 export async function seedPolicies({ members: { ingrid, claire }, setClockDaysAgo }: DemoCompany): Promise<void> {
   setClockDaysAgo(14, '10:05');
-  await createPolicy(ingrid, await createPolicyPdf(CONTRACTING_POLICY));
+  const { content } = await buildPdf({ title: 'Contracting policy', subtitle: 'Owner: Legal' }, CONTRACTING_POLICY);
+  await createPolicy(ingrid, content);
 
   setClockDaysAgo(1, '17:05');
   const { items } = await claire.api.listDocuments({ kind: 'contract', state: 'in_approval', query: 'Motor' });

@@ -26,7 +26,7 @@ describe('Policies', () => {
     const fileName = 'Contracting policy.pdf';
     const deviceServices = createFakeDeviceServices();
     deviceServices.filePicker.results.push({ status: 'picked', files: [createLocalFile({ fileName })] });
-    const attachment = await uploadFile(team.admin, fileName, await createPolicyPdf());
+    const attachment = await uploadFile(team.admin, fileName, createPolicyPdf());
     jest.spyOn(deviceServices.fileTransfer, 'uploadFile').mockResolvedValue(attachment);
     await renderApp(team.admin, '/settings/policies', { deviceServices });
 

@@ -53,7 +53,7 @@ describe('a review', () => {
 
   it('gives other findings on the same contract under another policy', async () => {
     const sections = { Payment: 'Customers must pay within 30 days.', Law: 'Only Delaware law is acceptable.' };
-    await createPolicy(team.admin, await createPolicyPdf(sections));
+    await createPolicy(team.admin, createPolicyPdf(sections));
 
     expect((await requestReview()).findings).toMatchObject([{ title: '4 Governing law' }]);
   });
@@ -69,7 +69,7 @@ describe('a review', () => {
   });
 
   it('applies a rule that the admin added', async () => {
-    const { id: policyId } = await createPolicy(team.admin, await createPolicyPdf({ Conduct: 'Buyers must be fair.' }));
+    const { id: policyId } = await createPolicy(team.admin, createPolicyPdf({ Conduct: 'Buyers must be fair.' }));
     await server.runJobs();
     await team.admin.api.createPolicyRule({
       policyId,
@@ -91,7 +91,7 @@ describe('a review', () => {
   });
 
   it('is refused when the policies have no rule', async () => {
-    await createPolicy(team.admin, await createPolicyPdf({ Conduct: 'Buyers must be fair.' }));
+    await createPolicy(team.admin, createPolicyPdf({ Conduct: 'Buyers must be fair.' }));
 
     expect(await requestReview()).toMatchObject({ text: expect.stringContaining('no rules'), attachment: null });
   });
@@ -115,7 +115,7 @@ describe('a review', () => {
   });
 
   it('reports a partly read file as a finding', async () => {
-    await createPolicy(team.admin, await createPolicyPdf({ Exclusivity: 'We never grant exclusivity.' }));
+    await createPolicy(team.admin, createPolicyPdf({ Exclusivity: 'We never grant exclusivity.' }));
     const contract = await sendContract(team.employee, team.chat);
     const text = { status: 'extracted', pages: ['Invoices are payable net 45.'], usedOcr: true, isTruncated: true };
     await server.services.database.executeStatement(
