@@ -42,7 +42,11 @@ export function createPolicyPdf(sections = POLICY_SECTIONS): Uint8Array {
 }
 
 /** The policy's `status` is `reading` until the server has run its job. */
-export async function createPolicy(admin: MemberActor, content = createPolicyPdf(), title = POLICY_TITLE): Promise<Policy> {
+export async function createPolicy(
+  admin: MemberActor,
+  content = createPolicyPdf(),
+  title = POLICY_TITLE,
+): Promise<Policy> {
   const attachment = await uploadFile(admin, `${title}.pdf`, content);
   return admin.api.createPolicy({ title, attachmentId: attachment.id });
 }

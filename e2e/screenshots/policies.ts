@@ -15,7 +15,7 @@ test('policy rules', async ({ demo, openPhone }) => {
   await tapButton(page, /^Payment terms/);
   await captureWithText(page, 'Edit rule', 'policy-rule', 'period');
   await tapButton(page, 'Back');
-  await page.getByText('At least 24 months').hover();
+  await page.getByText('At least 30 days', { exact: true }).hover();
   await page.mouse.wheel(0, 2000);
   await tapButton(page, /^Governing law/);
   await captureWithText(page, 'Add country or state', 'policy-rule', 'laws');
@@ -89,6 +89,7 @@ test('findings of a document', async ({ demo: { members }, openPhone }) => {
     .getByRole('button', { name: /Motor supply agreement/ })
     .last()
     .tap();
+  await page.locator('img').waitFor();
   await page.getByText('Legal findings').scrollIntoViewIfNeeded();
   await captureWithText(page, 'Legal findings', 'document', 'findings');
   const documentId = page.url().split('/').at(-1) ?? '';

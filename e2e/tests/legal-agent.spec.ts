@@ -48,7 +48,7 @@ test('an admin uploads a policy, deletes a rule and removes the policy', async (
   await tapButton(page, 'Add policy');
 
   await tapButton(page, /^Payment terms/);
-  await page.getByLabel('Period').fill('45');
+  await page.getByRole('textbox', { name: 'Period' }).fill('45');
   await tapButton(page, 'Delete rule');
   await tapButton(page, 'Delete');
   await expect(page.getByRole('tab', { name: 'Rules · 2' })).toBeVisible();

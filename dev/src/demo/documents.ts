@@ -133,17 +133,17 @@ async function seedRevisedContract({ members, setClockDaysAgo }: DemoCompany): P
   setClockDaysAgo(4, '15:10');
   await returnPendingStep(claire, firstVersion, 'We need 30 days to pay and a 24-month warranty.');
 
-  setClockDaysAgo(1, '11:45');
+  setClockDaysAgo(3, '11:45');
   const { content } = await buildAgreement(title, supplier, REVISED_MOTOR_CLAUSES);
   const comment = 'Alpen accepted both points.';
   const secondVersion = await addVersion(sofia, firstVersion, { fileName: `${title} v2.pdf`, content, comment });
-  setClockDaysAgo(1, '16:40');
+  setClockDaysAgo(3, '16:40');
   await approvePendingStep(claire, secondVersion);
 
   if (!secondVersion.discussion) throw new Error(`document ${secondVersion.id} has no discussion`);
   const discussion = { id: secondVersion.discussion.conversationId };
   await sendMessage(omar, discussion, 'Does the fixed price cover the spring shipments too?');
-  setClockDaysAgo(1, '16:52');
+  setClockDaysAgo(3, '16:52');
   await sendMessage(sofia, discussion, 'Yes, all twelve. It’s in clause 2.');
 }
 

@@ -23,7 +23,7 @@ export async function seedPolicies({ members: { ingrid, claire }, setClockDaysAg
   const { content } = await buildPdf({ title: 'Contracting policy', subtitle: 'Owner: Legal' }, CONTRACTING_POLICY);
   await createPolicy(ingrid, content);
 
-  setClockDaysAgo(1, '17:05');
+  setClockDaysAgo(3, '17:05');
   const { items } = await claire.api.listDocuments({ kind: 'contract', state: 'in_approval', query: 'Motor' });
   const { id, discussion } = await claire.api.getDocument({ documentId: items[0]?.id ?? '' });
   if (!discussion) throw new Error(`document ${id} has no discussion`);

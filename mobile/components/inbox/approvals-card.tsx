@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { RiskBadge } from '@/components/findings/risk-badge';
+import { ProcessBadge } from '@/components/processes/process-badge';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Separator } from '@/components/ui/row-group';
@@ -57,7 +58,10 @@ function PendingDocumentRow({ document }: { document: DocumentSummary }): ReactN
           {describeDocument(document, formatMemberName(owner))}
         </Text>
       </View>
-      <RiskBadge documentId={document.id} />
+      <View className="items-end gap-1">
+        <RiskBadge documentId={document.id} />
+        <ProcessBadge document={document} />
+      </View>
     </Pressable>
   );
 }

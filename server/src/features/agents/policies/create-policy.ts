@@ -2,6 +2,7 @@ import { ApiError, getAttachmentKind, type Input, MAX_POLICIES, type Policy } fr
 import sql from 'sql-template-tag';
 
 import { requireReadableAttachment } from '#features/attachments/attachment-queries';
+import { appendAuditEvent } from '#features/workspaces/audit-log';
 import { lockWorkspaceMembers } from '#features/workspaces/member-queries';
 import type { MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
@@ -43,6 +44,7 @@ async function insertPolicy(
     INSERT INTO policies (workspace_id, title, attachment_id, created_by, idempotency_key, created_at)
     VALUES (${workspaceId}, ${title}, ${attachmentId}, ${memberId}, ${idempotencyKey}, ${context.clock.getCurrentTime()})
     RETURNING id`);
+  await appendAuditEvent(context, transaction, { action: 'policy.created', title });
   await enqueueJob(transaction, readPolicyJob, { policyId });
   await publishToStaff(context, transaction, workspaceId, { recordType: 'policy', recordId: policyId });
   return policyId;

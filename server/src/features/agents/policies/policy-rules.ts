@@ -11,6 +11,7 @@ import {
 } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
+import { appendAuditEvent } from '#features/workspaces/audit-log';
 import type { MemberContext } from '#infrastructure/context';
 
 import { changePolicy } from './change-policy';
@@ -25,6 +26,7 @@ export function createPolicyRule(context: MemberContext, input: Input<'createPol
 
     assertSupportedCondition(input);
     assertAcceptsRule(policy, passageNumber);
+    await appendAuditEvent(context, transaction, { action: 'policy.rule_created', title: policy.title });
     return transaction.queryRow(sql`
       INSERT INTO policy_rules (policy_id, passage_number, category, condition, severity, idempotency_key)
       VALUES (${policyId}, ${passageNumber}, ${category}, ${condition}, ${severity}, ${idempotencyKey})
@@ -34,13 +36,14 @@ export function createPolicyRule(context: MemberContext, input: Input<'createPol
 
 export function updatePolicyRule(context: MemberContext, input: Input<'updatePolicyRule'>): Promise<PolicyRule> {
   const { policyId, ruleId, category, condition, severity } = input;
-  return changePolicy(context, policyId, async (transaction) => {
+  return changePolicy(context, policyId, async (transaction, { title }) => {
     assertSupportedCondition(input);
     const rule = await transaction.queryOptionalRow<PolicyRule>(sql`
       UPDATE policy_rules SET category = ${category}, condition = ${condition}, severity = ${severity}
       WHERE policy_id = ${policyId} AND id = ${ruleId}
       RETURNING ${RULE_COLUMNS}`);
     if (!rule) throw new ApiError('not_found', 'This rule was deleted.');
+    await appendAuditEvent(context, transaction, { action: 'policy.rule_updated', title });
     return rule;
   });
 }
@@ -49,8 +52,11 @@ export function deletePolicyRule(
   context: MemberContext,
   { policyId, ruleId }: Input<'deletePolicyRule'>,
 ): Promise<EmptyOutput> {
-  return changePolicy(context, policyId, async (transaction) => {
-    await transaction.executeStatement(sql`DELETE FROM policy_rules WHERE policy_id = ${policyId} AND id = ${ruleId}`);
+  return changePolicy(context, policyId, async (transaction, { title }) => {
+    const rowCount = await transaction.executeStatement(
+      sql`DELETE FROM policy_rules WHERE policy_id = ${policyId} AND id = ${ruleId}`,
+    );
+    if (rowCount > 0) await appendAuditEvent(context, transaction, { action: 'policy.rule_deleted', title });
     return {};
   });
 }

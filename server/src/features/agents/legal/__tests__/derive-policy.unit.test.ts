@@ -29,6 +29,14 @@ describe('a sentence', () => {
       ['renewal_term: At most 1 year', 'renewal_notice: At most 60 days'],
     ],
     ['We will not agree to the law of any state other than Ohio.', ['governing_law: Only Ohio']],
+    ['Do not sign a contract that has no liability cap.', ['liability_cap: Required']],
+    [
+      'Contracts must include a right to terminate for convenience with no penalty.',
+      ['termination_for_convenience: Required'],
+    ],
+    ['Staff must get approval before agreeing to exclusivity.', ['exclusivity: Not allowed']],
+    ['No automatic renewal unless the notice period is 30 days or less.', ['renewal_notice: At most 30 days']],
+    ['Unless agreed otherwise, payment terms must not exceed 60 days.', ['payment_terms: At most 60 days']],
     ['Never agree to Texas law.', ['governing_law: Not Texas']],
   ])('"%s" gives its rules', (text, expected) => {
     expect(describeRules(text)).toEqual(expected);

@@ -39,7 +39,7 @@ export const VALUE_PATTERNS: Partial<Record<ClauseCategory, ValuePattern>> = {
   renewal_notice: { context: NOTICE_CONTEXT },
   termination_for_convenience: {
     context: { ...NOTICE_CONTEXT, before: /\bnoti(?:ce|fying)\b[^,.;]{0,50}$/i },
-    impliedValues: [[/immediate|without notice/i, createDuration(0, 'day')]],
+    impliedValues: [[/^(?!.*notice).*immediate|without (?:prior )?notice/i, createDuration(0, 'day')]],
   },
   payment_terms: {
     context: {

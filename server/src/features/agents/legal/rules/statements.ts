@@ -1,5 +1,15 @@
-import { APPROVAL_EXCEPTION, EXCEPTION, OBLIGATION, OPTIONALITY, PERMISSION, PROHIBITION, SCOPE } from './wording';
+import {
+  APPROVAL_EXCEPTION,
+  EXCEPTION,
+  OBLIGATION,
+  OPTIONALITY,
+  PERMISSION,
+  PROHIBITION,
+  PROVISO,
+  SCOPE,
+} from './wording';
 import { removeMatches } from '../values/phrases';
+import { findQuantities } from '../values/quantities';
 
 type Modality = 'prohibition' | 'obligation' | 'permission';
 
@@ -55,6 +65,9 @@ function splitAtConjunctions(text: string): string[] {
 }
 
 function createStatement(part: string, introduction: string): Statement {
+  if (hasValueProviso(part)) {
+    return { text: part, modality: 'permission', inheritedText: '', hasScope: false, hasException: false };
+  }
   const text = removeMatches(removeMatches(part, SCOPE), EXCEPTION).replace(/ +/g, ' ').trim();
   const ownModality = findModality(text);
   // In "Never accept: terms that may renew automatically", the item's "may" permits nothing.
@@ -67,4 +80,10 @@ function createStatement(part: string, introduction: string): Statement {
     hasScope: SCOPE.test(part) || SCOPE.test(introduction),
     hasException: EXCEPTION.test(part),
   };
+}
+
+/** A sentence that starts with its proviso states its value in the main clause. */
+function hasValueProviso(text: string): boolean {
+  const [firstQuantity] = findQuantities(text);
+  return firstQuantity !== undefined && text.slice(0, firstQuantity.start).search(PROVISO) > 0;
 }

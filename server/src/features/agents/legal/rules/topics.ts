@@ -59,7 +59,7 @@ export const TOPICS: Record<ClauseCategory, Topic> = {
   },
   liquidated_damages: {
     name: compilePhrases(
-      /liquidated damages|(?<!without )penalt(?:y|ies)|(?:termination|cancellation|exit) (?:fee|charge)s?/,
+      /liquidated damages|(?<!without |with no )penalt(?:y|ies)|(?:termination|cancellation|exit) (?:fee|charge)s?/,
     ),
     defaultBound: 'maximum',
   },
