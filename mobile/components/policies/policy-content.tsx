@@ -1,4 +1,4 @@
-import { getUncheckedPassages, type Policy, type PolicyPassage, type PolicyRule } from '@paraph/api-schema';
+import { getUncheckedPassages, type Policy } from '@paraph/api-schema';
 import { type ReactNode, useState } from 'react';
 
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/floating-button';
@@ -27,7 +27,9 @@ export function PolicyContent({ policy, onRefresh }: { policy: Policy; onRefresh
   const [section, setSection] = useState<keyof typeof EMPTY_STATES>('rules');
   const isAdmin = useHasAccess('admin');
   const { id: policyId, rules } = policy;
-  const passages = getUncheckedPassages(policy).map((passage) => ({ ...passage, id: String(passage.number) }));
+  const passages = getUncheckedPassages(policy);
+  // Passages have no id and rows have no state, so a row is identified by its index.
+  const items = (section === 'rules' ? rules : passages).map((record, index) => ({ id: String(index), record }));
   const sections = [
     { value: 'rules', label: `Rules · ${rules.length}` },
     { value: 'passages', label: `Not checked · ${passages.length}` },
@@ -35,8 +37,8 @@ export function PolicyContent({ policy, onRefresh }: { policy: Policy; onRefresh
 
   return (
     <>
-      <ItemList<PolicyRule | (PolicyPassage & { id: string })>
-        query={{ data: section === 'rules' ? rules : passages, error: null, refetch: onRefresh }}
+      <ItemList
+        query={{ data: items, error: null, refetch: onRefresh }}
         bottomClearance={FLOATING_BUTTON_CLEARANCE}
         header={
           <>
@@ -50,8 +52,12 @@ export function PolicyContent({ policy, onRefresh }: { policy: Policy; onRefresh
             )}
           </>
         }
-        renderItem={(item) =>
-          'condition' in item ? <RuleRow policy={policy} rule={item} /> : <PassageRow policy={policy} passage={item} />
+        renderItem={({ record }) =>
+          'condition' in record ? (
+            <RuleRow policy={policy} rule={record} />
+          ) : (
+            <PassageRow policy={policy} passage={record} />
+          )
         }
         emptyState={<StateMessage {...EMPTY_STATES[section]} />}
       />

@@ -37,6 +37,10 @@ describe('a sentence', () => {
     ['Staff must get approval before agreeing to exclusivity.', ['exclusivity: Not allowed']],
     ['No automatic renewal unless the notice period is 30 days or less.', ['renewal_notice: At most 30 days']],
     ['Unless agreed otherwise, payment terms must not exceed 60 days.', ['payment_terms: At most 60 days']],
+    [
+      'Payment terms must be between 30 and 60 days.',
+      ['payment_terms: At least 30 days', 'payment_terms: At most 60 days'],
+    ],
     ['Never agree to Texas law.', ['governing_law: Not Texas']],
   ])('"%s" gives its rules', (text, expected) => {
     expect(describeRules(text)).toEqual(expected);

@@ -25,7 +25,7 @@ export function deriveLimits(
     const category = findCategory(text, quantity, topics, defaultCategory);
     if (!category || !supportsQuantity(category, quantity.value.kind)) return [];
 
-    const comparison = findComparison(text.slice(quantities[index - 1]?.end, quantity.start), text.slice(quantity.end));
+    const comparison = findComparison(text, quantity, quantities[index - 1]?.end ?? 0);
     if (comparison)
       return [{ category, condition: createLimit(quantity.value, comparison, modality === 'prohibition') }];
     // "60 days is acceptable", "usually 60 days" and "never 90 days" set no bound.
@@ -64,11 +64,13 @@ function findCategory(
 }
 
 /** The comparison nearest to the value. Of two that end together, the longer wins: "no more than" over "more than". */
-function findComparison(textBefore: string, textAfter: string): Comparison | undefined {
+function findComparison(text: string, quantity: Mention<Quantity>, minOffset: number): Comparison | undefined {
   const precedingMatches = COMPARISONS.flatMap((comparison) =>
-    findMatches(textBefore, comparison.before).map((match) => createMention(comparison, match)),
-  ).sort((first, second) => second.end - first.end || first.start - second.start);
-  return COMPARISONS.find(({ after }) => after?.test(textAfter)) ?? precedingMatches[0]?.value;
+    findMatches(text.slice(0, quantity.start), comparison.before).map((match) => createMention(comparison, match)),
+  )
+    .filter(({ start }) => start >= minOffset)
+    .sort((first, second) => second.end - first.end || first.start - second.start);
+  return COMPARISONS.find(({ after }) => after?.test(text.slice(quantity.end))) ?? precedingMatches[0]?.value;
 }
 
 /** Prohibiting "more than 60 days" gives a maximum of 60, and prohibiting "60 days or more" a maximum of 59. */
