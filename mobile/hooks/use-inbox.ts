@@ -9,3 +9,8 @@ import { useApiQuery } from './use-api';
 export function useInbox(): UseQueryResult<Inbox> {
   return useApiQuery('getInbox', { timeZone: getTimeZone() });
 }
+
+/** A query of its own, so that a chat message does not refetch the whole Inbox. */
+export function useUnreadChatCount(): number {
+  return useApiQuery('getUnreadCounts', {}).data?.unreadChatCount ?? 0;
+}

@@ -1,16 +1,17 @@
 import type { Tab } from '@/components/navigation/tab-bar';
 
-import { useInbox } from './use-inbox';
+import { useInbox, useUnreadChatCount } from './use-inbox';
 import { useHasAccess } from './use-workspace';
 
 /** Every tab, in order. A member lands on the first one that is allowed. */
 export function useTabs(): (Tab & { isAllowed: boolean })[] {
   const isStaff = useHasAccess('staff');
   const { data: inbox } = useInbox();
+  const unreadChatCount = useUnreadChatCount();
 
   return [
     { routeName: 'index', label: 'Inbox', icon: 'inbox', isAllowed: isStaff },
-    { routeName: 'chats', label: 'Chats', icon: 'forum', isAllowed: true, badgeCount: inbox?.unreadChatCount },
+    { routeName: 'chats', label: 'Chats', icon: 'forum', isAllowed: true, badgeCount: unreadChatCount },
     {
       routeName: 'approvals',
       label: 'Approvals',

@@ -19,7 +19,6 @@ const inboxSchema = z.object({
   /** Earliest due date first. */
   openTasks: z.object({ count: z.int(), items: z.array(taskSchema) }),
   todayEvents: z.array(calendarEventSchema),
-  unreadChatCount: z.int(),
   unreadNotificationCount: z.int(),
 });
 export type Inbox = z.infer<typeof inboxSchema>;
@@ -28,10 +27,10 @@ export const inboxEndpoints = {
   getInbox: defineEndpoint({
     method: 'GET',
     path: '/inbox',
-    summary: 'Get everything that waits for the caller; timeZone decides which day is today',
+    summary: 'Get everything but chats that waits for the caller; timeZone decides which day is today',
     access: 'member',
     input: z.object({ timeZone: timeZoneSchema.default('UTC') }),
     output: inboxSchema,
-    recordTypes: ['document', 'conversation', 'message', 'notification', 'task', 'calendar'],
+    recordTypes: ['document', 'notification', 'task', 'calendar'],
   }),
 };

@@ -9,6 +9,7 @@ import { TASK_ROW_INSET, TaskRow } from '@/components/tasks/task-row';
 import { ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useUnreadChatCount } from '@/hooks/use-inbox';
 
 import { ApprovalsCard } from './approvals-card';
 import { CountTile } from './count-tile';
@@ -16,7 +17,8 @@ import { CountTile } from './count-tile';
 const MAX_UPCOMING_EVENTS = 2;
 
 export function InboxContent({ inbox }: { inbox: Inbox }): ReactNode {
-  const { pendingApprovals, returnedDocuments, waitingSignatures, openTasks, todayEvents, unreadChatCount } = inbox;
+  const { pendingApprovals, returnedDocuments, waitingSignatures, openTasks, todayEvents } = inbox;
+  const unreadChatCount = useUnreadChatCount();
   const currentTime = useCurrentTime();
   const upcomingEvents = todayEvents.filter(({ end, isAllDay }) => !isAllDay && Date.parse(end) > currentTime);
 

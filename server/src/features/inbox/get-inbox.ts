@@ -2,7 +2,6 @@ import { DEFAULT_PAGE_SIZE, type Inbox, INBOX_PREVIEW_SIZE, type Input } from '@
 import { DateTime } from 'luxon';
 
 import { listCalendarEvents } from '#features/calendar/event-queries';
-import { countUnreadChats } from '#features/chat/unread-counts';
 import { countDocuments, listDocuments } from '#features/documents/list-documents';
 import { countUnreadNotifications } from '#features/notifications/list-notifications';
 import { listSignatureTasks } from '#features/signing/list-signature-tasks';
@@ -11,14 +10,13 @@ import type { MemberContext } from '#infrastructure/context';
 
 export async function getInbox(context: MemberContext, { timeZone }: Input<'getInbox'>): Promise<Inbox> {
   const today = DateTime.fromJSDate(context.clock.getCurrentTime(), { zone: timeZone }).toFormat('yyyy-MM-dd');
-  const [pendingApprovals, returnedPage, signaturePage, openTasks, calendar, unreadChatCount, unreadNotificationCount] =
+  const [pendingApprovals, returnedPage, signaturePage, openTasks, calendar, unreadNotificationCount] =
     await Promise.all([
       previewPendingApprovals(context),
       listDocuments(context, { scope: 'sent', state: 'returned', limit: DEFAULT_PAGE_SIZE }),
       listSignatureTasks(context, { status: 'requested', limit: DEFAULT_PAGE_SIZE }),
       previewOpenTasks(context, INBOX_PREVIEW_SIZE),
       listCalendarEvents(context, { firstDay: today, lastDay: today, timeZone }),
-      countUnreadChats(context.database, context.member.id),
       countUnreadNotifications(context),
     ]);
   return {
@@ -27,7 +25,6 @@ export async function getInbox(context: MemberContext, { timeZone }: Input<'getI
     waitingSignatures: signaturePage.items,
     openTasks,
     todayEvents: calendar.events,
-    unreadChatCount,
     unreadNotificationCount,
   };
 }

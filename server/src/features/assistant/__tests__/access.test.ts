@@ -45,7 +45,8 @@ describe('the stored chat', () => {
     await askAssistant(owner, 'Hello');
 
     expect((await owner.api.listConversations({})).items).toEqual([]);
-    expect(await owner.api.getInbox({})).toMatchObject({ unreadChatCount: 0, unreadNotificationCount: 0 });
+    expect((await owner.api.getUnreadCounts({})).unreadChatCount).toBe(0);
+    expect((await owner.api.getInbox({})).unreadNotificationCount).toBe(0);
   });
 
   it('announces an answer to the member’s other devices', async () => {
