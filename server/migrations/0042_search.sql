@@ -2,6 +2,9 @@
 ALTER TABLE members ADD COLUMN search_vector tsvector NOT NULL DEFAULT '';
 ALTER TABLE conversations ADD COLUMN search_vector tsvector NOT NULL DEFAULT '';
 
+-- Copied from the message, so that files are sorted without reading their messages.
+ALTER TABLE message_attachments ADD COLUMN created_at timestamptz NOT NULL;
+
 CREATE INDEX ON members USING gin (search_vector);
 CREATE INDEX ON messages USING gin (search_vector);
 CREATE INDEX ON message_attachments USING gin (search_vector);

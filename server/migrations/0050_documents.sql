@@ -35,9 +35,10 @@ CREATE TABLE documents (
   FOREIGN KEY (workspace_id, discussion_root_id) REFERENCES messages (workspace_id, id),
   CHECK ((state = 'archived') = (restore_state IS NOT NULL))
 );
-CREATE INDEX ON documents (owner_id, updated_at);
+-- The first two hold id, so that visible_documents lists a viewer's documents without reading them.
+CREATE INDEX ON documents (owner_id, updated_at, id);
+CREATE INDEX ON documents (conversation_id) INCLUDE (id, kind) WHERE conversation_id IS NOT NULL;
 CREATE INDEX ON documents (workspace_id, updated_at, id);
-CREATE INDEX ON documents (conversation_id) WHERE conversation_id IS NOT NULL;
 CREATE INDEX ON documents (source_message_id) WHERE source_message_id IS NOT NULL;
 
 CREATE TABLE registration_counters (
@@ -78,6 +79,7 @@ CREATE TABLE document_search_entries (
   search_vector tsvector NOT NULL GENERATED ALWAYS AS (title_vector || content_vector) STORED
 );
 CREATE INDEX ON document_search_entries USING gin (search_vector);
+CREATE INDEX ON document_search_entries USING gin (title_vector);
 
 CREATE TABLE approval_steps (
   id uuid PRIMARY KEY,

@@ -26,8 +26,12 @@ CREATE TRIGGER members_refresh_managers AFTER INSERT OR UPDATE OF manager_id ON 
   FOR EACH ROW EXECUTE FUNCTION refresh_member_managers();
 
 -- The staff who see a document with all its versions, steps and history. A pair can occur more than once.
+-- A check of one pair stops at its first match, so the managers, who see the most documents, come first.
 CREATE VIEW visible_documents AS
-  SELECT owner_id AS viewer_id, id AS document_id FROM documents
+  SELECT member_managers.manager_id AS viewer_id, documents.id AS document_id
+  FROM documents JOIN member_managers ON member_managers.member_id = documents.owner_id
+  UNION ALL
+  SELECT owner_id, id FROM documents
   UNION ALL
   SELECT created_by, id FROM documents
   UNION ALL
@@ -36,9 +40,6 @@ CREATE VIEW visible_documents AS
   SELECT members.id, signature_requests.document_id
   FROM signature_requests JOIN members ON members.id = signature_requests.signer_member_id
   WHERE members.role <> 'partner'
-  UNION ALL
-  SELECT member_managers.manager_id, documents.id
-  FROM documents JOIN member_managers ON member_managers.member_id = documents.owner_id
   UNION ALL
   SELECT conversation_members.member_id, documents.id
   FROM documents JOIN conversation_members ON conversation_members.conversation_id = documents.conversation_id

@@ -29,6 +29,7 @@ CREATE INDEX ON tasks (assignee_id, due_sort_date, created_at, id) WHERE status 
 CREATE INDEX ON tasks (creator_id, due_sort_date, created_at, id) WHERE status = 'open';
 CREATE INDEX ON tasks (assignee_id, status, status_changed_at, id);
 CREATE INDEX ON tasks (creator_id, status, status_changed_at, id);
+CREATE INDEX ON tasks (workspace_id, created_at, id);
 CREATE INDEX ON tasks USING gin (search_vector);
 
 CREATE TABLE task_attachments (
@@ -42,14 +43,14 @@ CREATE TABLE task_attachments (
 );
 CREATE INDEX ON task_attachments (attachment_id);
 
--- The creator, the assignee and the assignee's managers. A pair can occur more than once.
+-- The assignee's managers, the creator and the assignee. A pair can occur more than once.
 CREATE VIEW visible_tasks AS
-  SELECT creator_id AS viewer_id, id AS task_id FROM tasks
+  SELECT member_managers.manager_id AS viewer_id, tasks.id AS task_id
+  FROM tasks JOIN member_managers ON member_managers.member_id = tasks.assignee_id
   UNION ALL
-  SELECT assignee_id, id FROM tasks
+  SELECT creator_id, id FROM tasks
   UNION ALL
-  SELECT member_managers.manager_id, tasks.id
-  FROM tasks JOIN member_managers ON member_managers.member_id = tasks.assignee_id;
+  SELECT assignee_id, id FROM tasks;
 
 -- DISTINCT keeps the subquery lateral. Flattened into a join, it would list every task that viewer_id sees.
 CREATE VIEW task_attachment_readers AS

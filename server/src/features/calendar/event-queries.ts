@@ -79,14 +79,21 @@ function localizeTimes(
   row: EventRow<CalendarEvent>,
   timeZone: string,
 ): Pick<CalendarEvent, 'start' | 'end' | 'firstDay' | 'lastDay'> {
-  const localizeTime = (timestamp: string): DateTime =>
-    DateTime.fromISO(timestamp, { zone: 'UTC' }).setZone(timeZone, { keepLocalTime: row.isAllDay });
-  const start = localizeTime(row.start);
-  const end = localizeTime(row.end);
+  const parseTime = (timestamp: string): number =>
+    row.isAllDay
+      ? DateTime.fromISO(timestamp, { zone: 'UTC' }).setZone(timeZone, { keepLocalTime: true }).toMillis()
+      : Date.parse(timestamp);
+  const startMs = parseTime(row.start);
+  const endMs = parseTime(row.end);
   return {
-    start: start.toJSDate().toISOString(),
-    end: end.toJSDate().toISOString(),
-    firstDay: start.toFormat(DATE_FORMAT),
-    lastDay: (end > start ? end.minus({ milliseconds: 1 }) : start).toFormat(DATE_FORMAT),
+    start: new Date(startMs).toISOString(),
+    end: new Date(endMs).toISOString(),
+    firstDay: formatLocalDate(startMs, timeZone),
+    lastDay: formatLocalDate(Math.max(endMs - 1, startMs), timeZone),
   };
+}
+
+/** Each DateTime in a named zone costs a call to Intl, which dominates the time of a long list. */
+function formatLocalDate(timeMs: number, zone: string): string {
+  return DateTime.fromMillis(timeMs, { zone }).toFormat(DATE_FORMAT);
 }

@@ -17,8 +17,10 @@ export async function addConversationMembers(
 ): Promise<void> {
   const { workspaceId, revision } = await lockConversation(transaction, conversationId);
   const addedCount = await transaction.executeStatement(sql`
-    INSERT INTO conversation_members (workspace_id, conversation_id, member_id, is_partner, joined_revision, joined_at)
-    SELECT workspace_id, ${conversationId}, id, role = 'partner', ${revision}, ${context.clock.getCurrentTime()}
+    INSERT INTO conversation_members
+      (workspace_id, conversation_id, member_id, is_partner, joined_revision, joined_at, is_listed)
+    SELECT workspace_id, ${conversationId}, id, role = 'partner', ${revision}, ${context.clock.getCurrentTime()},
+      (SELECT revision > 0 OR NOT is_hidden_while_empty FROM conversations WHERE id = ${conversationId})
     FROM members
     WHERE workspace_id = ${workspaceId} AND id = ANY(${memberIds})
     ON CONFLICT DO NOTHING`);

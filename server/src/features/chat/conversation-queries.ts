@@ -23,15 +23,22 @@ export const HAS_PARTNER = sql`EXISTS (
   SELECT FROM conversation_members partner JOIN members ON members.id = partner.member_id
   WHERE partner.conversation_id = conversations.id AND partner.is_partner AND members.status <> 'removed')`;
 
-const LAST_MESSAGE_AT = sql`coalesce(last_message.created_at, viewer.joined_at)`;
+const VIEWER_MESSAGES = sql`
+  visible_messages WHERE viewer_id = viewer.member_id AND conversation_id = viewer.conversation_id`;
+
+/** The sort key of all the viewer's chats. For staff, who see every message, it comes from an index alone. */
+const LAST_MESSAGE_AT = sql`coalesce(
+  CASE WHEN viewer.is_partner
+    THEN (SELECT created_at FROM ${VIEWER_MESSAGES} ORDER BY sequence_number DESC LIMIT 1)
+    ELSE (SELECT max(created_at) FROM messages WHERE conversation_id = viewer.conversation_id)
+  END,
+  viewer.joined_at)`;
 
 const CONDITIONS_BY_FILTER: Record<ConversationFilter, Sql> = {
   all: sql`true`,
   unread: HAS_UNREAD_MESSAGES,
   partners: HAS_PARTNER,
 };
-
-export const IS_LISTED = sql`(conversations.revision > 0 OR NOT conversations.is_hidden_while_empty)`;
 
 export const timeAndIdSchema = z.tuple([timestampSchema, idSchema]);
 
@@ -40,14 +47,18 @@ export function selectPeerMemberId(viewerId: string): Sql {
   return sql`(array_remove(conversations.direct_member_ids, ${viewerId}::uuid))[1]`;
 }
 
+export function selectListedConversationIds(memberId: string): Sql {
+  return sql`SELECT conversation_id FROM conversation_members WHERE member_id = ${memberId} AND is_listed`;
+}
+
 export async function listConversations(
   context: MemberContext,
   { filter, cursor, limit }: Input<'listConversations'>,
 ): Promise<Page<ConversationSummary>> {
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
   const condition = sql`
-    ${IS_LISTED} AND ${CONDITIONS_BY_FILTER[filter]}
-    ${lastSortKey ? sql`AND (${LAST_MESSAGE_AT}, conversations.id) < (${join(lastSortKey)})` : empty}`;
+    viewer.is_listed AND ${CONDITIONS_BY_FILTER[filter]}
+    ${lastSortKey ? sql`AND (${LAST_MESSAGE_AT}, viewer.conversation_id) < (${join(lastSortKey)})` : empty}`;
   const summaries = await querySummaries(context, condition, limit + 1);
   return createPage(summaries, limit, (summary) => [summary.lastMessageAt, summary.id]);
 }
@@ -56,7 +67,7 @@ export async function getConversation(
   context: MemberContext,
   { conversationId }: Input<'getConversation'>,
 ): Promise<Conversation> {
-  const [summary] = await querySummaries(context, sql`conversations.id = ${conversationId}`, 1);
+  const [summary] = await querySummaries(context, sql`viewer.conversation_id = ${conversationId}`, 1);
   if (!summary) throw createConversationNotFoundError();
 
   const details = await context.database.queryRow<Omit<Conversation, keyof ConversationSummary>>(sql`
@@ -76,19 +87,20 @@ async function querySummaries(
   const rows = await database.queryRows<SummaryRow>(sql`
     SELECT conversations.id, conversations.workspace_id, conversations.type, conversations.title,
       conversations.revision, ${selectPeerMemberId(member.id)} AS peer_member_id, ${HAS_PARTNER} AS has_partner,
-      viewer.is_muted, last_message.id AS last_message_id, ${LAST_MESSAGE_AT} AS last_message_at,
+      viewer.is_muted, viewer.last_message_at,
+      (SELECT id FROM ${VIEWER_MESSAGES} ORDER BY sequence_number DESC LIMIT 1) AS last_message_id,
       ${LAST_READ_SEQUENCE_NUMBER} AS last_read_sequence_number, ${UNREAD_COUNT_COLUMNS}
-    FROM conversation_members viewer
+    FROM (
+      SELECT viewer.*, ${LAST_MESSAGE_AT} AS last_message_at
+      FROM conversation_members viewer
+      -- The planner removes a LEFT JOIN that no condition uses.
+      LEFT JOIN conversations ON conversations.id = viewer.conversation_id
+      WHERE viewer.member_id = ${member.id} AND ${condition}
+      ORDER BY last_message_at DESC, viewer.conversation_id DESC
+      LIMIT ${limit}
+    ) viewer
     JOIN conversations ON conversations.id = viewer.conversation_id
-    LEFT JOIN LATERAL (
-      SELECT id, created_at FROM visible_messages
-      WHERE viewer_id = viewer.member_id AND conversation_id = viewer.conversation_id
-      ORDER BY sequence_number DESC
-      LIMIT 1
-    ) last_message ON true
-    WHERE viewer.member_id = ${member.id} AND ${condition}
-    ORDER BY last_message_at DESC, conversations.id DESC
-    LIMIT ${limit}`);
+    ORDER BY last_message_at DESC, conversations.id DESC`);
   const messages = await getMessagesById(
     database,
     rows.flatMap((row) => row.lastMessageId ?? []),

@@ -19,9 +19,10 @@ export async function listSharedFiles(
   const rows = await database.queryRows<SharedFile>(sql`
     SELECT ${selectAttachmentJson(sql`files.attachment_id`)} AS attachment, files.message_id, files.sequence_number,
       files.position, messages.parent_id, messages.created_at
-    FROM message_attachments files
-    JOIN visible_messages messages ON messages.id = files.message_id
-    WHERE files.conversation_id = ${conversationId} AND viewer_id = ${member.id} AND voice_duration_sec IS NULL
+    FROM message_attachments files,
+      -- OFFSET 0 keeps the subquery lateral. Flattened into a join, it would read every file before sorting.
+      LATERAL (SELECT * FROM visible_messages WHERE viewer_id = ${member.id} AND id = files.message_id OFFSET 0) messages
+    WHERE files.conversation_id = ${conversationId} AND voice_duration_sec IS NULL
       ${lastSortKey ? sql`AND (files.sequence_number, files.position) < (${join(lastSortKey)})` : empty}
     ORDER BY files.sequence_number DESC, files.position DESC
     LIMIT ${limit + 1}`);

@@ -20,15 +20,15 @@ export async function listThreads(
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
   const unreadReplies = sql`SELECT FROM messages WHERE ${IS_UNREAD_REPLY}`;
   const rows = await database.queryRows<SummaryRow>(sql`
-    SELECT thread.root_id, thread.last_reply_at, last_reply.id AS last_reply_id,
+    SELECT thread.root_id, thread.last_reply_at,
+      (SELECT id FROM messages WHERE parent_id = thread.root_id AND sequence_number = thread.last_reply_sequence_number)
+        AS last_reply_id,
       conversations.title AS conversation_title, ${selectPeerMemberId(member.id)} AS peer_member_id,
       ${selectCappedCount(unreadReplies)} AS unread_count,
       ${selectCappedCount(sql`${unreadReplies} AND ${MENTIONS_VIEWER}`)} AS mention_count
     FROM thread_members thread
     JOIN conversation_members viewer USING (conversation_id, member_id)
     JOIN conversations ON conversations.id = thread.conversation_id
-    JOIN messages last_reply
-      ON last_reply.parent_id = thread.root_id AND last_reply.sequence_number = thread.last_reply_sequence_number
     WHERE thread.member_id = ${member.id} AND thread.is_following AND thread.last_reply_at IS NOT NULL
       ${lastSortKey ? sql`AND (thread.last_reply_at, thread.root_id) < (${join(lastSortKey)})` : empty}
     ORDER BY thread.last_reply_at DESC, thread.root_id DESC

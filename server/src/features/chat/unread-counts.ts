@@ -54,7 +54,7 @@ export const UNREAD_COUNT_COLUMNS = sql`
 export async function countUnreadChats(database: Queryable, memberId: string): Promise<number> {
   const { count } = await database.queryRow<{ count: number }>(sql`
     SELECT count(*) FROM conversation_members viewer
-    WHERE viewer.member_id = ${memberId}
+    WHERE viewer.member_id = ${memberId} AND viewer.is_listed
       AND CASE WHEN viewer.is_muted THEN EXISTS (${UNREAD_MENTIONS}) ELSE ${HAS_UNREAD_MESSAGES} END`);
   return count;
 }

@@ -10,9 +10,11 @@ import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 
 import type { MemberContext } from '#infrastructure/context';
+import type { IdSet } from '#infrastructure/database/id-sets';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
-import { parseSearchQuery } from '#infrastructure/full-text/search-query';
+import { matchIndexedVector, parseSearchQuery } from '#infrastructure/full-text/search-query';
 
+import { getMatchingDocumentSet, getVisibleDocumentSet, matchDocumentSets } from './document-access';
 import { selectDocumentSummaries } from './document-queries';
 
 export type DocumentFilter = Omit<Input<'listDocuments'>, 'cursor' | 'limit'>;
@@ -35,53 +37,54 @@ const LATEST_CHANGE_FIRST = {
 };
 
 export async function listDocuments(
-  { database, member }: ReadContext,
+  context: ReadContext,
   { cursor, limit, ...filter }: Input<'listDocuments'>,
 ): Promise<Page<DocumentSummary>> {
   const order = filter.scope === 'waiting' ? LONGEST_WAIT_FIRST : LATEST_CHANGE_FIRST;
   const sortKey = decodeCursor(sortKeySchema, cursor);
-  const rows = await database.queryRows<DocumentSummary>(sql`
-    ${selectDocumentSummaries(member.id)}
-    WHERE ${buildFilterCondition(member.id, filter)}
+  const rows = await context.database.queryRows<DocumentSummary>(sql`
+    ${selectDocumentSummaries(context.member.id)}
+    WHERE ${await buildFilterCondition(context, filter)}
       ${sortKey ? sql`AND (${order.column}, documents.id) ${order.cursorOperator} (${join(sortKey)})` : empty}
     ORDER BY ${order.column} ${order.direction}, documents.id ${order.direction}
     LIMIT ${limit + 1}`);
   return createPage(rows, limit, order.getSortKey);
 }
 
-export async function countDocuments({ database, member }: ReadContext, filter: DocumentFilter): Promise<number> {
-  const { count } = await database.queryRow<{ count: number }>(
-    sql`SELECT count(*) FROM documents WHERE ${buildFilterCondition(member.id, filter)}`,
+export async function countDocuments(context: ReadContext, filter: DocumentFilter): Promise<number> {
+  const { count } = await context.database.queryRow<{ count: number }>(
+    sql`SELECT count(*) FROM documents WHERE ${await buildFilterCondition(context, filter)}`,
   );
   return count;
 }
 
-function buildFilterCondition(viewerId: string, { scope, kind, state, ownerId, query }: DocumentFilter): Sql {
-  const conditions = [buildScopeCondition(viewerId, scope)];
+async function buildFilterCondition(context: ReadContext, filter: DocumentFilter): Promise<Sql> {
+  const { scope, kind, state, ownerId, query } = filter;
+  const conditions = [await buildScopeCondition(context, scope, query ? [getSearchSet(query)] : [])];
   if (kind) conditions.push(sql`documents.kind = ${kind}`);
   if (state) conditions.push(sql`documents.state = ${state}`);
   if (ownerId) conditions.push(sql`documents.owner_id = ${ownerId}`);
-  if (query) conditions.push(buildSearchCondition(query));
   return join(conditions, ' AND ');
 }
 
 /** Each scope but `all` selects documents that the viewer owns or approves, which `visible_documents` includes. */
-function buildScopeCondition(viewerId: string, scope: DocumentScope): Sql {
+async function buildScopeCondition(context: ReadContext, scope: DocumentScope, searchSets: IdSet[]): Promise<Sql> {
+  const viewerId = context.member.id;
   const viewerSteps = sql`SELECT document_id FROM approval_steps WHERE approver_id = ${viewerId}`;
+  const matchSets = (...accessSets: IdSet[]) => matchDocumentSets(context, [...accessSets, ...searchSets]);
   switch (scope) {
     case 'all':
-      return sql`documents.id IN (SELECT document_id FROM visible_documents WHERE viewer_id = ${viewerId})`;
-    case 'waiting':
-      return sql`documents.id IN (${viewerSteps} AND status = 'pending')`;
+      return matchSets(getVisibleDocumentSet(viewerId));
     case 'decided':
-      return sql`documents.id IN (${viewerSteps} AND decided_at IS NOT NULL)`;
+      return matchSets({ kind: 'filter', query: sql`${viewerSteps} AND decided_at IS NOT NULL` });
+    case 'waiting':
+      return sql`documents.id IN (${viewerSteps} AND status = 'pending') AND ${await matchSets()}`;
     case 'sent':
-      return sql`documents.owner_id = ${viewerId} AND documents.cycle_number > 0`;
+      return sql`documents.owner_id = ${viewerId} AND documents.cycle_number > 0 AND ${await matchSets()}`;
   }
 }
 
-function buildSearchCondition(query: string): Sql {
-  const tsquery = parseSearchQuery(query)?.tsquery;
-  if (!tsquery) return sql`false`;
-  return sql`documents.id IN (SELECT document_id FROM document_search_entries WHERE search_vector @@ ${tsquery})`;
+function getSearchSet(text: string): IdSet {
+  const query = parseSearchQuery(text);
+  return getMatchingDocumentSet(query ? matchIndexedVector(sql`search_vector`, query) : sql`false`);
 }

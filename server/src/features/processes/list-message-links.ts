@@ -3,9 +3,10 @@ import sql, { empty, join } from 'sql-template-tag';
 import { z } from 'zod';
 
 import { requireConversationAccess } from '#features/chat/participants';
-import { isDocumentVisible } from '#features/documents/document-access';
-import { isTaskVisible } from '#features/tasks/task-queries';
+import { getVisibleDocumentSet } from '#features/documents/document-access';
+import { getVisibleTaskSet } from '#features/tasks/task-queries';
 import type { MemberContext } from '#infrastructure/context';
+import { filterByIdSet } from '#infrastructure/database/id-sets';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 
 import { selectProcesses } from './process-queries';
@@ -18,6 +19,10 @@ export async function listMessageLinks(
 ): Promise<Page<MessageLink>> {
   await requireConversationAccess(database, member.id, conversationId);
   const sortKey = decodeCursor(sortKeySchema, cursor);
+  const [hasVisibleTask, hasVisibleDocument] = await Promise.all([
+    filterByIdSet(database, sql`links.task_id`, getVisibleTaskSet(member.id)),
+    filterByIdSet(database, sql`links.document_id`, getVisibleDocumentSet(member.id)),
+  ]);
   const rows = await database.queryRows<Omit<MessageLink, 'process'> & { processId: string | null }>(sql`
     SELECT id, message_id, message_sequence_number,
       (SELECT json_build_object('id', id, 'kind', kind, 'title', title, 'status', status, 'assigneeId', assignee_id)
@@ -27,7 +32,7 @@ export async function listMessageLinks(
       (SELECT id FROM processes WHERE task_id = links.task_id OR document_id = links.document_id) AS process_id
     FROM message_links links
     WHERE conversation_id = ${conversationId}
-      AND (${isTaskVisible(member.id, sql`links.task_id`)} OR ${isDocumentVisible(member.id, sql`links.document_id`)})
+      AND (${hasVisibleTask} OR ${hasVisibleDocument})
       ${sortKey ? sql`AND (message_sequence_number, id) < (${join(sortKey)})` : empty}
     ORDER BY message_sequence_number DESC, id DESC
     LIMIT ${limit + 1}`);

@@ -4,12 +4,17 @@ import sql, { type Sql } from 'sql-template-tag';
 import { ATTACHMENT_JSON } from '#features/attachments/attachment-queries';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
+import { type IdSet, lookUpId } from '#infrastructure/database/id-sets';
 
 import { getAllowedActions, type TaskAccess } from './task-rules';
 
-/** A condition that checks one task at a time. OFFSET 0 stops the planner from listing all that `viewerId` sees. */
+/** A condition that checks one task at a time. */
 export function isTaskVisible(viewerId: string, taskId: Sql | string): Sql {
-  return sql`EXISTS (SELECT FROM visible_tasks WHERE viewer_id = ${viewerId} AND task_id = ${taskId} OFFSET 0)`;
+  return lookUpId(taskId, getVisibleTaskSet(viewerId));
+}
+
+export function getVisibleTaskSet(viewerId: string): IdSet {
+  return { kind: 'visibility', query: sql`SELECT task_id FROM visible_tasks WHERE viewer_id = ${viewerId}` };
 }
 
 /** `clauses` follow `FROM tasks`, and include a WHERE clause that checks access. */

@@ -15,7 +15,10 @@ import {
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 
+import { getVisibleDocumentSet } from '#features/documents/document-access';
 import type { CurrentMember, MemberContext } from '#infrastructure/context';
+import type { Queryable } from '#infrastructure/database/database';
+import { filterByIdSet } from '#infrastructure/database/id-sets';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 
 import { getAgeDays, getAgeLimitTime } from './item-age';
@@ -39,7 +42,7 @@ export async function getTracker(
         count(*) FILTER (WHERE changed_at < ${ageLimitTime}) OVER state_group AS stale_count,
         row_number() OVER (state_group ORDER BY changed_at, id) AS position
       FROM tracker_items items
-      WHERE ${matchFilter(member, filter, ageLimitTime)}
+      WHERE ${await matchFilter(database, member, filter, ageLimitTime)}
       WINDOW state_group AS (PARTITION BY state)
     ) items
     WHERE position <= ${TRACKER_PREVIEW_SIZE}
@@ -64,7 +67,7 @@ export async function listTrackerItems(
   const rows = await database.queryRows<TrackerRow>(sql`
     SELECT ${TRACKER_COLUMNS}
     FROM tracker_items items
-    WHERE ${matchFilter(member, filter, ageLimitTime)}
+    WHERE ${await matchFilter(database, member, filter, ageLimitTime)}
       AND ${selection === 'stale' ? sql`changed_at < ${ageLimitTime}` : sql`state = ${selection}`}
       ${sortKey ? sql`AND (changed_at, id) > (${join(sortKey)})` : empty}
     ORDER BY changed_at, id
@@ -73,11 +76,16 @@ export async function listTrackerItems(
   return createPage(items, limit, (item) => [item.changedAt, item.id]);
 }
 
-function matchFilter(viewer: CurrentMember, { memberId, type }: TrackerFilter, ageLimitTime: Date): Sql {
+async function matchFilter(
+  database: Queryable,
+  viewer: CurrentMember,
+  { memberId, type }: TrackerFilter,
+  ageLimitTime: Date,
+): Promise<Sql> {
   const conditions = [
     sql`workspace_id = ${viewer.workspaceId}`,
     sql`(is_unfinished OR changed_at >= ${ageLimitTime})`,
-    isItemVisible(viewer.id),
+    isItemVisible(viewer.id, await filterByIdSet(database, sql`items.id`, getVisibleDocumentSet(viewer.id))),
   ];
   if (type) conditions.push(sql`type = ${type}`);
   if (memberId) {

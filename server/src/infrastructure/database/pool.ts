@@ -8,6 +8,10 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 const SESSION_SETTINGS = [
   // JIT compilation costs hundreds of milliseconds on the visibility views and never pays back on such short queries.
   'jit=off',
+  // Starting a parallel worker also takes longer than most queries.
+  'max_parallel_workers_per_gather=0',
+  // The default assumes a spinning disk, and makes the planner scan a whole table for a few thousand rows.
+  'random_page_cost=1.1',
   // A machine that loses power closes no connection, and its transactions would keep their row locks for hours.
   'idle_in_transaction_session_timeout=60s',
 ];

@@ -4,6 +4,8 @@ import { extractLexemes } from './tokenizer';
 
 /** Each term costs one index scan. */
 const MAX_TERMS = 16;
+/** A shorter term is a prefix in so many rows that reading its GIN entries costs more than it excludes. */
+const MIN_SELECTIVE_TERM_LENGTH = 4;
 
 export interface SearchQuery {
   /** A row matches when each term is the prefix of one of its lexemes. */
@@ -16,5 +18,17 @@ export interface SearchQuery {
 export function parseSearchQuery(text: string): SearchQuery | undefined {
   const terms = extractLexemes(text).slice(0, MAX_TERMS);
   if (terms.length === 0) return undefined;
-  return { terms, tsquery: sql`${terms.map((term) => `'${term}':*`).join(' & ')}::tsquery` };
+  return { terms, tsquery: buildTsquery(terms) };
+}
+
+/** Equals `column @@ tsquery`, for a column with a GIN index. IS TRUE keeps the short terms out of the index scan. */
+export function matchIndexedVector(column: Sql, { terms, tsquery }: SearchQuery): Sql {
+  const longTerms = terms.filter((term) => term.length >= MIN_SELECTIVE_TERM_LENGTH);
+  const shortTerms = terms.filter((term) => term.length < MIN_SELECTIVE_TERM_LENGTH);
+  if (longTerms.length === 0 || shortTerms.length === 0) return sql`${column} @@ ${tsquery}`;
+  return sql`${column} @@ ${buildTsquery(longTerms)} AND (${column} @@ ${buildTsquery(shortTerms)}) IS TRUE`;
+}
+
+function buildTsquery(terms: string[]): Sql {
+  return sql`${terms.map((term) => `'${term}':*`).join(' & ')}::tsquery`;
 }

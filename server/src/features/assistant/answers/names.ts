@@ -1,6 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
 
-import { IS_LISTED } from '#features/chat/conversation-queries';
 import { parseSearchQuery } from '#infrastructure/full-text/search-query';
 import { extractLexemes } from '#infrastructure/full-text/tokenizer';
 
@@ -57,7 +56,7 @@ export async function findChatTargets(context: AnswerContext, name: string): Pro
   const groups = await context.database.queryRows<NamedRecord>(sql`
     SELECT 'conversation' AS type, id, title AS name
     FROM conversations JOIN conversation_members ON conversation_id = id
-    WHERE member_id = ${context.member.id} AND ${IS_LISTED} AND ${matchTerms(sql`search_vector`, name)}
+    WHERE member_id = ${context.member.id} AND is_listed AND ${matchTerms(sql`search_vector`, name)}
     ORDER BY title, id
     LIMIT ${QUERY_LIMIT}`);
   return [...groups, ...members];

@@ -1,7 +1,7 @@
 import type { Page, SearchResult } from '@paraph/api-schema';
 import sql, { empty, join } from 'sql-template-tag';
 
-import { IS_LISTED } from '#features/chat/conversation-queries';
+import { selectListedConversationIds } from '#features/chat/conversation-queries';
 import type { MemberContext } from '#infrastructure/context';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { highlightText } from '#infrastructure/full-text/highlights';
@@ -17,8 +17,8 @@ export async function searchConversations(
 ): Promise<Page<ConversationResult>> {
   const lastSortKey = decodeCursor(nameAndIdSchema, cursor);
   const rows = await database.queryRows<{ id: string; title: string }>(sql`
-    SELECT id, title FROM conversations JOIN conversation_members ON conversation_id = id
-    WHERE member_id = ${member.id} AND ${IS_LISTED} AND search_vector @@ ${query.tsquery}
+    SELECT id, title FROM conversations
+    WHERE id = ANY(ARRAY(${selectListedConversationIds(member.id)})) AND search_vector @@ ${query.tsquery}
       ${lastSortKey ? sql`AND (title, id) > (${join(lastSortKey)})` : empty}
     ORDER BY title, id
     LIMIT ${limit + 1}`);

@@ -2,10 +2,12 @@ import type { Page, SearchResult } from '@paraph/api-schema';
 import sql, { empty, join } from 'sql-template-tag';
 
 import { timeAndIdSchema } from '#features/chat/conversation-queries';
+import { getMatchingDocumentSet, getVisibleDocumentSet, matchDocumentSets } from '#features/documents/document-access';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { findExcerpt, highlightText } from '#infrastructure/full-text/highlights';
+import { matchIndexedVector } from '#infrastructure/full-text/search-query';
 
 import type { SearchRequest } from '../search-source';
 
@@ -21,11 +23,15 @@ export async function searchDocuments(
   { query, cursor, limit }: SearchRequest,
 ): Promise<Page<DocumentResult>> {
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
+  const isVisibleMatch = await matchDocumentSets({ database, member }, [
+    getVisibleDocumentSet(member.id),
+    getMatchingDocumentSet(matchIndexedVector(sql`search_vector`, query)),
+  ]);
   const rows = await database.queryRows<DocumentRow>(sql`
-    SELECT id, title, kind, state, updated_at, NOT title_vector @@ ${query.tsquery} AS is_content_match
-    FROM documents JOIN document_search_entries ON document_id = id
-    WHERE search_vector @@ ${query.tsquery}
-      AND id IN (SELECT document_id FROM visible_documents WHERE viewer_id = ${member.id})
+    SELECT id, title, kind, state, updated_at,
+      (SELECT NOT title_vector @@ ${query.tsquery} FROM document_search_entries WHERE document_id = id) AS is_content_match
+    FROM documents
+    WHERE ${isVisibleMatch}
       ${lastSortKey ? sql`AND (updated_at, id) < (${join(lastSortKey)})` : empty}
     ORDER BY updated_at DESC, id DESC
     LIMIT ${limit + 1}`);

@@ -3,12 +3,14 @@ import sql, { empty, join } from 'sql-template-tag';
 import { z } from 'zod';
 
 import { selectAttachmentJson } from '#features/attachments/attachment-queries';
+import { selectListedConversationIds } from '#features/chat/conversation-queries';
 import type { MemberContext } from '#infrastructure/context';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { highlightText } from '#infrastructure/full-text/highlights';
+import { matchIndexedVector } from '#infrastructure/full-text/search-query';
 
 import type { SearchRequest } from '../search-source';
-import { selectMessageContext } from './message-context';
+import { joinVisibleMessages, selectMessageContext } from './message-context';
 
 type FileResult = SearchResult<'file'>;
 
@@ -19,15 +21,16 @@ export async function searchFiles(
   { query, conversationId, cursor, limit }: SearchRequest,
 ): Promise<Page<FileResult>> {
   const lastSortKey = decodeCursor(sortKeySchema, cursor);
+  const sortedMatches = sql`
+    SELECT created_at, message_id, attachment_id FROM message_attachments
+    WHERE conversation_id IN (${conversationId ?? selectListedConversationIds(member.id)})
+      AND ${matchIndexedVector(sql`search_vector`, query)}
+      ${lastSortKey ? sql`AND (created_at, message_id, attachment_id) < (${join(lastSortKey)})` : empty}
+    ORDER BY created_at DESC, message_id DESC, attachment_id DESC`;
   const rows = await database.queryRows<Omit<FileResult, 'type' | 'id' | 'excerpt'>>(sql`
-    SELECT ${selectMessageContext(member.id)}, ${selectAttachmentJson(sql`files.attachment_id`)} AS attachment
-    FROM message_attachments files
-    JOIN visible_messages messages ON messages.id = files.message_id AND messages.conversation_id = files.conversation_id
-    JOIN conversations ON conversations.id = files.conversation_id
-    WHERE viewer_id = ${member.id} AND files.search_vector @@ ${query.tsquery}
-      ${conversationId ? sql`AND files.conversation_id = ${conversationId}` : empty}
-      ${lastSortKey ? sql`AND (messages.created_at, messages.id, attachment_id) < (${join(lastSortKey)})` : empty}
-    ORDER BY messages.created_at DESC, messages.id DESC, attachment_id DESC
+    SELECT ${selectMessageContext(member.id)}, ${selectAttachmentJson(sql`matches.attachment_id`)} AS attachment
+    FROM ${joinVisibleMessages(member.id, sortedMatches)}
+    ORDER BY matches.created_at DESC, matches.message_id DESC, matches.attachment_id DESC
     LIMIT ${limit + 1}`);
   const results = rows.map((row): FileResult => ({
     ...row,

@@ -2,9 +2,12 @@ import type { Page, SearchResult } from '@paraph/api-schema';
 import sql, { empty, join } from 'sql-template-tag';
 
 import { timeAndIdSchema } from '#features/chat/conversation-queries';
+import { getVisibleTaskSet } from '#features/tasks/task-queries';
 import type { MemberContext } from '#infrastructure/context';
+import { matchIdSets } from '#infrastructure/database/id-sets';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { findExcerpt, highlightText } from '#infrastructure/full-text/highlights';
+import { matchIndexedVector } from '#infrastructure/full-text/search-query';
 
 import type { SearchRequest } from '../search-source';
 
@@ -16,11 +19,14 @@ export async function searchTasks(
   { query, cursor, limit }: SearchRequest,
 ): Promise<Page<TaskResult>> {
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
+  const isVisibleMatch = await matchIdSets(database, sql`tasks.id`, [
+    getVisibleTaskSet(member.id),
+    { kind: 'filter', query: sql`SELECT id FROM tasks WHERE ${matchIndexedVector(sql`search_vector`, query)}` },
+  ]);
   const rows = await database.queryRows<TaskRow>(sql`
     SELECT id, title, kind, status, assignee_id, created_at, concat_ws(' ', description, source_excerpt) AS content
     FROM tasks
-    WHERE search_vector @@ ${query.tsquery}
-      AND id IN (SELECT task_id FROM visible_tasks WHERE viewer_id = ${member.id})
+    WHERE workspace_id = ${member.workspaceId} AND ${isVisibleMatch}
       ${lastSortKey ? sql`AND (created_at, id) < (${join(lastSortKey)})` : empty}
     ORDER BY created_at DESC, id DESC
     LIMIT ${limit + 1}`);

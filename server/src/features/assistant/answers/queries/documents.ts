@@ -1,6 +1,7 @@
 import type { DocumentKind, DocumentState, DocumentSummary } from '@paraph/api-schema';
 import sql, { empty, type Sql } from 'sql-template-tag';
 
+import { getMatchingDocumentSet, getVisibleDocumentSet, matchDocumentSets } from '#features/documents/document-access';
 import { selectDocumentSummaries } from '#features/documents/document-queries';
 
 import type { DateRange } from '../../language/request';
@@ -29,21 +30,33 @@ const LATER_STATES: Partial<Record<DocumentState, DocumentState[]>> = {
 };
 
 /** Returns the visible documents that match, by `order` and then by latest change. */
-export function searchDocuments(
+export async function searchDocuments(context: AnswerContext, search: DocumentSearch): Promise<DocumentSummary[]> {
+  if (!search.searchText) return queryDocuments(context, search);
+  const hasText = matchTerms(sql`search_vector`, search.searchText);
+  if (search.order) return queryDocuments(context, search, hasText);
+
+  const hasTitle = matchTerms(sql`title_vector`, search.searchText);
+  const titleMatches = await queryDocuments(context, search, hasTitle);
+  if (titleMatches.length === QUERY_LIMIT) return titleMatches;
+  const contentMatches = await queryDocuments(context, search, sql`${hasText} AND NOT (${hasTitle})`);
+  return [...titleMatches, ...contentMatches].slice(0, QUERY_LIMIT);
+}
+
+async function queryDocuments(
   { database, member, timeZone }: AnswerContext,
-  { kind, state, authorId, searchText = null, dateRange = null, condition, order }: DocumentSearch,
+  { kind, state, authorId, dateRange = null, condition, order }: DocumentSearch,
+  textCondition?: Sql,
 ): Promise<DocumentSummary[]> {
-  const titleMatchesFirst = sql`(${matchTerms(sql`entry.title_vector`, searchText)}) IS NOT TRUE`;
+  const textSets = textCondition ? [getMatchingDocumentSet(textCondition)] : [];
   return database.queryRows(sql`
     ${selectDocumentSummaries(member.id)}
-    JOIN document_search_entries entry ON entry.document_id = documents.id
-    WHERE documents.id IN (SELECT document_id FROM visible_documents WHERE viewer_id = ${member.id})
-      AND ${matchTerms(sql`entry.search_vector`, searchText)}
+    LEFT JOIN document_search_entries entry ON entry.document_id = documents.id
+    WHERE ${await matchDocumentSets({ database, member }, [getVisibleDocumentSet(member.id), ...textSets])}
       AND ${matchDateRange(state ? sql`documents.updated_at` : sql`documents.created_at`, dateRange, timeZone)}
       ${kind ? sql`AND documents.kind = ${kind}` : empty}
       ${state ? sql`AND documents.state = ANY(${[state, ...(LATER_STATES[state] ?? [])]}::text[])` : empty}
       ${authorId ? sql`AND ${authorId} IN (documents.owner_id, documents.created_by)` : empty}
       ${condition ? sql`AND ${condition}` : empty}
-    ORDER BY ${order ?? titleMatchesFirst}, documents.updated_at DESC, documents.id
+    ORDER BY ${order ? sql`${order},` : empty} documents.updated_at DESC, documents.id DESC
     LIMIT ${QUERY_LIMIT}`);
 }

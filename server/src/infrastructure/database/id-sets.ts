@@ -1,0 +1,45 @@
+import sql, { join, type Sql } from 'sql-template-tag';
+
+import type { Queryable } from './database';
+
+// A small set is cheapest to read in full, and a large one to test row by row. The planner estimates neither a
+// visibility view nor a prefix search well enough to choose, so these functions first check the real size.
+
+/** Testing one row against a visibility view takes a lookup in each of its branches. */
+export const MAX_SMALL_SET_SIZES = { visibility: 5000, filter: 1000 };
+
+export interface IdSet {
+  kind: keyof typeof MAX_SMALL_SET_SIZES;
+  /** Selects one column. */
+  query: Sql;
+}
+
+/**
+ * The condition that `idColumn` is in each of `idSets`. The first small set selects the rows. Without one, the query
+ * reads an index in page order until the page is full.
+ */
+export async function matchIdSets(database: Queryable, idColumn: Sql, idSets: IdSet[]): Promise<Sql> {
+  const conditions = idSets.map((idSet) => lookUpId(idColumn, idSet));
+  for (const [index, idSet] of idSets.entries()) {
+    if (await isSmallSet(database, idSet)) {
+      conditions[index] = sql`${idColumn} = ANY(ARRAY(${idSet.query}))`;
+      break;
+    }
+  }
+  return join([sql`true`, ...conditions], ' AND ');
+}
+
+/** The condition that `idColumn` is in `idSet`, for a query whose rows another condition selects. */
+export async function filterByIdSet(database: Queryable, idColumn: Sql, idSet: IdSet): Promise<Sql> {
+  return (await isSmallSet(database, idSet)) ? sql`${idColumn} IN (${idSet.query})` : lookUpId(idColumn, idSet);
+}
+
+/** A condition that tests one id at a time. OFFSET 0 stops the planner from reading the whole set. */
+export function lookUpId(id: Sql | string, { query }: IdSet): Sql {
+  return sql`EXISTS (SELECT FROM (${query}) id_set (id) WHERE id_set.id = ${id} OFFSET 0)`;
+}
+
+async function isSmallSet(database: Queryable, { kind, query }: IdSet): Promise<boolean> {
+  const excessIds = await database.queryColumn(sql`${query} OFFSET ${MAX_SMALL_SET_SIZES[kind]} LIMIT 1`);
+  return excessIds.length === 0;
+}
