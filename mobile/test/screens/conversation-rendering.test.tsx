@@ -1,23 +1,15 @@
 import { sendMessage } from '@paraph/dev/chat-actors';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Profiler } from 'react';
 
-import * as messageBubble from '@/components/conversation/message-bubble';
 import { createWorkspaceSocket } from '@/lib/realtime/workspace-socket';
 
 import { createChat } from '../support/conversation';
+import { profileMessageRows } from '../support/message-rows';
 import { fillField, renderApp } from '../support/render-app';
-
-const { MessageBubble } = messageBubble;
 
 /** Opens a chat of 10 messages. From then on, `renderedTexts` collects each row in which any component renders. */
 async function renderProfiledChat() {
-  const renderedTexts = new Set<string>();
-  jest.spyOn(messageBubble, 'MessageBubble').mockImplementation(({ row }) => (
-    <Profiler id={row.message.text} onRender={(text) => renderedTexts.add(text)}>
-      <MessageBubble row={row} />
-    </Profiler>
-  ));
+  const renderedTexts = profileMessageRows();
   const { user, colleague, group, chatPath } = await createChat();
   for (let index = 1; index <= 10; index++) await sendMessage(colleague, group, `Update ${index}`);
 
