@@ -46,6 +46,8 @@ test('an admin uploads a policy, deletes a rule and removes the policy', async (
   await chooseFile(page.getByRole('button', { name: /^Document A file/ }), file);
   await expect(page.getByLabel('Title')).toHaveValue('Contracting policy');
   await tapButton(page, 'Add policy');
+  await expect(page.getByText('Used in legal reviews')).toBeVisible();
+  await stack.waitForJobs();
 
   await tapButton(page, /^Payment terms/);
   await page.getByRole('textbox', { name: 'Period' }).fill('45');

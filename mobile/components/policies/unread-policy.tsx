@@ -6,9 +6,12 @@ import { Button } from '@/components/ui/button';
 import { ScrollContent } from '@/components/ui/screen';
 import { Spinner } from '@/components/ui/spinner';
 import { StateMessage } from '@/components/ui/state-message';
+import { useApiQuery } from '@/hooks/use-api';
 import { useHasAccess } from '@/hooks/use-workspace';
 
 import { PolicyOverview } from './policy-overview';
+
+const POLL_INTERVAL_MS = 3000;
 
 /** A policy whose `status` is `reading` or `unreadable`. */
 export function UnreadPolicy({
@@ -19,6 +22,12 @@ export function UnreadPolicy({
   onRefresh: () => Promise<unknown>;
 }): ReactNode {
   const isAdmin = useHasAccess('admin');
+  // A change event that arrives during the first request starts no second one, so the status is also polled.
+  useApiQuery(
+    'getPolicy',
+    { policyId: policy.id },
+    { isEnabled: policy.status === 'reading', refetchIntervalMs: POLL_INTERVAL_MS },
+  );
   return (
     <ScrollContent onRefresh={onRefresh}>
       <PolicyOverview policy={policy} />
