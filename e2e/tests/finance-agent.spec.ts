@@ -5,14 +5,18 @@ import { sendText } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
 import { tapButton } from '../support/forms';
 
+/** The first run starts a worker thread, which compiles its TypeScript. */
+const AGENT_RUN_TIMEOUT_MS = 60_000;
+
 test('@finance reads an invoice, and its card opens the prefilled process', async ({ stack, openPhone }) => {
+  test.slow();
   const { admin, manager, employee, colleague, chat } = await createWorkTeam(stack);
   await admin.api.saveApprovalTemplate({ kind: 'invoice', steps: [{ approverId: manager.id, aboveAmount: null }] });
   const root = await sendInvoice(colleague, chat);
   const page = await openPhone(employee, `/chats/${chat.id}/threads/${root.id}`);
 
   await sendText(page, '@finance please check this');
-  await tapButton(page, 'Review and send');
+  await page.getByRole('button', { name: 'Review and send' }).tap({ timeout: AGENT_RUN_TIMEOUT_MS });
 
   await expect(page.getByRole('textbox', { name: 'Supplier' })).toHaveValue('Brandt Logistik GmbH');
   await expect(page.getByRole('textbox', { name: 'IBAN' })).toHaveValue('DE89370400440532013000');

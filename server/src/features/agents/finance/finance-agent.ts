@@ -1,4 +1,10 @@
-import { type Attachment, getCountryCurrency, UNREADABLE_FILE_MESSAGES, type Workspace } from '@paraph/api-schema';
+import {
+  type Attachment,
+  getCountryCurrency,
+  type InvoiceProposal,
+  UNREADABLE_FILE_MESSAGES,
+  type Workspace,
+} from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { buildProposal } from './build-proposal';
@@ -39,7 +45,7 @@ export const runFinanceAgent: Agent = async (context, request) => {
   ];
   const kindText = invoice.isCreditNote ? 'Credit note' : 'Invoice';
   const subjectText = request.attachments.length > 1 ? `Only ${file.fileName}` : kindText;
-  const outcomeText = findings.length > 0 ? `${findings.length} to check` : 'nothing flagged';
+  const outcomeText = formatOutcome(proposal, findings.length);
   return { text: `${subjectText} read · ${outcomeText}`, attachmentId: file.id, proposal, findings };
 };
 
@@ -50,4 +56,10 @@ function selectAttachment({ attachments, text }: AgentRequest): Attachment | und
     attachments.find(({ fileName }) => INVOICE_FILE_NAME_PATTERN.test(foldCharacters(fileName))) ??
     attachments[0]
   );
+}
+
+/** Without these fields some checks cannot run, so the absence of findings says little. */
+function formatOutcome({ supplier, invoiceNumber, total }: InvoiceProposal, findingCount: number): string {
+  if (findingCount > 0) return `${findingCount} to check`;
+  return supplier && invoiceNumber && total ? 'nothing flagged' : 'some details missing';
 }
