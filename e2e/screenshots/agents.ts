@@ -7,7 +7,7 @@ import type { Page } from '@playwright/test';
 import { getComposerField, sendText } from '../support/conversation';
 import { tapButton } from '../support/forms';
 import { failRequests } from '../support/requests';
-import { captureScreen, expect, test } from '../support/screenshot-fixtures';
+import { captureWithText, expect, test } from '../support/screenshot-fixtures';
 
 const FINDINGS: Finding[] = [
   {
@@ -27,11 +27,6 @@ const FINDINGS: Finding[] = [
     policyPassage: null,
   },
 ];
-
-async function captureWithText(page: Page, text: string, screen: string, state: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, screen, state);
-}
 
 /** A run passes through its states too fast to capture, so the response is changed instead. */
 async function reloadWithRun(page: Page, run: AgentRun, changes: Partial<AgentRun>) {
