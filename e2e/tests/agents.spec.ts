@@ -1,3 +1,4 @@
+import { askAgent } from '@paraph/dev/agent-actors';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
 import { connectMailbox } from '@paraph/dev/mail-actors';
 import { createWorkTeam, getWaitingDocument } from '@paraph/dev/work-actors';
@@ -57,4 +58,19 @@ test('the records agent suggests how to register a mail, and a tap registers it'
   expect((await colleague.api.listDocuments({})).items).toMatchObject([
     { title: 'December freight', kind: 'invoice', state: 'registered', ownerId: colleague.id },
   ]);
+});
+
+test('a card shows the answer although no event follows its running state', async ({ stack, createPhone }) => {
+  const { employee, chat } = await createWorkTeam(stack);
+  const run = await askAgent(employee, chat, '@hr sick today');
+  const page = await createPhone(employee);
+  await page.route('**/agent-run', (route) =>
+    route.fulfill({ json: { agent: 'hr', run: { ...run, status: 'running' } } }),
+  );
+  await page.goto(`/chats/${chat.id}/threads/${run.triggerMessageId}`, { waitUntil: 'networkidle' });
+  await page.getByText('Working on it…').waitFor();
+
+  await page.unroute('**/agent-run');
+
+  await expect(page.getByRole('button', { name: 'Review and send' })).toBeVisible();
 });

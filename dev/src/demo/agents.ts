@@ -1,4 +1,5 @@
 import type { DemoCompany } from './company';
+import { seedFinanceRun } from './finance';
 import { seedPolicies } from './policies';
 import { askAgent } from '../agent-actors';
 import { createGroup, sendFile } from '../chat-actors';
@@ -6,6 +7,7 @@ import { createContractPdf } from '../fixtures/pdf';
 
 export async function seedAgents(company: DemoCompany): Promise<void> {
   await seedPolicies(company);
+  await seedFinanceRun(company);
   await seedOfficeChat(company);
 }
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { LONG_PRESS_DELAY_MS } from '@/constants/theme';
-import { useApiQuery } from '@/hooks/use-api';
+import { useAgentRunQuery } from '@/hooks/use-agent-run-query';
 import type { MessageRow } from '@/lib/chat/timeline-rows';
 import { getErrorMessage } from '@/lib/errors';
 
@@ -42,7 +42,7 @@ export function AgentMessage({ row }: { row: MessageRow }): ReactNode {
 }
 
 function AgentReply({ row: { message }, status }: { row: MessageRow; status: ReactNode }): ReactNode {
-  const { data, error, refetch } = useApiQuery('getAgentReply', { messageId: message.id });
+  const { data, error, refetch } = useAgentRunQuery('getAgentReply', { messageId: message.id });
   if (!data) {
     return (
       <Card className="gap-2 p-3">

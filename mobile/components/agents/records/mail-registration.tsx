@@ -5,7 +5,8 @@ import { type ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ConnectionHint } from '@/components/ui/notice';
 import { ScreenFooter, ScrollContent } from '@/components/ui/screen';
-import { useApiMutation, useApiQuery } from '@/hooks/use-api';
+import { isRunInProgress, useAgentRunQuery } from '@/hooks/use-agent-run-query';
+import { useApiMutation } from '@/hooks/use-api';
 import { useRegistrationDraft } from '@/hooks/use-registration-draft';
 import { useIsOnline } from '@/stores/connection-store';
 
@@ -18,7 +19,7 @@ import { FindingList, OpenDocumentButton } from '../run-result';
 
 /** The mail reader's content, followed by the records agent's card, above a footer with the next action. */
 export function MailRegistration({ mail, children }: { mail: MailDetails; children: ReactNode }): ReactNode {
-  const run = useApiQuery('getMailRun', { mailItemId: mail.id }).data?.run;
+  const run = useAgentRunQuery('getMailRun', { mailItemId: mail.id }).data?.run;
   const startRun = useApiMutation('startMailRun');
   const draft = useRegistrationDraft(run);
   const isOnline = useIsOnline();
@@ -65,7 +66,7 @@ export function MailRegistration({ mail, children }: { mail: MailDetails; childr
           icon="inventory-2"
           variant="tinted"
           isDisabled={!isOnline}
-          isLoading={run?.status === 'queued' || run?.status === 'running'}
+          isLoading={isRunInProgress(run)}
           onPress={requestProposal}
         />
         <ConnectionHint />

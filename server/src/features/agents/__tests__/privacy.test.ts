@@ -1,3 +1,4 @@
+import { AGENT_KINDS } from '@paraph/api-schema';
 import { readAgentRun, runAgent } from '@paraph/dev/agent-actors';
 import { addMember } from '@paraph/dev/api-actors';
 import { sendFile } from '@paraph/dev/chat-actors';
@@ -49,7 +50,7 @@ async function createThread() {
   return { author, reader, partner, root: await sendFile(partner, group, INJECTED_FILE) };
 }
 
-describe.each(['legal', 'hr', 'records'])('a run of the %s agent', (agent) => {
+describe.each(AGENT_KINDS)('a run of the %s agent', (agent) => {
   it('changes no document and sends no e-mail', async () => {
     const { author, reader, root } = await createThread();
     const { id: documentId } = await createDocumentInApproval(reader, [author], {
