@@ -57,7 +57,6 @@ export function createServer({ pool, redis, ...dependencies }: ServerDependencie
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
   io.attach(httpServer);
   const stopSessionCheck = startSessionCheck(io, services, filterValidSessionIds);
-  httpServer.on('close', stopSessionCheck);
   registerSocketHandlers(io, services, authenticator, socketHandlers);
 
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.configuration;
@@ -77,6 +76,8 @@ export function createServer({ pool, redis, ...dependencies }: ServerDependencie
       const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
       await io.close();
       clearInterval(timer);
+      stopSessionCheck();
+      services.rateLimiter.close();
     },
   };
 }

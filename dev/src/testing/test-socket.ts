@@ -13,7 +13,7 @@ export interface TestSocket {
 }
 
 /** Connects until the end of the current test. Rejects with `ApiError` when the server refuses the handshake. */
-export async function connectSocket({ connection }: UserActor): Promise<TestSocket> {
+export async function connectSocket({ connection }: Pick<UserActor, 'connection'>): Promise<TestSocket> {
   const { baseUrl, ...auth } = connection;
   const socket = io(baseUrl, { auth, transports: ['websocket'], reconnection: false, forceNew: true });
   onTestFinished(() => void socket.disconnect());

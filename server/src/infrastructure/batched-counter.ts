@@ -20,6 +20,7 @@ export class BatchedCounter {
   private readonly increments = new Map<string, WindowCount>();
   private readonly database: Queryable;
   private readonly logger: Logger;
+  private flushTimer: NodeJS.Timeout | undefined;
 
   constructor(database: Queryable, logger: Logger) {
     this.database = database;
@@ -28,13 +29,19 @@ export class BatchedCounter {
 
   /** Counts one attempt in the window of `windowMs` that contains `currentTime`. Both times are epoch milliseconds. */
   incrementCount(key: string, currentTime: number, windowMs: number): WindowCount {
-    if (this.increments.size === 0) setTimeout(() => void this.flushIncrements(currentTime), FLUSH_DELAY_MS).unref();
+    this.flushTimer ??= setTimeout(() => void this.flushIncrements(currentTime), FLUSH_DELAY_MS);
     const windowEnd = currentTime - (currentTime % windowMs) + windowMs;
     incrementEntry(this.increments, key, windowEnd);
     return incrementEntry(this.totals, key, windowEnd);
   }
 
+  /** Drops the counts that are not stored yet. */
+  close(): void {
+    clearTimeout(this.flushTimer);
+  }
+
   private async flushIncrements(currentTime: number): Promise<void> {
+    this.flushTimer = undefined;
     for (const { key, windowEnd } of this.totals.values()) {
       if (windowEnd <= currentTime) this.totals.delete(key);
     }

@@ -25,6 +25,8 @@ export interface RateLimiter {
   consumeBatchedAttempt(limit: RateLimit, subject: string): void;
   /** Takes back one attempt, for limits that count only failures. */
   refundAttempt(limit: RateLimit, subject: string): Promise<void>;
+  /** Call it before the pool ends. */
+  close(): void;
 }
 
 export class RateLimitError extends ApiError {
@@ -73,6 +75,7 @@ export function createRateLimiter(pool: Pool, { clock, logger }: { clock: Clock;
     async refundAttempt(limit, subject) {
       await createCounter(limit).reward(hashSubject(subject));
     },
+    close: () => batchedCounter.close(),
   };
 }
 

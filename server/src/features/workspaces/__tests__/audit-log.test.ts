@@ -1,10 +1,11 @@
+import { createPolicy } from '@paraph/dev/policy-actors';
 import type { RequestInput } from '@paraph/api-schema';
 import { addMember, createWorkspace, inviteMember, type MemberActor } from '@paraph/dev/api-actors';
 import { startIdentityProvider } from '@paraph/dev/sign-on/identity-provider';
 import { enableSignOn } from '@paraph/dev/sign-on-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { raw } from 'sql-template-tag';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, assert, expect, it } from 'vitest';
 
 const server = await startTestServer();
 const identityProvider = await startIdentityProvider(server.network, server.services.configuration);
@@ -64,6 +65,21 @@ it('records changes to templates, agents and sign-on', async () => {
     'sign_on.saved',
     'sign_on.deleted',
   ]);
+});
+
+it('records changes to a policy and its rules', async () => {
+  const admin = await createWorkspace(server);
+  const { id: policyId } = await createPolicy(admin);
+  await server.runJobs();
+  const [rule] = (await admin.api.getPolicy({ policyId })).rules;
+  assert(rule);
+  await admin.api.updatePolicyRule({ ...rule, policyId, ruleId: rule.id, severity: 'low' });
+  await admin.api.deletePolicyRule({ policyId, ruleId: rule.id });
+  await admin.api.createPolicyRule({ ...rule, policyId });
+  await admin.api.setPolicyActive({ policyId, active: false });
+  await admin.api.deletePolicy({ policyId });
+
+  expect(await listActions(admin)).toEqual(['policy.created', 'policy.rule_updated', 'policy.rule_deleted', 'policy.rule_created', 'policy.deactivated', 'policy.deleted']);
 });
 
 it('records nothing for a request that changes nothing', async () => {

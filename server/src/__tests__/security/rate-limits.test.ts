@@ -1,0 +1,150 @@
+import { MAX_INVITATIONS_PER_REQUEST, MAX_MESSAGES_PER_MINUTE } from '@paraph/api-schema';
+import { addMember, createWorkspace, inviteMember, uploadFile } from '@paraph/dev/api-actors';
+import { buildMessageInput, createGroup, sendMessage } from '@paraph/dev/chat-actors';
+import { createCounterparty } from '@paraph/dev/signing-actors';
+import { startTestServer } from '@paraph/dev/testing/test-server';
+import { connectSocket } from '@paraph/dev/testing/test-socket';
+import sql from 'sql-template-tag';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { MINUTE_MS } from '#infrastructure/clock';
+import { createPool } from '#infrastructure/database/pool';
+import { createRateLimiter } from '#infrastructure/rate-limiter';
+
+const server = await startTestServer();
+
+// Each test starts at the beginning of its own window.
+let windowStart = Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS;
+beforeEach(() => {
+  windowStart += 2 * MINUTE_MS;
+  server.clock.setTime(new Date(windowStart));
+});
+
+function repeatCall(count: number, runCall: () => Promise<unknown>) {
+  return Promise.allSettled(Array.from({ length: count }, runCall));
+}
+
+async function exhaustMessageLimit() {
+  const author = await createWorkspace(server);
+  const colleague = await addMember(server, author);
+  const group = await createGroup(author, [colleague]);
+  const { socket } = await connectSocket(author);
+  await repeatCall(MAX_MESSAGES_PER_MINUTE, () => socket.emitWithAck('message:send', buildMessageInput(group)));
+  return { author, colleague, group };
+}
+
+describe('messages', () => {
+  it('share one limit between the socket and HTTP', async () => {
+    const { author, group } = await exhaustMessageLimit();
+
+    await expect(sendMessage(author, group)).rejects.toMatchObject({ status: 429 });
+  });
+
+  it('are limited per member', async () => {
+    const { colleague, group } = await exhaustMessageLimit();
+
+    expect(await sendMessage(colleague, group)).toMatchObject({ sequenceNumber: 601 });
+  });
+});
+
+it('limits uploads to 600 in 10 minutes', async () => {
+  const member = await createWorkspace(server);
+  await server.services.rateLimiter.consumeAttempt(
+    { name: 'uploads', maxAttempts: 600, windowMinutes: 10 },
+    member.id,
+    600,
+  );
+
+  await expect(uploadFile(member, 'Scan.pdf', new Uint8Array(1))).rejects.toMatchObject({ status: 429 });
+});
+
+it('limits invitations to 2,500 addresses an hour', async () => {
+  const admin = await createWorkspace(server);
+  const emails = Array.from({ length: MAX_INVITATIONS_PER_REQUEST }, () => admin.email);
+  await repeatCall(5, () => admin.api.inviteMembers({ emails, role: 'employee' }));
+
+  await expect(inviteMember(admin)).rejects.toMatchObject({ status: 429 });
+});
+
+it('limits the resends of an invitation to 5 an hour', async () => {
+  const admin = await createWorkspace(server);
+  const { id: memberId } = await inviteMember(admin);
+  await repeatCall(5, () => admin.api.resendInvitation({ memberId }));
+
+  await expect(admin.api.resendInvitation({ memberId })).rejects.toMatchObject({ status: 429 });
+});
+
+it('limits signing e-mails to 500 recipients an hour', async () => {
+  const { api } = await createWorkspace(server);
+  const input = {
+    documentId: crypto.randomUUID(),
+    versionNumber: 1,
+    signers: Array.from({ length: 20 }, () => createCounterparty()),
+  };
+  await repeatCall(25, () => api.requestSignatures(input));
+
+  await expect(api.requestSignatures(input)).rejects.toMatchObject({ status: 429 });
+});
+
+it('limits public pages to 1,200 a minute, with Retry-After, but not the health check', async () => {
+  const fetchPath = (path: string) => fetch(server.baseUrl + path, { method: 'HEAD' });
+  for (let index = 0; index < 120; index++) await repeatCall(10, () => fetchPath('/verify'));
+
+  const [page, health] = await Promise.all([fetchPath('/verify'), fetchPath('/health')]);
+
+  expect([page.status, page.headers.has('Retry-After'), health.status]).toEqual([429, true, 200]);
+});
+
+describe('a second process', () => {
+  const { configuration, database, logger, rateLimiter } = server.services;
+  const pool = createPool(configuration.DATABASE_URL, logger);
+  afterAll(() => pool.end());
+  const secondLimiter = createRateLimiter(pool, server.services);
+  const limit = { name: 'test', maxAttempts: 2, windowMinutes: 1 };
+
+  it('counts the attempts of the first', async () => {
+    await rateLimiter.consumeAttempt(limit, 'subject', 2);
+
+    await expect(secondLimiter.consumeAttempt(limit, 'subject')).rejects.toMatchObject({ status: 429 });
+  });
+
+  it('counts all addresses of an IPv6 /64 network together', async () => {
+    await rateLimiter.consumeAttempt(limit, '2001:db8::1', 2);
+
+    await expect(secondLimiter.consumeAttempt(limit, '2001:db8::2')).rejects.toMatchObject({ status: 429 });
+  });
+
+  it('learns of the batched attempts of the first', async () => {
+    // Polling alone stays far below maxAttempts.
+    const batchedLimit = { name: 'batched', maxAttempts: 10_000, windowMinutes: 1 };
+    for (let index = 0; index < 10_000; index++) rateLimiter.consumeBatchedAttempt(batchedLimit, 'subject');
+
+    await vi.waitFor(
+      () => expect(() => secondLimiter.consumeBatchedAttempt(batchedLimit, 'subject')).toThrow('Too many attempts'),
+      15_000,
+    );
+  });
+
+  it('stores 100 batched attempts with one statement', async () => {
+    const runQuery = vi.spyOn(pool, 'query');
+    const newLimiter = createRateLimiter(pool, server.services);
+
+    for (let index = 0; index < 100; index++)
+      newLimiter.consumeBatchedAttempt({ ...limit, name: 'stored' }, `subject-${index}`);
+
+    await expect
+      .poll(() => database.queryColumn(sql`SELECT count(*) FROM rate_limits WHERE key LIKE 'stored:%'`))
+      .toEqual([100]);
+    expect(runQuery.mock.calls.filter((call) => JSON.stringify(call).includes('stored:'))).toHaveLength(1);
+  });
+
+  it('counts batched attempts anew in the next window', () => {
+    const consumeAttempt = () => secondLimiter.consumeBatchedAttempt(limit, 'next-window');
+    consumeAttempt();
+    consumeAttempt();
+
+    server.clock.advanceTime(MINUTE_MS);
+
+    expect(consumeAttempt).not.toThrow();
+  });
+});
