@@ -41,16 +41,17 @@ function findLoggedSecrets(): string[] {
   return secrets.filter((secret): secret is string => secret !== undefined && searchedText.includes(secret));
 }
 
-/** Makes every INSERT and UPDATE fail with an error whose message holds the row. */
+/** Makes every write fail with an error whose message holds the row. */
 async function failEveryWrite(): Promise<void> {
   await database.executeStatement(sql`
     CREATE FUNCTION quote_row() RETURNS trigger LANGUAGE plpgsql
-    AS $$ BEGIN RAISE data_exception USING MESSAGE = NEW::text, DETAIL = NEW::text; END $$`);
+    AS $$ BEGIN RAISE data_exception USING MESSAGE = concat(OLD, NEW), DETAIL = concat(OLD, NEW); END $$`);
   onTestFinished(async () => void (await database.executeStatement(sql`DROP FUNCTION quote_row CASCADE`)));
   for (const { name } of await listTables(database)) {
     if (name === 'rate_limits') continue;
     await database.executeStatement(sql`
-      CREATE TRIGGER quote_row BEFORE INSERT OR UPDATE ON ${raw(name)} FOR EACH ROW EXECUTE FUNCTION quote_row()`);
+      CREATE TRIGGER quote_row BEFORE INSERT OR UPDATE OR DELETE ON ${raw(name)}
+      FOR EACH ROW EXECUTE FUNCTION quote_row()`);
   }
 }
 

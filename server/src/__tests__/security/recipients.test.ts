@@ -4,7 +4,7 @@ import type { MemberActor } from '@paraph/dev/api-actors';
 import { askAssistant } from '@paraph/dev/assistant-actors';
 import { markRead, sendMessage } from '@paraph/dev/chat-actors';
 import { approvePendingStep, getPendingStepInput, returnPendingStep } from '@paraph/dev/document-actors';
-import { declineWithLink, requestSignatures, signInApp, signWithLink } from '@paraph/dev/signing-actors';
+import { createDrawnMark, requestSignatures, signInApp } from '@paraph/dev/signing-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { connectSocket, type TestSocket } from '@paraph/dev/testing/test-socket';
 import { createAssignment, getProcessTaskId, startSupport } from '@paraph/dev/work-actors';
@@ -36,7 +36,7 @@ const sendReminder = (itemId: string) => manager.api.sendReminder({ itemId });
 
 async function completeSigning(): Promise<void> {
   await signInApp(partner, partnerSignature);
-  await signWithLink(server, linkSignature);
+  await admin.api.signDocument({ ...fixture.linkCredentials, mark: createDrawnMark(), hasConsented: true });
   await server.runJobs();
 }
 
@@ -83,7 +83,16 @@ const NOTIFICATION_CASES: Record<NotificationType, Case> = {
     () => owner.api.submitDocument({ documentId: draft.id, approverIds: [colleague.id, employee.id] }),
   ],
   approval_reminder: ['colleague', () => sendReminder(submitted.id)],
-  document_registered: ['colleague', () => owner.api.registerProposal({ agentRunId: fixture.mailRun.id, kind: 'letter', title: 'Letter', ownerId: colleague.id })],
+  document_registered: [
+    'colleague',
+    () =>
+      owner.api.registerProposal({
+        agentRunId: fixture.mailRun.id,
+        kind: 'letter',
+        title: 'Letter',
+        ownerId: colleague.id,
+      }),
+  ],
   document_returned: ['owner', () => returnPendingStep(colleague, submitted)],
   document_rejected: [
     'owner',
@@ -93,7 +102,7 @@ const NOTIFICATION_CASES: Record<NotificationType, Case> = {
   document_reminder: ['owner', () => sendReminder(draft.id)],
   signature_requested: ['partner', () => requestSignatures(owner, approved, [partner, employee], { isOrdered: true })],
   signature_reminder: ['partner', () => sendReminder(signing.id)],
-  signature_declined: ['owner', () => declineWithLink(server, linkSignature)],
+  signature_declined: ['owner', () => admin.api.declineSignature(fixture.linkCredentials)],
   signature_completed: ['owner', completeSigning],
   task_assigned: ['colleague', () => createAssignment(owner, colleague)],
   task_completed: [

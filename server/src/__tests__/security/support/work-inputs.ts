@@ -33,7 +33,7 @@ export function buildDocumentInputs(fixture: Fixture) {
     rejectDocument: decision,
     reassignApprovalStep: { ...decision, approverId: employee.id },
     withdrawDocument: { documentId: submitted.id },
-    addDocumentVersion: { documentId: submitted.id, attachmentId },
+    addDocumentVersion: { documentId: submitted.id, attachmentId: fixture.fileToSign.id },
     archiveDocument: { documentId: draft.id },
     restoreDocument: { documentId: archived.id },
     previewApprovalRoute: { kind: 'invoice', ...fields.amount },

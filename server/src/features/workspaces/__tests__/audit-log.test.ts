@@ -79,7 +79,14 @@ it('records changes to a policy and its rules', async () => {
   await admin.api.setPolicyActive({ policyId, active: false });
   await admin.api.deletePolicy({ policyId });
 
-  expect(await listActions(admin)).toEqual(['policy.created', 'policy.rule_updated', 'policy.rule_deleted', 'policy.rule_created', 'policy.deactivated', 'policy.deleted']);
+  expect(await listActions(admin)).toEqual([
+    'policy.created',
+    'policy.rule_updated',
+    'policy.rule_deleted',
+    'policy.rule_created',
+    'policy.deactivated',
+    'policy.deleted',
+  ]);
 });
 
 it('records nothing for a request that changes nothing', async () => {
