@@ -11,7 +11,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   // Each worker runs a server beside its browser, which already occupies two cores.
-  workers: 1,
+  workers: '50%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

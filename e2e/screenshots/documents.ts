@@ -2,22 +2,16 @@ import type { MemberActor } from '@paraph/dev/api-actors';
 import { createGroup, sendMessage } from '@paraph/dev/chat-actors';
 import { createDocumentInApproval } from '@paraph/dev/document-actors';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
-import type { Page } from '@playwright/test';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
 import { getButton, pickOption, uploadPdf } from '../support/documents';
 import { holdElement } from '../support/gestures';
 import { failRequests, holdRequests } from '../support/requests';
-import { captureScreen, test } from '../support/screenshot-fixtures';
+import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 async function getDocumentPath(viewer: MemberActor, title: string): Promise<string> {
   const { items } = await viewer.api.listDocuments({ query: title });
   return `/documents/${items.find((document) => document.title === title)?.id}`;
-}
-
-async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, screen, state);
 }
 
 test('approvals', async ({ demo, openPhone }) => {

@@ -5,7 +5,8 @@ import { MAIL_PASSWORD } from '@paraph/dev/mail/mail-account';
 import type { Page } from '@playwright/test';
 
 import { holdRequests } from '../support/requests';
-import { captureScreen, expect, test } from '../support/screenshot-fixtures';
+import { tapButton } from '../support/forms';
+import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 
 /** A sync of the fake provider ends too soon to capture, so the response is changed instead. */
 async function reloadWithMailbox(page: Page, owner: MemberActor, changes: Partial<Mailbox>) {
@@ -13,15 +14,6 @@ async function reloadWithMailbox(page: Page, owner: MemberActor, changes: Partia
   const json = { mailbox: { ...mailbox, ...changes } };
   await page.route(`**${API_PATH_PREFIX}/mailbox`, (route) => route.fulfill({ json }));
   await page.reload();
-}
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-async function captureWithText(page: Page, text: string, screen: string, state: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, screen, state);
 }
 
 test('connecting a mailbox', async ({ demo, openPhone }) => {

@@ -7,12 +7,7 @@ import { enableAirplaneMode } from '../support/airplane-mode';
 import { getMessageRows, openMessageMenu } from '../support/conversation';
 import { selectDate, selectOption, tapButton } from '../support/forms';
 import { failRequests, holdRequests } from '../support/requests';
-import { captureScreen, test } from '../support/screenshot-fixtures';
-
-async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, screen, state);
-}
+import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 async function captureLoadStates(page: Page, screen: string, endpointName: EndpointName): Promise<void> {
   await failRequests(page, endpointName);

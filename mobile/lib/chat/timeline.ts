@@ -25,7 +25,7 @@ export interface PageBoundary {
   afterSequenceNumber?: number;
 }
 
-export function hasTimelineKey(first: TimelineKey, second: TimelineKey): boolean {
+function hasTimelineKey(first: TimelineKey, second: TimelineKey): boolean {
   return first.parentId === second.parentId && first.anchorId === second.anchorId;
 }
 

@@ -1,8 +1,8 @@
 import type { StringStorage } from './key-value-store';
 
 // Android limits AsyncStorage to 2 MB a row and 6 MB in total. The cache leaves half of it to the outbox and drafts.
-export const MAX_CACHE_BYTES = 3_000_000;
-export const MAX_CACHE_ROW_BYTES = 1_000_000;
+const MAX_CACHE_BYTES = 3_000_000;
+const MAX_CACHE_ROW_BYTES = 1_000_000;
 /** Every row counts as at least one SQLite page, which also bounds the number of rows. */
 const MIN_ROW_BYTES = 4096;
 const INDEX_KEY = 'cache-index';

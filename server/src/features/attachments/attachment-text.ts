@@ -47,7 +47,7 @@ export function getAttachmentText(context: ServiceContext, attachmentId: string)
 }
 
 /** Returns `undefined` until `getAttachmentText` has finished for `attachmentId`. */
-export async function findStoredText(database: Queryable, attachmentId: string): Promise<ExtractedText | undefined> {
+async function findStoredText(database: Queryable, attachmentId: string): Promise<ExtractedText | undefined> {
   const [text] = await database.queryColumn<ExtractedText>(
     sql`SELECT extracted_text FROM attachment_texts WHERE attachment_id = ${attachmentId}`,
   );

@@ -1,6 +1,6 @@
 import { ApiError } from '@paraph/api-schema';
 
-export const MAX_BATCH_SIZE = 200;
+const MAX_BATCH_SIZE = 200;
 /** Bounds memory while the database is slow. The app retries the refusal with backoff. */
 export const MAX_QUEUE_LENGTH = 5000;
 
