@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Authenticator, MemberContext, ServiceContext } from '#infrastructure/context';
 import { convertToApiError, parseInput } from '#infrastructure/errors';
 
-import { configureEngineConnection } from './engine-connection';
+import { coalesceWrites } from './coalesce-writes';
 import { getMemberRoom, getSessionRoom } from './realtime';
 import type { SocketHandler } from './socket-handler';
 
@@ -20,7 +20,7 @@ export function registerSocketHandlers(
   authenticator: Authenticator,
   handlers: SocketHandler[],
 ): void {
-  io.engine.on('connection', configureEngineConnection);
+  io.engine.on('connection', coalesceWrites);
   io.use((socket, next) => {
     authenticateSocket(services, authenticator, socket).then(
       (identity) => {
@@ -36,8 +36,9 @@ export function registerSocketHandlers(
   });
 
   io.on('connection', (socket) => {
-    const context: MemberContext = { ...services, ...(socket.data as SocketIdentity) };
-    void socket.join([getMemberRoom(context.member.id), getSessionRoom(context.session.id)]);
+    const { member, session } = socket.data as SocketIdentity;
+    const context: MemberContext = { member, session, ...services };
+    void socket.join([getMemberRoom(member.id), getSessionRoom(session.id)]);
 
     for (const handler of handlers) {
       socket.on(handler.eventName, (...eventArguments: unknown[]) => {

@@ -1,5 +1,5 @@
 import { MAX_MAIL_MEGABYTES } from '@paraph/api-schema';
-import { ImapFlow } from 'imapflow';
+import type { ImapFlow } from 'imapflow';
 
 import { OutboundError } from '#infrastructure/outbound/outbound-error';
 import type { OutboundPolicy } from '#infrastructure/outbound/outbound-policy';
@@ -54,6 +54,8 @@ export function requireImapResult<TResult>(command: string, result: TResult | fa
 async function createImapClient(outbound: OutboundPolicy, account: MailAccount): Promise<ImapFlow> {
   const { imapHost, imapPort, imapSecurity } = account;
   const target = await outbound.resolveTarget({ host: imapHost, port: imapPort, usesTls: imapSecurity !== 'none' });
+  // Loaded on first use, so that a server without connected mailboxes saves its memory.
+  const { ImapFlow } = await import('imapflow');
   return new ImapFlow({
     host: target.address,
     port: target.port,
