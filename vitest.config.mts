@@ -15,7 +15,7 @@ export default defineConfig({
         test: {
           ...sharedOptions,
           name: 'unit',
-          include: ['{api-schema/src,mobile/lib,mobile/stores}/**/*.test.ts', 'server/src/**/*.unit.test.ts'],
+          include: ['{api-schema/src,mobile/lib,mobile/stores}/**/*.test.ts', '{server,bench}/src/**/*.unit.test.ts'],
         },
       },
       {
