@@ -1,6 +1,6 @@
-import { createPolicy } from '@paraph/dev/policy-actors';
 import type { RequestInput } from '@paraph/api-schema';
 import { addMember, createWorkspace, inviteMember, type MemberActor } from '@paraph/dev/api-actors';
+import { createPolicy } from '@paraph/dev/policy-actors';
 import { startIdentityProvider } from '@paraph/dev/sign-on/identity-provider';
 import { enableSignOn } from '@paraph/dev/sign-on-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
