@@ -65,7 +65,7 @@ export async function startDevStack(data: ServerData, options: DevStackOptions =
   const baseUrl = buildLoopbackUrl(apiPort);
   const gateway = await startGateway(baseUrl, options.preview ?? EXPORTED_PREVIEW, options.previewPort);
   const previewUrl = buildLoopbackUrl(gateway.port);
-  const dependencies = createDevDependencies({
+  const dependencies = await createDevDependencies({
     DATABASE_URL: data.databaseUrl,
     STORAGE_DIRECTORY: data.storageDirectory,
     SMTP_URL: buildLoopbackUrl(smtpServer.port, 'smtp'),

@@ -11,7 +11,7 @@ const DEV_ENVIRONMENT = {
 };
 
 /** The production dependencies, run from source. `environment` adds to and overrides the development defaults. */
-export function createDevDependencies(environment: Record<string, string | undefined>): ServerDependencies {
+export function createDevDependencies(environment: Record<string, string | undefined>): Promise<ServerDependencies> {
   const configuration = parseConfiguration({ ...DEV_ENVIRONMENT, ...environment });
   return createDependencies(configuration, FILE_WORKER_URL);
 }

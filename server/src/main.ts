@@ -5,7 +5,7 @@ import { createDependencies, startServer } from './start-server';
 
 async function main(): Promise<void> {
   const configuration = parseConfiguration(process.env);
-  const dependencies = createDependencies(configuration, new URL('./file-worker.js', import.meta.url));
+  const dependencies = await createDependencies(configuration, new URL('./file-worker.js', import.meta.url));
   const { logger } = dependencies;
   // graphile-worker does not catch a failure to save a job's result, so a database restart would end the process.
   process.on('unhandledRejection', (error) => logger.error({ err: error }, 'unhandled promise rejection'));

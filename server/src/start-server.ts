@@ -1,3 +1,5 @@
+import type { Logger } from 'pino';
+
 import type { Configuration } from '#configuration';
 import { systemClock } from '#infrastructure/clock';
 import { migrateDatabase } from '#infrastructure/database/migrations';
@@ -9,9 +11,9 @@ import { createLogger } from '#infrastructure/logger';
 import { createSmtpMailer } from '#infrastructure/mailer/mailer';
 import { createOutboundPolicy } from '#infrastructure/outbound/outbound-policy';
 import { resolveHostWithDns } from '#infrastructure/outbound/resolve-target';
-import { createRedisConnection } from '#infrastructure/realtime/redis-connection';
+import type { RedisConnection } from '#infrastructure/realtime/redis-connection';
 import { createDiskFileStorage } from '#infrastructure/storage/disk-file-storage';
-import { createS3FileStorage } from '#infrastructure/storage/s3-file-storage';
+import type { FileStorage } from '#infrastructure/storage/file-storage';
 
 import { createServer, type ServerDependencies } from './create-server';
 import { jobHandlers } from './features';
@@ -23,25 +25,37 @@ export interface RunningServer {
 }
 
 /** Builds the real dependencies. `fileWorkerUrl` is the script of the worker threads that parse files. */
-export function createDependencies(configuration: Configuration, fileWorkerUrl: URL): ServerDependencies {
+export async function createDependencies(configuration: Configuration, fileWorkerUrl: URL): Promise<ServerDependencies> {
   const logger = createLogger(configuration.LOG_LEVEL);
   return {
     configuration,
     logger,
     clock: systemClock,
     pool: createPool(configuration.DATABASE_URL, logger),
-    redis: configuration.REDIS_URL ? createRedisConnection(configuration.REDIS_URL, logger) : undefined,
+    redis: await loadRedisConnection(configuration, logger),
     mailer: createSmtpMailer(configuration),
     outbound: createOutboundPolicy({
       allowedHosts: configuration.OUTBOUND_ALLOWED_HOSTS,
       resolveHost: resolveHostWithDns,
     }),
     languageModel: createLanguageModel(configuration),
-    fileStorage: configuration.S3_BUCKET
-      ? createS3FileStorage(configuration.S3_BUCKET, configuration)
-      : createDiskFileStorage(configuration.STORAGE_DIRECTORY),
+    fileStorage: await loadFileStorage(configuration),
     fileProcessor: createFileProcessor(fileWorkerUrl),
   };
+}
+
+// The Redis and S3 clients are imported only when they are configured, which saves their memory otherwise.
+
+async function loadRedisConnection({ REDIS_URL }: Configuration, logger: Logger): Promise<RedisConnection | undefined> {
+  if (!REDIS_URL) return undefined;
+  const { createRedisConnection } = await import('#infrastructure/realtime/redis-connection');
+  return createRedisConnection(REDIS_URL, logger);
+}
+
+async function loadFileStorage(configuration: Configuration): Promise<FileStorage> {
+  if (!configuration.S3_BUCKET) return createDiskFileStorage(configuration.STORAGE_DIRECTORY);
+  const { createS3FileStorage } = await import('#infrastructure/storage/s3-file-storage');
+  return createS3FileStorage(configuration.S3_BUCKET, configuration);
 }
 
 export async function closeDependencies({ fileProcessor, pool, redis }: ServerDependencies): Promise<void> {

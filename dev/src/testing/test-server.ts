@@ -37,7 +37,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const mailbox = new Mailbox();
   const network = await createFakeNetwork();
   const dependencies: ServerDependencies = {
-    ...createDevDependencies({
+    ...await createDevDependencies({
       DATABASE_URL: data.databaseUrl,
       SMTP_URL: 'smtp://127.0.0.1',
       PUBLIC_URL: 'https://paraph.example',
