@@ -25,7 +25,10 @@ export interface RunningServer {
 }
 
 /** Builds the real dependencies. `fileWorkerUrl` is the script of the worker threads that parse files. */
-export async function createDependencies(configuration: Configuration, fileWorkerUrl: URL): Promise<ServerDependencies> {
+export async function createDependencies(
+  configuration: Configuration,
+  fileWorkerUrl: URL,
+): Promise<ServerDependencies> {
   const logger = createLogger(configuration.LOG_LEVEL);
   return {
     configuration,

@@ -37,7 +37,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const mailbox = new Mailbox();
   const network = await createFakeNetwork();
   const dependencies: ServerDependencies = {
-    ...await createDevDependencies({
+    ...(await createDevDependencies({
       DATABASE_URL: data.databaseUrl,
       SMTP_URL: 'smtp://127.0.0.1',
       PUBLIC_URL: 'https://paraph.example',
@@ -45,7 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       STORAGE_DIRECTORY: data.storageDirectory,
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
       ...options.environment,
-    }),
+    })),
     clock,
     mailer: createMemoryMailer(mailbox),
     outbound: network.outbound,
