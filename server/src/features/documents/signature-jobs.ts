@@ -27,19 +27,28 @@ export const envelopeCompletedJob = defineJob({
   payloadSchema: z.object({ documentId: idSchema, envelopeNumber: z.int() }),
 });
 
+/** A document is `signed` again after `signing` or `archived`, during which its sealed copy may have been delivered. */
+export const signedStateRestoredJob = defineJob({
+  name: 'signed-state-restored',
+  payloadSchema: z.object({ documentId: idSchema }),
+});
+
 export async function enqueueSignatureJobs(
   transaction: Transaction,
   previous: DocumentSnapshot,
   next: DocumentSnapshot,
 ): Promise<void> {
-  for (const request of next.signatureRequests) {
-    if (previous.signatureRequests.includes(request) || !request.activatedAt) continue;
-
-    const { id: signatureRequestId, envelopeNumber, status } = request;
+  const documentId = next.id;
+  const changedRequests = next.signatureRequests.filter(
+    (request) => request.activatedAt && !previous.signatureRequests.includes(request),
+  );
+  for (const { id: signatureRequestId, status } of changedRequests) {
     if (status === 'requested') await enqueueJob(transaction, signatureRequestActivatedJob, { signatureRequestId });
     if (status === 'expired') await enqueueJob(transaction, signatureRequestExpiredJob, { signatureRequestId });
-    if (status === 'signed' && next.state === 'signed') {
-      await enqueueJob(transaction, envelopeCompletedJob, { documentId: next.id, envelopeNumber });
-    }
   }
+  if (next.state !== 'signed' || previous.state === 'signed') return;
+
+  const envelopeNumber = changedRequests.find(({ status }) => status === 'signed')?.envelopeNumber;
+  if (envelopeNumber) await enqueueJob(transaction, envelopeCompletedJob, { documentId, envelopeNumber });
+  else await enqueueJob(transaction, signedStateRestoredJob, { documentId });
 }

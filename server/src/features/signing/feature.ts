@@ -4,6 +4,7 @@ import {
   envelopeCompletedJob,
   signatureRequestActivatedJob,
   signatureRequestExpiredJob,
+  signedStateRestoredJob,
 } from '#features/documents/signature-jobs';
 import type { Feature } from '#infrastructure/feature';
 import { defineRawRoute, defineRoute } from '#infrastructure/http/route';
@@ -27,7 +28,7 @@ import { requestSignatures } from './requests/request-signatures';
 import { sendInvitation } from './requests/send-invitation';
 import { declineSignature, signDocument } from './requests/sign-document';
 import { requestSigningCode } from './requests/signing-codes';
-import { deliverSealedCopy, deliverSealedCopyJob } from './sealing/deliver-sealed-copy';
+import { deliverSealedCopy, deliverSealedCopyJob, updateSentState } from './sealing/deliver-sealed-copy';
 import { retrySealedCopy, sendSealedCopy } from './sealing/manage-sealed-copy';
 import { sealEnvelope } from './sealing/seal-envelope';
 
@@ -66,5 +67,6 @@ export const signingFeature: Feature = {
     defineJobHandler(expireOverdueRequestsJob, expireOverdueRequests),
     defineJobHandler(envelopeCompletedJob, sealEnvelope),
     defineJobHandler(deliverSealedCopyJob, deliverSealedCopy),
+    defineJobHandler(signedStateRestoredJob, updateSentState),
   ],
 };

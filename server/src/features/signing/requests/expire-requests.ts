@@ -6,7 +6,6 @@ import { lockDocument } from '#features/documents/lock-document';
 import type { ServiceContext } from '#infrastructure/context';
 import { defineJob } from '#infrastructure/jobs/job';
 
-import { markSentIfDelivered } from '../sealing/deliver-sealed-copy';
 import { getSignature } from '../signature-queries';
 import { getVersionDetails } from '../version-details';
 import { renderRequestClosedEmail } from './request-emails';
@@ -45,11 +44,6 @@ export async function handleExpiredRequest(
 ): Promise<void> {
   const { database, mailer } = context;
   const signature = await getSignature(database, signatureRequestId);
-  // An earlier sealed copy may have been delivered while this request kept the document in `signing`.
-  await database.runTransaction(async (transaction) => {
-    await markSentIfDelivered(context, transaction, await lockDocument(transaction, signature.documentId));
-  });
-
   if (signature.deliveryStatus !== 'sent' || !signature.expiryReason) return;
   const version = await getVersionDetails(database, signature);
   await mailer.sendEmail(renderRequestClosedEmail(signature, version, signature.expiryReason));

@@ -41,8 +41,14 @@ export async function deliverSealedCopy(
   );
 }
 
+export function updateSentState(context: ServiceContext, { documentId }: { documentId: string }): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    await markSentIfDelivered(context, transaction, await lockDocument(transaction, documentId));
+  });
+}
+
 /** A signed document is sent once SMTP has accepted its latest sealed copy for every counterparty. */
-export async function markSentIfDelivered(
+async function markSentIfDelivered(
   context: ServiceContext,
   transaction: Transaction,
   document: DocumentSnapshot,
