@@ -1,7 +1,10 @@
-import type { Pool, PoolClient } from 'pg';
+import pg, { type Pool, type PoolClient } from 'pg';
 
 import { columnTypes } from './column-types';
 import type { Statement } from './prepared-statement';
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_DEADLOCK_RETRIES = 2;
 
 /** Runs SQL. Column names arrive in camelCase: `display_name` becomes `displayName`. */
 export interface Queryable {
@@ -21,12 +24,27 @@ export interface Transaction extends Queryable {
 }
 
 export interface Database extends Queryable {
-  /** `work` must query only through its `transaction`: a second connection can deadlock an exhausted pool. */
+  /**
+   * `work` must query only through its `transaction`: a second connection can deadlock an exhausted pool. It runs again
+   * when PostgreSQL aborts it to end a deadlock, so its effects outside the database belong in `onCommit`.
+   */
   runTransaction<TResult>(work: (transaction: Transaction) => Promise<TResult>): Promise<TResult>;
 }
 
 export function createDatabase(pool: Pool): Database {
-  return { ...createQueryable(pool), runTransaction: (work) => runTransaction(pool, work) };
+  return { ...createQueryable(pool), runTransaction: (work) => retryOnDeadlock(() => runTransaction(pool, work)) };
+}
+
+/** Some use cases cannot order their locks: removing a member locks the discussion of each of their documents. */
+async function retryOnDeadlock<TResult>(runAttempt: () => Promise<TResult>): Promise<TResult> {
+  for (let retryCount = 0; retryCount < MAX_DEADLOCK_RETRIES; retryCount++) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      if (!(error instanceof pg.DatabaseError) || error.code !== DEADLOCK_DETECTED) throw error;
+    }
+  }
+  return runAttempt();
 }
 
 async function runTransaction<TResult>(

@@ -1,12 +1,35 @@
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import sql from 'sql-template-tag';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
+import type { Transaction } from '../database';
 import { prepareStatement } from '../prepared-statement';
 
 const { database } = (await startTestServer()).services;
 
+function raiseDeadlock(transaction: Transaction): Promise<unknown> {
+  return transaction.executeStatement(sql`DO 'BEGIN RAISE deadlock_detected; END'`);
+}
+
 describe('runTransaction', () => {
+  it('runs work again after a deadlock', async () => {
+    const work = vi.fn<typeof raiseDeadlock>().mockImplementationOnce(raiseDeadlock).mockResolvedValue('committed');
+
+    expect(await database.runTransaction(work)).toBe('committed');
+  });
+
+  it('rejects when every attempt ends in a deadlock', async () => {
+    await expect(database.runTransaction(raiseDeadlock)).rejects.toMatchObject({ code: '40P01' });
+  });
+
+  it('does not run work again after another error', async () => {
+    const work = vi.fn((transaction: Transaction) => transaction.executeStatement(sql`SELECT 1 / 0`));
+
+    await Promise.allSettled([database.runTransaction(work)]);
+
+    expect(work).toHaveBeenCalledTimes(1);
+  });
+
   it('rejects when work has caught the error of a failed statement', async () => {
     const result = database.runTransaction((transaction) => transaction.queryRows(sql`SELECT 1 / 0`).catch(() => []));
 
