@@ -14,6 +14,10 @@ describe('findMentions', () => {
     expect(findMentions('👍 @Ann, thanks', targets)).toEqual([{ targetId: 'ann', start: 3, end: 7 }]);
   });
 
+  it('ends the range with the text when another target has a longer name', () => {
+    expect(findMentions('@Ann', targets)).toEqual([{ targetId: 'ann', start: 0, end: 4 }]);
+  });
+
   it.each([
     ['prefers the longest name', '@Ann Lee and (@Ann)', ['ann-lee', 'ann']],
     ['ignores letter case', '@әлия', ['aliya']],
