@@ -5,12 +5,9 @@ import { z } from 'zod';
 const commaSeparatedListSchema = z
   .string()
   .default('')
-  .transform((value) =>
-    value
-      .toLowerCase()
-      .split(/[\s,]+/)
-      .filter(Boolean),
-  );
+  .transform((value) => value.split(/[\s,]+/).filter(Boolean));
+
+const lowerCaseListSchema = commaSeparatedListSchema.transform((items) => items.map((item) => item.toLowerCase()));
 
 const portSchema = z.coerce.number('must be a number').int().min(0).max(65_535);
 
@@ -43,8 +40,8 @@ const configurationSchema = z
       .transform((directory) => path.resolve(directory)),
     TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-    WORKSPACE_CREATOR_EMAILS: commaSeparatedListSchema,
-    OUTBOUND_ALLOWED_HOSTS: commaSeparatedListSchema,
+    WORKSPACE_CREATOR_EMAILS: lowerCaseListSchema,
+    OUTBOUND_ALLOWED_HOSTS: lowerCaseListSchema,
     SIGN_ON_REDIRECT_URLS: commaSeparatedListSchema,
     REDIS_URL: z
       .url({ protocol: /^rediss?$/, error: 'must be a URL that starts with redis:// or rediss://' })

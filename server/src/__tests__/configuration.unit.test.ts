@@ -34,6 +34,12 @@ describe('parseConfiguration', () => {
     expect(parseConfiguration({ ...REQUIRED_VARIABLES, PORT: '' }).PORT).toBe(3000);
   });
 
+  it('keeps the letter case of SIGN_ON_REDIRECT_URLS, which are compared exactly', () => {
+    const variables = { ...REQUIRED_VARIABLES, SIGN_ON_REDIRECT_URLS: 'https://paraph.example/App/sso' };
+
+    expect(parseConfiguration(variables).SIGN_ON_REDIRECT_URLS).toEqual(['https://paraph.example/App/sso']);
+  });
+
   it('removes the trailing slash of PUBLIC_URL', () => {
     expect(parseConfiguration(REQUIRED_VARIABLES).PUBLIC_URL).toBe('https://paraph.example');
   });
