@@ -13,13 +13,13 @@ import { upsertUser } from './users';
 const FAILURES_PER_EMAIL: RateLimit = { name: 'failures-per-email', maxAttempts: 15, windowMinutes: 60 };
 const FAILURES_PER_IP_ADDRESS: RateLimit = { name: 'failures-per-ip-address', maxAttempts: 100, windowMinutes: 15 };
 
-const FAILURE_MESSAGES = {
+export const CODE_FAILURE_MESSAGES = {
   incorrect: 'That code is not right. Check the latest e-mail and try again.',
   expired: 'That code has expired. Ask for a new one.',
   voided: 'Too many wrong codes. Ask for a new one.',
 };
 
-type CodeStatus = 'valid' | keyof typeof FAILURE_MESSAGES;
+type CodeStatus = 'valid' | keyof typeof CODE_FAILURE_MESSAGES;
 
 export async function verifySignInCode(
   context: PublicContext,
@@ -41,7 +41,7 @@ export async function redeemSignInCode(context: PublicContext, email: string, co
   await rateLimiter.consumeAttempt(FAILURES_PER_EMAIL, email);
 
   const status = await consumeCode(context, email, code);
-  if (status !== 'valid') throw createFieldError('code', FAILURE_MESSAGES[status]);
+  if (status !== 'valid') throw createFieldError('code', CODE_FAILURE_MESSAGES[status]);
 
   await rateLimiter.refundAttempt(FAILURES_PER_IP_ADDRESS, client.ipAddress);
   await rateLimiter.refundAttempt(FAILURES_PER_EMAIL, email);

@@ -11,6 +11,7 @@ import {
 } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
+import { CODE_FAILURE_MESSAGES } from '#features/auth/verify-sign-in-code';
 import { getOffsetTime, MINUTE_MS } from '#infrastructure/clock';
 import type { ServiceContext } from '#infrastructure/context';
 import type { RateLimit } from '#infrastructure/rate-limiter';
@@ -56,11 +57,11 @@ export async function verifySigningCode(context: ServiceContext, token: string, 
     WHERE token_hash = ${hashToken(token)} AND code_expires_at > ${clock.getCurrentTime()}
     RETURNING code_hash, code_attempt_count`);
 
-  if (!storedCode) throw createFieldError('code', 'That code has expired. Ask for a new one.');
+  if (!storedCode) throw createFieldError('code', CODE_FAILURE_MESSAGES.expired);
   if (storedCode.codeAttemptCount > MAX_SIGN_IN_CODE_FAILURES) {
-    throw createFieldError('code', 'Too many wrong codes. Ask for a new one.');
+    throw createFieldError('code', CODE_FAILURE_MESSAGES.voided);
   }
   if (!timingSafeEqual(storedCode.codeHash, hashNumericCode(configuration.SECRET_KEY, token, code))) {
-    throw createFieldError('code', 'That code is not right. Check the latest e-mail and try again.');
+    throw createFieldError('code', CODE_FAILURE_MESSAGES.incorrect);
   }
 }

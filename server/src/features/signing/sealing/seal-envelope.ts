@@ -17,7 +17,7 @@ import { buildPublicUrl } from '../public-urls';
 import { getVersionDetails, type VersionDetails } from '../version-details';
 import { enqueueDeliveries } from './deliver-sealed-copy';
 import {
-  isCoveredBySeal,
+  matchSealedRequests,
   listSealedSignatures,
   SEALED_COPY_COLUMNS,
   type StoredSealedCopy,
@@ -129,7 +129,7 @@ async function insertPartyDeliveries(
   await transaction.executeStatement(sql`
     INSERT INTO sealed_copy_deliveries (sealed_copy_id, is_party, recipient_name, recipient_email, is_counterparty)
     SELECT ${sealedCopy.id}, true, parties.* FROM (
-      SELECT signer_name, signer_email, is_counterparty FROM signature_requests WHERE ${isCoveredBySeal(sealedCopy)}
+      SELECT signer_name, signer_email, is_counterparty FROM signature_requests WHERE ${matchSealedRequests(sealedCopy)}
       UNION ALL
       SELECT ${senderName}, ${senderEmail}, false
     ) parties

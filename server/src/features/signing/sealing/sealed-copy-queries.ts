@@ -32,7 +32,7 @@ export function findLatestSealedCopy(database: Queryable, documentId: string): P
 }
 
 /** A condition on `signature_requests`. A seal also covers the earlier envelopes' signatures on its version. */
-export function isCoveredBySeal({ documentId, versionNumber, envelopeNumber }: EnvelopeKey): Sql {
+export function matchSealedRequests({ documentId, versionNumber, envelopeNumber }: EnvelopeKey): Sql {
   return sql`document_id = ${documentId} AND version_number = ${versionNumber}
     AND envelope_number <= ${envelopeNumber} AND status = 'signed'`;
 }
@@ -42,6 +42,6 @@ export function listSealedSignatures(database: Queryable, envelope: EnvelopeKey)
     SELECT signer_name, signer_email, signer_country, signed_at, mark, consent_text, authentication_method, ip_address,
       user_agent, certificate_ref, cms_signature
     FROM signature_requests JOIN signature_evidence ON signature_request_id = id
-    WHERE ${isCoveredBySeal(envelope)}
+    WHERE ${matchSealedRequests(envelope)}
     ORDER BY signed_at`);
 }
