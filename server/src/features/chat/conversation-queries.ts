@@ -1,17 +1,8 @@
-import {
-  type Conversation,
-  type ConversationFilter,
-  type ConversationSummary,
-  idSchema,
-  type Input,
-  type Page,
-  timestampSchema,
-} from '@paraph/api-schema';
+import type { Conversation, ConversationFilter, ConversationSummary, Input, Page } from '@paraph/api-schema';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
 
 import type { MemberContext } from '#infrastructure/context';
-import { createPage, decodeCursor } from '#infrastructure/database/pagination';
+import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 
 import { getMessagesById } from './message-queries';
 import { createConversationNotFoundError } from './participants';
@@ -39,8 +30,6 @@ const CONDITIONS_BY_FILTER: Record<ConversationFilter, Sql> = {
   unread: HAS_UNREAD_MESSAGES,
   partners: HAS_PARTNER,
 };
-
-export const timeAndIdSchema = z.tuple([timestampSchema, idSchema]);
 
 /** The other member when the current row of `conversations` is a direct chat, or else NULL. */
 export function selectPeerMemberId(viewerId: string): Sql {

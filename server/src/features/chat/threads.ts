@@ -2,10 +2,10 @@ import type { Input, Page, Thread, ThreadSummary } from '@paraph/api-schema';
 import sql, { empty, join } from 'sql-template-tag';
 
 import type { MemberContext } from '#infrastructure/context';
-import { createPage, decodeCursor } from '#infrastructure/database/pagination';
+import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 
 import { publishConversationChange } from './conversation-members';
-import { selectPeerMemberId, timeAndIdSchema } from './conversation-queries';
+import { selectPeerMemberId } from './conversation-queries';
 import { assertThreadRoot, getMessagesById, requireVisibleMessage } from './message-queries';
 import { followThread } from './thread-followers';
 import { IS_UNREAD_REPLY, LAST_READ_REPLY_SEQUENCE_NUMBER, MENTIONS_VIEWER, selectCappedCount } from './unread-counts';

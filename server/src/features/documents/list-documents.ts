@@ -1,17 +1,9 @@
-import {
-  type DocumentScope,
-  type DocumentSummary,
-  idSchema,
-  type Input,
-  type Page,
-  timestampSchema,
-} from '@paraph/api-schema';
+import type { DocumentScope, DocumentSummary, Input, Page } from '@paraph/api-schema';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
 
 import type { MemberContext } from '#infrastructure/context';
 import type { IdSet } from '#infrastructure/database/id-sets';
-import { createPage, decodeCursor } from '#infrastructure/database/pagination';
+import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 import { matchIndexedVector, parseSearchQuery } from '#infrastructure/full-text/search-query';
 
 import { getMatchingDocumentSet, getVisibleDocumentSet, matchDocumentSets } from './document-access';
@@ -19,8 +11,6 @@ import { selectDocumentSummaries } from './document-queries';
 
 export type DocumentFilter = Omit<Input<'listDocuments'>, 'cursor' | 'limit'>;
 type ReadContext = Pick<MemberContext, 'database' | 'member'>;
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 const LONGEST_WAIT_FIRST = {
   column: sql`pending_step.pending_since`,
@@ -41,7 +31,7 @@ export async function listDocuments(
   { cursor, limit, ...filter }: Input<'listDocuments'>,
 ): Promise<Page<DocumentSummary>> {
   const order = filter.scope === 'waiting' ? LONGEST_WAIT_FIRST : LATEST_CHANGE_FIRST;
-  const sortKey = decodeCursor(sortKeySchema, cursor);
+  const sortKey = decodeCursor(timeAndIdSchema, cursor);
   const rows = await context.database.queryRows<DocumentSummary>(sql`
     ${selectDocumentSummaries(context.member.id)}
     WHERE ${await buildFilterCondition(context, filter)}

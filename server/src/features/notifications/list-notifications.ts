@@ -1,26 +1,16 @@
-import {
-  idSchema,
-  type Input,
-  MAX_UNREAD_COUNT,
-  type Notification,
-  type Page,
-  timestampSchema,
-} from '@paraph/api-schema';
+import { type Input, MAX_UNREAD_COUNT, type Notification, type Page } from '@paraph/api-schema';
 import sql, { empty } from 'sql-template-tag';
-import { z } from 'zod';
 
 import type { MemberContext } from '#infrastructure/context';
-import { createPage, decodeCursor } from '#infrastructure/database/pagination';
+import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 
 import { convertToNotification, NOTIFICATION_COLUMNS, type NotificationRow } from './notification-rows';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function listNotifications(
   { database, member }: MemberContext,
   { cursor, limit }: Input<'listNotifications'>,
 ): Promise<Page<Notification>> {
-  const sortKey = decodeCursor(sortKeySchema, cursor);
+  const sortKey = decodeCursor(timeAndIdSchema, cursor);
   const rows = await database.queryRows<NotificationRow>(sql`
     SELECT ${NOTIFICATION_COLUMNS} FROM notifications
     WHERE recipient_id = ${member.id} ${sortKey ? sql`AND (created_at, id) < (${sortKey[0]}, ${sortKey[1]})` : empty}

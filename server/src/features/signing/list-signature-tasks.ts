@@ -1,20 +1,17 @@
-import { idSchema, type Input, type Page, type SignatureTask, timestampSchema } from '@paraph/api-schema';
+import type { Input, Page, SignatureTask } from '@paraph/api-schema';
 import sql, { empty } from 'sql-template-tag';
-import { z } from 'zod';
 
 import type { MemberContext } from '#infrastructure/context';
-import { createPage, decodeCursor } from '#infrastructure/database/pagination';
+import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 
 import { SIGNATURE_TABLES } from './signature-queries';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 /** Leaves out a request that is overdue but that the expiry job has not closed yet. */
 export async function listSignatureTasks(
   { clock, database, member }: Pick<MemberContext, 'clock' | 'database' | 'member'>,
   { status, cursor, limit }: Input<'listSignatureTasks'>,
 ): Promise<Page<SignatureTask>> {
-  const sortKey = decodeCursor(sortKeySchema, cursor);
+  const sortKey = decodeCursor(timeAndIdSchema, cursor);
   const rows = await database.queryRows<SignatureTask>(sql`
     SELECT request.id, request.document_id, request.version_number, request.activated_at, invitation.expires_at,
       evidence.signed_at, documents.title AS document_title, documents.kind AS document_kind,

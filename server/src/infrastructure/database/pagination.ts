@@ -1,5 +1,8 @@
-import { createFieldError, type Page } from '@paraph/api-schema';
-import type { z } from 'zod';
+import { createFieldError, idSchema, type Page, timestampSchema } from '@paraph/api-schema';
+import { z } from 'zod';
+
+/** The sort key of a list that is ordered by a time, then by id. */
+export const timeAndIdSchema = z.tuple([timestampSchema, idSchema]);
 
 /** Returns the sort key stored in `cursor`, or undefined for the first page. */
 export function decodeCursor<TSortKey>(

@@ -1,11 +1,10 @@
 import type { Page, SearchResult } from '@paraph/api-schema';
 import sql, { empty, join } from 'sql-template-tag';
 
-import { timeAndIdSchema } from '#features/chat/conversation-queries';
 import { getMatchingDocumentSet, getVisibleDocumentSet, matchDocumentSets } from '#features/documents/document-access';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
-import { createPage, decodeCursor } from '#infrastructure/database/pagination';
+import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 import { findExcerpt, highlightText } from '#infrastructure/full-text/highlights';
 import { matchIndexedVector } from '#infrastructure/full-text/search-query';
 

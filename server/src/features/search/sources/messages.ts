@@ -1,9 +1,8 @@
 import type { Page, SearchResult } from '@paraph/api-schema';
 import sql, { empty, join } from 'sql-template-tag';
 
-import { timeAndIdSchema } from '#features/chat/conversation-queries';
 import type { MemberContext } from '#infrastructure/context';
-import { createPage, decodeCursor } from '#infrastructure/database/pagination';
+import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 import { createExcerpt } from '#infrastructure/full-text/highlights';
 
 import type { SearchRequest } from '../search-source';

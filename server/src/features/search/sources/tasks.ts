@@ -1,11 +1,10 @@
 import type { Page, SearchResult } from '@paraph/api-schema';
 import sql, { empty, join } from 'sql-template-tag';
 
-import { timeAndIdSchema } from '#features/chat/conversation-queries';
 import { getVisibleTaskSet } from '#features/tasks/task-queries';
 import type { MemberContext } from '#infrastructure/context';
 import { matchIdSets } from '#infrastructure/database/id-sets';
-import { createPage, decodeCursor } from '#infrastructure/database/pagination';
+import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 import { findExcerpt, highlightText } from '#infrastructure/full-text/highlights';
 import { matchIndexedVector } from '#infrastructure/full-text/search-query';
 
