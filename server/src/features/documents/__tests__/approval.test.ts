@@ -169,11 +169,11 @@ describe('withdraw, archive and restore', () => {
 
   it('restores a rejected document as a draft', async () => {
     const stepInput = getPendingStepInput(await submitToBoth());
-    const rejected = await firstApprover.api.rejectDocument({ ...stepInput, comment: 'Not needed.' });
+    const rejectedDocument = await firstApprover.api.rejectDocument({ ...stepInput, comment: 'Not needed.' });
 
-    const restored = await owner.api.restoreDocument(stepInput);
+    const restoredDocument = await owner.api.restoreDocument(stepInput);
 
-    expect([rejected.state, restored.state]).toEqual(['archived', 'draft']);
+    expect([rejectedDocument.state, restoredDocument.state]).toEqual(['archived', 'draft']);
   });
 
   it('restores an archived document to its previous state', async () => {

@@ -25,9 +25,9 @@ describe('compareTexts', () => {
   });
 
   it('keeps ten words of context around distant changes', () => {
-    const middle = createWords('w', 30);
+    const unchangedWords = createWords('w', 30);
 
-    expect(compareTexts(middle, `first ${middle} last`)).toMatchObject({
+    expect(compareTexts(unchangedWords, `first ${unchangedWords} last`)).toMatchObject({
       passages: [
         [{ text: 'first ' }, { text: 'w0 w1 w2 w3 w4 w5 w6 w7 w8 w9 …' }],
         [{ text: '… w20 w21 w22 w23 w24 w25 w26 w27 w28 w29 ' }, { text: 'last ' }],

@@ -61,9 +61,11 @@ describe('approval template', () => {
   });
 
   it('leaves a new version with the last approvers when none of its steps applies any more', () => {
-    const submitted = submitSnapshot([], { templateSteps: [MANAGER_STEP], ownerManagerId: 'manager' });
+    const submittedDocument = submitSnapshot([], { templateSteps: [MANAGER_STEP], ownerManagerId: 'manager' });
 
-    expect(getApproverIds(runTransition(submitted, 'owner', { type: 'add_version' }).document)).toEqual(['manager']);
+    expect(getApproverIds(runTransition(submittedDocument, 'owner', { type: 'add_version' }).document)).toEqual([
+      'manager',
+    ]);
   });
 });
 
@@ -109,8 +111,10 @@ describe('delegation', () => {
   });
 
   it('does not carry over to a version added after the period', () => {
-    const delegated = submitSnapshot(['lawyer'], { delegateIdByMemberId: { lawyer: 'deputy' } });
+    const delegatedDocument = submitSnapshot(['lawyer'], { delegateIdByMemberId: { lawyer: 'deputy' } });
 
-    expect(getApproverIds(runTransition(delegated, 'owner', { type: 'add_version' }).document)).toEqual(['lawyer']);
+    expect(getApproverIds(runTransition(delegatedDocument, 'owner', { type: 'add_version' }).document)).toEqual([
+      'lawyer',
+    ]);
   });
 });

@@ -55,18 +55,22 @@ describe('request_signatures', () => {
   });
 
   it('refuses a person who has signed this version', () => {
-    const signed = signAs(requestSignatures(APPROVED, ['ana']), 'ana');
+    const signedDocument = signAs(requestSignatures(APPROVED, ['ana']), 'ana');
 
-    expect(() => requestSignatures(signed, ['ana'])).toThrow('ana has already signed this version.');
+    expect(() => requestSignatures(signedDocument, ['ana'])).toThrow('ana has already signed this version.');
   });
 });
 
 describe('an incomplete envelope', () => {
   it('expires the other requests when one is declined', () => {
-    const signing = requestSignatures(APPROVED, ['ana', 'ben']);
-    const command = { type: 'decline_signature', requestId: getRequestId(signing, 'ana'), comment: null } as const;
+    const documentInSigning = requestSignatures(APPROVED, ['ana', 'ben']);
+    const command = {
+      type: 'decline_signature',
+      requestId: getRequestId(documentInSigning, 'ana'),
+      comment: null,
+    } as const;
 
-    const { document, events } = runTransition(signing, 'ana', command);
+    const { document, events } = runTransition(documentInSigning, 'ana', command);
 
     expect(document).toMatchObject({
       state: 'approved',
@@ -76,24 +80,28 @@ describe('an incomplete envelope', () => {
   });
 
   it('records the timeout only on the request that timed out', () => {
-    const signing = requestSignatures(APPROVED, ['ana', 'ben']);
-    const command = { type: 'expire_signature', requestId: getRequestId(signing, 'ana'), reason: 'timeout' } as const;
+    const documentInSigning = requestSignatures(APPROVED, ['ana', 'ben']);
+    const command = {
+      type: 'expire_signature',
+      requestId: getRequestId(documentInSigning, 'ana'),
+      reason: 'timeout',
+    } as const;
 
-    const { document } = runTransition(signing, { kind: 'system' }, command);
+    const { document } = runTransition(documentInSigning, { kind: 'system' }, command);
 
     expect(document.signatureRequests.map((request) => request.expiryReason)).toEqual(['timeout', 'envelope_closed']);
   });
 
   it('returns to signed when an earlier envelope of the version is complete', () => {
-    const signing = requestSignatures(signAs(requestSignatures(APPROVED, ['ana']), 'ana'), ['ben']);
+    const documentInSigning = requestSignatures(signAs(requestSignatures(APPROVED, ['ana']), 'ana'), ['ben']);
 
-    expect(runTransition(signing, 'owner', { type: 'cancel_signing' }).document.state).toBe('signed');
+    expect(runTransition(documentInSigning, 'owner', { type: 'cancel_signing' }).document.state).toBe('signed');
   });
 
   it('is superseded by a new version, which restarts approval', () => {
-    const signing = signAs(requestSignatures(APPROVED, ['ana', 'ben']), 'ana');
+    const documentInSigning = signAs(requestSignatures(APPROVED, ['ana', 'ben']), 'ana');
 
-    const { document } = runTransition(signing, 'owner', { type: 'add_version', approverIds: ['lawyer'] });
+    const { document } = runTransition(documentInSigning, 'owner', { type: 'add_version', approverIds: ['lawyer'] });
 
     expect(document).toMatchObject({
       state: 'in_approval',

@@ -45,13 +45,13 @@ describe('POST /members/:memberId/remove', () => {
 
   it('moves pending and queued steps to the successor', async () => {
     const { admin, owner, firstApprover, secondApprover } = await createApprovalTeam(server);
-    const pending = await createDocumentInApproval(owner, [firstApprover]);
-    const queued = await createDocumentInApproval(owner, [secondApprover, firstApprover]);
+    const pendingDocument = await createDocumentInApproval(owner, [firstApprover]);
+    const queuedDocument = await createDocumentInApproval(owner, [secondApprover, firstApprover]);
 
     await admin.api.removeMember({ memberId: firstApprover.id, successorId: admin.id });
 
-    expect((await approvePendingStep(admin, pending)).state).toBe('approved');
-    expect((await approvePendingStep(secondApprover, queued)).pendingStep?.approverId).toBe(admin.id);
+    expect((await approvePendingStep(admin, pendingDocument)).state).toBe('approved');
+    expect((await approvePendingStep(secondApprover, queuedDocument)).pendingStep?.approverId).toBe(admin.id);
   });
 
   it('gives an admin the step of a successor who becomes the owner', async () => {
@@ -122,11 +122,11 @@ describe('POST /members/:memberId/remove', () => {
     const { admin, owner, firstApprover } = await createApprovalTeam(server);
     const drafts = await Promise.all(Array.from({ length: 6 }, () => createDraft(owner)));
 
-    const submits = Promise.allSettled(
+    const submitResults = Promise.allSettled(
       drafts.map(({ id }) => owner.api.submitDocument({ documentId: id, approverIds: [firstApprover.id] })),
     );
     await admin.api.removeMember({ memberId: firstApprover.id, successorId: admin.id });
-    await submits;
+    await submitResults;
 
     const { items } = await owner.api.listDocuments({});
     expect(items.map((document) => document.pendingStep?.approverId)).not.toContain(firstApprover.id);
