@@ -2,9 +2,7 @@ import type { AgentRun, DocumentDetails, Message, RegistrationFields } from '@pa
 
 import type { MemberActor } from './api-actors';
 import { sendMessage, sendReply } from './chat-actors';
-
-const POLL_INTERVAL_MS = 50;
-const TIMEOUT_MS = 60_000;
+import { waitUntil } from './wait-until';
 
 /** A conversation, or the root message of a thread. */
 type MentionLocation = { id: string } | Message;
@@ -26,13 +24,10 @@ export async function runAgent(
 /** `runAgent` for a server that runs its own jobs: the demo seed, screen tests and Playwright. */
 export async function askAgent(author: MemberActor, location: MentionLocation, text: string): Promise<AgentRun> {
   const trigger = await sendMention(author, location, text);
-  const deadline = Date.now() + TIMEOUT_MS;
-  while (Date.now() < deadline) {
+  return waitUntil(`the agent run of message ${trigger.id} has ended`, async () => {
     const run = await findAgentRun(author, trigger);
-    if (run?.status === 'done' || run?.status === 'failed') return run;
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-  }
-  throw new Error(`the agent run of message ${trigger.id} exceeded TIMEOUT_MS ${TIMEOUT_MS}`);
+    return run?.status === 'done' || run?.status === 'failed' ? run : false;
+  });
 }
 
 /** The run that `trigger` started, if `viewer` may read it. */

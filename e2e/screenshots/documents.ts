@@ -4,7 +4,8 @@ import { createDocumentInApproval } from '@paraph/dev/document-actors';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
-import { getButton, pickOption, uploadPdf } from '../support/documents';
+import { uploadPdf } from '../support/documents';
+import { getButton, selectOption } from '../support/forms';
 import { holdElement } from '../support/gestures';
 import { failRequests, holdRequests } from '../support/requests';
 import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
@@ -61,7 +62,7 @@ test('document for an approver', async ({ demo: { members }, createPhone }) => {
   await getButton(page, 'More actions').tap();
   await captureWithText(page, 'Reject', 'document', 'menu');
   await getButton(page, 'Reassign to a colleague').tap();
-  await pickOption(page, /^Colleague/, 'Helen Okafor');
+  await selectOption(page, 'Colleague', 'Helen Okafor');
   await captureScreen(page, 'document', 'reassign');
   await page.reload();
   await getButton(page, 'Return').tap();
@@ -98,7 +99,7 @@ test('document for its owner', async ({ demo: { members }, openPhone }) => {
 test('documents list and forms', async ({ demo: { members }, openPhone }) => {
   const page = await openPhone(members.omar, '/documents');
   await captureWithText(page, 'Climate chamber rental', 'documents', 'content');
-  await pickOption(page, 'Any kind', 'Contract');
+  await selectOption(page, 'Any kind', 'Contract');
   await page.getByRole('searchbox').fill('loading docks');
   await page.getByText('Motor supply agreement').filter({ visible: true }).waitFor({ state: 'detached' });
   await captureScreen(page, 'documents', 'search');
@@ -114,8 +115,8 @@ test('documents list and forms', async ({ demo: { members }, openPhone }) => {
   await page.locator('img').waitFor();
   await captureScreen(page, 'document', 'created');
   await getButton(page, 'Submit for approval').tap();
-  await pickOption(page, 'Add approver', 'Claire Dubois');
-  await pickOption(page, 'Add approver', 'Paweł Zieliński');
+  await selectOption(page, 'Add approver', 'Claire Dubois');
+  await selectOption(page, 'Add approver', 'Paweł Zieliński');
   await captureScreen(page, 'document-submit', 'filled');
 
   const text = 'Request to replace the torque wrenches\nFour of our six wrenches failed calibration this week.';

@@ -2,8 +2,9 @@ import { createGroup, sendFile } from '@paraph/dev/chat-actors';
 import { createApprovalTeam, createDocumentInApproval, getHistory } from '@paraph/dev/document-actors';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
 
-import { getButton, pickOption, uploadPdf } from '../support/documents';
+import { uploadPdf } from '../support/documents';
 import { expect, test } from '../support/fixtures';
+import { getButton, selectOption } from '../support/forms';
 import { swipeElement } from '../support/gestures';
 
 test('acceptance 04: Return needs a comment', async ({ stack, openPhone }) => {
@@ -59,7 +60,7 @@ test('a PDF from a chat is submitted, returned with a swipe and revised', async 
 
   await getButton(ownerPage, 'Create document').tap();
   await getButton(ownerPage, 'Submit for approval').tap();
-  await pickOption(ownerPage, 'Add approver', 'Tomas Reyes');
+  await selectOption(ownerPage, 'Add approver', 'Tomas Reyes');
   await getButton(ownerPage, 'Start approval').tap();
 
   await swipeElement(getButton(approverPage, /Supply agreement/), 'left');

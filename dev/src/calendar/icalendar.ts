@@ -1,3 +1,5 @@
+import { getRelativeDate } from '../relative-date';
+
 /** Each event is its content lines, such as `['DTSTART:20270108T090000Z', 'SUMMARY:Review']`. */
 export function buildCalendar(events: string[][], headerLines: string[] = []): string {
   const eventLines = events.flatMap((lines, index) => [
@@ -13,9 +15,7 @@ export function buildCalendar(events: string[][], headerLines: string[] = []): s
 
 /** The local date `dayOffset` days from today, such as 20270108. */
 function formatRelativeDate(dayOffset: number): string {
-  const today = new Date();
-  const date = new Date(Date.UTC(today.getFullYear(), today.getMonth(), today.getDate() + dayOffset));
-  return date.toISOString().slice(0, 10).replaceAll('-', '');
+  return getRelativeDate(dayOffset).replaceAll('-', '');
 }
 
 /** `start` and `end` are `HH:MM` without a time zone, so they apply in the zone of whoever connects the calendar. */

@@ -19,7 +19,7 @@ const GENERAL_CLAUSES: Clauses = {
   Termination:
     'Either party may terminate this Agreement by written notice if the other party commits a material breach and does not remedy it within thirty (30) days of being asked to do so.',
   Assignment:
-    'Neither party may assign or transfer its rights under this Agreement without the prior written consent of the other party, which shall not be unreasonably withheld.',
+    'Neither party may assign or transfer its rights under this Agreement without prior written consent, which the other party may refuse only for a good reason.',
   Notices:
     'A notice under this Agreement shall be in writing and sent to the registered office of the receiving party. It takes effect on the second working day after it was sent.',
   'Entire agreement':

@@ -1,8 +1,8 @@
 import type { DemoCompany } from './company';
-import { getRelativeDate } from './work';
 import { askAgent } from '../agent-actors';
 import { createGroup, sendFile } from '../chat-actors';
 import { createInvoicePdf } from '../fixtures/invoices';
+import { getRelativeDate } from '../relative-date';
 
 /** Sofia's earlier invoice from Karton Noord has another IBAN, which the agent flags. */
 export async function seedFinanceRun({ members: { sofia, pawel }, setClockDaysAgo }: DemoCompany): Promise<void> {

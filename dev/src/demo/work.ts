@@ -4,6 +4,7 @@ import type { DemoCompany } from './company';
 import { buildInvoice, createEuroAmount } from './document-files';
 import { createGroup, markRead, sendMessage } from '../chat-actors';
 import { approvePendingStep, returnPendingStep, uploadDocumentFile } from '../document-actors';
+import { getRelativeDate } from '../relative-date';
 import {
   createAssignment,
   createTask,
@@ -113,11 +114,4 @@ async function seedMessageTasks({ members, setClockDaysAgo }: DemoCompany, chat:
   const title = 'Get a second quote for brake discs';
   await createAssignment(omar, sofia, { messageId: question.id, title, dueDate: getRelativeDate(3) });
   for (const reader of [omar, sofia]) await markRead(reader, question);
-}
-
-/** The local calendar date `dayCount` days from today. */
-export function getRelativeDate(dayCount: number): string {
-  const today = new Date();
-  const date = new Date(Date.UTC(today.getFullYear(), today.getMonth(), today.getDate() + dayCount));
-  return date.toISOString().slice(0, 10);
 }

@@ -4,6 +4,7 @@ import { OPERATIONS } from './operations';
 import { isActionListed } from './transition-table';
 import { addMember, type MemberActor } from '../../api-actors';
 import { createApprovalTeam, createDraft, getHistory, uploadDocumentFile } from '../../document-actors';
+import { selectRoundRobin } from '../../round-robin';
 import type { TestServer } from '../../testing/test-server';
 
 const REFUSAL_STATUSES = [400, 403, 404, 409];
@@ -50,7 +51,7 @@ export async function runSimulation(
     acceptedRequests.push(...results.filter((result) => result !== undefined));
     snapshots.unshift(await loadSnapshot());
   }
-  return { ...pickItem(snapshots, 0), acceptedRequests, history: await getHistory(owner, { id: documentId }) };
+  return { ...selectRoundRobin(snapshots, 0), acceptedRequests, history: await getHistory(owner, { id: documentId }) };
 }
 
 /** Resolves with undefined when the server refuses the request. */
@@ -60,14 +61,14 @@ async function runStep(
   snapshots: Snapshot[],
 ): Promise<AcceptedRequest | undefined> {
   const { deviation, operationIndex, choiceIndex, targetIndexes } = step;
-  const { document, signatures } = pickItem(snapshots, deviation === 'staleSnapshot' ? choiceIndex : 0);
+  const { document, signatures } = selectRoundRobin(snapshots, deviation === 'staleSnapshot' ? choiceIndex : 0);
   const operations = OPERATIONS.filter(
     ({ action }) => deviation === 'anyOperation' || isActionListed(action, document.state),
   );
   const weightedOperations = operations.flatMap((operation) =>
     Array.from({ length: operation.weight }, () => operation),
   );
-  const { action, role, sendRequest } = pickItem(weightedOperations, operationIndex);
+  const { action, role, sendRequest } = selectRoundRobin(weightedOperations, operationIndex);
 
   const openSignatures = signatures.filter(({ status }) => status === 'requested');
   const signature = openSignatures[choiceIndex % openSignatures.length];
@@ -77,8 +78,8 @@ async function runStep(
     signer: signature?.signerMemberId,
   };
   const roleMember = members.find(({ id }) => id === roleMemberIds[role]);
-  const actor = roleMember && deviation !== 'anyActor' ? roleMember : pickItem(members, choiceIndex);
-  const targets = [...new Set(targetIndexes.map((index) => pickItem(members, index)))];
+  const actor = roleMember && deviation !== 'anyActor' ? roleMember : selectRoundRobin(members, choiceIndex);
+  const targets = [...new Set(targetIndexes.map((index) => selectRoundRobin(members, index)))];
 
   try {
     await sendRequest({ actor, document, signature, targets });
@@ -93,10 +94,4 @@ async function runStep(
 async function registerDocument(owner: MemberActor): Promise<DocumentDetails> {
   const attachmentId = await uploadDocumentFile(owner);
   return owner.api.registerDocument({ title: 'Offer', kind: 'letter', ownerId: owner.id, attachmentId });
-}
-
-function pickItem<TItem>(items: TItem[], index: number): TItem {
-  const item = items[index % items.length];
-  if (item === undefined) throw new Error('items is empty');
-  return item;
 }
