@@ -84,14 +84,21 @@ CREATE TABLE sealed_copy_deliveries (
   UNIQUE (sealed_copy_id, recipient_email)
 );
 
--- DISTINCT keeps the subquery lateral, as in document_attachment_readers.
-CREATE VIEW sealed_copy_attachment_readers AS
-  SELECT readers.viewer_id, sealed_copies.attachment_id
+-- The staff who see the document, and the partners who signed that version. A sealed copy holds each signer's e-mail
+-- address, IP address and signature, so a partner whose request was declined or expired does not see it.
+CREATE VIEW visible_sealed_copies AS
+  SELECT readers.viewer_id, sealed_copies.*
   FROM sealed_copies,
     LATERAL (
-      SELECT DISTINCT viewer_id FROM visible_document_versions
+      SELECT viewer_id FROM visible_documents WHERE document_id = sealed_copies.document_id
+      UNION
+      SELECT signer_member_id FROM signature_requests
       WHERE document_id = sealed_copies.document_id AND version_number = sealed_copies.version_number
+        AND status = 'signed' AND signer_member_id IS NOT NULL
     ) readers;
+
+CREATE VIEW sealed_copy_attachment_readers AS
+  SELECT viewer_id, attachment_id FROM visible_sealed_copies;
 
 CREATE OR REPLACE VIEW readable_attachments AS
   SELECT * FROM uploader_attachment_readers

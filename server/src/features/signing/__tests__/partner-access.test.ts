@@ -1,11 +1,44 @@
-import { enterWorkspace, inviteMember, signInUser } from '@paraph/dev/api-actors';
-import { createCounterparty, requestSignatures } from '@paraph/dev/signing-actors';
+import { attachmentEndpoints } from '@paraph/api-schema';
+import { addMember, enterWorkspace, fetchEndpoint, inviteMember, signInUser } from '@paraph/dev/api-actors';
+import { createCounterparty, requestSignatures, signInApp } from '@paraph/dev/signing-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { describe, expect, it } from 'vitest';
 
 import { createApprovedContract } from './signing-fixtures';
 
 const server = await startTestServer();
+
+/** The owner cancels the partner's request, then signs the same version alone. */
+async function createContractSealedWithoutPartner() {
+  const contract = await createApprovedContract(server);
+  const { owner, document, documentId } = contract;
+  const partner = await addMember(server, owner, { role: 'partner' });
+  await requestSignatures(owner, document, [partner]);
+  await owner.api.cancelSigning({ documentId });
+  const [signature] = await requestSignatures(owner, document, [owner]);
+  await signInApp(owner, signature);
+  await server.runJobs();
+  return { ...contract, partner };
+}
+
+describe('a partner whose request was cancelled', () => {
+  it('is not shown the sealed copy of that version', async () => {
+    const { partner, documentId } = await createContractSealedWithoutPartner();
+
+    const { sealedCopy } = await partner.api.getDocumentSignatures({ documentId });
+
+    expect(sealedCopy).toBeNull();
+  });
+
+  it('gets 404 for the file of the sealed copy', async () => {
+    const { partner, getSignatures } = await createContractSealedWithoutPartner();
+    const attachmentId = (await getSignatures()).sealedCopy?.attachment?.id;
+
+    const response = await fetchEndpoint(partner, attachmentEndpoints.downloadAttachment, { attachmentId });
+
+    expect(response.status).toBe(404);
+  });
+});
 
 describe('a partner who is asked to sign before accepting their invitation', () => {
   it('has the request in their list after joining', async () => {
