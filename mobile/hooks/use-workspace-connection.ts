@@ -10,6 +10,9 @@ import { useConnectionStore } from '@/stores/connection-store';
 
 import { useAppServices } from './use-app-services';
 
+// By default NetInfo polls clients3.google.com on iOS. The socket already tells whether the server is reachable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** Keeps the socket connected, the connection store current and the queries fresh while a workspace is open. */
 export function useWorkspaceConnection({ socket, queryClient }: WorkspaceRuntime): void {
   const { session } = useAppServices();
