@@ -31,10 +31,17 @@ export function FormDateField<TInput extends FieldValues, TOutput>({
   const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date: string | null = field.value || null;
+  const [dateBeforeOpening, setDateBeforeOpening] = useState(field.value);
 
   function togglePicker(): void {
     Keyboard.dismiss();
+    setDateBeforeOpening(field.value);
     setIsPickerOpen(!isPickerOpen);
+  }
+
+  function cancelPicker(): void {
+    setIsPickerOpen(false);
+    if (field.value !== dateBeforeOpening) field.onChange(dateBeforeOpening);
   }
 
   function selectDate(selectedDate: string | null): void {
@@ -57,8 +64,10 @@ export function FormDateField<TInput extends FieldValues, TOutput>({
           value={date}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
+          // The submit button stays usable beside the iOS calendar, so a selection counts before Done is pressed.
+          onSelect={field.onChange}
           onChange={selectDate}
-          onDismiss={() => setIsPickerOpen(false)}
+          onDismiss={cancelPicker}
         />
       )}
       {isClearable && date ? (

@@ -36,6 +36,12 @@ function IosCalendar(props: DatePickerProps): ReactElement {
   const colors = useColors();
   const { value, ...range } = parsePickerDates(props);
   const [selectedDate, setSelectedDate] = useState(value);
+
+  function selectDate(date: Date): void {
+    setSelectedDate(date);
+    props.onSelect?.(getCalendarDate(date));
+  }
+
   return (
     <View>
       <DateTimePicker
@@ -46,7 +52,7 @@ function IosCalendar(props: DatePickerProps): ReactElement {
         display="inline"
         accentColor={colors.primary}
         value={selectedDate}
-        onValueChange={(_event, date) => setSelectedDate(date)}
+        onValueChange={(_event, date) => selectDate(date)}
       />
       <View className="flex-row justify-between">
         <Button label="Cancel" variant="plain" isCompact onPress={props.onDismiss} />

@@ -165,6 +165,15 @@ describe('NativeDatePicker', () => {
       expect(onChange).toHaveBeenCalledWith('2027-03-14');
     });
   } else {
+    it('reports a selection before Done', () => {
+      const onSelect = jest.fn();
+      render(<NativeDatePicker value={null} onSelect={onSelect} onChange={jest.fn()} onDismiss={jest.fn()} />);
+
+      fireEvent(screen.getByTestId('date-picker'), 'change', { nativeEvent: { timestamp: lateEvening.getTime() } });
+
+      expect(onSelect.mock.calls).toEqual([['2027-03-14']]);
+    });
+
     it('returns the local calendar date of the selection on Done', () => {
       const { onChange } = renderDatePicker();
 
