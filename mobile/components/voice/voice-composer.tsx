@@ -86,7 +86,8 @@ export function VoiceComposer({ onSend, action, children }: VoiceComposerProps):
       <RecordingNotice state={state} onDismiss={discardRecording} />
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
-          <View aria-hidden={!isIdle} className="min-h-11 flex-row items-end gap-1">
+          {/* In a flattened view, a change of aria-hidden would reparent the text field, which closes the keyboard. */}
+          <View collapsable={false} aria-hidden={!isIdle} className="min-h-11 flex-row items-end gap-1">
             {children}
           </View>
           {state.phase !== 'idle' && (
