@@ -10,6 +10,9 @@ import { getCurrentMembership } from '@/lib/session/session';
 /** A screen that is opened by a link has the tabs beneath it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** On iOS 26 a swipe anywhere goes back by default, which competes with the waveform, week strip and zoomed images. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function WorkspaceLayout(): ReactNode {
   const sessionState = useSessionState();
   const membership = getCurrentMembership(sessionState);
@@ -26,7 +29,7 @@ function WorkspaceStack(): ReactNode {
   // A sheet's content is rendered by the nearest provider, so this one gives it the workspace's contexts.
   return (
     <BottomSheetModalProvider>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <NotificationListener />
     </BottomSheetModalProvider>
   );
