@@ -38,7 +38,7 @@ function DecisionForm({ action, document, stepId, isOpen, onClose }: Decision & 
   });
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} description={document.title}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} description={document.title} isEndAnchored>
       {action === 'reassign' && (
         <FormSelectField
           control={form.control}

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useOwnSignatureRequest } from '@/hooks/use-own-signature-request';
 import { useIsOnline } from '@/stores/connection-store';
 
-import { DeclineForm } from './decline-form';
+import { DeclineSheet } from './decline-sheet';
 import { SignForm } from './sign-form';
 
 /** Sign and Decline for the version that the screen shows. */
@@ -42,14 +42,14 @@ export function SignerFooter({ documentId, versionNumber }: { documentId: string
       <Sheet isOpen={openSheet === 'sign'} onClose={closeSheet} title={`Sign version ${versionNumber}`}>
         {signature && <SignForm key={signature.id} signature={signature} onSuccess={closeSheet} />}
       </Sheet>
-      <Sheet
-        isOpen={openSheet === 'decline'}
-        onClose={closeSheet}
-        title="Decline to sign?"
-        description="This ends the request for every signer, and can’t be undone."
-      >
-        {signature && <DeclineForm key={signature.id} signatureId={signature.id} onSuccess={closeSheet} />}
-      </Sheet>
+      {signature && (
+        <DeclineSheet
+          key={signature.id}
+          signatureId={signature.id}
+          isOpen={openSheet === 'decline'}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

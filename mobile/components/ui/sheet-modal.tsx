@@ -4,6 +4,7 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,10 +35,12 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
   const modalRef = useRef<BottomSheetModal>(null);
   // dismiss() on a modal that is already closed makes it ignore the next present().
   const isPresentedRef = useRef(false);
+  // A sheet is drawn above the whole stack, so it would cover a screen that a notification or a link opens.
+  const isVisible = useIsFocused() && isOpen;
 
   useEffect(() => {
     const modal = modalRef.current;
-    if (!isOpen || !modal) return;
+    if (!isVisible || !modal) return;
     Keyboard.dismiss();
     modal.present();
     isPresentedRef.current = true;
@@ -51,7 +54,7 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
       isPresentedRef.current = false;
       if (wasPresented) modal.dismiss();
     };
-  }, [isOpen]);
+  }, [isVisible]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
