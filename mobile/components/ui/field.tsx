@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useErrorAnnouncement } from '@/hooks/use-error-announcement';
+
 import { Text } from './text';
 
 export interface FieldProps {
@@ -12,6 +14,7 @@ export interface FieldProps {
 
 /** The label above a control, and its error or hint below. */
 export function Field({ label, hint, errorMessage, children }: FieldProps & { children: ReactNode }): ReactNode {
+  useErrorAnnouncement(errorMessage);
   const note = errorMessage ?? hint;
   return (
     <View className="gap-2">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type Tone, TONES } from '@/constants/theme';
+import { useErrorAnnouncement } from '@/hooks/use-error-announcement';
 import { useIsOnline } from '@/stores/connection-store';
 
 import { Button } from './button';
@@ -18,9 +19,10 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactNode {
+  const isError = tone === 'danger';
+  useErrorAnnouncement(isError ? message : undefined);
   if (!message) return null;
   const { color, tintClassName } = TONES[tone];
-  const isError = tone === 'danger';
   return (
     <View className={clsx('flex-row items-center gap-2.5 rounded-field pl-3', !action && 'pr-3', tintClassName)}>
       <Icon name={icon ?? (isError ? 'error-outline' : 'info-outline')} size={20} color={color} />

@@ -44,22 +44,29 @@ export function Row({
 }: RowProps): ReactNode {
   const { runAction, isPending } = useAsyncAction(onPress);
   const isChevronVisible = hasChevron ?? Boolean(onPress && !color && !trailing);
+  // A row that only shows text leads nowhere, so what it cut off could not be read at all.
+  const isTextOnly = !onPress && !trailing;
   const className = clsx('min-h-12 flex-row items-center gap-3 px-4 py-2.5', isDisabled && 'opacity-50');
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View className="flex-1">
-        <Text variant="label" weight={leading ? 'semibold' : 'regular'} color={color} numberOfLines={2}>
+        <Text
+          variant="label"
+          weight={leading ? 'semibold' : 'regular'}
+          color={color}
+          numberOfLines={isTextOnly ? undefined : 2}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="muted" numberOfLines={3}>
+          <Text variant="secondary" color="muted" numberOfLines={isTextOnly ? undefined : 3}>
             {subtitle}
           </Text>
         ) : null}
       </View>
       {value ? (
-        <Text color="muted" numberOfLines={2} className="max-w-[60%] text-right">
+        <Text color="muted" numberOfLines={isTextOnly ? undefined : 2} className="max-w-[60%] text-right">
           {value}
         </Text>
       ) : null}
@@ -72,7 +79,13 @@ export function Row({
     </>
   );
 
-  if (!onPress) return <View className={className}>{content}</View>;
+  if (!onPress) {
+    return (
+      <View accessible={isTextOnly} className={className}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Pressable
       role="button"
