@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ComponentType, type ReactNode, type Ref, use } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
 
@@ -20,6 +20,8 @@ export function Input({ style, ...props }: InputProps): ReactNode {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
+      // iOS takes the cursor's colour from selectionColor, which Android would draw opaque behind selected text.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       style={[styles.input, { color: colors.foreground }, style]}
       {...props}
     />
