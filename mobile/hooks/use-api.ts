@@ -53,12 +53,21 @@ export function useApiList<TName extends PagedEndpointName>(
     ...buildQueryOptions(options),
   });
 
-  function loadNextPage(): void {
-    if (hasNextPage && !isFetching) void fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!hasNextPage || isFetchingNextPage) return;
+    // A list reports its end only once, so a call during a refresh waits for that refresh.
+    if (isFetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
   }
 
   const items = data?.pages.flatMap((page) => page.items);
-  return { data: items, error, refetch, loadNextPage, isLoadingNextPage: isFetchingNextPage };
+  return {
+    data: items,
+    error,
+    refetch,
+    loadNextPage: () => void loadNextPage(),
+    isLoadingNextPage: isFetchingNextPage,
+  };
 }
 
 /** Returns a function that calls the endpoint, and resolves once the affected queries show the change. */
