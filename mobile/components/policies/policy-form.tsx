@@ -43,7 +43,8 @@ export function PolicyForm(): ReactNode {
     <FormScreen
       title="New policy"
       subtitle="Its rules are read from the PDF. You can check and correct them next."
-      form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}
+      form={form}
+      isUploading={isUploading}
       submitLabel="Add policy"
     >
       <FileField

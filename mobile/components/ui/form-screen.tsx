@@ -42,6 +42,8 @@ interface FormScreenProps {
   form: FormStatus;
   submitLabel: string;
   submitVariant?: ButtonProps['variant'];
+  /** During an upload the form cannot be submitted, and leaving it asks first. */
+  isUploading?: boolean;
   children: ReactNode;
 }
 
@@ -52,6 +54,7 @@ export function FormScreen({
   form,
   submitLabel,
   submitVariant,
+  isUploading = false,
   children,
 }: FormScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -73,10 +76,14 @@ export function FormScreen({
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-          <SubmitButton form={form} label={submitLabel} variant={submitVariant} />
+          <SubmitButton
+            form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}
+            label={submitLabel}
+            variant={submitVariant}
+          />
         </ScreenFooter>
       </KeyboardStickyView>
-      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges || isUploading} />
     </Screen>
   );
 }

@@ -53,7 +53,8 @@ export function UploadedDocumentForm(): ReactNode {
   return (
     <FormScreen
       title="New document"
-      form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}
+      form={form}
+      isUploading={isUploading}
       submitLabel={incomingField.value ? 'Register document' : 'Create document'}
     >
       <FileField

@@ -46,7 +46,8 @@ export function VersionForm({ document }: { document: DocumentDetails }): ReactN
     <FormScreen
       title="New version"
       subtitle={document.title}
-      form={{ ...form, isSubmitting: form.isSubmitting || isUploading }}
+      form={form}
+      isUploading={isUploading}
       submitLabel="Upload version"
     >
       <Notice tone={document.state === 'returned' ? 'info' : 'warning'} message={effectText} />

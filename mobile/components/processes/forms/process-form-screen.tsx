@@ -29,13 +29,10 @@ interface ProcessFormScreenProps<TFields extends FieldValues, TForm> extends Scr
 /** These forms are taller than a phone, so a field's error is also announced above the submit button. */
 export function ProcessFormScreen<TFields extends FieldValues, TForm>({
   form,
-  isUploading = false,
   ...screenProps
 }: ProcessFormScreenProps<TFields, TForm>): ReactNode {
   const { errors } = useFormState({ control: form.control });
   const hasErrors = Object.keys(errors).length > 0;
   const errorMessage = form.errorMessage ?? (hasErrors ? 'Not sent yet. Check the marked fields.' : undefined);
-  return (
-    <FormScreen {...screenProps} form={{ ...form, errorMessage, isSubmitting: form.isSubmitting || isUploading }} />
-  );
+  return <FormScreen {...screenProps} form={{ ...form, errorMessage }} />;
 }
