@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { ItemList, type ListQueryState } from '@/components/ui/item-list';
 import { ROW_INSETS } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useMember } from '@/hooks/use-members';
 import { formatListTime } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
@@ -33,6 +34,7 @@ export function DocumentList({ query, getSubtitle, emptyState }: DocumentListPro
 
 /** The badge shares the second line, which leaves the whole width to the title. */
 function StateRow({ document, subtitle }: { document: DocumentSummary; subtitle?: string }): ReactNode {
+  const currentTime = useCurrentTime();
   const owner = useMember(document.ownerId);
   return (
     <Pressable
@@ -48,7 +50,7 @@ function StateRow({ document, subtitle }: { document: DocumentSummary; subtitle?
         <View className="flex-row items-center gap-2">
           <DocumentStateBadge state={document.state} />
           <Text variant="secondary" color="muted" numberOfLines={1} className="flex-1">
-            {subtitle ?? joinDetails(formatMemberName(owner), formatListTime(document.updatedAt))}
+            {subtitle ?? joinDetails(formatMemberName(owner), formatListTime(document.updatedAt, currentTime))}
           </Text>
         </View>
       </View>

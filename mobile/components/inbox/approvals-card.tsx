@@ -9,12 +9,14 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Separator } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useMember } from '@/hooks/use-members';
 import { describeDocument } from '@/lib/documents/document-labels';
 import { describeLongestWait } from '@/lib/inbox/inbox-labels';
 import { formatMemberName } from '@/lib/members/member-directory';
 
 export function ApprovalsCard({ count, items }: Inbox['pendingApprovals']): ReactNode {
+  const currentTime = useCurrentTime();
   return (
     <Card className="pb-1">
       <Pressable
@@ -27,7 +29,7 @@ export function ApprovalsCard({ count, items }: Inbox['pendingApprovals']): Reac
         <View className="flex-1">
           <Text variant="heading">Pending approvals</Text>
           <Text variant="secondary" color="muted">
-            {describeLongestWait(items[0]?.pendingStep?.pendingSince)}
+            {describeLongestWait(items[0]?.pendingStep?.pendingSince, currentTime)}
           </Text>
         </View>
         <Text variant="display">{count}</Text>
