@@ -1,20 +1,15 @@
 import type { Mention } from '@paraph/api-schema';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 
+import { openLink } from '@/components/ui/open-link';
 import { Text } from '@/components/ui/text';
 import { splitMessageText, type TextSegment } from '@/lib/chat/text-segments';
-import { showErrorToast } from '@/stores/toast-store';
 
 interface MessageTextProps {
   text: string;
   mentions?: Mention[];
   /** A link takes the touch from the bubble, so it repeats the bubble's handler. */
   onLongPress?: () => void;
-}
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showErrorToast('No app on this phone can open this link.'));
 }
 
 export function MessageText({ text, mentions, onLongPress }: MessageTextProps): ReactNode {

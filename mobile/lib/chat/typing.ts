@@ -1,5 +1,7 @@
 import { TYPING_INTERVAL_MS, TYPING_TIMEOUT_MS, type TypingEvent } from '@paraph/api-schema';
 
+import { getFirstName } from '@/lib/chats/conversation-title';
+
 import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry } from './chat-context';
 import type { CancelTimer } from './scheduling';
@@ -45,7 +47,7 @@ export class TypingTracker {
 }
 
 export function formatTypingStatus(displayNames: string[]): string | null {
-  const [firstName, secondName] = displayNames.map((displayName) => displayName.split(' ')[0]);
+  const [firstName, secondName] = displayNames.map(getFirstName);
   if (displayNames.length === 0) return null;
   if (displayNames.length === 1) return `${firstName} is typing…`;
   if (displayNames.length === 2) return `${firstName} and ${secondName} are typing…`;
