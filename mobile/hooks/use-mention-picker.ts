@@ -2,7 +2,7 @@ import { AGENT_MENTION_TARGETS, type AgentKind, type Member } from '@paraph/api-
 import { useState } from 'react';
 import type { TextInputSelectionChangeEvent } from 'react-native';
 
-import { findMentionQuery, insertMention, suggestMentions } from '@/lib/chat/mention-query';
+import { findPartialMention, completeMention, suggestMentions } from '@/lib/chat/partial-mention';
 
 import { useMemberDirectory } from './use-members';
 import { useCurrentMember } from './use-workspace';
@@ -29,12 +29,12 @@ export function useMentionPicker(
   const otherMemberIds = new Set(memberIds.filter((memberId) => memberId !== currentMember.id));
   const members = [...directory.values()].filter(({ id }) => otherMemberIds.has(id));
   const agentTargets = AGENT_MENTION_TARGETS.filter(({ id }) => agents.includes(id));
-  const query = findMentionQuery(text, cursorIndex ?? text.length);
+  const mention = findPartialMention(text, cursorIndex ?? text.length);
 
   return {
-    suggestions: query ? suggestMentions(query, [...agentTargets, ...members]) : [],
+    suggestions: mention ? suggestMentions(mention, [...agentTargets, ...members]) : [],
     selectSuggestion(suggestion) {
-      if (query) setText(insertMention(text, query, suggestion));
+      if (mention) setText(completeMention(text, mention, suggestion));
       setCursorIndex(null);
     },
     handleSelectionChange: ({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end),

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { useApiList, useApiMutation } from '@/hooks/use-api';
 import { useInbox } from '@/hooks/use-inbox';
-import { formatDayHeading } from '@/lib/format/dates';
+import { formatRelativeDay } from '@/lib/format/dates';
 
 export default function NotificationsScreen(): ReactNode {
   const query = useApiList('listNotifications', {});
@@ -37,7 +37,7 @@ export default function NotificationsScreen(): ReactNode {
       <ItemList
         query={query}
         renderItem={(notification) => <NotificationRow notification={notification} />}
-        getSectionTitle={({ createdAt }) => formatDayHeading(createdAt)}
+        getSectionTitle={({ createdAt }) => formatRelativeDay(createdAt)}
         separatorInset={ROW_INSETS.tile}
         emptyState={
           <StateMessage

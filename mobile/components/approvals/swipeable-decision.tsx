@@ -9,7 +9,7 @@ import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { useIsOnline } from '@/stores/connection-store';
 import { showErrorToast } from '@/stores/toast-store';
 
-/** An approval cannot be undone, so the swipe has to uncover the whole action. */
+/** An approval cannot be undone, so the swipe, with its momentum, has to uncover the whole action. */
 const APPROVE_THRESHOLD = 128;
 
 /** A swipe to the right approves, and a swipe to the left returns. `children` offer both as buttons too. */

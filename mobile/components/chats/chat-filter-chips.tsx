@@ -5,7 +5,7 @@ import { FilterChips } from '@/components/ui/chips';
 import type { Option, SingleChoiceProps } from '@/components/ui/option';
 import { useApiQuery } from '@/hooks/use-api';
 import { useHasAccess } from '@/hooks/use-workspace';
-import { formatBadgeCount, joinDetails } from '@/lib/format/text';
+import { formatCappedCount, joinDetails } from '@/lib/format/text';
 
 export type ChatFilter = ConversationFilter | 'threads';
 
@@ -15,7 +15,7 @@ export function ChatFilterChips(props: Omit<SingleChoiceProps<ChatFilter>, 'opti
   const options: Option<ChatFilter>[] = [
     { value: 'all', label: 'All' },
     { value: 'unread', label: 'Unread' },
-    { value: 'threads', label: joinDetails('Threads', unreadThreadCount > 0 && formatBadgeCount(unreadThreadCount)) },
+    { value: 'threads', label: joinDetails('Threads', unreadThreadCount > 0 && formatCappedCount(unreadThreadCount)) },
     { value: 'partners', label: 'Partners' },
   ];
   return <FilterChips options={options.filter(({ value }) => isStaff || value !== 'partners')} {...props} />;

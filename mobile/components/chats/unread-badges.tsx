@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CountBadge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
-import { formatBadgeCount, joinDetails } from '@/lib/format/text';
+import { formatCappedCount, joinDetails } from '@/lib/format/text';
 
 interface UnreadBadgesProps {
   unreadCount: number;
@@ -20,7 +20,7 @@ export function UnreadBadges({
   isMuted,
 }: UnreadBadgesProps): ReactNode {
   const label = joinDetails(
-    unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`,
+    unreadCount > 0 && `${formatCappedCount(unreadCount)} unread`,
     mentionCount > 0 && 'Mentions you',
     unreadReplyCount > 0 && 'New replies in Threads',
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { openLink } from '@/components/ui/open-link';
 import { Text } from '@/components/ui/text';
-import { splitMessageText, type TextSegment } from '@/lib/chat/text-segments';
+import { splitMessageText, type MessageSegment } from '@/lib/chat/text-segments';
 
 interface MessageTextProps {
   text: string;
@@ -13,7 +13,7 @@ interface MessageTextProps {
 }
 
 export function MessageText({ text, mentions, onLongPress }: MessageTextProps): ReactNode {
-  function renderSegment(segment: TextSegment, index: number): ReactNode {
+  function renderSegment(segment: MessageSegment, index: number): ReactNode {
     switch (segment.type) {
       case 'text':
         return segment.text;

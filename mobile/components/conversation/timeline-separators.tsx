@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { formatDayHeading } from '@/lib/format/dates';
+import { formatRelativeDay } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/text';
 
 export function DaySeparator({ timestamp }: { timestamp: string }): ReactNode {
   const currentTime = useCurrentTime();
   return (
     <Text role="heading" variant="caption" weight="semibold" color="muted" className="pb-1 pt-3 text-center">
-      {formatDayHeading(timestamp, currentTime)}
+      {formatRelativeDay(timestamp, currentTime)}
     </Text>
   );
 }

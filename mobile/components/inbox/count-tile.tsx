@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
-import { formatBadgeCount } from '@/lib/format/text';
+import { formatCappedCount } from '@/lib/format/text';
 
 interface CountTileProps {
   label: string;
@@ -26,7 +26,7 @@ export function CountTile({ label, count, icon, tone, href }: CountTileProps): R
     >
       <IconTile icon={icon} tone={tone} size="small" />
       <Text variant="title" className="mt-2">
-        {formatBadgeCount(count)}
+        {formatCappedCount(count)}
       </Text>
       <Text variant="secondary" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}

@@ -10,7 +10,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { useApiList, useApiMutation } from '@/hooks/use-api';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useInitialRefresh } from '@/hooks/use-mail';
-import { formatBadgeCount, joinDetails } from '@/lib/format/text';
+import { formatCappedCount, joinDetails } from '@/lib/format/text';
 
 import { EmptyMailList, type MailFilter } from './empty-mail-list';
 import { MailRow } from './mail-row';
@@ -27,7 +27,7 @@ export function MailList({ mailbox }: { mailbox: Mailbox }): ReactNode {
 
   const filterOptions: Option<MailFilter>[] = [
     { value: 'all', label: 'All' },
-    { value: 'unread', label: joinDetails('Unread', unreadCount > 0 && formatBadgeCount(unreadCount)) },
+    { value: 'unread', label: joinDetails('Unread', unreadCount > 0 && formatCappedCount(unreadCount)) },
     { value: 'attachments', label: 'Attachments' },
   ];
 

@@ -15,7 +15,7 @@ import { useTaskActions } from '@/hooks/use-task';
 import { formatRelativeCalendarDate, getCalendarDate } from '@/lib/format/calendar-dates';
 import { formatDateTime } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
-import { getTaskTypeLabel, isTaskOverdue, TASK_PRIORITY_LABELS, TASK_STATUS_LABELS } from '@/lib/tasks/task-labels';
+import { getTaskTypeLabel, isPastDueDate, TASK_PRIORITY_LABELS, TASK_STATUS_LABELS } from '@/lib/tasks/task-labels';
 import { useIsOnline } from '@/stores/connection-store';
 
 import { AssigneeRow } from './assignee-row';
@@ -36,7 +36,7 @@ export function TaskDetails({ task }: { task: Task }): ReactNode {
       <View className="gap-2">
         <ScreenTitle title={task.title} />
         <View className="flex-row flex-wrap items-center gap-2">
-          {isTaskOverdue(task, today) ? <Badge label="Overdue" tone="danger" /> : <TaskStatusBadge status={status} />}
+          {isPastDueDate(task, today) ? <Badge label="Overdue" tone="danger" /> : <TaskStatusBadge status={status} />}
           <Text variant="secondary" color="muted">
             {joinDetails(typeLabel, formatDateTime(task.createdAt, currentTime))}
           </Text>

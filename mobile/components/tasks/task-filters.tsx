@@ -5,7 +5,7 @@ import { FilterChips } from '@/components/ui/chips';
 import type { Option } from '@/components/ui/option';
 import { Segments } from '@/components/ui/segments';
 import { useApiQuery } from '@/hooks/use-api';
-import { formatBadgeCount, joinDetails } from '@/lib/format/text';
+import { formatCappedCount, joinDetails } from '@/lib/format/text';
 import { TASK_STATUS_LABELS } from '@/lib/tasks/task-labels';
 
 const SCOPE_OPTIONS: Option<TaskScope>[] = [
@@ -28,7 +28,7 @@ export function TaskFilters({
   const openCount = useApiQuery('countOpenTasks', {}).data?.[filter.scope] ?? 0;
   const statusOptions = taskStatusSchema.options.map((value) => ({
     value,
-    label: joinDetails(TASK_STATUS_LABELS[value], value === 'open' && openCount > 0 && formatBadgeCount(openCount)),
+    label: joinDetails(TASK_STATUS_LABELS[value], value === 'open' && openCount > 0 && formatCappedCount(openCount)),
   }));
   return (
     <>

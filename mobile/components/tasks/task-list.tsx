@@ -10,7 +10,7 @@ import { useApiList } from '@/hooks/use-api';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { getCalendarDate } from '@/lib/format/calendar-dates';
-import { formatDayHeading } from '@/lib/format/dates';
+import { formatRelativeDay } from '@/lib/format/dates';
 import { getDueSectionTitle } from '@/lib/tasks/task-labels';
 
 import type { TaskFilter } from './task-filters';
@@ -23,7 +23,7 @@ export function TaskList({ filter, searchText }: { filter: TaskFilter; searchTex
 
   function getSectionTitle({ status, dueDate, statusChangedAt }: Task): string {
     if (status === 'open') return getDueSectionTitle(dueDate, getCalendarDate(currentTime));
-    return formatDayHeading(statusChangedAt, currentTime);
+    return formatRelativeDay(statusChangedAt, currentTime);
   }
 
   return (

@@ -13,7 +13,7 @@ import { useCurrentMember } from '@/hooks/use-workspace';
 import { getFirstName } from '@/lib/chats/conversation-title';
 import { formatRelativeCalendarDate, getCalendarDate } from '@/lib/format/calendar-dates';
 import { formatMemberName } from '@/lib/members/member-directory';
-import { describeTaskOrigin, isTaskOverdue } from '@/lib/tasks/task-labels';
+import { describeTaskOrigin, isPastDueDate } from '@/lib/tasks/task-labels';
 
 /** Aligns a group's separators with the titles of its task rows. */
 export const TASK_ROW_INSET = 52;
@@ -21,7 +21,7 @@ export const TASK_ROW_INSET = 52;
 export function TaskRow({ task }: { task: Task }): ReactNode {
   const directory = useMemberDirectory();
   const today = getCalendarDate(useCurrentTime());
-  const isOverdue = isTaskOverdue(task, today);
+  const isOverdue = isPastDueDate(task, today);
   const origin = describeTaskOrigin(task, useCurrentMember().id, (memberId) =>
     getFirstName(formatMemberName(directory.get(memberId))),
   );

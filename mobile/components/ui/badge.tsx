@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type Tone, TONES } from '@/constants/theme';
-import { formatBadgeCount } from '@/lib/format/text';
+import { formatCappedCount } from '@/lib/format/text';
 
 import { MAX_COMPACT_FONT_SCALE, Text } from './text';
 
@@ -40,7 +40,7 @@ export function CountBadge({ value, variant = 'primary' }: CountBadgeProps): Rea
   return (
     <View className={clsx('min-h-5 min-w-5 items-center justify-center rounded-full px-1.5', className)}>
       <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {typeof value === 'number' ? formatBadgeCount(value) : value}
+        {typeof value === 'number' ? formatCappedCount(value) : value}
       </Text>
     </View>
   );

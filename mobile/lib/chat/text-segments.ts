@@ -4,7 +4,7 @@ import { find as findLinks } from 'linkifyjs';
 /** Other schemes, such as `file:`, could open something on the reader's phone. */
 const ALLOWED_URL_PATTERN = /^(https?|mailto):/i;
 
-export type TextSegment = { type: 'text' | 'mention'; text: string } | { type: 'link'; text: string; url: string };
+export type MessageSegment = { type: 'text' | 'mention'; text: string } | { type: 'link'; text: string; url: string };
 
 interface TextRange {
   start: number;
@@ -13,13 +13,13 @@ interface TextRange {
 }
 
 /** Splits `text` into plain text, links and mentions. Of two overlapping ranges, the earlier one wins. */
-export function splitMessageText(text: string, mentions: Mention[]): TextSegment[] {
+export function splitMessageText(text: string, mentions: Mention[]): MessageSegment[] {
   const links = findLinks(text, { defaultProtocol: 'https' })
     .filter(({ href }) => ALLOWED_URL_PATTERN.test(href))
     .map(({ start, end, href }) => ({ start, end, url: href }));
   const ranges: TextRange[] = [...mentions, ...links].sort((first, second) => first.start - second.start);
 
-  const segments: TextSegment[] = [];
+  const segments: MessageSegment[] = [];
   let offset = 0;
   for (const { start, end, url } of ranges) {
     if (start < offset) continue;

@@ -25,7 +25,7 @@ export function formatLongDate(instant: Instant, now: Instant = Date.now()): str
 }
 
 /** "Today", "Yesterday" or "Monday, 4 January". */
-export function formatDayHeading(instant: Instant, now: Instant = Date.now()): string {
+export function formatRelativeDay(instant: Instant, now: Instant = Date.now()): string {
   return ['Today', 'Yesterday'][differenceInCalendarDays(now, instant)] ?? formatLongDate(instant, now);
 }
 

@@ -17,7 +17,7 @@ export function getTaskTypeLabel({ kind, priority }: Pick<Task, 'kind' | 'priori
   return priority ? 'Support request' : TASK_KIND_LABELS[kind];
 }
 
-export function isTaskOverdue({ status, dueDate }: Pick<Task, 'status' | 'dueDate'>, today: string): boolean {
+export function isPastDueDate({ status, dueDate }: Pick<Task, 'status' | 'dueDate'>, today: string): boolean {
   return status === 'open' && dueDate !== null && dueDate < today;
 }
 

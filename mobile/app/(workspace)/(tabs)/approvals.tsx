@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { useInbox } from '@/hooks/use-inbox';
-import { formatBadgeCount, joinDetails } from '@/lib/format/text';
+import { formatCappedCount, joinDetails } from '@/lib/format/text';
 
 export default function ApprovalsScreen(): ReactNode {
   const [scope, setScope] = useState<'waiting' | 'sent' | 'decided'>('waiting');
@@ -29,7 +29,7 @@ export default function ApprovalsScreen(): ReactNode {
       >
         <Segments
           options={[
-            { value: 'waiting', label: joinDetails('Waiting', waitingCount > 0 && formatBadgeCount(waitingCount)) },
+            { value: 'waiting', label: joinDetails('Waiting', waitingCount > 0 && formatCappedCount(waitingCount)) },
             { value: 'sent', label: 'Sent by me' },
             { value: 'decided', label: 'Decided' },
           ]}

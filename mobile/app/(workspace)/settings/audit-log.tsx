@@ -11,7 +11,7 @@ import { ROW_INSETS } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { useApiList } from '@/hooks/use-api';
-import { formatDayHeading } from '@/lib/format/dates';
+import { formatRelativeDay } from '@/lib/format/dates';
 
 type Filter = AuditCategory | 'all';
 
@@ -37,7 +37,7 @@ export default function AuditLogScreen(): ReactNode {
           key={filter}
           query={query}
           renderItem={(event) => <AuditEventRow event={event} />}
-          getSectionTitle={({ at }) => formatDayHeading(at)}
+          getSectionTitle={({ at }) => formatRelativeDay(at)}
           separatorInset={ROW_INSETS.tile}
           emptyState={
             <StateMessage

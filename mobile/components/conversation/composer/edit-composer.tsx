@@ -9,7 +9,7 @@ import { useMentionPicker } from '@/hooks/use-mention-picker';
 import { useMessageActions } from '@/hooks/use-message-actions';
 
 import { ComposerField, countExcessCharacters, LengthError } from './composer-field';
-import { MentionPicker } from './mention-picker';
+import { MentionSuggestionList } from './mention-suggestion-list';
 
 interface EditComposerProps {
   message: Message;
@@ -31,7 +31,7 @@ export function EditComposer({ message, memberIds, onEnd }: EditComposerProps): 
 
   return (
     <>
-      <MentionPicker picker={mentionPicker} />
+      <MentionSuggestionList picker={mentionPicker} />
       <View className="flex-row items-center gap-1.5 px-4 pt-2.5">
         <Icon name="edit" size={16} color="primary" />
         <Text variant="secondary" weight="semibold" color="primary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>

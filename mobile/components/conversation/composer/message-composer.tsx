@@ -14,7 +14,7 @@ import { useMentionPicker } from '@/hooks/use-mention-picker';
 import type { ChatAddress } from '@/lib/chat/chat-address';
 
 import { ComposerField, countExcessCharacters, LengthError } from './composer-field';
-import { MentionPicker } from './mention-picker';
+import { MentionSuggestionList } from './mention-suggestion-list';
 
 interface MessageComposerProps {
   address: ChatAddress;
@@ -40,7 +40,7 @@ export function MessageComposer({ address, memberIds, onQueued }: MessageCompose
 
   return (
     <>
-      <MentionPicker picker={mentionPicker} />
+      <MentionSuggestionList picker={mentionPicker} />
       <HrVisibilityNotice draftText={text} />
       <LengthError text={text} />
       <View className="gap-1 py-2.5 pl-2 pr-3">

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { formatAge, formatDayHeading, formatListTime } from '../dates';
+import { formatAge, formatRelativeDay, formatListTime } from '../dates';
 
 const NOW = '2027-01-08T09:41';
 
@@ -12,7 +12,7 @@ describe.each([
 ])('the local time $instant', ({ instant, listTime, dayHeading, age }) => {
   it(`is ${listTime} in a list`, () => expect(formatListTime(instant, NOW)).toBe(listTime));
 
-  it(`is under the heading ${dayHeading}`, () => expect(formatDayHeading(instant, NOW)).toBe(dayHeading));
+  it(`is under the heading ${dayHeading}`, () => expect(formatRelativeDay(instant, NOW)).toBe(dayHeading));
 
   it(`has the age ${age}`, () => expect(formatAge(instant, NOW)).toBe(age));
 });

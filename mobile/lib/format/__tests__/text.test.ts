@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { formatBadgeCount, getInitials, matchesQuery } from '../text';
+import { formatCappedCount, getInitials, matchesQuery } from '../text';
 
 describe('getInitials', () => {
   it.each([
@@ -23,8 +23,8 @@ describe('matchesQuery', () => {
   });
 });
 
-describe('formatBadgeCount', () => {
+describe('formatCappedCount', () => {
   it('caps the count at 99', () => {
-    expect([99, 100].map(formatBadgeCount)).toEqual(['99', '99+']);
+    expect([99, 100].map(formatCappedCount)).toEqual(['99', '99+']);
   });
 });

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { useApiList } from '@/hooks/use-api';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { formatDayHeading } from '@/lib/format/dates';
+import { formatRelativeDay } from '@/lib/format/dates';
 
 export default function SharedFilesScreen(): ReactNode {
   const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
@@ -20,7 +20,7 @@ export default function SharedFilesScreen(): ReactNode {
       <StackHeader title="Shared files" />
       <ItemList
         query={{ ...files, data: files.data?.map((file) => ({ ...file, id: `${file.messageId}:${file.position}` })) }}
-        getSectionTitle={(file) => formatDayHeading(file.createdAt, currentTime)}
+        getSectionTitle={(file) => formatRelativeDay(file.createdAt, currentTime)}
         renderItem={(file) => <SharedFileRow conversationId={conversationId} file={file} />}
         emptyState={
           <StateMessage

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { MentionPickerState } from '@/hooks/use-mention-picker';
 
-export function MentionPicker({ picker }: { picker: MentionPickerState }): ReactNode {
+export function MentionSuggestionList({ picker }: { picker: MentionPickerState }): ReactNode {
   if (picker.suggestions.length === 0) return null;
   return (
     <ScrollView

@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
 
-import { findMentionQuery, insertMention, suggestMentions } from '../mention-query';
+import { findPartialMention, completeMention, suggestMentions } from '../partial-mention';
 
 const TARGETS = ['Amir Haddad', 'Mira Kovač', 'Tomas Reyes'].map((displayName) => ({ id: displayName, displayName }));
 
 function suggestNames(text: string): string[] {
-  const query = findMentionQuery(text, text.length);
-  return query ? suggestMentions(query, TARGETS).map(({ displayName }) => displayName) : [];
+  const mention = findPartialMention(text, text.length);
+  return mention ? suggestMentions(mention, TARGETS).map(({ displayName }) => displayName) : [];
 }
 
 it.each([
@@ -23,7 +23,9 @@ it.each([
 });
 
 it('keeps the text after the cursor when inserting a mention', () => {
-  const query = { start: 4, end: 7, name: 'to' };
+  const mention = { start: 4, end: 7, name: 'to' };
 
-  expect(insertMention('Ask @to today', query, { id: '1', displayName: 'Tomas Reyes' })).toBe('Ask @Tomas Reyes today');
+  expect(completeMention('Ask @to today', mention, { id: '1', displayName: 'Tomas Reyes' })).toBe(
+    'Ask @Tomas Reyes today',
+  );
 });
