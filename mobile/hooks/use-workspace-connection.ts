@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { invalidateRecordTypes } from '@/lib/queries/query-client';
+import { refreshQueries } from '@/lib/queries/refresh-queries';
 import { maintainConnection } from '@/lib/realtime/workspace-socket';
 import type { WorkspaceRuntime } from '@/lib/session/workspace-runtime';
 import { useConnectionStore } from '@/stores/connection-store';
@@ -22,7 +23,7 @@ export function useWorkspaceConnection({ socket, queryClient }: WorkspaceRuntime
       onConnected() {
         useConnectionStore.setState({ isOnline: true });
         session.refreshAccountInBackground();
-        void queryClient.invalidateQueries();
+        void refreshQueries(queryClient);
       },
       onDisconnected: () => useConnectionStore.setState({ disconnectedAt: Date.now() }),
       onUnreachable: () => useConnectionStore.setState({ isOnline: false }),
@@ -55,7 +56,7 @@ export function useWorkspaceConnection({ socket, queryClient }: WorkspaceRuntime
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;
-      if (socket.connected) void queryClient.invalidateQueries();
+      if (socket.connected) void refreshQueries(queryClient);
       else restartConnection();
     });
     return () => {

@@ -5,6 +5,7 @@ import { experimental_createQueryPersister, type PersistedQuery } from '@tanstac
 import { classifyFailure } from '@/lib/errors';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 
+import { refreshQueries } from './refresh-queries';
 import { version as appVersion } from '../../package.json';
 
 const CACHE_KEY_PREFIX = 'query';
@@ -39,7 +40,7 @@ export function createQueryClient(cache: KeyValueStore): QueryClient {
 
 /** Refetches the queries that read any of `recordTypes`. A query's key starts with its endpoint's name. */
 export function invalidateRecordTypes(queryClient: QueryClient, recordTypes: RecordType[]): Promise<void> {
-  return queryClient.invalidateQueries({
+  return refreshQueries(queryClient, {
     predicate({ queryKey }) {
       const endpoint: Endpoint | undefined = endpoints[queryKey[0] as EndpointName];
       return recordTypes.some((recordType) => endpoint?.recordTypes.includes(recordType));
