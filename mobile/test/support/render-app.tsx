@@ -8,6 +8,7 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
 import { AppServicesContext } from '@/hooks/use-app-services';
 import { createAppServices } from '@/lib/session/app-services';
+import type { Session } from '@/lib/session/session';
 
 import { server } from './server';
 import { createFakeDeviceServices } from '../../../dev/device-fakes/fake-device-services';
@@ -15,6 +16,13 @@ import { createFakeDeviceServices } from '../../../dev/device-fakes/fake-device-
 export const routeContext = getMockContext(path.join(__dirname, '../../app'));
 // With an empty cache, transforming the app takes longer than a test's timeout.
 routeContext.keys().forEach((routePath) => routeContext(routePath));
+
+const openSessions: Session[] = [];
+
+// A session that is still signed in would store a late response over the account of the next test.
+afterEach(() => {
+  for (const session of openSessions.splice(0)) session.store.setState({ status: 'restoring' }, true);
+});
 
 /** Starts the whole app at `location`, signed in as `actor` unless that is null. */
 export async function renderApp(
@@ -24,6 +32,7 @@ export async function renderApp(
 ) {
   if (actor) await deviceServices.tokenStorage.setToken(actor.connection.token);
   const appServices = createAppServices({ apiUrl, deviceServices }, AsyncStorage);
+  openSessions.push(appServices.session);
   await appServices.session.restoreSession();
 
   render(
