@@ -5,11 +5,20 @@ import { assertDocumentVisible } from '#features/documents/document-access';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 
+/** A new version or an edit can change the amount of an invoice without its form. */
+const CURRENT_FORM_DATA = sql`
+  CASE type
+    WHEN 'finance_invoice' THEN form_data || (
+      SELECT jsonb_strip_nulls(jsonb_build_object('amount', amount)) FROM documents WHERE id = processes.document_id)
+    ELSE form_data
+  END`;
+
 /** Selects `Process` rows from `processes`; append a WHERE clause that checks access. */
 export function selectProcesses(viewerId: string): Sql {
   // The successor of a removed member may correct their invoice, but not their leave.
   return sql`
-    SELECT id, type, state, title, form_data, document_id, task_id, conversation_id, source_message_id, started_by,
+    SELECT id, type, state, title, ${CURRENT_FORM_DATA} AS form_data,
+      document_id, task_id, conversation_id, source_message_id, started_by,
       holder_id, created_at,
       state = 'open' AND holder_id = ${viewerId}
         AND (type = 'finance_invoice' OR (type = 'hr_leave' AND started_by = ${viewerId})) AS can_correct

@@ -1,4 +1,4 @@
-import { returnPendingStep, uploadDocumentFile } from '@paraph/dev/document-actors';
+import { addVersion, returnPendingStep, uploadDocumentFile } from '@paraph/dev/document-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { createWorkTeam, getProcessDocument, INVOICE_FORM, startInvoice } from '@paraph/dev/work-actors';
 import { describe, expect, it } from 'vitest';
@@ -56,6 +56,17 @@ describe('POST /documents/:documentId/invoice-corrections', () => {
       currentVersion: 2,
       steps: [{ approverId: manager.id }, { approverId: admin.id }],
     });
+  });
+});
+
+describe('GET /documents/:documentId/process', () => {
+  it('returns the amount of the latest version', async () => {
+    const document = await getProcessDocument(employee, await startInvoice(employee));
+    await addVersion(employee, document, { amount: { minorUnits: 900_000, currency: 'EUR' } });
+
+    const { process } = await manager.api.getDocumentProcess({ documentId: document.id });
+
+    expect(process?.formData).toMatchObject({ amount: { minorUnits: 900_000 } });
   });
 });
 
