@@ -23,6 +23,7 @@ const AGENT_LOGIC = [
   'features/agents/{finance,hr,legal,records}/**',
   'features/assistant/{answers,language}/**',
   'features/agents/{agent,create-finding,model-fallback,named-colleagues,redact-error}.ts',
+  'features/agents/{date-order,fold-words,select-attachment}.ts',
 ];
 
 /** What AGENT_LOGIC may import besides itself. None of these approves, signs, sends or changes a record. */

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { tokenizeText } from '#infrastructure/full-text/tokenizer';
 
 import type { AgentContext } from './agent-context';
+import { foldWords } from './fold-words';
 
 export type Colleague = Pick<Member, 'id' | 'displayName' | 'email'>;
 
@@ -32,10 +33,4 @@ export function findByName(colleagues: Colleague[], text: string): Colleague | u
     capitalizedLexemes.has(tokenizeText(displayName)[0]?.lexeme ?? ''),
   );
   return findByFullName(colleagues, text) ?? (matches.length === 1 ? matches[0] : undefined);
-}
-
-/** The outer spaces make a search match whole words only. */
-function foldWords(text: string): string {
-  const lexemes = tokenizeText(text).map(({ lexeme }) => lexeme);
-  return ` ${lexemes.join(' ')} `;
 }

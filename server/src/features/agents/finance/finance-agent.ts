@@ -1,25 +1,20 @@
-import {
-  type Attachment,
-  getCountryCurrency,
-  type InvoiceProposal,
-  UNREADABLE_FILE_MESSAGES,
-  type Workspace,
-} from '@paraph/api-schema';
+import { getCountryCurrency, type InvoiceProposal, UNREADABLE_FILE_MESSAGES, type Workspace } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { buildProposal } from './build-proposal';
 import { checkInvoice } from './check-invoice';
 import { compareWithEarlierInvoices } from './compare-invoices';
-import type { Agent, AgentRequest } from '../agent';
+import type { Agent } from '../agent';
 import { INVOICE_TITLES } from './labels/title';
 import { readInvoice } from './read-invoice';
+import { selectAttachment } from '../select-attachment';
 import { compilePhrases, foldCharacters } from './text/phrase-patterns';
 
 const NO_FILE_TEXT = 'Send me the invoice in this thread, as a PDF, a scan or a photo.';
 const INVOICE_FILE_NAME_PATTERN = compilePhrases(INVOICE_TITLES);
 
 export const runFinanceAgent: Agent = async (context, request) => {
-  const file = selectAttachment(request);
+  const file = selectAttachment(request, isInvoiceName);
   if (!file) return { text: NO_FILE_TEXT, isQuestion: request.earlierTexts.length === 0 };
 
   const workspace = await context.database.queryRow<Pick<Workspace, 'name' | 'country'>>(
@@ -49,13 +44,8 @@ export const runFinanceAgent: Agent = async (context, request) => {
   return { text: `${subjectText} read · ${outcomeText}`, attachmentId: file.id, proposal, findings };
 };
 
-/** The file that the request names, or else the first whose name says that it is an invoice. */
-function selectAttachment({ attachments, text }: AgentRequest): Attachment | undefined {
-  return (
-    attachments.find(({ fileName }) => foldCharacters(text).includes(foldCharacters(fileName))) ??
-    attachments.find(({ fileName }) => INVOICE_FILE_NAME_PATTERN.test(foldCharacters(fileName))) ??
-    attachments[0]
-  );
+function isInvoiceName(fileName: string): boolean {
+  return INVOICE_FILE_NAME_PATTERN.test(foldCharacters(fileName));
 }
 
 /** Without these fields some checks cannot run, so the absence of findings says little. */

@@ -1,15 +1,10 @@
-import {
-  type Attachment,
-  type Finding,
-  getAttachmentKind,
-  severitySchema,
-  UNREADABLE_FILE_MESSAGES,
-} from '@paraph/api-schema';
+import { type Finding, severitySchema, UNREADABLE_FILE_MESSAGES } from '@paraph/api-schema';
 
 import { loadActivePolicies } from './active-policies';
 import { reviewContractOperation } from './operations';
-import type { Agent, AgentRequest } from '../agent';
+import type { Agent } from '../agent';
 import { runModelOrFallBack } from '../model-fallback';
+import { selectAttachment } from '../select-attachment';
 import {
   NO_FILE_TEXT,
   NO_POLICIES_TEXT,
@@ -23,7 +18,7 @@ import { checkPassages } from './review/check-passages';
 export const runLegalAgent: Agent = async (context, request) => {
   const policies = await loadActivePolicies(context);
   if (policies.length === 0) return { text: NO_POLICIES_TEXT };
-  const contract = selectContract(request);
+  const contract = selectAttachment(request);
   if (!contract) return { text: NO_FILE_TEXT, isQuestion: true };
   const contractText = await context.readFileText(contract.id);
   if (contractText.status === 'unreadable') {
@@ -55,15 +50,6 @@ export const runLegalAgent: Agent = async (context, request) => {
   });
   return { text, findings, modelStatus, attachmentId: contract.id };
 };
-
-/** The file that the request names, or else the first one that is not a picture. */
-function selectContract({ attachments, text }: AgentRequest): Attachment | undefined {
-  return (
-    attachments.find(({ fileName }) => text.toLowerCase().includes(fileName.toLowerCase().replace(/\.\w+$/, ''))) ??
-    attachments.find(({ mimeType }) => getAttachmentKind(mimeType) !== 'image') ??
-    attachments[0]
-  );
-}
 
 function compareSeverities(first: Finding, second: Finding): number {
   return severitySchema.options.indexOf(second.severity) - severitySchema.options.indexOf(first.severity);

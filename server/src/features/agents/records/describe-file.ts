@@ -3,6 +3,7 @@ import { type DocumentKind, type RegistrationFields, removeUnstorableCharacters 
 import { foldText } from '#infrastructure/full-text/tokenizer';
 
 import { GENERIC_WORDS, KIND_PATTERNS } from './kind-patterns';
+import { getFileTitle } from '../select-attachment';
 
 const MAX_HEADING_LINES = 20;
 const MAX_HEADING_WORDS = 8;
@@ -23,7 +24,11 @@ export function describeFile({
   text,
 }: IncomingFile): Pick<RegistrationFields, 'kind' | 'title'> {
   // A wide gap separates two columns of a letterhead.
-  const lines = text.split(/\n|\s{3,}/).map((line) => line.trim()).filter(Boolean).slice(0, MAX_HEADING_LINES);
+  const lines = text
+    .split(/\n|\s{3,}/)
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .slice(0, MAX_HEADING_LINES);
   const heading = lines.find((line) => isHeading(line) && findNamedKind(line)) ?? '';
   const names = [(subject ?? '').replace(/^((re|fwd?|aw|wg): *)+/i, ''), getFileTitle(fileName), heading];
   const title = [...names, ...lines].find((name) => extractKeywords(name).length > 0) ?? 'Incoming document';
@@ -66,8 +71,4 @@ function truncateTitle(title: string): string {
 
 function isHeading(line: string): boolean {
   return line.split(' ').length <= MAX_HEADING_WORDS && !/[.,?]$/.test(line);
-}
-
-export function getFileTitle(fileName: string): string {
-  return fileName.replace(/\.\w+$/, '').replaceAll('_', ' ');
 }

@@ -1,24 +1,19 @@
-import {
-  type Attachment,
-  type Finding,
-  getAttachmentKind,
-  registrationFieldsSchema,
-  UNREADABLE_FILE_MESSAGES,
-} from '@paraph/api-schema';
+import { type Attachment, type Finding, registrationFieldsSchema, UNREADABLE_FILE_MESSAGES } from '@paraph/api-schema';
 
-import { describeFile, findNamedKind, getFileTitle } from './describe-file';
+import { describeFile, findNamedKind } from './describe-file';
 import { findRegistration, getRegistrationSource, REGISTERED_BY_COLLEAGUE_TEXT } from './registration-queries';
 import { suggestOwner } from './suggest-owner';
 import type { Agent } from '../agent';
 import type { AgentContext } from '../agent-context';
 import { createFinding } from '../create-finding';
 import { runModelOrFallBack } from '../model-fallback';
+import { selectAttachment } from '../select-attachment';
 
 /** About two pages, which say what a document is and whom it is for. */
 const MAX_TEXT_LENGTH = 6000;
 
 export const runRecordsAgent: Agent = async (context, { text: requestText, attachments, mail }) => {
-  const attachment = selectMainFile(attachments, requestText);
+  const attachment = selectAttachment({ attachments, text: requestText }, isDocumentName);
   if (!attachment && !mail) return { text: 'Attach the file that you want to register, and mention @records again.' };
 
   const { sourceKey, senderAddress } = await getRegistrationSource(context.database, mail, attachment?.id);
@@ -61,13 +56,8 @@ export const runRecordsAgent: Agent = async (context, { text: requestText, attac
 };
 
 /** A mail often has a logo or the general terms beside the file that matters. */
-function selectMainFile(attachments: Attachment[], requestText: string): Attachment | undefined {
-  return (
-    attachments.find(({ fileName }) => requestText.toLowerCase().includes(getFileTitle(fileName).toLowerCase())) ??
-    attachments.find(({ fileName }) => findNamedKind(fileName)) ??
-    attachments.find(({ mimeType }) => getAttachmentKind(mimeType) !== 'image') ??
-    attachments[0]
-  );
+function isDocumentName(fileName: string): boolean {
+  return findNamedKind(fileName) !== undefined;
 }
 
 async function readFile(context: AgentContext, { id }: Attachment): Promise<{ fileText: string; findings: Finding[] }> {
