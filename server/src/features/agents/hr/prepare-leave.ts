@@ -16,9 +16,9 @@ import { buildLeaveAnswer } from './leave-answer';
 import { type ParsedLeave, parseLeaveRequest } from './parse-leave-request';
 import type { AgentAnswer } from '../agent';
 import type { AgentContext } from '../agent-context';
+import { isMonthFirstCountry } from '../date-order';
 import { runModelOrFallBack } from '../model-fallback';
 
-const MONTH_FIRST_COUNTRIES: CountryCode[] = ['US', 'PH'];
 /** Longer than any run of weekends and public holidays. */
 const HOLIDAY_MARGIN_DAYS = 21;
 
@@ -36,7 +36,7 @@ export async function prepareLeave(
 ): Promise<AgentAnswer & { proposal?: LeaveProposal }> {
   const country = await getWorkspaceCountry(context.database, context.member.workspaceId);
   const today = DateTime.fromJSDate(context.clock.getCurrentTime(), { zone: timeZone }).toFormat('yyyy-MM-dd');
-  const parsedLeave = parseLeaveRequest(texts, today, { isMonthFirst: MONTH_FIRST_COUNTRIES.includes(country) });
+  const parsedLeave = parseLeaveRequest(texts, today, { isMonthFirst: isMonthFirstCountry(country) });
   const { result: leave, modelStatus } =
     parsedLeave.firstDay || parsedLeave.problem
       ? { result: parsedLeave, modelStatus: undefined }

@@ -7,7 +7,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { HOUR_MS } from '#infrastructure/clock';
 
-import { parseRequests } from '../language/parse-requests';
+import { parseMessage } from '../language/__tests__/parse-message';
 
 const server = await startTestServer();
 
@@ -28,7 +28,7 @@ async function askAboutTwoMiras() {
 }
 
 it.each(Object.entries(ASSISTANT_SUGGESTIONS))('reads a suggestion as %s', (intent, text) => {
-  expect(parseRequests(text, { now: new Date(), timeZone: 'UTC', previousRequest: null })).toMatchObject([{ intent }]);
+  expect(parseMessage(text)).toMatchObject([{ intent }]);
 });
 
 it('answers two requests in one message', async () => {

@@ -66,6 +66,14 @@ describe('list_tasks', () => {
     expect(getItemTitles(await getAnswer(employee, 'What tasks did I give to Tomas?'))).toEqual(['Book the truck']);
   });
 
+  it('says when no colleague has the name', async () => {
+    const owner = await createWorkspace(server);
+
+    const answer = await getAnswer(owner, 'What tasks did I give to Zed?');
+
+    expect(answer.text).toBe('I found no colleague called “Zed”. You have no open tasks.');
+  });
+
   it('adds overdue tasks to those that are due today', async () => {
     const owner = await createWorkspace(server);
     for (const dueDate of ['2027-03-10', '2027-03-08', '2027-03-11'])

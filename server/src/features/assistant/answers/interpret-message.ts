@@ -1,6 +1,9 @@
 import { calendarDateSchema } from '@paraph/api-schema';
 import { z } from 'zod';
 
+import { isMonthFirstCountry } from '#features/agents/date-order';
+import { getWorkspaceCountry } from '#features/processes/working-days';
+
 import { type AnswerContext, getResultAt, type SelectedRequest, type StoredAnswer } from './answer';
 import { formatDate } from './dates';
 import { parseRequests } from '../language/parse-requests';
@@ -42,7 +45,13 @@ export async function interpretMessage(context: InterpretationContext, dialogue:
     },
     outputSchema: modelOutputSchema,
   });
-  const parseContext = { now: context.clock.getCurrentTime(), timeZone: context.timeZone, previousRequest };
+  const isMonthFirst = isMonthFirstCountry(await getWorkspaceCountry(context.database, context.member.workspaceId));
+  const parseContext = {
+    now: context.clock.getCurrentTime(),
+    timeZone: context.timeZone,
+    isMonthFirst,
+    previousRequest,
+  };
   const requests = modelOutput?.requests ?? parseRequests(text, parseContext);
 
   const isNewSubject = modelOutput ? requests[0]?.intent !== question?.request.intent : NEW_SUBJECT_PATTERN.test(text);

@@ -87,8 +87,10 @@ export const assistantRequestSchema = z.discriminatedUnion('intent', [
   defineRequest('open_result', 'Open an item of the previous answer.', { resultPosition }),
   defineRequest('unsupported', 'Anything else.', {
     topic: z
-      .enum(['greeting', 'thanks', 'help', 'decision', 'other'])
-      .describe('"help" asks what the assistant can do. "decision" asks it to approve, reject or sign.'),
+      .enum(['greeting', 'thanks', 'help', 'decision', 'invalid_date', 'other'])
+      .describe(
+        '"help" asks what the assistant can do. "decision" asks it to approve, reject or sign. "invalid_date" names a day that does not exist.',
+      ),
   }),
 ]);
 

@@ -1,5 +1,6 @@
 import { classifyIntent } from './classify-intent';
 import { AUXILIARY, CATCH_UP, FEW_WORDS, QUESTION_WORD, SEARCH_VERB, SHOW_VERB } from './fragments/grammar';
+import { CALENDAR, CHAT, MAIL, MEETING, TASK } from './fragments/records';
 import { type Intent, MAX_REQUESTS_PER_MESSAGE } from './request';
 import { removeOpeningCourtesy } from './text/courtesy';
 import { anyOf, compilePattern } from './text/pattern';
@@ -9,6 +10,7 @@ import { hasMatch, joinSource, type Token } from './text/tokens';
 const MAX_BOUNDARY_CANDIDATES = 12;
 
 const ACTION_INTENTS: Intent[] = ['draft_reply', 'create_task', 'complete_task'];
+const LIST_INTENTS: Intent[] = ['list_approvals', 'list_events', 'list_mail', 'list_tasks', 'summarize_chat'];
 const CONJUNCTIONS = ['and', 'also', 'then', 'plus'];
 const CLAUSE_END = /[.?!;,–—]["”]?\s+$|\s-\s$|\n/;
 const SENTENCE_END = /[.?!]$/;
@@ -31,6 +33,12 @@ const REQUEST_TO_ASSISTANT = compilePattern(
     '^(remind me to|(create|add|set) a (task|reminder)|(show|list|summarize) (me )?my)',
     `^(what|anything) ${FEW_WORDS}(waiting (on|for) me|my (calendar|schedule|tasks|approval|day))`,
   ),
+);
+const LIST_MODIFIER = anyOf('my|any|all|new|unread|open|overdue|pending|upcoming|next|today|tomorrow');
+const LIST_NOUN = anyOf(TASK, MAIL, MEETING, CALENDAR, CHAT, 'approvals|events|messages');
+/** A list that is named without a verb. "The meeting" is not one, because it can continue "mail about the lease and". */
+const LIST_NAME = compilePattern(
+  `^((${LIST_MODIFIER} )+${LIST_NOUN}|tasks|(e ?)?mails|meetings|approvals|chats|${LIST_NOUN}$)`,
 );
 const BACK_REFERENCE = compilePattern(`^${FEW_WORDS}(it|them)$|^(put|add|tick|check|cross) (it|them|that)`);
 
@@ -56,6 +64,20 @@ function isPreamble(tokens: Token[]): boolean {
   return !isRequest(tokens) && !ACTION_INTENTS.includes(classifyIntent(tokens));
 }
 
+function isListRequest(tokens: Token[]): boolean {
+  return (hasMatch(tokens, LIST_NAME) || isRequest(tokens)) && LIST_INTENTS.includes(classifyIntent(tokens));
+}
+
+/** Two lists that share one verb: "show my tasks and my unread mail". */
+function areCoordinatedLists(first: Token[], second: Token[]): boolean {
+  return (
+    hasMatch(second, LIST_NAME) &&
+    isListRequest(first) &&
+    isListRequest(second) &&
+    classifyIntent(first) !== classifyIntent(second)
+  );
+}
+
 function canSplitBetween(first: Token[], second: Token[]): boolean {
   const firstIntent = classifyIntent(first);
   const firstText = joinSource(first);
@@ -71,7 +93,11 @@ export function splitClauses(tokens: Token[], maxClauseCount = MAX_REQUESTS_PER_
   for (const index of findBoundaryIndexes(tokens)) {
     const first = tokens.slice(0, index);
     const second = removeOpeningCourtesy(tokens.slice(index));
-    if (isInsideQuotation(first) || hasMatch(second, BACK_REFERENCE) || !isRequest(second)) continue;
+    if (isInsideQuotation(first) || hasMatch(second, BACK_REFERENCE)) continue;
+    if (areCoordinatedLists(first, second) && classifyIntent(tokens) !== 'summarize_day') {
+      return [first, ...splitClauses(second, maxClauseCount - 1)];
+    }
+    if (!isRequest(second)) continue;
 
     if (isPreamble(first)) {
       if (classifyIntent(tokens) !== classifyIntent(second)) return splitClauses(second, maxClauseCount - 1);

@@ -13,10 +13,15 @@ export async function answerListTasks(context: AnswerContext, request: RequestOf
 
   const isOwnList = !assignee || assignee.id === context.member.id;
   const subject = isOwnList ? 'You have' : `Among those that you can see, ${request.personName} has`;
+  const notice = request.personName && !assignee && `I found no colleague called “${request.personName}”.`;
   const openTasks = await listOpenTasks(context, request.dateRange, assignee?.id);
   const tasks = request.isOverdueOnly ? filterTasksDueBefore(openTasks, context.today) : openTasks;
   return {
-    text: joinText(`${subject} ${describeTasks(tasks, request, context.today)}.`, describeTruncation(tasks.length)),
+    text: joinText(
+      notice,
+      `${subject} ${describeTasks(tasks, request, context.today)}.`,
+      describeTruncation(tasks.length),
+    ),
     results: createReferences('task', tasks),
   };
 }

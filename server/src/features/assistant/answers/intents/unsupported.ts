@@ -22,6 +22,7 @@ const TEXTS_BY_TOPIC = {
   greeting: `Hello! Here’s what I can do:${CAPABILITIES}`,
   thanks: 'No problem.',
   help: `I prepare, and you decide. Here’s what I can do:${CAPABILITIES}`,
+  invalid_date: 'That date isn’t in the calendar. Ask me again with the day that you mean.',
   other: `I can’t help with that. Here’s what I can do:${CAPABILITIES}`,
 };
 

@@ -4,6 +4,7 @@ import { type ParseContext, parseRequests } from '../parse-requests';
 const DEFAULT_CONTEXT: ParseContext = {
   now: new Date('2027-01-13T09:00:00Z'),
   timeZone: 'Europe/Berlin',
+  isMonthFirst: false,
   previousRequest: null,
 };
 

@@ -38,13 +38,15 @@ export const DOCUMENT_KIND_PHRASES: [DocumentKind, string][] = [
   ['letter', 'letters?'],
 ];
 
+export const RETURNED = anyOf('returned|(came|come|sent|bounced|kicked|handed|pushed) back');
+
 /** The first phrase that matches decides the state. */
 export const DOCUMENT_STATE_PHRASES: [DocumentState, string][] = [
   ['signing', 'unsigned|not (yet )?signed|(out for|waiting for|awaiting|pending) (signatures?|signing)'],
   ['in_approval', '(in|under|pending|awaiting) (approval|review)|pending|unapproved|not (yet )?approved'],
   ['signed', '(fully )?(signed|countersigned|executed)'],
   ['approved', 'approved'],
-  ['returned', 'returned|sent back'],
+  ['returned', `${RETURNED}( to me)?( for (changes|revisions?|corrections?|rework))?`],
   ['archived', 'archived|(in|from) the archive'],
   ['registered', 'registered'],
   ['draft', 'drafts|draft(?= (contract|agreement|invoice|letter|document)s)'],

@@ -1,8 +1,9 @@
 import type { IntentDefinition } from './intent-definition';
 import { ANY_DATE, MONTH } from '../fragments/dates';
-import { ANY_DOCUMENT, DOCUMENT, GENERIC_DOCUMENT, POSSIBLE_DOCUMENT } from '../fragments/documents';
+import { ANY_DOCUMENT, DOCUMENT, GENERIC_DOCUMENT, POSSIBLE_DOCUMENT, RETURNED } from '../fragments/documents';
 import {
   ANYONE,
+  ANYTHING,
   AUXILIARY,
   DESIRE,
   FEW_WORDS,
@@ -29,7 +30,10 @@ const NOT_A_QUESTION = `^(?!(${QUESTION_WORD}|${AUXILIARY}|i|you|tell|order|plan
 
 export const findDocument: IntentDefinition = {
   intent: 'find_document',
-  frames: [`^${SEARCH_VERB} (me )?(the|that) (?!.* (me|my)\\b)${DOCUMENT}`],
+  frames: [
+    `^${SEARCH_VERB} (me )?(the|that) (?!.* (me|my)\\b)${DOCUMENT}`,
+    `^((${AUXILIARY}|${SHOW_VERB}|me|there|what|which|any) )*(${ANYTHING}|${DOCUMENT}) ((${AUXILIARY}|that|got|get|been) )*${RETURNED}`,
+  ],
   phrases: [
     `(${MEETING}|${MAIL}|${LEAVE}|leave|holiday|approval|signature) (notes|minutes|slides|policy|forms?$|template|letter|guidelines?|attachments?)`,
     `^${SEARCH_VERB} ... (${LEAVE}|leave|holiday|purchase|travel) requests?`,
@@ -78,6 +82,7 @@ export const findDocument: IntentDefinition = {
     'the contract Mira emailed on Monday',
     'what did we sign with Halden',
     'search for Nordlicht',
+    'has anything been sent back for revision',
     'where are the brand assets',
     'fnd the suplier agreemnt',
   ],

@@ -10,7 +10,7 @@ export const listMail: IntentDefinition = {
     '(messages?|reply|anything( new)?|heard?( back)?) from|unread',
     `(did|has) ${FEW_WORDS}(send|sent|contact|contacted) me`,
   ],
-  stopWords: [MAIL, 'unread|messages?'],
+  stopWords: [MAIL, 'unread|messages?|arrive'],
   examples: [
     'Unread mail',
     'anything in my inbox from Halden?',

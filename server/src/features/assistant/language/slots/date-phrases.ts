@@ -78,6 +78,16 @@ function resolveNamedDay({ text = '', relation }: MatchGroups, reference: DateRe
   return resolveNamedDate(text, 'day', { today: monday, direction: 'future' });
 }
 
+/** Skips a month that lacks the day, so "the 31st" in February is not an early day of March. */
+function resolveDayOfMonth({ day = '' }: MatchGroups, { today, direction }: DateReference): DayInterval | null {
+  const dayNumber = parseInt(day, 10);
+  const date = (direction === 'future' ? [0, 1, 2] : [0, -1, -2])
+    .map((months) => today.plus({ months }).set({ day: dayNumber }))
+    .filter((candidate) => candidate.day === dayNumber)
+    .find((candidate) => (direction === 'future' ? candidate >= today : candidate <= today));
+  return date ? getPeriod(date) : null;
+}
+
 function resolveWeekend({ relation = '' }: MatchGroups, { today }: DateReference): DayInterval {
   const [, sunday] = getPeriod(today, 'week', OFFSETS[relation]);
   return [sunday.minus({ days: 1 }), sunday];
@@ -100,8 +110,7 @@ export const DATE_PHRASES: DatePhrase[] = [
   },
   {
     source: `(?<=\\b(on|by|for|since|until|about) )the (?<day>${ORDINAL_DAY})(?! (one|floor|time|quarter))`,
-    resolve: ({ day = '' }, reference) =>
-      getDirectedPeriod(reference.today.set({ day: parseInt(day, 10) }), 'day', 'month', reference),
+    resolve: resolveDayOfMonth,
   },
   {
     source: `((the )?past|the last|last(?= [^ ]+ (of )?(day|week|month|year)s)) (${COUNT} )?${UNIT}s?`,

@@ -2,8 +2,8 @@ import type { DocumentKind, DocumentState } from '@paraph/api-schema';
 import type { DateTime } from 'luxon';
 
 import { extractDateRange } from './date-range';
-import { extractAuthorName, extractNameAfter } from './person-name';
-import { DOCUMENT_KIND_PHRASES, DOCUMENT_STATE_PHRASES } from '../fragments/documents';
+import { extractAuthorName, extractDescriptionAfter, extractNameAfter } from './person-name';
+import { DOCUMENT_KIND_PHRASES, DOCUMENT_STATE_PHRASES, RETURNED } from '../fragments/documents';
 import { STOP_WORD } from '../fragments/stop-words';
 import { INTENT_DEFINITIONS } from '../intents';
 import { type DateRange, hasField, type Intent } from '../request';
@@ -33,6 +33,11 @@ const ATTENDEE_PREPOSITION = compilePattern('with|(?<=i )(meet|meeting|seeing)')
 const ASSIGNEE_PREPOSITION = compilePattern(
   '(?<=i )(give|gave|given|assign|assigned)( to)?|assigned to|^(what|which) tasks does',
 );
+const NAME_PREPOSITIONS_BY_INTENT: Partial<Record<Intent, RegExp>> = {
+  list_events: ATTENDEE_PREPOSITION,
+  list_tasks: ASSIGNEE_PREPOSITION,
+};
+const RETURNED_TO_USER = compilePattern(`${RETURNED} to me`);
 const UNREAD = compilePattern('unread|unopened|unseen|new|not (yet )?(read|opened|seen)');
 const OVERDUE = compilePattern('overdue|late|past due|behind');
 const NEXT = compilePattern('next(?! (meetings|appointments|events|calls))');
@@ -56,9 +61,15 @@ const extractDocumentKind = createPhraseExtractor(DOCUMENT_KIND_PHRASES);
 const extractDocumentState = createPhraseExtractor(DOCUMENT_STATE_PHRASES);
 
 function extractPersonName(tokens: Token[], intent: Intent): Extraction<string> {
-  if (intent === 'list_events') return extractNameAfter(tokens, ATTENDEE_PREPOSITION);
-  const person = extractNameAfter(tokens, intent === 'list_tasks' ? ASSIGNEE_PREPOSITION : SENDER_PREPOSITION);
-  return person.value ? person : extractAuthorName(tokens);
+  const preposition = NAME_PREPOSITIONS_BY_INTENT[intent] ?? SENDER_PREPOSITION;
+  const person = extractNameAfter(tokens, preposition);
+  if (person.value) return person;
+
+  // For the other intents, a description stays in `searchText`.
+  const stopWords = SUBJECT_ONLY_INTENTS.includes(intent) ? STOP_WORDS_BY_INTENT.get(intent) : undefined;
+  const description = stopWords && extractDescriptionAfter(tokens, preposition, stopWords);
+  if (description?.value) return description;
+  return intent === 'list_events' ? person : extractAuthorName(tokens);
 }
 
 function findMarkedSubject(tokens: Token[]): Token[] {
@@ -75,6 +86,7 @@ function parseSearchText(tokens: Token[], intent: Intent): string | null {
 /** Words of a filter for which `intent` has no field stay in `searchText`, as "invoice" does in a search of mail. */
 export function parseFilters(tokens: Token[], intent: Intent, today: DateTime): Filters {
   const direction = FORWARD_LOOKING_INTENTS.includes(intent) && !hasMatch(tokens, PAST_TENSE) ? 'future' : 'past';
+  const impliedPersonName = intent === 'find_document' && hasMatch(tokens, RETURNED_TO_USER) ? 'me' : null;
   let remainder = tokens;
 
   function extractField<TValue>(field: keyof Filters, extract: (tokens: Token[]) => Extraction<TValue>): TValue | null {
@@ -87,7 +99,7 @@ export function parseFilters(tokens: Token[], intent: Intent, today: DateTime): 
   return {
     dateRange: extractField('dateRange', (rest) => extractDateRange(rest, { today, direction })),
     documentState: extractField('documentState', extractDocumentState),
-    personName: extractField('personName', (rest) => extractPersonName(rest, intent)),
+    personName: extractField('personName', (rest) => extractPersonName(rest, intent)) ?? impliedPersonName,
     documentKind: extractField('documentKind', extractDocumentKind),
     searchText: parseSearchText(remainder, intent),
     isUnreadOnly: hasMatch(remainder, UNREAD),

@@ -8,6 +8,9 @@ const MAX_NAME_WORDS = 3;
 const NOT_A_NAME = compilePattern(`^${anyOf(STOP_WORD, ANY_DOCUMENT, CHAT, MAIL, MEETING, TASK)}$`);
 const POSSESSIVE_ENDING = /['’]s\b/;
 const AUTHOR_VERB = compilePattern('^(sent|send|shared|uploaded|submitted|wrote|emailed|reply|replied|email me)');
+const DESCRIPTION_START = compilePattern('^(the|my|our)');
+/** Punctuation after a word ends a name. */
+const UNPUNCTUATED_ENDING = /[\p{L}\p{N}] $/u;
 
 function isNameWord(token: Token): boolean {
   return !NOT_A_NAME.test(token.word) || /^(Will|Bill)\b/.test(token.source);
@@ -19,7 +22,7 @@ export function extractLeadingName(tokens: Token[]): Extraction<string> {
   for (const token of tokens.slice(0, MAX_NAME_WORDS)) {
     if (!isNameWord(token) || (nameTokens.length > 0 && !/^\p{Lu}[\p{Ll}'’]/u.test(token.source))) break;
     nameTokens.push(token);
-    if (!/[\p{L}\p{N}] $/u.test(token.source) || POSSESSIVE_ENDING.test(token.source)) break;
+    if (!UNPUNCTUATED_ENDING.test(token.source) || POSSESSIVE_ENDING.test(token.source)) break;
   }
   return {
     value: formatSlotText(nameTokens)?.replace(POSSESSIVE_ENDING, '') ?? null,
@@ -37,6 +40,22 @@ export function extractNameAfter(tokens: Token[], preposition: RegExp): Extracti
   const laterName = extractNameAfter(match.after, preposition);
   const skippedTokens = tokens.slice(0, tokens.length - match.after.length);
   return { value: laterName.value, remainder: [...skippedTokens, ...laterName.remainder] };
+}
+
+/** Extracts a description such as "the fire department" that follows `preposition`, up to a match of `stopWords`. */
+export function extractDescriptionAfter(tokens: Token[], preposition: RegExp, stopWords: RegExp): Extraction<string> {
+  const match = matchTokens(tokens, preposition);
+  const nounTokens = match && matchTokens(match.after, DESCRIPTION_START)?.after;
+  if (!nounTokens) return { value: null, remainder: tokens };
+
+  const nameTokens: Token[] = [];
+  for (const token of (matchTokens(nounTokens, stopWords)?.before ?? nounTokens).slice(0, MAX_NAME_WORDS)) {
+    nameTokens.push(token);
+    if (!UNPUNCTUATED_ENDING.test(token.source)) break;
+  }
+  const name = formatSlotText(nameTokens);
+  if (!name) return { value: null, remainder: tokens };
+  return { value: `the ${name}`, remainder: [...match.before, ...nounTokens.slice(nameTokens.length)] };
 }
 
 /** Extracts the name in "Mira's contract" and "the contract Mira sent". */
