@@ -128,11 +128,11 @@ describe('who reads a run', () => {
 
   it('a member outside the chat gets 404', async () => {
     const { author, root } = await createThread();
-    const outsider = await addMember(server, author, { role: 'admin' });
+    const adminOutsideChat = await addMember(server, author, { role: 'admin' });
 
     const run = await runAgent(server, author, root, '@legal');
 
-    await expect(readAgentRun(outsider, run)).rejects.toMatchObject({ status: 404 });
+    await expect(readAgentRun(adminOutsideChat, run)).rejects.toMatchObject({ status: 404 });
   });
 });
 

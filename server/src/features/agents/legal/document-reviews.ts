@@ -37,7 +37,7 @@ function selectVersionReviews(viewerId: string): Sql {
   return sql`
     SELECT DISTINCT ON (agent) id, agent, text, findings, model_status, created_at FROM agent_runs
     WHERE attachment_id = version.attachment_id AND agent IN ('legal', 'finance') AND status = 'done'
-      -- A finance run also names a file that it could not read, so it counts only when it has findings.
+      -- A finance run counts as a review only when it has findings.
       AND (agent = 'legal' OR findings <> '[]')
       AND EXISTS (SELECT FROM visible_agent_runs WHERE viewer_id = ${viewerId} AND agent_run_id = agent_runs.id OFFSET 0)
     ORDER BY agent, created_at DESC`;

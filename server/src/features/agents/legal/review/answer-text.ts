@@ -1,4 +1,6 @@
-import type { Finding, ModelStatus, Severity } from '@paraph/api-schema';
+import type { ModelStatus } from '@paraph/api-schema';
+
+import { createFinding } from '../../create-finding';
 
 export const NO_POLICIES_TEXT =
   'No policies are set, so I have nothing to check this against. An admin can upload one in Settings, under Policies.';
@@ -6,17 +8,17 @@ export const NO_RULES_TEXT =
   'The active policies have no rules that I can check, so I didn’t review this. An admin can add rules in Settings, under Policies.';
 export const NO_FILE_TEXT = 'Which contract should I review? Attach it in this thread.';
 
-export const PARTLY_READ_FINDING = createFileFinding(
+export const PARTLY_READ_FINDING = createFinding(
   'medium',
   'Only partly read',
   'Some pages are illegible, or the file is too long. They weren’t checked, so read them yourself.',
 );
-export const NO_CLAUSES_FINDING = createFileFinding(
+export const NO_CLAUSES_FINDING = createFinding(
   'medium',
   'No clauses recognised',
   'This doesn’t read like a contract in English, so the other results may be wrong. Read it yourself.',
 );
-export const PARTLY_CHECKED_FINDING = createFileFinding(
+export const PARTLY_CHECKED_FINDING = createFinding(
   'low',
   'Only partly checked by the model',
   'The contract and policies are too long for the model to compare in full. The rules were applied to every page.',
@@ -49,8 +51,4 @@ export function summarizeReview(summary: ReviewSummary): string {
 
 function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-function createFileFinding(severity: Severity, title: string, note: string): Finding {
-  return { severity, title, note, clause: '', pageNumber: null, policyPassage: null };
 }
