@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import type { Configuration } from '#configuration';
 
 import type { Clock } from './clock';
-import type { Database } from './database/database';
+import type { Database, Queryable } from './database/database';
 import type { FileProcessor } from './file-processing/file-processor';
 import type { LanguageModel } from './language-model';
 import type { Mailer } from './mailer/mailer';
@@ -51,6 +51,12 @@ export interface CurrentMember {
 }
 
 export interface MemberContext extends UserContext {
+  member: CurrentMember;
+}
+
+/** What a query needs to read as a member, whether a request, a transaction or an agent runs it. */
+export interface ReadContext {
+  database: Queryable;
   member: CurrentMember;
 }
 

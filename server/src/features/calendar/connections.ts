@@ -11,7 +11,7 @@ import {
 } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
-import type { MemberContext } from '#infrastructure/context';
+import type { MemberContext, ReadContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { enqueueJob } from '#infrastructure/jobs/job';
 import type { RateLimit } from '#infrastructure/rate-limiter';
@@ -32,7 +32,7 @@ const CONNECTION_COLUMNS = sql`
 export async function listCalendarConnections({
   database,
   member,
-}: Pick<MemberContext, 'database' | 'member'>): Promise<Output<'listCalendarConnections'>> {
+}: ReadContext): Promise<Output<'listCalendarConnections'>> {
   const connections = await database.queryRows<CalendarConnection>(sql`
     SELECT ${CONNECTION_COLUMNS} FROM calendar_connections WHERE member_id = ${member.id} ORDER BY created_at, id`);
   return { connections };

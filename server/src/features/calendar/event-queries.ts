@@ -9,9 +9,8 @@ import {
 import { DateTime } from 'luxon';
 import sql, { type Sql } from 'sql-template-tag';
 
-import type { MemberContext } from '#infrastructure/context';
+import type { ReadContext } from '#infrastructure/context';
 
-type ReadContext = Pick<MemberContext, 'database' | 'member'>;
 type EventRow<TEvent> = Omit<TEvent, 'firstDay' | 'lastDay'>;
 
 const DATE_FORMAT = 'yyyy-MM-dd';

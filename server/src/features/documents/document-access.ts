@@ -1,7 +1,7 @@
 import { ApiError } from '@paraph/api-schema';
 import sql, { type Sql } from 'sql-template-tag';
 
-import type { MemberContext } from '#infrastructure/context';
+import type { ReadContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 import { type IdSet, lookUpId, matchIdSets } from '#infrastructure/database/id-sets';
 
@@ -29,9 +29,6 @@ export function getMatchingDocumentSet(condition: Sql): IdSet {
 }
 
 /** A condition on `documents`. With workspace_id, an index gives the order by updated_at. */
-export async function matchDocumentSets(
-  { database, member }: Pick<MemberContext, 'database' | 'member'>,
-  idSets: IdSet[],
-): Promise<Sql> {
+export async function matchDocumentSets({ database, member }: ReadContext, idSets: IdSet[]): Promise<Sql> {
   return sql`documents.workspace_id = ${member.workspaceId} AND ${await matchIdSets(database, sql`documents.id`, idSets)}`;
 }

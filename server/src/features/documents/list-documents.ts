@@ -1,7 +1,7 @@
 import type { DocumentScope, DocumentSummary, Input, Page } from '@paraph/api-schema';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 
-import type { MemberContext } from '#infrastructure/context';
+import type { ReadContext } from '#infrastructure/context';
 import type { IdSet } from '#infrastructure/database/id-sets';
 import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
 import { matchIndexedVector, parseSearchQuery } from '#infrastructure/full-text/search-query';
@@ -10,7 +10,6 @@ import { getMatchingDocumentSet, getVisibleDocumentSet, matchDocumentSets } from
 import { selectDocumentSummaries } from './document-queries';
 
 export type DocumentFilter = Omit<Input<'listDocuments'>, 'cursor' | 'limit'>;
-type ReadContext = Pick<MemberContext, 'database' | 'member'>;
 
 const LONGEST_WAIT_FIRST = {
   column: sql`pending_step.pending_since`,

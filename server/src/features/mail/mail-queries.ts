@@ -2,11 +2,9 @@ import { ApiError, type Input, type MailItem, type Page, timestampSchema } from 
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 
-import type { MemberContext } from '#infrastructure/context';
+import type { ReadContext } from '#infrastructure/context';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { parseSearchQuery } from '#infrastructure/full-text/search-query';
-
-type ViewerContext = Pick<MemberContext, 'database' | 'member'>;
 
 /** Identifies a message on the IMAP server. */
 export interface MessageReference {
@@ -30,7 +28,7 @@ export function createMissingMailError(): ApiError {
 }
 
 export async function listMailItems(
-  { database, member }: ViewerContext,
+  { database, member }: ReadContext,
   { filter, query, cursor, limit }: Input<'listMailItems'>,
 ): Promise<Page<MailItem>> {
   const sortKey = decodeCursor(sortKeySchema, cursor);
@@ -50,10 +48,7 @@ export async function listMailItems(
   return { items: items.map(({ uid, ...item }) => item), nextCursor };
 }
 
-export async function requireMailItem(
-  { database, member }: ViewerContext,
-  mailItemId: string,
-): Promise<StoredMailItem> {
+export async function requireMailItem({ database, member }: ReadContext, mailItemId: string): Promise<StoredMailItem> {
   const item = await database.queryOptionalRow<StoredMailItem>(sql`
     SELECT ${MAIL_ITEM_COLUMNS}, uid, uid_validity, size_bytes FROM visible_mail_items
     WHERE viewer_id = ${member.id} AND id = ${mailItemId}`);

@@ -1,7 +1,7 @@
 import type { Mailbox, MailSettings, Output } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
-import type { MemberContext, ServiceContext } from '#infrastructure/context';
+import type { ReadContext, ServiceContext } from '#infrastructure/context';
 import { decryptValue, type EncryptionScope } from '#infrastructure/encryption';
 
 import type { MailAccount } from './protocols/mail-server-error';
@@ -22,10 +22,7 @@ export function getPasswordScope(memberId: string): EncryptionScope {
   return { purpose: 'mailbox-password', recordId: memberId };
 }
 
-export async function getMailbox({
-  database,
-  member,
-}: Pick<MemberContext, 'database' | 'member'>): Promise<Output<'getMailbox'>> {
+export async function getMailbox({ database, member }: ReadContext): Promise<Output<'getMailbox'>> {
   const mailbox = await database.queryOptionalRow<Mailbox>(sql`
     SELECT settings, failure_message, synced_at, synced_count, total_count,
       CASE

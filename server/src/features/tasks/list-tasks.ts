@@ -11,14 +11,12 @@ import {
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 
-import type { MemberContext } from '#infrastructure/context';
+import type { ReadContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { parseSearchQuery } from '#infrastructure/full-text/search-query';
 
 import { queryTasks } from './task-queries';
-
-type ReadContext = Pick<MemberContext, 'database' | 'member'>;
 
 const EARLIEST_DUE_FIRST = {
   orderBy: sql`due_sort_date, created_at, id`,

@@ -24,12 +24,10 @@ import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { getAgeDays, getAgeLimitTime } from './item-age';
 import { isItemVisible, TRACKER_COLUMNS, type TrackerRow } from './tracker-rows';
 
-type ReadContext = Pick<MemberContext, 'clock' | 'database' | 'member'>;
-
 const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function getTracker(
-  { clock, database, member }: ReadContext,
+  { clock, database, member }: MemberContext,
   filter: TrackerFilter,
 ): Promise<Output<'getTracker'>> {
   const currentTime = clock.getCurrentTime();
@@ -58,7 +56,7 @@ export async function getTracker(
 }
 
 export async function listTrackerItems(
-  { clock, database, member }: ReadContext,
+  { clock, database, member }: MemberContext,
   { selection, cursor, limit, ...filter }: Input<'listTrackerItems'>,
 ): Promise<Page<TrackerItem>> {
   const currentTime = clock.getCurrentTime();

@@ -2,13 +2,8 @@ import { ApiError, type Input, type Output, type Policy, type PolicySummary } fr
 import sql, { type Sql } from 'sql-template-tag';
 
 import { selectAttachmentJson } from '#features/attachments/attachment-queries';
-import type { CurrentMember } from '#infrastructure/context';
+import type { ReadContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
-
-interface ReadContext {
-  database: Queryable;
-  member: CurrentMember;
-}
 
 export const RULE_COLUMNS = sql`id, passage_number, category, condition, severity`;
 

@@ -1,15 +1,12 @@
 import type { RecordLabel } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
-import type { AgentContext } from '#features/agents/agent-context';
 import { HAS_PARTNER, selectPeerMemberId } from '#features/chat/conversation-queries';
 import { isTaskVisible } from '#features/tasks/task-queries';
+import type { ReadContext } from '#infrastructure/context';
 
 /** Returns the labels of the members, conversations, tasks and mail items among `ids` that the member sees. */
-export async function loadRecordLabels(
-  { database, member }: Pick<AgentContext, 'database' | 'member'>,
-  ids: string[],
-): Promise<RecordLabel[]> {
+export async function loadRecordLabels({ database, member }: ReadContext, ids: string[]): Promise<RecordLabel[]> {
   if (ids.length === 0) return [];
   return database.queryRows(sql`
     SELECT 'member' AS type, members.id, display_name AS name, email AS detail, role = 'partner' AS has_partner

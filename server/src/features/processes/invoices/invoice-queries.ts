@@ -2,12 +2,10 @@ import type { Input, InvoiceIdentity, Output, Process } from '@paraph/api-schema
 import sql, { join } from 'sql-template-tag';
 
 import { isDocumentVisible } from '#features/documents/document-access';
-import type { MemberContext } from '#infrastructure/context';
+import type { ReadContext } from '#infrastructure/context';
 
 import { buildNumberKey, buildSupplierKey } from './invoice-keys';
 import { selectProcesses } from '../process-queries';
-
-type ReadContext = Pick<MemberContext, 'database' | 'member'>;
 
 const MAX_MATCHING_INVOICES = 50;
 

@@ -1,12 +1,10 @@
 import type { LeavePeriod, Output, Process } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
-import type { MemberContext } from '#infrastructure/context';
+import type { ReadContext } from '#infrastructure/context';
 
 import { selectProcesses } from '../process-queries';
 import { getWorkspaceCountry, listWorkingDays } from '../working-days';
-
-type ReadContext = Pick<MemberContext, 'database' | 'member'>;
 
 export async function previewLeavePeriod(
   context: ReadContext,
