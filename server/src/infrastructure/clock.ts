@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -12,4 +14,9 @@ export const systemClock: Clock = { getCurrentTime: () => new Date() };
 /** Returns the current time plus `offsetMs`, which may be negative. */
 export function getOffsetTime(clock: Clock, offsetMs: number): Date {
   return new Date(clock.getCurrentTime().getTime() + offsetMs);
+}
+
+/** Returns the date of `instant` in `timeZone`, as `YYYY-MM-DD`. */
+export function getCalendarDate(instant: Date, timeZone: string): string {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
 }

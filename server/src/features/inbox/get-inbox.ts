@@ -1,5 +1,4 @@
 import { DEFAULT_PAGE_SIZE, type Inbox, INBOX_PREVIEW_SIZE, type Input } from '@paraph/api-schema';
-import { DateTime } from 'luxon';
 
 import { listCalendarEvents } from '#features/calendar/event-queries';
 import { countDocuments, listDocuments } from '#features/documents/list-documents';
@@ -7,9 +6,10 @@ import { countUnreadNotifications } from '#features/notifications/list-notificat
 import { listSignatureTasks } from '#features/signing/list-signature-tasks';
 import { previewOpenTasks } from '#features/tasks/list-tasks';
 import type { MemberContext } from '#infrastructure/context';
+import { getCalendarDate } from '#infrastructure/clock';
 
 export async function getInbox(context: MemberContext, { timeZone }: Input<'getInbox'>): Promise<Inbox> {
-  const today = DateTime.fromJSDate(context.clock.getCurrentTime(), { zone: timeZone }).toFormat('yyyy-MM-dd');
+  const today = getCalendarDate(context.clock.getCurrentTime(), timeZone);
   const [pendingApprovals, returnedPage, signaturePage, openTasks, calendar, unreadNotificationCount] =
     await Promise.all([
       previewPendingApprovals(context),

@@ -1,5 +1,4 @@
 import { type Input, type Process, SUPPORT_WORKING_DAYS, supportDetailsSchema } from '@paraph/api-schema';
-import { DateTime } from 'luxon';
 
 import { insertTask } from '#features/tasks/create-task';
 import { buildExcerpt } from '#features/tasks/task-text';
@@ -7,6 +6,7 @@ import type { MemberContext } from '#infrastructure/context';
 
 import { startProcess } from './start-process';
 import { addWorkingDays, getWorkspaceCountry } from './working-days';
+import { getCalendarDate } from '#infrastructure/clock';
 
 export async function startSupportProcess(
   context: MemberContext,
@@ -14,7 +14,7 @@ export async function startSupportProcess(
 ): Promise<Process> {
   const { subject, description, priority, assigneeId, attachmentIds, timeZone } = input;
   const country = await getWorkspaceCountry(context.database, context.member.workspaceId);
-  const today = DateTime.fromJSDate(context.clock.getCurrentTime(), { zone: timeZone }).toFormat('yyyy-MM-dd');
+  const today = getCalendarDate(context.clock.getCurrentTime(), timeZone);
   const dueDate = await addWorkingDays(country, today, SUPPORT_WORKING_DAYS[priority]);
 
   return startProcess(context, input, async (transaction, sourceMessage) => {

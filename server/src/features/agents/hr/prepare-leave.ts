@@ -6,7 +6,6 @@ import {
   type LeaveProposal,
   leaveTypeSchema,
 } from '@paraph/api-schema';
-import { DateTime } from 'luxon';
 import { z } from 'zod';
 
 import { getWorkspaceCountry, listWorkingDays, parseDay } from '#features/processes/working-days';
@@ -18,6 +17,7 @@ import type { AgentAnswer } from '../agent';
 import type { AgentContext } from '../agent-context';
 import { isMonthFirstCountry } from '../date-order';
 import { runModelOrFallBack } from '../model-fallback';
+import { getCalendarDate } from '#infrastructure/clock';
 
 /** Longer than any run of weekends and public holidays. */
 const HOLIDAY_MARGIN_DAYS = 21;
@@ -35,7 +35,7 @@ export async function prepareLeave(
   timeZone: string,
 ): Promise<AgentAnswer & { proposal?: LeaveProposal }> {
   const country = await getWorkspaceCountry(context.database, context.member.workspaceId);
-  const today = DateTime.fromJSDate(context.clock.getCurrentTime(), { zone: timeZone }).toFormat('yyyy-MM-dd');
+  const today = getCalendarDate(context.clock.getCurrentTime(), timeZone);
   const parsedLeave = parseLeaveRequest(texts, today, { isMonthFirst: isMonthFirstCountry(country) });
   const { result: leave, modelStatus } =
     parsedLeave.firstDay || parsedLeave.problem

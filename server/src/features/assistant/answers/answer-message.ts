@@ -3,7 +3,6 @@ import type { ModelStatus } from '@paraph/api-schema';
 import type { AgentContext } from '#features/agents/agent-context';
 
 import type { Answer, AnswerContext, RecordReference, SelectedRequest, StoredAnswer } from './answer';
-import { getCalendarDate } from './dates';
 import { answerCompleteTask } from './intents/complete-task';
 import { answerCreateTask } from './intents/create-task';
 import { answerDraftReply } from './intents/draft-reply';
@@ -21,6 +20,7 @@ import { answerUnsupported } from './intents/unsupported';
 import { type Dialogue, interpretMessage } from './interpret-message';
 import { createModelSession } from './model-session';
 import type { Intent, RequestOf } from '../language/request';
+import { getCalendarDate } from '#infrastructure/clock';
 
 export interface IncomingMessage extends Dialogue {
   timeZone: string;

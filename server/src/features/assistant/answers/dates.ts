@@ -9,10 +9,6 @@ function parseDate(date: string, zone = 'UTC'): DateTime {
   return DateTime.fromISO(date, { zone, locale: 'en-US' });
 }
 
-export function getCalendarDate(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat(DATE_FORMAT);
-}
-
 export function addDays(date: string, dayCount: number): string {
   return parseDate(date).plus({ days: dayCount }).toFormat(DATE_FORMAT);
 }

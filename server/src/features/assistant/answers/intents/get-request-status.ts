@@ -6,10 +6,11 @@ import { requireMember } from '#features/workspaces/member-queries';
 
 import type { RequestOf } from '../../language/request';
 import { type Answer, type AnswerContext, createReferences, MAX_LISTED_RESULTS } from '../answer';
-import { describeDay, getCalendarDate } from '../dates';
+import { describeDay } from '../dates';
 import { searchDocuments } from '../queries/documents';
 import { matchTerms } from '../search-terms';
 import { buildSentence, getDocumentNoun, joinText, spellCount } from '../wording';
+import { getCalendarDate } from '#infrastructure/clock';
 
 const STATE_PREDICATES: Record<DocumentState, string> = {
   draft: 'is a draft and isn’t in approval',
