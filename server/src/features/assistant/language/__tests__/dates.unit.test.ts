@@ -15,6 +15,7 @@ describe('dateRange on Wednesday 2027-01-13', () => {
     ['meetings from 3 to 14 Feb', '2027-02-03', '2027-02-14'],
     ['meetings on the 5th', '2027-02-05', '2027-02-05'],
     ['meetings on 20 October', '2027-10-20', '2027-10-20'],
+    ['meetings on March the 3rd', '2027-03-03', '2027-03-03'],
     ['meetings on 3/2', '2027-02-03', '2027-02-03'],
     ['meetings on 3.2.2027', '2027-02-03', '2027-02-03'],
     ['meetings on 2/25', '2027-02-25', '2027-02-25'],

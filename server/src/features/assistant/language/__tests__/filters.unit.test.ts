@@ -15,6 +15,8 @@ describe('filters', () => {
     ['any mail from the fire department?', { personName: 'the fire department', searchText: null }],
     ['mail from our bank about the loan', { personName: 'the bank', searchText: 'loan' }],
     ['show new mail from my inbox', { personName: null }],
+    ['mail from the other day', { personName: null }],
+    ['has the contract come back from Halden', { documentState: null }],
     ['meetings with the auditors next week', { personName: 'the auditors' }],
     ['what came back to me', { documentState: 'returned', personName: 'me', searchText: null }],
     ['which invoices were kicked back to me', { documentState: 'returned', documentKind: 'invoice', personName: 'me' }],

@@ -38,7 +38,7 @@ export const DOCUMENT_KIND_PHRASES: [DocumentKind, string][] = [
   ['letter', 'letters?'],
 ];
 
-export const RETURNED = anyOf('returned|(came|come|sent|bounced|kicked|handed|pushed) back');
+export const RETURNED = anyOf('returned|(came|come) back(?! from)|(sent|bounced|kicked|handed|pushed) back');
 
 /** The first phrase that matches decides the state. */
 export const DOCUMENT_STATE_PHRASES: [DocumentState, string][] = [

@@ -56,7 +56,8 @@ function getDirectedPeriod(
 function resolveNamedDate(text: string, unit: 'day' | 'month', reference: DateReference): DayInterval | null {
   const { today } = reference;
   // chrono-node calculates in the zone of the process, so it gets a local Date with the calendar date of `today`.
-  const date = casual.parse(text, new Date(today.year, today.month - 1, today.day, 12))[0]?.start;
+  const localToday = new Date(today.year, today.month - 1, today.day, 12);
+  const date = casual.parse(text.replaceAll('the ', ''), localToday)[0]?.start;
   if (!date || (unit === 'day' && !date.isCertain('day') && !date.isCertain('weekday'))) return null;
   const localDate = date.date();
   const day = today.set({ year: localDate.getFullYear(), month: localDate.getMonth() + 1, day: localDate.getDate() });
