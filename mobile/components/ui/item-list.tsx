@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '@/constants/theme';
@@ -32,10 +31,13 @@ interface ItemListProps<TItem> {
   bottomClearance?: number;
 }
 
-// FlashList otherwise holds the scroll position when an item is added at the top, which hides that item.
-const SCROLL_ANCHORING = { disabled: true };
+const INITIAL_ROW_COUNT = 15;
+const WINDOW_SCREEN_COUNT = 7;
 
-/** A virtualized list with every state of its query, pull to refresh and paging. */
+/**
+ * A virtualized list with every state of its query, pull to refresh and paging. It is a FlatList, because FlashList
+ * 2.0.2 throws when its data shrinks while it is hidden, as in an inactive tab.
+ */
 export function ItemList<TItem extends { id: string }>({
   query,
   renderItem,
@@ -77,7 +79,7 @@ export function ItemList<TItem extends { id: string }>({
             {emptyState}
           </ScrollContent>
         ) : (
-          <FlashList
+          <FlatList
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={({ item, index }) => <>{renderCell(item, items[index - 1], items[index + 1])}</>}
@@ -85,7 +87,8 @@ export function ItemList<TItem extends { id: string }>({
             ListFooterComponent={query.isLoadingNextPage ? <Spinner /> : null}
             onEndReached={query.loadNextPage}
             refreshControl={refreshControl}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            windowSize={WINDOW_SCREEN_COUNT}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={{
