@@ -37,7 +37,9 @@ test('a new user', async ({ stack, openPhone }) => {
 
 test('the workspace picker', async ({ stack, demo, openPhone }) => {
   const { sofia } = demo.members;
-  await inviteMember(await createWorkspace(stack, { name: 'Nordic Cycling Industries Association' }), { email: sofia.email });
+  await inviteMember(await createWorkspace(stack, { name: 'Nordic Cycling Industries Association' }), {
+    email: sofia.email,
+  });
   const page = await openPhone(sofia);
   await page.getByText('Nordic Cycling').waitFor();
   await captureScreen(page, 'workspaces', 'default');

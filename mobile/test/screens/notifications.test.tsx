@@ -76,6 +76,8 @@ it('saves a switch', async () => {
   fireEvent(await screen.findByLabelText('By e-mail: Mentions'), 'valueChange', false);
 
   await waitFor(async () =>
-    expect(await admin.api.getNotificationSettings({})).toEqual({ optOuts: [{ category: 'mentions', channel: 'email' }] }),
+    expect(await admin.api.getNotificationSettings({})).toEqual({
+      optOuts: [{ category: 'mentions', channel: 'email' }],
+    }),
   );
 });

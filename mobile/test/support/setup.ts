@@ -6,7 +6,9 @@ import { configure } from '@testing-library/react-native';
 
 import { useToastStore } from '@/stores/toast-store';
 
-globalThis.fetch = globalThis.nodeFetch;
+// Transforming a module can block the event loop until the server has closed an idle connection, so none is reused.
+globalThis.fetch = (url, options) =>
+  globalThis.nodeFetch(url, { ...options, headers: { ...options?.headers, Connection: 'close' } });
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {

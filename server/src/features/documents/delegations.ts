@@ -5,7 +5,6 @@ import { assertActiveStaff, preventMemberRemoval } from '#features/workspaces/ac
 import { DAY_MS, MINUTE_MS } from '#infrastructure/clock';
 import type { MemberContext } from '#infrastructure/context';
 
-
 export async function getDelegation({ clock, database, member }: MemberContext): Promise<Output<'getDelegation'>> {
   const delegation = await database.queryOptionalRow<Delegation>(sql`
     SELECT delegate_id, first_day, last_day FROM delegations
