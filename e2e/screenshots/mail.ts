@@ -4,8 +4,8 @@ import { API_PATH_PREFIX } from '@paraph/dev/gateway';
 import { MAIL_PASSWORD } from '@paraph/dev/mail/mail-account';
 import type { Page } from '@playwright/test';
 
-import { holdRequests } from '../support/requests';
 import { tapButton } from '../support/forms';
+import { holdRequests } from '../support/requests';
 import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 
 /** A sync of the fake provider ends too soon to capture, so the response is changed instead. */

@@ -1,7 +1,6 @@
 import type { DeliveryStatus } from '@paraph/api-schema';
 
 import { isPermanentRefusal, parseSmtpRefusal } from '#infrastructure/mailer/smtp-refusal';
-
 import type { RateLimit } from '#infrastructure/rate-limiter';
 
 /** Counts recipients, because a member can make the server write to any address. */

@@ -17,7 +17,6 @@ export const deleteExpiredRowsJob = defineJob({
 export async function deleteExpiredRows({ clock, database }: ServiceContext): Promise<void> {
   const currentTime = clock.getCurrentTime();
   const statements = [
-    sql`DELETE FROM sessions WHERE expires_at <= ${currentTime}`,
     sql`DELETE FROM sign_in_codes WHERE expires_at <= ${currentTime}`,
     sql`DELETE FROM sessions WHERE expires_at <= ${currentTime}`,
     sql`DELETE FROM sign_on_tickets WHERE expires_at <= ${currentTime}`,

@@ -22,7 +22,7 @@ interface DateMatch {
 export function findDates(text: string, reference: DateReference): FoundDate[] {
   const matches = matchDatePatterns(text);
   const dates: FoundDate[] = [];
-  for (const [index, match] of matches.entries()) {
+  for (const match of matches) {
     const role = findRole(text, match);
     // "Friday to Friday" spans a week, whereas "tomorrow, Friday" names one day twice.
     const earliestDay = dates.at(-1)?.firstDay.plus({ days: role && match.parts.weekday ? 1 : 0 });
