@@ -5,8 +5,8 @@ import { countDocuments, listDocuments } from '#features/documents/list-document
 import { countUnreadNotifications } from '#features/notifications/list-notifications';
 import { listSignatureTasks } from '#features/signing/list-signature-tasks';
 import { previewOpenTasks } from '#features/tasks/list-tasks';
-import type { MemberContext } from '#infrastructure/context';
 import { getCalendarDate } from '#infrastructure/clock';
+import type { MemberContext } from '#infrastructure/context';
 
 export async function getInbox(context: MemberContext, { timeZone }: Input<'getInbox'>): Promise<Inbox> {
   const today = getCalendarDate(context.clock.getCurrentTime(), timeZone);

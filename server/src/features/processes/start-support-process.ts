@@ -2,11 +2,11 @@ import { type Input, type Process, SUPPORT_WORKING_DAYS, supportDetailsSchema } 
 
 import { insertTask } from '#features/tasks/create-task';
 import { buildExcerpt } from '#features/tasks/task-text';
+import { getCalendarDate } from '#infrastructure/clock';
 import type { MemberContext } from '#infrastructure/context';
 
 import { startProcess } from './start-process';
 import { addWorkingDays, getWorkspaceCountry } from './working-days';
-import { getCalendarDate } from '#infrastructure/clock';
 
 export async function startSupportProcess(
   context: MemberContext,

@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 
 import { getWorkspaceCountry, listWorkingDays, parseDay } from '#features/processes/working-days';
+import { getCalendarDate } from '#infrastructure/clock';
 import type { LanguageModel } from '#infrastructure/language-model';
 
 import { buildLeaveAnswer } from './leave-answer';
@@ -17,7 +18,6 @@ import type { AgentAnswer } from '../agent';
 import type { AgentContext } from '../agent-context';
 import { isMonthFirstCountry } from '../date-order';
 import { runModelOrFallBack } from '../model-fallback';
-import { getCalendarDate } from '#infrastructure/clock';
 
 /** Longer than any run of weekends and public holidays. */
 const HOLIDAY_MARGIN_DAYS = 21;

@@ -1,6 +1,7 @@
 import type { ModelStatus } from '@paraph/api-schema';
 
 import type { AgentContext } from '#features/agents/agent-context';
+import { getCalendarDate } from '#infrastructure/clock';
 
 import type { Answer, AnswerContext, RecordReference, SelectedRequest, StoredAnswer } from './answer';
 import { answerCompleteTask } from './intents/complete-task';
@@ -20,7 +21,6 @@ import { answerUnsupported } from './intents/unsupported';
 import { type Dialogue, interpretMessage } from './interpret-message';
 import { createModelSession } from './model-session';
 import type { Intent, RequestOf } from '../language/request';
-import { getCalendarDate } from '#infrastructure/clock';
 
 export interface IncomingMessage extends Dialogue {
   timeZone: string;

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 
 import { queryTasks } from '#features/tasks/task-queries';
 import { requireMember } from '#features/workspaces/member-queries';
+import { getCalendarDate } from '#infrastructure/clock';
 
 import type { RequestOf } from '../../language/request';
 import { type Answer, type AnswerContext, createReferences, MAX_LISTED_RESULTS } from '../answer';
@@ -10,7 +11,6 @@ import { describeDay } from '../dates';
 import { searchDocuments } from '../queries/documents';
 import { matchTerms } from '../search-terms';
 import { buildSentence, getDocumentNoun, joinText, spellCount } from '../wording';
-import { getCalendarDate } from '#infrastructure/clock';
 
 const STATE_PREDICATES: Record<DocumentState, string> = {
   draft: 'is a draft and isn’t in approval',
