@@ -10,6 +10,7 @@ import { ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useUnreadChatCount } from '@/hooks/use-inbox';
+import { describeDocument } from '@/lib/documents/document-labels';
 
 import { ApprovalsCard } from './approvals-card';
 import { CountTile } from './count-tile';
@@ -42,7 +43,11 @@ export function InboxContent({ inbox }: { inbox: Inbox }): ReactNode {
       </RowGroup>
       <RowGroup title="Returned to you" separatorInset={ROW_INSETS.tile}>
         {returnedDocuments.map((document) => (
-          <DocumentRow key={document.id} document={document} />
+          <DocumentRow
+            key={document.id}
+            document={document}
+            subtitle={describeDocument(document, 'Needs your changes')}
+          />
         ))}
       </RowGroup>
       <RowGroup title="Your tasks" separatorInset={TASK_ROW_INSET}>

@@ -31,3 +31,11 @@ it('hides the setup steps on request', async () => {
 
   await waitFor(() => expect(screen.queryAllByText('Get started').length).toBe(0));
 });
+
+it('opens the document form from a quick action', async () => {
+  await renderApp(await createWorkspace(server));
+
+  await pressControl('Add a document');
+
+  expect(await screen.findByRole('heading', { name: 'New document' })).toBeOnTheScreen();
+});

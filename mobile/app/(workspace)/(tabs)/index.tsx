@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { InboxContent } from '@/components/inbox/inbox-content';
 import { InboxSkeleton } from '@/components/inbox/inbox-skeleton';
+import { QuickActions } from '@/components/inbox/quick-actions';
 import { SetupGuide } from '@/components/inbox/setup-guide';
 import { WorkspaceSwitcher } from '@/components/inbox/workspace-switcher';
 import { NotificationBell } from '@/components/notifications/notification-bell';
@@ -35,6 +36,7 @@ export default function InboxScreen(): ReactNode {
             <PermissionNotice />
             <InboxContent inbox={inbox} />
             <SetupGuide />
+            <QuickActions />
           </ScrollContent>
         )}
       </QueryView>
