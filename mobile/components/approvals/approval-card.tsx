@@ -29,9 +29,11 @@ export function ApprovalCard({ document, ...handlers }: DecisionHandlers & { doc
             <Text variant="secondary" color="muted" className="grow">
               {joinDetails(`Step ${order} of ${stepCount}`, formatAge(pendingSince, currentTime))}
             </Text>
-            {document.currentVersion > 1 && <Badge label={`Version ${document.currentVersion}`} />}
-            <ProcessBadge document={document} />
-            <RiskBadge documentId={document.id} />
+            <View className="max-w-full flex-row flex-wrap gap-2">
+              {document.currentVersion > 1 && <Badge label={`Version ${document.currentVersion}`} />}
+              <ProcessBadge document={document} />
+              <RiskBadge documentId={document.id} />
+            </View>
           </View>
           <DecisionButtons {...handlers} isCompact />
         </View>

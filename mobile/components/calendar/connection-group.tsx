@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useApiMutation } from '@/hooks/use-api';
 import { formatDateTime } from '@/lib/format/dates';
-import { formatCount, joinDetails } from '@/lib/format/text';
+import { capitalizeText, formatCount, joinDetails } from '@/lib/format/text';
 
 import { openConnectionForm } from './calendar-navigation';
 
@@ -23,7 +23,7 @@ export function ConnectionGroup({ connection }: { connection: CalendarConnection
   const { id, name, host, protocol, status, syncedAt, failureMessage, skippedEventCount } = connection;
   const disconnectCalendar = useApiMutation('disconnectCalendar');
   const [isConfirming, setIsConfirming] = useState(false);
-  const lastSyncText = syncedAt ? formatDateTime(syncedAt) : 'never';
+  const lastSyncText = syncedAt ? capitalizeText(formatDateTime(syncedAt)) : 'Never';
 
   return (
     <>
@@ -38,10 +38,13 @@ export function ConnectionGroup({ connection }: { connection: CalendarConnection
             <Notice tone="danger" message={failureMessage} />
           </View>
         ) : null}
-        <Row title="Last synced" value={status === 'syncing' ? 'syncing now…' : lastSyncText} />
+        <Row title="Last synced" value={status === 'syncing' ? 'Syncing now…' : lastSyncText} />
         {skippedEventCount > 0 && <Row title="Couldn’t be read" value={formatCount(skippedEventCount, 'event')} />}
-        {status === 'failed' && <Row title="Reconnect" color="primary" onPress={() => openConnectionForm(id)} />}
+        {status === 'failed' && (
+          <Row icon="link" title="Reconnect" color="primary" onPress={() => openConnectionForm(id)} />
+        )}
         <Row
+          icon="link-off"
           title="Disconnect"
           aria-label={`Disconnect ${name}`}
           color="danger"

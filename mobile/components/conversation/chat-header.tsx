@@ -53,26 +53,21 @@ export function ChatHeader({
       >
         {avatar}
         <View className="flex-1">
+          <Text role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {title}
+          </Text>
           <View className="flex-row items-center gap-1.5">
+            {hasPartner && <Badge label="Partner" tone="warning" />}
             <Text
-              role="heading"
-              variant="label"
+              variant="caption"
+              color={typingStatus ? 'primary' : 'muted'}
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               className="shrink"
             >
-              {title}
+              {typingStatus ?? subtitle}
             </Text>
-            {hasPartner && <Badge label="Partner" tone="warning" />}
           </View>
-          <Text
-            variant="caption"
-            color={typingStatus ? 'primary' : 'muted'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {typingStatus ?? subtitle}
-          </Text>
         </View>
       </Pressable>
       {action}

@@ -8,7 +8,7 @@ export function ChangesRow({ documentId, versionNumber }: { documentId: string; 
     <Row
       icon="difference"
       title="What changed"
-      value={`Since version ${versionNumber - 1}`}
+      value={`Since v${versionNumber - 1}`}
       onPress={() =>
         router.push({ pathname: '/documents/[documentId]/changes', params: { documentId, versionNumber } })
       }

@@ -6,6 +6,7 @@ import { BuiltInLabel } from '@/components/agents/built-in-label';
 import { FindingCard } from '@/components/agents/finding-card';
 import { Text } from '@/components/ui/text';
 import { formatDateTime } from '@/lib/format/dates';
+import { capitalizeText } from '@/lib/format/text';
 
 export function ReviewCard({ review }: { review: DocumentReview }): ReactNode {
   const { agent, text, findings, attachment, modelStatus, createdAt } = review;
@@ -15,7 +16,7 @@ export function ReviewCard({ review }: { review: DocumentReview }): ReactNode {
       subtitle={text}
       trailing={
         <Text variant="caption" color="muted">
-          {formatDateTime(createdAt)}
+          {capitalizeText(formatDateTime(createdAt))}
         </Text>
       }
     >

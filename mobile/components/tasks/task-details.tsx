@@ -14,7 +14,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useTaskActions } from '@/hooks/use-task';
 import { formatRelativeCalendarDate, getCalendarDate } from '@/lib/format/calendar-dates';
 import { formatDateTime } from '@/lib/format/dates';
-import { joinDetails } from '@/lib/format/text';
+import { capitalizeText, joinDetails } from '@/lib/format/text';
 import { getTaskTypeLabel, isPastDueDate, TASK_PRIORITY_LABELS, TASK_STATUS_LABELS } from '@/lib/tasks/task-labels';
 import { useIsOnline } from '@/stores/connection-store';
 
@@ -38,7 +38,7 @@ export function TaskDetails({ task }: { task: Task }): ReactNode {
         <View className="flex-row flex-wrap items-center gap-2">
           {isPastDueDate(task, today) ? <Badge label="Overdue" tone="danger" /> : <TaskStatusBadge status={status} />}
           <Text variant="secondary" color="muted">
-            {joinDetails(typeLabel, formatDateTime(task.createdAt, currentTime))}
+            {joinDetails(typeLabel, `Created ${formatDateTime(task.createdAt, currentTime)}`)}
           </Text>
         </View>
       </View>
@@ -61,7 +61,7 @@ export function TaskDetails({ task }: { task: Task }): ReactNode {
           <Row
             icon="history"
             title={TASK_STATUS_LABELS[status]}
-            value={formatDateTime(task.statusChangedAt, currentTime)}
+            value={capitalizeText(formatDateTime(task.statusChangedAt, currentTime))}
           />
         )}
       </RowGroup>

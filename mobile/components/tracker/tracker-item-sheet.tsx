@@ -12,7 +12,7 @@ import { useAuthorName } from '@/hooks/use-author-name';
 import { useSendReminder } from '@/hooks/use-send-reminder';
 import { useCurrentMember } from '@/hooks/use-workspace';
 import { formatDateTime } from '@/lib/format/dates';
-import { joinDetails } from '@/lib/format/text';
+import { capitalizeText, joinDetails } from '@/lib/format/text';
 import { TRACKER_SELECTION_LABELS, TRACKER_TYPE_LABELS } from '@/lib/tracker/tracker-labels';
 import { useIsOnline } from '@/stores/connection-store';
 
@@ -47,7 +47,7 @@ function SheetContent({ item, onClose }: { item: TrackerItem; onClose: () => voi
       <RowGroup>
         {holders.length > 0 && <Row title="Waiting for" value={holders.map(({ name }) => name).join(', ')} />}
         <Row title="Owner" value={ownerName} />
-        <Row title="Last change" value={formatDateTime(item.changedAt)} />
+        <Row title="Last change" value={capitalizeText(formatDateTime(item.changedAt))} />
       </RowGroup>
       <Button label={isTask ? 'Open request' : 'Open document'} onPress={openItem} />
       {canRemind && (

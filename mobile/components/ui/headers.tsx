@@ -5,6 +5,9 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from './text';
 
+/** A longer title takes the smaller heading variant, so that it does not push the content off a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 /** A screen that was opened from a link has no previous screen. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -82,7 +85,7 @@ export function StackHeader({ title, subtitle, actions, children }: HeaderProps)
 export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   return (
     <View className="gap-1">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
         {title}
       </Text>
       {subtitle ? <Text color="muted">{subtitle}</Text> : null}

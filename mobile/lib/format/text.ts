@@ -14,6 +14,15 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Replaces spaces with no-break spaces, so that a short `phrase` wraps as one word. */
+export function preventLineBreaks(phrase: string): string {
+  return phrase.replace(/ /g, '\u00a0');
+}
+
 export function getInitials(name: string): string {
   const nameParts = name.normalize('NFC').match(/[\p{L}\p{N}][^\s]*/gu) ?? [name];
   // Destructuring reads a whole code point, where charAt would split a surrogate pair.

@@ -7,7 +7,7 @@ import {
 } from '@paraph/api-schema';
 
 import { DOCUMENT_KIND_LABELS, DOCUMENT_STATE_LABELS } from '@/lib/documents/document-labels';
-import { joinDetails } from '@/lib/format/text';
+import { joinDetails, preventLineBreaks } from '@/lib/format/text';
 
 export const TRACKER_SELECTION_LABELS: Record<TrackerSelection, string> = {
   ...DOCUMENT_STATE_LABELS,
@@ -37,5 +37,5 @@ export function describeHolders(
   const { completedCount, totalCount } = progress;
   const progressText =
     state === 'signing' ? `${completedCount} of ${totalCount} signed` : `step ${completedCount + 1} of ${totalCount}`;
-  return joinDetails(holderText, progressText);
+  return joinDetails(holderText, preventLineBreaks(progressText));
 }

@@ -76,7 +76,7 @@ describe('reading', () => {
 
     await renderApp(user, chatPath);
 
-    expect(await screen.findByText('A partner outside your company can read this chat')).toBeOnTheScreen();
+    expect(await screen.findByText('An outside partner can read this chat')).toBeOnTheScreen();
     expect(screen.getByText('Partner')).toBeOnTheScreen();
   });
 

@@ -19,7 +19,7 @@ export function PartnerNotice(): ReactNode {
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="shrink"
       >
-        {isStaff ? 'A partner outside your company can read this chat' : `You’re a guest of ${workspace.name}`}
+        {isStaff ? 'An outside partner can read this chat' : `You’re a guest of ${workspace.name}`}
       </Text>
     </View>
   );

@@ -72,7 +72,7 @@ function ReactionButton({ label, isSelected, onPress, children }: ReactionButton
     >
       <View
         className={clsx(
-          'h-12 w-12 items-center justify-center rounded-full border',
+          'h-11 w-11 items-center justify-center rounded-full border',
           isSelected ? 'border-primary bg-primary-tint' : 'border-clear bg-nested',
           !isOnline && 'opacity-50',
         )}

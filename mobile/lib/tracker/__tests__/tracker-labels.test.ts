@@ -9,13 +9,13 @@ const progress = { completedCount: 1, totalCount: 3 };
 describe('describeHolders', () => {
   it('names the approver and the pending step', () => {
     expect(describeHolders({ state: 'in_approval', holders: [approver], progress }, 'viewer')).toBe(
-      'With Priya Nair · step 2 of 3',
+      'With Priya Nair · step\u00a02\u00a0of\u00a03',
     );
   });
 
   it('names the viewer first among several signers', () => {
     expect(describeHolders({ state: 'signing', holders: [counterparty, approver], progress }, 'priya')).toBe(
-      'With you +1 · 1 of 3 signed',
+      'With you +1 · 1\u00a0of\u00a03\u00a0signed',
     );
   });
 });
