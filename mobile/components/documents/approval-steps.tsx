@@ -16,11 +16,14 @@ import { formatMemberName } from '@/lib/members/member-directory';
 import { CommentQuote } from './comment-quote';
 import { STEP_ROW_INSET, StepMarker } from './step-marker';
 
-export function ApprovalSteps({ document: { steps } }: { document: DocumentDetails }): ReactNode {
+/** In these states the signatures come first, so the steps need a title of their own. */
+const SIGNATURE_STATES: DocumentDetails['state'][] = ['signing', 'signed', 'sent'];
+
+export function ApprovalSteps({ document: { state, steps } }: { document: DocumentDetails }): ReactNode {
   const currentTime = useCurrentTime();
   if (steps.length === 0) return <Notice tone="neutral" message="This document hasn’t been submitted for approval." />;
   return (
-    <RowGroup separatorInset={STEP_ROW_INSET}>
+    <RowGroup title={SIGNATURE_STATES.includes(state) ? 'Approval steps' : undefined} separatorInset={STEP_ROW_INSET}>
       {steps.map((step, index) => (
         <StepRow
           key={step.id}

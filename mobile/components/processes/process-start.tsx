@@ -36,7 +36,7 @@ export function ProcessStart({ type, params }: { type: ProcessType; params: Proc
     title: PROCESS_TYPE_LABELS[type],
     subtitle:
       conversationId && !messageId
-        ? `People who can’t open it see only “${PROCESS_MESSAGE_TEXT}” in the chat.`
+        ? `In the chat, people without access to this request see only “${PROCESS_MESSAGE_TEXT}”.`
         : undefined,
     submitLabel: type === 'support' ? 'Send request' : 'Send for approval',
   };

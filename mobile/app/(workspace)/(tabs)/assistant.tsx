@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { AssistantComposer } from '@/components/assistant/assistant-composer';
@@ -19,6 +20,7 @@ export default function AssistantScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Assistant" actions={<ClearChatButton isVisible={hasMessages} />} />
+      {hasMessages && <View className="h-px bg-control" />}
       {/* As a direct child of Screen, it pads by only the part of the keyboard that is higher than the tab bar. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <QueryView query={query} skeleton={<TimelineSkeleton />}>

@@ -27,7 +27,10 @@ export default function DocumentsScreen(): ReactNode {
 
   return (
     <Screen>
-      <StackHeader title="Documents" actions={<Button label="New" icon="add" isCompact onPress={openNewDocument} />}>
+      <StackHeader
+        title="Documents"
+        actions={<Button label="New" icon="add" isCompact className="mr-1" onPress={openNewDocument} />}
+      >
         <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search titles and contents" />
         <DocumentFilters filter={filter} onChange={setFilter} />
       </StackHeader>

@@ -13,7 +13,7 @@ export default function AgentSettingsScreen(): ReactNode {
   return (
     <AccessGuard accessLevel="admin">
       <Screen>
-        <StackHeader title="Agents" subtitle="Staff type @ in a chat to ask an agent that is on." />
+        <StackHeader title="Agents" subtitle="Choose which agents your team can mention with @ in a chat." />
         <QueryView query={query} skeleton={<RowsSkeleton rowCount={4} />}>
           {({ enabledAgents }) => (
             <ScrollContent onRefresh={query.refetch}>

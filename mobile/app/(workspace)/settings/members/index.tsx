@@ -26,7 +26,13 @@ export default function MembersScreen(): ReactNode {
         <StackHeader
           title="Members"
           actions={
-            <Button label="Invite" icon="add" isCompact onPress={() => router.push('/settings/members/invite')} />
+            <Button
+              label="Invite"
+              icon="add"
+              isCompact
+              className="mr-1"
+              onPress={() => router.push('/settings/members/invite')}
+            />
           }
         >
           <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search by name or e-mail" />

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { PolicyRow } from '@/components/policies/policy-row';
 import { Button } from '@/components/ui/button';
 import { StackHeader } from '@/components/ui/headers';
-import { IconButton } from '@/components/ui/icon-button';
 import { ItemList } from '@/components/ui/item-list';
 import { ROW_INSETS } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
@@ -21,7 +20,18 @@ export default function PoliciesScreen(): ReactNode {
       <StackHeader
         title="Policies"
         subtitle="The legal agent checks contracts against the active ones."
-        actions={isAdmin && <IconButton icon="add" label="New policy" onPress={openUploadForm} />}
+        actions={
+          isAdmin && (
+            <Button
+              label="New"
+              accessibilityLabel="New policy"
+              icon="add"
+              isCompact
+              className="mr-1"
+              onPress={openUploadForm}
+            />
+          )
+        }
       />
       <ItemList
         query={{ data: data?.items, error, refetch }}
