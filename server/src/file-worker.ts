@@ -4,6 +4,7 @@ import { buildCalendarSnapshotOperation } from '#features/calendar/operations';
 import { buildSearchVectorOperation, compareTextsOperation } from '#features/documents/version-text/operations';
 import { parseMailOperation, summarizeMessagesOperation } from '#features/mail/parsing/operations';
 import { inspectSealsOperation, sealPdfOperation } from '#features/signing/pdf/operations';
+import { enforceExternalMemoryLimit } from '#infrastructure/file-processing/external-memory-limit';
 import type { FileOperation, FileTask } from '#infrastructure/file-processing/file-operation';
 import { commonFileOperations } from '#infrastructure/file-processing/operations';
 
@@ -20,6 +21,8 @@ const operations: FileOperation<never, unknown>[] = [
   sealPdfOperation,
   inspectSealsOperation,
 ];
+
+enforceExternalMemoryLimit();
 
 export default async function runFileTask({ operationName, input }: FileTask): Promise<unknown> {
   const operation = operations.find(({ name }) => name === operationName);
