@@ -50,7 +50,7 @@ export interface Reply {
   contentDisposition?: string;
 }
 
-export function getOperationName(rowName: string): string {
+function getOperationName(rowName: string): string {
   return rowName.replace(/ \(.*/, '');
 }
 
