@@ -79,8 +79,9 @@ function runAdminQuery(text: string, values: unknown[] = []): Promise<pg.QueryRe
 }
 
 function createConnectionError(client: pg.Client, { message, code }: NodeJS.ErrnoException): SetupError {
+  const userText = client.user ? `as "${client.user}"` : 'without a user name';
   return new SetupError(
-    `Cannot connect to PostgreSQL at ${client.host}:${client.port} as "${client.user}": ${message || code}`,
+    `Cannot connect to PostgreSQL at ${client.host}:${client.port} ${userText}: ${message || code}`,
     'Start PostgreSQL 15 or later, or set DATABASE_URL to a server whose user may create databases, for example:',
     '  export DATABASE_URL=postgres://user:password@localhost:5432/paraph_dev',
   );
