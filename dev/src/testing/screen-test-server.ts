@@ -5,7 +5,10 @@ import path from 'node:path';
 
 import { startDevStack } from '../dev-stack';
 import { extractCode } from '../mailbox';
+import { runQuery } from '../postgres';
 import { createTemporaryData, deleteData } from '../server-data';
+
+const RATE_LIMIT_RESET_INTERVAL_MS = 5000;
 
 const data = await createTemporaryData();
 const codeDirectory = path.join(data.storageDirectory, 'codes');
@@ -19,6 +22,13 @@ const stack = await startDevStack(data, {
 });
 process.send?.(JSON.stringify({ baseUrl: stack.baseUrl, codeDirectory }));
 
+// Every test signs in from one IP address, and together they exceed its limit.
+const resetTimer = setInterval(
+  () => void runQuery(data.databaseUrl, 'DELETE FROM rate_limits'),
+  RATE_LIMIT_RESET_INTERVAL_MS,
+);
+
 await Promise.race([once(process, 'disconnect'), once(process, 'SIGINT')]);
+clearInterval(resetTimer);
 await stack.stop();
 await deleteData(data);
