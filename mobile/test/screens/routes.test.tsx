@@ -20,8 +20,10 @@ beforeAll(async () => {
 it.each(routePaths)('renders %s with native styles in an empty workspace', async (routePath) => {
   await renderApp(routePath.startsWith('/sign-in') ? null : admin, routePath.replace(/\[\w+\]/g, UNKNOWN_ID));
 
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
-
+  // A route that redirects shows no screen until the next one has opened.
+  await waitFor(() => {
+    expect(screen.queryAllByLabelText('Loading').length).toBe(0);
+    expect(screen.getAllByTestId('screen').at(-1)).toHaveStyle({ backgroundColor: '#f2f2f7' });
+  });
   expect(screen.queryByText('Something went wrong')).toBeNull();
-  expect(screen.getAllByTestId('screen').at(-1)).toHaveStyle({ backgroundColor: '#f2f2f7' });
 });
