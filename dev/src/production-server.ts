@@ -82,7 +82,7 @@ async function startServerProcess(environment: Environment, mailbox: Mailbox): P
     // The server has its own deadline, SHUTDOWN_TIMEOUT_SECONDS.
     forceKillAfterDelay: false,
   });
-  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | undefined> {
+  async function stopServer(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | undefined> {
     subprocess.kill(signal);
     return (await subprocess).exitCode;
   }
@@ -90,11 +90,17 @@ async function startServerProcess(environment: Environment, mailbox: Mailbox): P
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (subprocess.pid && subprocess.exitCode === null && Date.now() < deadline) {
     if (await isHealthy(baseUrl)) {
-      return { baseUrl, port, pid: subprocess.pid, stop, getSignInCode: (email) => mailbox.getLatestCode(email) };
+      return {
+        baseUrl,
+        port,
+        pid: subprocess.pid,
+        stop: stopServer,
+        getSignInCode: (email) => mailbox.getLatestCode(email),
+      };
     }
     await setTimeout(POLL_INTERVAL_MS);
   }
-  await stop('SIGKILL');
+  await stopServer('SIGKILL');
   throw new Error(`server at ${baseUrl} exited or was not healthy within START_TIMEOUT_MS ${START_TIMEOUT_MS}`);
 }
 

@@ -83,7 +83,7 @@ export interface DeclaredFile {
 }
 
 /** Returns the message for a file that is not worth uploading. The server decides again, from the content. */
-export function getFileRefusal(file: DeclaredFile): string | undefined {
+export function getFileErrorMessage(file: DeclaredFile): string | undefined {
   if (!hasAcceptedType(file)) return FILE_REFUSAL_MESSAGES.unsupportedType;
   if (file.sizeBytes === 0) return FILE_REFUSAL_MESSAGES.empty;
   if (file.sizeBytes && file.sizeBytes > MAX_ATTACHMENT_BYTES) return FILE_REFUSAL_MESSAGES.tooLarge;

@@ -67,8 +67,8 @@ async function seedSupplierChat({ members, setClockDaysAgo, setClockMinutesAgo }
   setClockDaysAgo(8, '10:02');
   await sendReply(omar, priceList, 'Does that include delivery to Utrecht?');
   setClockDaysAgo(8, '10:20');
-  const answer = await sendReply(viktor, priceList, 'Yes, delivered and insured.');
-  for (const reader of [omar, viktor]) await markRead(reader, answer);
+  const reply = await sendReply(viktor, priceList, 'Yes, delivered and insured.');
+  for (const reader of [omar, viktor]) await markRead(reader, reply);
   await markRead(omar, priceList);
 
   setClockMinutesAgo(95);

@@ -40,7 +40,7 @@ export async function seedDealChat({ members, setClockDaysAgo, setClockMinutesAg
   setClockMinutesAgo(13);
   await sendFile(helen, chat, createVoiceMessage(10));
   setClockMinutesAgo(12);
-  const answer = await sendMessage(helen, chat, 'In short: we need 30 days.');
-  for (const { api } of [sofia, claire]) await api.setReaction({ messageId: answer.id, emoji: '👍', isSelected: true });
-  await yuki.api.setReaction({ messageId: answer.id, emoji: '👀', isSelected: true });
+  const reply = await sendMessage(helen, chat, 'In short: we need 30 days.');
+  for (const { api } of [sofia, claire]) await api.setReaction({ messageId: reply.id, emoji: '👍', isSelected: true });
+  await yuki.api.setReaction({ messageId: reply.id, emoji: '👀', isSelected: true });
 }

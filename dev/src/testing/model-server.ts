@@ -43,10 +43,10 @@ export async function startModelServer(): Promise<ModelServer> {
       input: JSON.parse(messages[1].content) as Record<string, unknown>,
     };
     requests.push(request);
-    const answer = responder?.(request);
+    const output = responder?.(request);
     // Some real servers also repeat the request in their error message.
-    if (answer === undefined) response.status(500).json({ error: { message: `Failed on ${messages[1].content}` } });
-    else response.json(buildCompletion(model, typeof answer === 'string' ? answer : JSON.stringify(answer)));
+    if (output === undefined) response.status(500).json({ error: { message: `Failed on ${messages[1].content}` } });
+    else response.json(buildCompletion(model, typeof output === 'string' ? output : JSON.stringify(output)));
   });
   const listener = await startListener(createServer(app));
 

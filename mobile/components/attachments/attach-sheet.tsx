@@ -13,7 +13,7 @@ import type { FileSource, PickOptions } from '@/device/file-picker';
 import type { LocalFile } from '@/device/local-file';
 import { useDeviceServices } from '@/hooks/use-app-services';
 import { formatFileSize } from '@/lib/attachments/file-details';
-import { FILE_COUNT_REFUSAL, selectFiles } from '@/lib/attachments/file-selection';
+import { FILE_COUNT_ERROR_MESSAGE, selectFiles } from '@/lib/attachments/file-selection';
 
 const SOURCES: { source: FileSource; title: string; subtitle: string; icon: IconName; tone: Tone }[] = [
   {
@@ -52,7 +52,7 @@ export function AttachSheet({ isOpen, children, ...props }: AttachSheetProps): R
 function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 'isOpen' | 'children'>): ReactNode {
   const { filePicker, openSystemSettings } = useDeviceServices();
   const isFull = pickOptions.maxFileCount < 1;
-  const [refusalMessages, setRefusalMessages] = useState(isFull ? [FILE_COUNT_REFUSAL] : []);
+  const [errorMessages, setErrorMessages] = useState(isFull ? [FILE_COUNT_ERROR_MESSAGE] : []);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const acceptsPhotos = pickOptions.mimeTypes?.includes('image/jpeg') ?? true;
 
@@ -61,14 +61,14 @@ function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 
     setIsCameraDenied(result.status === 'denied');
     if (result.status !== 'picked') return;
     const selection = selectFiles(result.files, pickOptions);
-    setRefusalMessages(selection.refusalMessages);
+    setErrorMessages(selection.errorMessages);
     if (selection.acceptedFiles.length > 0) onPick(selection.acceptedFiles);
-    if (selection.refusalMessages.length === 0) onClose();
+    if (selection.errorMessages.length === 0) onClose();
   }
 
   return (
     <>
-      {refusalMessages.map((message) => (
+      {errorMessages.map((message) => (
         <Notice key={message} tone="danger" message={message} />
       ))}
       {isCameraDenied && (

@@ -20,7 +20,7 @@ export function createNativePushService(): PushService {
     }),
   });
   return {
-    register,
+    register: requestPermission,
     getPermissionStatus,
     showNotification,
     dismissNotifications: Notifications.dismissAllNotificationsAsync,
@@ -29,7 +29,7 @@ export function createNativePushService(): PushService {
   };
 }
 
-async function register(): Promise<PermissionStatus> {
+async function requestPermission(): Promise<PermissionStatus> {
   // Android 13 shows the permission prompt only after a channel exists.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {

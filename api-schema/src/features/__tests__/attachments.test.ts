@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { type DeclaredFile, getAttachmentKind, getFileRefusal } from '../attachments';
+import { type DeclaredFile, getAttachmentKind, getFileErrorMessage } from '../attachments';
 
-describe('getFileRefusal', () => {
+describe('getFileErrorMessage', () => {
   it.each<DeclaredFile>([
     { fileName: 'contract.pdf', mimeType: 'application/pdf', sizeBytes: 104_857_600 },
     { fileName: 'IMG_0042.HEIC', mimeType: null, sizeBytes: null },
@@ -11,7 +11,7 @@ describe('getFileRefusal', () => {
     { fileName: 'budget.xlsx', mimeType: 'application/octet-stream' },
     { fileName: 'scan', mimeType: '' },
   ])('accepts $fileName declared as $mimeType', (file) => {
-    expect(getFileRefusal(file)).toBeUndefined();
+    expect(getFileErrorMessage(file)).toBeUndefined();
   });
 
   it.each<DeclaredFile>([
@@ -20,15 +20,15 @@ describe('getFileRefusal', () => {
     { fileName: 'contract.pdf.zip' },
     { fileName: 'README', mimeType: 'text/plain' },
   ])('refuses $fileName declared as $mimeType', (file) => {
-    expect(getFileRefusal(file)).toBe('Only PDFs, images, Office documents and audio can be shared.');
+    expect(getFileErrorMessage(file)).toBe('Only PDFs, images, Office documents and audio can be shared.');
   });
 
   it('refuses one byte over the limit', () => {
-    expect(getFileRefusal({ fileName: 'scan.pdf', sizeBytes: 104_857_601 })).toBe('Files can be up to 100 MB.');
+    expect(getFileErrorMessage({ fileName: 'scan.pdf', sizeBytes: 104_857_601 })).toBe('Files can be up to 100 MB.');
   });
 
   it('refuses an empty file', () => {
-    expect(getFileRefusal({ fileName: 'scan.pdf', sizeBytes: 0 })).toBe('This file is empty.');
+    expect(getFileErrorMessage({ fileName: 'scan.pdf', sizeBytes: 0 })).toBe('This file is empty.');
   });
 });
 

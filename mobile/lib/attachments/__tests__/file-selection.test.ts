@@ -7,9 +7,9 @@ const CONTRACT = createLocalFile();
 const ARCHIVE = createLocalFile({ fileName: 'Backup.zip', mimeType: 'application/zip' });
 
 it('names a file that is too large', () => {
-  const { refusalMessages } = selectFiles([createLocalFile({ sizeBytes: 104_857_601 })], { maxFileCount: 10 });
+  const { errorMessages } = selectFiles([createLocalFile({ sizeBytes: 104_857_601 })], { maxFileCount: 10 });
 
-  expect(refusalMessages).toEqual(['“Contract.pdf” wasn’t added. Files can be up to 100 MB.']);
+  expect(errorMessages).toEqual(['“Contract.pdf” wasn’t added. Files can be up to 100 MB.']);
 });
 
 it('does not count a refused file against maxFileCount', () => {
@@ -17,15 +17,15 @@ it('does not count a refused file against maxFileCount', () => {
 });
 
 it('explains the files beyond maxFileCount in one message', () => {
-  const { refusalMessages } = selectFiles(Array(12).fill(CONTRACT), { maxFileCount: 10 });
+  const { errorMessages } = selectFiles(Array(12).fill(CONTRACT), { maxFileCount: 10 });
 
-  expect(refusalMessages).toEqual(['2 files weren’t added. You can attach up to 10 files at a time.']);
+  expect(errorMessages).toEqual(['2 files weren’t added. You can attach up to 10 files at a time.']);
 });
 
 it('refuses a type outside mimeTypes', () => {
   const photo = createLocalFile({ fileName: 'Photo.jpg', mimeType: 'image/jpeg' });
 
-  const { refusalMessages } = selectFiles([photo], { maxFileCount: 1, mimeTypes: ['application/pdf'] });
+  const { errorMessages } = selectFiles([photo], { maxFileCount: 1, mimeTypes: ['application/pdf'] });
 
-  expect(refusalMessages).toEqual(['“Photo.jpg” wasn’t added. Only PDF files can be used here.']);
+  expect(errorMessages).toEqual(['“Photo.jpg” wasn’t added. Only PDF files can be used here.']);
 });

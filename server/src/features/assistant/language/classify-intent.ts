@@ -1,7 +1,7 @@
 import { INTENT_DEFINITIONS } from './intents';
 import type { Intent } from './request';
 import { removeClosingCourtesy, removeOpeningCourtesy } from './text/courtesy';
-import { anyOf, compilePattern } from './text/pattern';
+import { buildAlternation, compilePattern } from './text/pattern';
 import { joinWords, MAX_ANALYZED_WORDS, type Token } from './text/tokens';
 
 const CUE_LEVELS = ['frames', 'phrases', 'subjects', 'hints', 'fallbacks'] as const;
@@ -9,7 +9,7 @@ type CueLevel = (typeof CUE_LEVELS)[number];
 
 const MATCHERS = INTENT_DEFINITIONS.map((definition) => ({
   intent: definition.intent,
-  exclusion: definition.exclusions && compilePattern(anyOf(...definition.exclusions)),
+  exclusion: definition.exclusions && compilePattern(buildAlternation(...definition.exclusions)),
   cues: CUE_LEVELS.flatMap((level) =>
     (definition[level] ?? []).map((source) => ({ level, pattern: compilePattern(source) })),
   ),

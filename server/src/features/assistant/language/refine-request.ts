@@ -7,14 +7,14 @@ import { type AssistantRequest, hasField } from './request';
 import { extractDateRange } from './slots/date-range';
 import { parseFilters } from './slots/filters';
 import { extractLeadingName, extractNameAfter } from './slots/person-name';
-import { anyOf, compilePattern } from './text/pattern';
+import { buildAlternation, compilePattern } from './text/pattern';
 import { matchTokens, removeAllMatches, type Token } from './text/tokens';
 
-const OPENER = anyOf('and|but|now|only|just|also|(what|how) about|same (for|but)|show( me)? (only|just)');
+const OPENER = buildAlternation('and|but|now|only|just|also|(what|how) about|same (for|but)|show( me)? (only|just)');
 const FOLLOW_UP_OPENING = compilePattern(`^(ok )?${OPENER}( ${OPENER})*`);
 const NAME_PREPOSITION = compilePattern('from|by|with');
 const FILTER_WORD = compilePattern(
-  anyOf(
+  buildAlternation(
     ...[...DOCUMENT_KIND_PHRASES, ...DOCUMENT_STATE_PHRASES].map(([, source]) => source),
     PREPOSITION,
     'unread|new|overdue|due|next|the|those|ones?|any|anything|only|instead|then|please',

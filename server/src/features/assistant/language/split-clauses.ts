@@ -3,7 +3,7 @@ import { AUXILIARY, CATCH_UP, FEW_WORDS, QUESTION_WORD, SEARCH_VERB, SHOW_VERB }
 import { CALENDAR, CHAT, MAIL, MEETING, TASK } from './fragments/records';
 import { type Intent, MAX_REQUESTS_PER_MESSAGE } from './request';
 import { removeOpeningCourtesy } from './text/courtesy';
-import { anyOf, compilePattern } from './text/pattern';
+import { buildAlternation, compilePattern } from './text/pattern';
 import { hasMatch, joinSource, type Token } from './text/tokens';
 
 /** Each candidate is classified, so this bounds the work for a long message. */
@@ -17,7 +17,7 @@ const SENTENCE_END = /[.?!]$/;
 const CLOSED_QUOTATION = /["”][.,]?$/;
 
 const REQUEST_START = compilePattern(
-  `^${anyOf(
+  `^${buildAlternation(
     QUESTION_WORD,
     AUXILIARY,
     SHOW_VERB,
@@ -29,13 +29,13 @@ const REQUEST_START = compilePattern(
 );
 /** Requests that nobody would dictate to a colleague or write as the title of a task. */
 const REQUEST_TO_ASSISTANT = compilePattern(
-  anyOf(
+  buildAlternation(
     '^(remind me to|(create|add|set) a (task|reminder)|(show|list|summarize) (me )?my)',
     `^(what|anything) ${FEW_WORDS}(waiting (on|for) me|my (calendar|schedule|tasks|approval|day))`,
   ),
 );
-const LIST_MODIFIER = anyOf('my|any|all|new|unread|open|overdue|pending|upcoming|next|today|tomorrow');
-const LIST_NOUN = anyOf(TASK, MAIL, MEETING, CALENDAR, CHAT, 'approvals|events|messages');
+const LIST_MODIFIER = buildAlternation('my|any|all|new|unread|open|overdue|pending|upcoming|next|today|tomorrow');
+const LIST_NOUN = buildAlternation(TASK, MAIL, MEETING, CALENDAR, CHAT, 'approvals|events|messages');
 /** A list that is named without a verb. "The meeting" is not one, because it can continue "mail about the lease and". */
 const LIST_NAME = compilePattern(
   `^((${LIST_MODIFIER} )+${LIST_NOUN}|tasks|(e ?)?mails|meetings|approvals|chats|${LIST_NOUN}$)`,

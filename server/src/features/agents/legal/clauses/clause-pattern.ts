@@ -29,6 +29,6 @@ export interface ClausePattern {
   cues: Cue[];
 }
 
-export function anyOf(...phrases: RegExp[]): RegExp {
+export function buildAlternation(...phrases: RegExp[]): RegExp {
   return new RegExp(phrases.map(({ source }) => source).join('|'));
 }

@@ -1,4 +1,4 @@
-import { anyOf } from '../clauses/clause-pattern';
+import { buildAlternation } from '../clauses/clause-pattern';
 
 /** The source of a pattern that matches the longest of `names` at a position. */
 export function joinAlternatives(names: Iterable<string>): string {
@@ -10,7 +10,7 @@ export function joinAlternatives(names: Iterable<string>): string {
 
 /** Matches any of `phrases` as whole words, in any case. */
 export function compilePhrases(...phrases: RegExp[]): RegExp {
-  return new RegExp(`(?<![a-z])(?:${anyOf(...phrases).source})(?![a-z])`, 'i');
+  return new RegExp(`(?<![a-z])(?:${buildAlternation(...phrases).source})(?![a-z])`, 'i');
 }
 
 export function findMatches(text: string, pattern: RegExp | undefined): RegExpExecArray[] {

@@ -1,12 +1,14 @@
 import type { DocumentKind, DocumentState } from '@paraph/api-schema';
 
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
 /** Words that say nothing about which document is meant. */
-export const GENERIC_DOCUMENT = anyOf('(document|doc|file|pdf|attachment|scan|version|upload)s?|copy|copies|paperwork');
+export const GENERIC_DOCUMENT = buildAlternation(
+  '(document|doc|file|pdf|attachment|scan|version|upload)s?|copy|copies|paperwork',
+);
 
 /** Nouns that name a document wherever they occur. */
-export const DOCUMENT = anyOf(
+export const DOCUMENT = buildAlternation(
   '(document|doc|docx|pdf|attachment|spreadsheet|xlsx?|csv|pptx?|powerpoint|template)s?|paperwork|files',
   '(contract|subcontract|agreement|lease|amendment|addendum|nda|msa|sow|sla|dpa|mou|loi|waiver|affidavit)s?',
   'annex|appendix|bylaws|terms (and conditions|of \\w+)|t&cs?|statements? of work|power of attorney|articles of \\w+',
@@ -18,7 +20,7 @@ export const DOCUMENT = anyOf(
 );
 
 /** Nouns that name a document only where something is looked for: "find the plan", but not "what is the plan". */
-export const POSSIBLE_DOCUMENT = anyOf(
+export const POSSIBLE_DOCUMENT = buildAlternation(
   GENERIC_DOCUMENT,
   '(letter|report|form|note|paper|record|draft|sheet|deck|slide|presentation|transcript|protocol)s?|minutes',
   '(bill|receipt|quote|offer|estimate|bid|tender|order|statement|budget|forecast|claim|slip|return|filing)s?',
@@ -28,7 +30,7 @@ export const POSSIBLE_DOCUMENT = anyOf(
   '(plan|roadmap|spec|specification|drawing|blueprint|cv|resume|description|release)s?|warranty|financials|analysis',
 );
 
-export const ANY_DOCUMENT = anyOf(DOCUMENT, POSSIBLE_DOCUMENT);
+export const ANY_DOCUMENT = buildAlternation(DOCUMENT, POSSIBLE_DOCUMENT);
 
 /** The first phrase that matches decides the kind. */
 export const DOCUMENT_KIND_PHRASES: [DocumentKind, string][] = [
@@ -38,7 +40,7 @@ export const DOCUMENT_KIND_PHRASES: [DocumentKind, string][] = [
   ['letter', 'letters?'],
 ];
 
-export const RETURNED = anyOf('returned|(came|come) back(?! from)|(sent|bounced|kicked|handed|pushed) back');
+export const RETURNED = buildAlternation('returned|(came|come) back(?! from)|(sent|bounced|kicked|handed|pushed) back');
 
 /** The first phrase that matches decides the state. */
 export const DOCUMENT_STATE_PHRASES: [DocumentState, string][] = [

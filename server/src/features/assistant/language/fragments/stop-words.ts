@@ -1,8 +1,8 @@
 import { ANYONE, ANYTHING, AUXILIARY, DETERMINER, PREPOSITION, QUESTION_WORD, SEARCH_VERB, SHOW_VERB } from './grammar';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
 /** The wording of a request, as opposed to its subject. A stop word is never a search term or part of a name. */
-export const STOP_WORD = anyOf(
+export const STOP_WORD = buildAlternation(
   SEARCH_VERB,
   SHOW_VERB,
   '(take|have) a look|(point|take|link) me|link to|i am after|get (hold of|my hands on)|on file|right now|so far',

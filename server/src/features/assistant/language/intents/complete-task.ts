@@ -1,11 +1,11 @@
 import { TASK_QUESTION } from './create-task';
 import type { IntentDefinition } from './intent-definition';
 import { RESULT_REFERENCE, TASK, TASK_LIST } from '../fragments/records';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-export const DONE = anyOf('done|complete|completed|finished|closed|resolved');
-const REMOVE_VERB = anyOf('remove|delete|erase|clear|wipe|empty|drop|cancel|scrap|blank|reset|get rid');
-const TICK_VERB = anyOf('tick|check|cross|scratch|strike|knock|mark|take');
+export const DONE = buildAlternation('done|complete|completed|finished|closed|resolved');
+const REMOVE_VERB = buildAlternation('remove|delete|erase|clear|wipe|empty|drop|cancel|scrap|blank|reset|get rid');
+const TICK_VERB = buildAlternation('tick|check|cross|scratch|strike|knock|mark|take');
 
 export const completeTask: IntentDefinition = {
   intent: 'complete_task',

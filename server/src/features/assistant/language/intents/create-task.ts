@@ -1,14 +1,18 @@
 import type { IntentDefinition } from './intent-definition';
 import { AUXILIARY, DESIRE, FEW_WORDS, QUESTION_WORD, WORD } from '../fragments/grammar';
 import { TASK_LIST } from '../fragments/records';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-const CREATE_VERB = anyOf('create|add|make|set( up)?|setup|schedule|assign|log|put( in)?|open( up)?|start|give');
-export const ADD_VERB = anyOf('add|put|include|place|insert|append|stick|throw|pop|(jot|write|note|mark) down|note');
-export const ONE_TASK = anyOf('task|todo|to do|reminder|action item');
+const CREATE_VERB = buildAlternation(
+  'create|add|make|set( up)?|setup|schedule|assign|log|put( in)?|open( up)?|start|give',
+);
+export const ADD_VERB = buildAlternation(
+  'add|put|include|place|insert|append|stick|throw|pop|(jot|write|note|mark) down|note',
+);
+export const ONE_TASK = buildAlternation('task|todo|to do|reminder|action item');
 
 /** A question about the list, which changes nothing even if it has a verb such as "add" or "remove". */
-export const TASK_QUESTION = anyOf(
+export const TASK_QUESTION = buildAlternation(
   `^((?!can|could)${AUXILIARY}(?! not)|(?!when )${QUESTION_WORD}|when ${AUXILIARY})`,
   '^(tell me|let me know|show|read|(check|see|look) (to see )?(if|whether))',
 );

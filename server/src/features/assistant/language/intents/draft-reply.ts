@@ -1,17 +1,19 @@
 import type { IntentDefinition } from './intent-definition';
 import { DESIRE, FEW_WORDS, WORD } from '../fragments/grammar';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-export const COMPOSE_VERB = anyOf('send|write|draft|compose|create|start|prepare|make|shoot|drop|fire off|forward');
-export const MESSAGE = anyOf('(e ?)?mail|message|reply|response|answer|dm|text');
-export const ADDRESS_VERB = anyOf(
+export const COMPOSE_VERB = buildAlternation(
+  'send|write|draft|compose|create|start|prepare|make|shoot|drop|fire off|forward',
+);
+export const MESSAGE = buildAlternation('(e ?)?mail|message|reply|response|answer|dm|text');
+export const ADDRESS_VERB = buildAlternation(
   '(reply|respond|write|get) back|reply|respond|answer|tell|ask|inform|notify|thank',
   '(e ?)?mail|message|text|ping|dm',
 );
 export const COMMAND_START = `^(${DESIRE} to |can i |let us )?`;
 
 /** After one of these words, "tell" asks the assistant and "mail" is a noun. */
-const NOT_A_RECIPIENT = anyOf(
+const NOT_A_RECIPIENT = buildAlternation(
   'me|us|you|what|if|whether|how|when|who|a|an|from|about|in|of|for|since|with|i|received|sent',
   'today|yesterday|inbox|updates?|check|status|notifications?|alerts?|policy|templates?|attachments?',
 );

@@ -13,9 +13,9 @@ import {
   WORD,
 } from '../fragments/grammar';
 import { LEAVE, MAIL, MEETING } from '../fragments/records';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-const LOOKUP = anyOf(
+const LOOKUP = buildAlternation(
   SEARCH_VERB,
   SHOW_VERB,
   DESIRE,
@@ -25,7 +25,7 @@ const LOOKUP = anyOf(
   '(is|are) there',
   '(if|whether) (we|you) have|^got|^any|what happened to',
 );
-const STORED = anyOf('saved?|stored?|filed?|put|keep|kept|upload(ed)?|shared?|scanned|attached|signed');
+const STORED = buildAlternation('saved?|stored?|filed?|put|keep|kept|upload(ed)?|shared?|scanned|attached|signed');
 const NOT_A_QUESTION = `^(?!(${QUESTION_WORD}|${AUXILIARY}|i|you|tell|order|plan|report|record|return) )`;
 
 export const findDocument: IntentDefinition = {

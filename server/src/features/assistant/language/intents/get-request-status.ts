@@ -3,16 +3,18 @@ import { DECISION_BY_USER } from './list-approvals';
 import { DOCUMENT } from '../fragments/documents';
 import { FEW_WORDS } from '../fragments/grammar';
 import { LEAVE } from '../fragments/records';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-const OWN_REQUEST = anyOf(
+const OWN_REQUEST = buildAlternation(
   `my ${FEW_WORDS}(requests?|applications?|submissions?|claims?|expenses)`,
   `(requests?|${DOCUMENT}) (that )?i (submitted|filed|put in)`,
 );
-const REQUEST = anyOf(LEAVE, OWN_REQUEST);
+const REQUEST = buildAlternation(LEAVE, OWN_REQUEST);
 const NAMED_DOCUMENT = `(my|the|our) ${FEW_WORDS}${DOCUMENT}`;
-const STATUS = anyOf('status|updates?|news|progress|word|latest|info|information|decision|verdict|answer|response');
-const DECIDED = anyOf(
+const STATUS = buildAlternation(
+  'status|updates?|news|progress|word|latest|info|information|decision|verdict|answer|response',
+);
+const DECIDED = buildAlternation(
   'approved|accepted|granted|authorized|confirmed|cleared|okayed|signed|reviewed|processed|updated',
   'denied|rejected|declined|refused|returned|turned down|pending|(go|gone|went|come|came) through',
 );

@@ -2,38 +2,40 @@ import type { IntentDefinition } from './intent-definition';
 import { ANY_DOCUMENT } from '../fragments/documents';
 import { ANYONE, ANYTHING, CATCH_UP, FEW_WORDS, OBLIGATION, SUMMARY } from '../fragments/grammar';
 import { MAIL, MEETING, TASK } from '../fragments/records';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-const APPROVE = anyOf(
+const APPROVE = buildAlternation(
   'approve|sign|countersign|authorize|green ?light|rubber ?stamp|ok|okay|reject|accept|decline|deny',
 );
-const DECIDE = anyOf(
+const DECIDE = buildAlternation(
   APPROVE,
   'review|decide|clear|confirm|validate|release|action|bless|unblock|look over|check over|vet|verify',
   'process|wave through|weigh in|act on',
 );
-const APPROVAL = anyOf('approvals?|sign ?offs?|signatures?|authorizations?');
-const DECISION = anyOf(
+const APPROVAL = buildAlternation('approvals?|sign ?offs?|signatures?|authorizations?');
+const DECISION = buildAlternation(
   APPROVAL,
   'reviews?|decisions?|ok|okay|go ahead|green ?light|thumbs up|blessing|(rubber )?stamp|nod|say so|verdict',
   'yes|autograph|initials|consent|seal of approval|john hancock',
 );
-const DECIDING = anyOf('approving|signing|reviewing|authorizing|deciding|okaying');
-const DECIDED = anyOf('approved|signed|reviewed|authorized|decided|okayed|actioned');
-const UNDECIDED = anyOf('unapproved|unsigned|unreviewed');
-const DELAYING = anyOf(`blocking|holding ${FEW_WORDS}(up|back)|sitting on|delaying|stalling|slowing|in the way`);
-const WAITING = anyOf(
+const DECIDING = buildAlternation('approving|signing|reviewing|authorizing|deciding|okaying');
+const DECIDED = buildAlternation('approved|signed|reviewed|authorized|decided|okayed|actioned');
+const UNDECIDED = buildAlternation('unapproved|unsigned|unreviewed');
+const DELAYING = buildAlternation(
+  `blocking|holding ${FEW_WORDS}(up|back)|sitting on|delaying|stalling|slowing|in the way`,
+);
+const WAITING = buildAlternation(
   'waiting|waits?|awaiting|awaits?|pending|outstanding|stuck|blocked|stalled|held up|on hold|held',
   'lingering|languishing|gathering dust|riding|depends?|depending',
   'sitting|parked|queued( up)?|(piled|piling|stacked|stacking) up|hanging',
 );
-const NEEDS = anyOf(
+const NEEDS = buildAlternation(
   'needs?|needing|in need of|requires?|requiring|wants?|missing|(up|ready|due|submitted|sent|in|me) for',
 );
-const ITEM = anyOf(ANYTHING, ANY_DOCUMENT, 'requests?|expenses?|submissions?');
+const ITEM = buildAlternation(ANYTHING, ANY_DOCUMENT, 'requests?|expenses?|submissions?');
 
 /** Wordings in which the user is the one who decides. */
-export const DECISION_BY_USER = anyOf(
+export const DECISION_BY_USER = buildAlternation(
   `my (final |pending |open |outstanding )?${APPROVAL}`,
   `(${WAITING}|${NEEDS}|for|on|without|requested) my (final )?(${DECISION}|name|action|response|feedback|input|call|say|eyes)(?! ${ANY_DOCUMENT})`,
   `me to ${DECIDE}|me for (a |an )?${DECISION}|${DECISION} ${FEW_WORDS}from me`,

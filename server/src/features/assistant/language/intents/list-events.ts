@@ -2,10 +2,10 @@ import type { IntentDefinition } from './intent-definition';
 import { ANY_DATE, NAMED_DAY } from '../fragments/dates';
 import { FEW_WORDS } from '../fragments/grammar';
 import { CALENDAR, MEETING } from '../fragments/records';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-const PLANNED = anyOf('scheduled|planned|booked|lined up|plans|coming up');
-const EVENT = anyOf('(event|call|interview|sync|workshop|demo|session)s?');
+const PLANNED = buildAlternation('scheduled|planned|booked|lined up|plans|coming up');
+const EVENT = buildAlternation('(event|call|interview|sync|workshop|demo|session)s?');
 
 export const listEvents: IntentDefinition = {
   intent: 'list_events',

@@ -1,9 +1,9 @@
 import type { IntentDefinition } from './intent-definition';
 import { CATCH_UP, FEW_WORDS, SUMMARY } from '../fragments/grammar';
 import { CHAT } from '../fragments/records';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-const CONVERSATION = anyOf(CHAT, 'groups?|channels?');
+const CONVERSATION = buildAlternation(CHAT, 'groups?|channels?');
 
 export const summarizeChat: IntentDefinition = {
   intent: 'summarize_chat',

@@ -4,19 +4,22 @@ import { ANY_DOCUMENT } from '../fragments/documents';
 import { ANYTHING, CATCH_UP, FEW_WORDS, OBLIGATION, SEARCH_VERB, SHOW_VERB, SUMMARY } from '../fragments/grammar';
 import { CALENDAR, MAIL, MEETING, TASK, TASK_LIST } from '../fragments/records';
 import { STOP_WORD } from '../fragments/stop-words';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
-const DAY = anyOf(TODAY, '(my|the) (whole |work |working )?(day|workday|morning|afternoon)|my week');
-const PERIOD = anyOf(DAY, 'yesterday|tomorrow|overnight|(this|the) week|so far');
-const BRIEFING = anyOf(SUMMARY, 'brief|update|sitrep|status|picture|headlines|scoop|skinny|situation|check in|preview');
-const SOURCE = anyOf(MAIL, MEETING, TASK, 'calendar|approvals|messages|chats');
-const HAPPENING = anyOf('happening|happened|going on|new|changed|up|went (on|down)|cooking|came in|come in');
-const ATTEND = anyOf(
+const DAY = buildAlternation(TODAY, '(my|the) (whole |work |working )?(day|workday|morning|afternoon)|my week');
+const PERIOD = buildAlternation(DAY, 'yesterday|tomorrow|overnight|(this|the) week|so far');
+const BRIEFING = buildAlternation(
+  SUMMARY,
+  'brief|update|sitrep|status|picture|headlines|scoop|skinny|situation|check in|preview',
+);
+const SOURCE = buildAlternation(MAIL, MEETING, TASK, 'calendar|approvals|messages|chats');
+const HAPPENING = buildAlternation('happening|happened|going on|new|changed|up|went (on|down)|cooking|came in|come in');
+const ATTEND = buildAlternation(
   'know|focus|prioritize|worry|care|start|tackle|deal|(pay|be paying) attention|be (aware|across|\\w+ing)',
 );
-const IMPORTANT = anyOf('important|urgent|pressing|critical|big|major|notable|matters( most)?|on fire');
-const FILLER = anyOf('for me|for us|here|around here|at work|right now|now|lately|first');
-const ABSENCE = anyOf(
+const IMPORTANT = buildAlternation('important|urgent|pressing|critical|big|major|notable|matters( most)?|on fire');
+const FILLER = buildAlternation('for me|for us|here|around here|at work|right now|now|lately|first');
+const ABSENCE = buildAlternation(
   `(while|since) i ${FEW_WORDS}(out|away|gone|off|offline|left|checked|looked|logged|here|asleep|sick|on (leave|vacation|holiday))`,
 );
 

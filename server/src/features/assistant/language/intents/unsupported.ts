@@ -2,7 +2,7 @@ import type { IntentDefinition } from './intent-definition';
 import { FEW_WORDS } from '../fragments/grammar';
 import { MAIL, MEETING } from '../fragments/records';
 import type { RequestOf } from '../request';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
 export const TOPIC_PHRASES: [RequestOf<'unsupported'>['topic'], string][] = [
   [
@@ -15,7 +15,7 @@ export const TOPIC_PHRASES: [RequestOf<'unsupported'>['topic'], string][] = [
   ],
   [
     'help',
-    anyOf(
+    buildAlternation(
       '^(please |can you |i need )?help( me)?$|^(who|what) are you$|^how (do you|does this) work$',
       '(what|how) (else )?(can you|do you|you can) (do|help)( me| for me)?( with)?$|what can i (ask|say)( you)?$',
     ),
@@ -27,12 +27,12 @@ export const TOPIC_PHRASES: [RequestOf<'unsupported'>['topic'], string][] = [
 ];
 
 /** The calendar and the mailbox are read-only. */
-const READ_ONLY_CHANGE = anyOf(
+const READ_ONLY_CHANGE = buildAlternation(
   `^(schedule|book|set up|arrange|create|add|cancel|move|reschedule|delete) (?!of |for )${FEW_WORDS}(${MEETING}|event|call)`,
   `^(delete|archive|block|unsubscribe) ${FEW_WORDS}${MAIL}`,
 );
 
-const GENERAL_KNOWLEDGE = anyOf(
+const GENERAL_KNOWLEDGE = buildAlternation(
   'weather|rain|snow|temperature|sunset|sunrise|traffic|news|stocks?|markets?|exchange rate|prices?|bank|horoscope',
   'games?|sports?|scores?|won|play|playing|movies?|films?|tv|videos?|music|songs?|jokes?',
   'eat|wear|cook|food|menu|lunch|dinner|recipes?|restaurants?|stores?|flights?|hotels?|phone|keys|car',

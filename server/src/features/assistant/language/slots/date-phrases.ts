@@ -2,7 +2,7 @@ import { casual } from 'chrono-node/en';
 import type { DateTime } from 'luxon';
 
 import { DAY_NUMBER, MONTH, NAMED_DAY, ORDINAL_DAY, TODAY, YEAR } from '../fragments/dates';
-import { anyOf } from '../text/pattern';
+import { buildAlternation } from '../text/pattern';
 
 export interface DateReference {
   /** The start of the current day in the time zone of the user. */
@@ -26,7 +26,7 @@ type CalendarUnit = 'day' | 'week' | 'month' | 'quarter' | 'year';
 const UNIT = '(?<unit>day|week|month|quarter|year)';
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 const VAGUE_COUNTS: Record<string, number> = { a: 1, 'couple of': 2, few: 3 };
-const COUNT = `(a )?(?<count>${anyOf('\\d{1,3}', ...NUMBER_WORDS, ...Object.keys(VAGUE_COUNTS))})`;
+const COUNT = `(a )?(?<count>${buildAlternation('\\d{1,3}', ...NUMBER_WORDS, ...Object.keys(VAGUE_COUNTS))})`;
 const OFFSETS: Record<string, number> = { last: -1, previous: -1, next: 1, coming: 1 };
 /** Without a preposition, a month or year is part of a title, as in "the March invoice". */
 const AFTER_PREPOSITION = '(?<=\\b(in|from|since|during|by) )';

@@ -7,7 +7,7 @@ import { DOCUMENT_KIND_PHRASES, DOCUMENT_STATE_PHRASES, RETURNED } from '../frag
 import { STOP_WORD } from '../fragments/stop-words';
 import { INTENT_DEFINITIONS } from '../intents';
 import { type DateRange, hasField, type Intent } from '../request';
-import { anyOf, compilePattern } from '../text/pattern';
+import { buildAlternation, compilePattern } from '../text/pattern';
 import { type Extraction, formatSlotText, hasMatch, matchTokens, removeAllMatches, type Token } from '../text/tokens';
 
 interface Filters {
@@ -43,7 +43,10 @@ const OVERDUE = compilePattern('overdue|late|past due|behind');
 const NEXT = compilePattern('next(?! (meetings|appointments|events|calls))');
 
 const STOP_WORDS_BY_INTENT = new Map(
-  INTENT_DEFINITIONS.map(({ intent, stopWords = [] }) => [intent, compilePattern(anyOf(...stopWords, STOP_WORD))]),
+  INTENT_DEFINITIONS.map(({ intent, stopWords = [] }) => [
+    intent,
+    compilePattern(buildAlternation(...stopWords, STOP_WORD)),
+  ]),
 );
 
 function createPhraseExtractor<TValue>(phrases: [TValue, string][]): (tokens: Token[]) => Extraction<TValue> {

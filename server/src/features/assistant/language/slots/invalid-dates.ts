@@ -2,7 +2,7 @@ import type { DateTime } from 'luxon';
 
 import { extractDateRange } from './date-range';
 import { DAY_NUMBER, MONTH, YEAR } from '../fragments/dates';
-import { anyOf, compilePattern } from '../text/pattern';
+import { buildAlternation, compilePattern } from '../text/pattern';
 import { matchTokens, type Token } from '../text/tokens';
 
 /** Without a preposition, "2027-13-40" can be the number of an invoice. */
@@ -11,7 +11,7 @@ const DAY_ABOVE_31 = '(3[2-9]|[4-9]\\d)';
 const ORDINAL_SUFFIX = '(st|nd|rd|th)';
 
 const DATE_CANDIDATE = compilePattern(
-  anyOf(
+  buildAlternation(
     `(${DAY_NUMBER} (of )?${MONTH}|${MONTH} (the )?${DAY_NUMBER})( ${YEAR})?`,
     `${AFTER_PREPOSITION}(${YEAR}-\\d\\d-\\d\\d|${DAY_NUMBER}/${DAY_NUMBER}(/${YEAR})?)`,
     `${AFTER_PREPOSITION}(${DAY_ABOVE_31}${ORDINAL_SUFFIX}? (of )?${MONTH}|${MONTH} ${DAY_ABOVE_31}${ORDINAL_SUFFIX}?)`,

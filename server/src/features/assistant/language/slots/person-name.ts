@@ -1,15 +1,15 @@
 import { ANY_DOCUMENT } from '../fragments/documents';
 import { CHAT, MAIL, MEETING, TASK } from '../fragments/records';
 import { STOP_WORD } from '../fragments/stop-words';
-import { anyOf, compilePattern } from '../text/pattern';
+import { buildAlternation, compilePattern } from '../text/pattern';
 import { type Extraction, formatSlotText, hasMatch, matchTokens, type Token } from '../text/tokens';
 
 const MAX_NAME_WORDS = 3;
-const NOT_A_NAME = compilePattern(`^${anyOf(STOP_WORD, ANY_DOCUMENT, CHAT, MAIL, MEETING, TASK)}$`);
+const NOT_A_NAME = compilePattern(`^${buildAlternation(STOP_WORD, ANY_DOCUMENT, CHAT, MAIL, MEETING, TASK)}$`);
 const POSSESSIVE_ENDING = /['’]s\b/;
 const AUTHOR_VERB = compilePattern('^(sent|send|shared|uploaded|submitted|wrote|emailed|reply|replied|email me)');
 /** Times, and relations to the user, are in no name or address. */
-const NOT_A_DESCRIPTION = anyOf('other day|morning|afternoon|evening|night|team|boss|manager|colleagues?');
+const NOT_A_DESCRIPTION = buildAlternation('other day|morning|afternoon|evening|night|team|boss|manager|colleagues?');
 const DESCRIPTION_START = compilePattern(`^(the|my|our)(?! ${NOT_A_DESCRIPTION}\\b)`);
 /** Punctuation after a word ends a name. */
 const UNPUNCTUATED_ENDING = /[\p{L}\p{N}] $/u;

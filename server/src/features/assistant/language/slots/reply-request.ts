@@ -5,10 +5,12 @@ import { WORD } from '../fragments/grammar';
 import { MAIL, RESULT_REFERENCE } from '../fragments/records';
 import { ADDRESS_VERB, COMMAND_START, COMPOSE_VERB, MESSAGE } from '../intents/draft-reply';
 import type { RequestOf } from '../request';
-import { anyOf, compilePattern } from '../text/pattern';
+import { buildAlternation, compilePattern } from '../text/pattern';
 import { type Extraction, formatSlotText, hasMatch, matchTokens, removeMatch, type Token } from '../text/tokens';
 
-const MODIFIER = anyOf('a|an|the|this|his|her|their|new|quick|short|brief|polite|last|latest|most recent|chat');
+const MODIFIER = buildAlternation(
+  'a|an|the|this|his|her|their|new|quick|short|brief|polite|last|latest|most recent|chat',
+);
 const MESSAGE_PHRASE = `(${MODIFIER} )*(${MESSAGE}|note|line)`;
 const VIA_CHANNEL = `(by|via|in|on|over) (the )?(${MAIL}|chat)`;
 

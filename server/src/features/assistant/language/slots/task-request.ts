@@ -7,7 +7,7 @@ import { DESIRE, WORD } from '../fragments/grammar';
 import { TASK_LIST } from '../fragments/records';
 import { ADD_VERB, ONE_TASK } from '../intents/create-task';
 import type { DateRange, RequestOf } from '../request';
-import { anyOf, compilePattern } from '../text/pattern';
+import { buildAlternation, compilePattern } from '../text/pattern';
 import {
   capitalizeText,
   type Extraction,
@@ -22,7 +22,7 @@ const LIST_DESTINATION = compilePattern(
   `((added|put|needs to (go|be)) )?(to|on|onto|in|into) (my|the) (${WORD} ){0,2}?(${TASK_LIST}|list|tasks|to dos?|reminders)( of .*)?( for me)?|(as|into) an? ${ONE_TASK}`,
 );
 const COMMAND = compilePattern(
-  anyOf(
+  buildAlternation(
     `^(${WORD} ){0,6}?${ONE_TASK}( for me| to remind me)?`,
     '(remind|notify|alert|nudge|ping|tell) me|^remind|^.*be reminded',
     `^(do not (let me )?forget|remember|note to self|make a note|make sure i|${ADD_VERB}|${DESIRE})`,

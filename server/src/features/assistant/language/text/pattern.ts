@@ -1,7 +1,7 @@
 const WORD_GAP = ' ... ';
 
 /** Joins `alternatives` into one group. Each of them can hold several alternatives, separated by "|". */
-export function anyOf(...alternatives: string[]): string {
+export function buildAlternation(...alternatives: string[]): string {
   return `(?:${alternatives.join('|')})`;
 }
 

@@ -1,11 +1,11 @@
 import { AGREEMENT, CONSENT, DEFINITION_CUE, NOTICE, PROHIBITION } from './common';
-import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
+import { ADJACENT, buildAlternation, type ClausePattern, FAR } from '../clause-pattern';
 
 const ASSIGN = /assign(?:ed|able|ments?)?/;
-const ASSIGN_OR_TRANSFER = anyOf(ASSIGN, /transfer(?:red|r?able)?|delegated?/);
+const ASSIGN_OR_TRANSFER = buildAlternation(ASSIGN, /transfer(?:red|r?able)?|delegated?/);
 const NOT_ASSIGNABLE =
   /(?:can)?not (?:otherwise )?(?:be )?(?:[a-z]{1,12}d(?:,| or|, or) ){0,3}(?:assign(?:ed|able)|transfer(?:red|r?able))|(?:is|are) non-?assignable/;
-const CONTRACT_RIGHTS = anyOf(AGREEMENT, /rights?|obligations?|duties|hereunder/);
+const CONTRACT_RIGHTS = buildAlternation(AGREEMENT, /rights?|obligations?|duties|hereunder/);
 
 export const ANTI_ASSIGNMENT: ClausePattern = {
   topic: ASSIGN_OR_TRANSFER,
@@ -34,7 +34,7 @@ export const ANTI_ASSIGNMENT: ClausePattern = {
 
 const CONTROL_CHANGE =
   /changes?[- ](?:of|in)[- ](?:the )?(?:[a-z]+ ){0,2}(?:control|ownership)|(?:control|ownership)(?: [a-z]+){0,4} changes/;
-const TAKEOVER = anyOf(
+const TAKEOVER = buildAlternation(
   /merge[sdr]?|consolidat(?:es|ion)|amalgamation|(?:is|be|being) acquired|taken over|(?:acquires|obtains|under the) control/,
   /(?:majority|\d{2}%\)?) (?:or more )?of (?:the|its) (?:shares|stock|equity)/,
   /substantially all|controlling interest|voting (?:stock|securities|shares|power|rights)/,
@@ -43,7 +43,7 @@ const TAKEOVER = anyOf(
 const BY_MERGER = /(?:whether|including)(?: [a-z]+,?){0,8} merger/;
 
 export const CHANGE_OF_CONTROL: ClausePattern = {
-  topic: anyOf(CONTROL_CHANGE, TAKEOVER),
+  topic: buildAlternation(CONTROL_CHANGE, TAKEOVER),
   headingCues: [
     { weight: 4, phrases: [CONTROL_CHANGE] },
     { weight: 3, phrases: [/termination/] },
@@ -52,7 +52,7 @@ export const CHANGE_OF_CONTROL: ClausePattern = {
     { weight: 8, phrases: [CONTROL_CHANGE] },
     { weight: 3, phrases: [TAKEOVER] },
     { weight: 5, phrases: [/terminat(?:e|es|ed)/] },
-    { weight: 2, phrases: [anyOf(NOTICE, CONSENT, /informs?/)] },
+    { weight: 2, phrases: [buildAlternation(NOTICE, CONSENT, /informs?/)] },
     { weight: 6, phrases: [PROHIBITION, /assign(?:ed)?|transfer(?:red)?/, BY_MERGER], maxGap: FAR },
     { weight: 7, phrases: [/deemed|considered|constitutes?/, /assignment|transfer/], maxGap: ADJACENT },
     { weight: 2, phrases: [/terminate/, /if|in the event|upon/, TAKEOVER], maxGap: FAR },

@@ -1,5 +1,5 @@
 import { AMOUNT, DEFINITION_CUE, DURATION, OBLIGATION, PERMISSION } from './common';
-import { ADJACENT, anyOf, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
+import { ADJACENT, buildAlternation, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
 
 const COVER =
   /insurances?(?! compan| department| law| subsidiar| regulat)|(?<!warranty )coverages?|liability (?:cover|polic(?:y|ies))/;
@@ -7,7 +7,7 @@ const MAINTAIN =
   /maintain(?:s|ed)?|carr(?:y|ies|ied)|obtain(?:s|ed)?|procure[sd]?|purchase|keeps?|holds?|takes? out|secure|provide|have|effect/;
 
 export const INSURANCE: ClausePattern = {
-  topic: anyOf(COVER, /insured?s?/),
+  topic: buildAlternation(COVER, /insured?s?/),
   headingCues: [{ weight: 8, phrases: [/insurances?/] }],
   cues: [
     { weight: 5, phrases: [MAINTAIN, COVER], maxGap: FAR },
@@ -26,7 +26,7 @@ export const INSURANCE: ClausePattern = {
     { weight: 10, phrases: [/(?:additional|named) insureds?|loss payee/] },
     { weight: 6, phrases: [/certificates? of insurance|insurance certificates?|per (?:occurrence|claim)/] },
     { weight: 6, phrases: [OBLIGATION, /insured|insure (?!that)[a-z]+/] },
-    { weight: 4, phrases: [anyOf(COVER, /insured/), AMOUNT], maxGap: FAR },
+    { weight: 4, phrases: [buildAlternation(COVER, /insured/), AMOUNT], maxGap: FAR },
     { weight: -5, phrases: [/(?:social|health|unemployment|life|deposit) insurance|freight|taxes/] },
     DEFINITION_CUE,
   ],
@@ -38,8 +38,8 @@ const DEFECT =
 const WARRANTY_PERIOD = /(?:warranty|guarantee|defects liability) (?:period|term)/;
 
 export const WARRANTY_DURATION: ClausePattern = {
-  topic: anyOf(DURATION, WARRANTY_PERIOD, /shelf[- ]life/),
-  headingCues: [{ weight: 3, phrases: [anyOf(WARRANT, DEFECT)] }],
+  topic: buildAlternation(DURATION, WARRANTY_PERIOD, /shelf[- ]life/),
+  headingCues: [{ weight: 3, phrases: [buildAlternation(WARRANT, DEFECT)] }],
   cues: [
     { weight: 5, phrases: [WARRANTY_PERIOD] },
     { weight: 2, phrases: [/warrants|guarantees/, DEFECT], maxGap: FAR },
@@ -66,18 +66,18 @@ const INSPECT = /audit(?:s|ed|ing)?|inspect(?:s|ed|ing|ions?)?|examin(?:e|ed|ati
 const RECORDS = /books|records?|accounts|ledgers/;
 const PREMISES =
   /facilit(?:y|ies)|premises|plants?|factor(?:y|ies)|(?:manufacturing|production) sites?|operations|warehouses?|offices?/;
-const AUDIT_SUBJECT = anyOf(RECORDS, PREMISES, /compliance/);
-const ALLOW = anyOf(PERMISSION, /permits?|allows?|grants?|affords?|gives?|provide/);
+const AUDIT_SUBJECT = buildAlternation(RECORDS, PREMISES, /compliance/);
+const ALLOW = buildAlternation(PERMISSION, /permits?|allows?|grants?|affords?|gives?|provide/);
 
 export const AUDIT_RIGHTS: ClausePattern = {
-  topic: anyOf(INSPECT, /access|review/),
-  headingCues: [{ weight: 3, phrases: [anyOf(INSPECT, RECORDS)] }],
+  topic: buildAlternation(INSPECT, /access|review/),
+  headingCues: [{ weight: 3, phrases: [buildAlternation(INSPECT, RECORDS)] }],
   cues: [
     { weight: 5, phrases: [ALLOW, INSPECT], maxGap: FAR },
-    { weight: 5, phrases: [anyOf(INSPECT, /review/), AUDIT_SUBJECT] },
+    { weight: 5, phrases: [buildAlternation(INSPECT, /review/), AUDIT_SUBJECT] },
     { weight: 5, phrases: [ALLOW, /audits?/] },
     { weight: 10, phrases: [AUDIT_SUBJECT, /available|open|subject to|accessible/, INSPECT], maxGap: FAR },
-    { weight: 7, phrases: [anyOf(ALLOW, /have/), /access/, RECORDS] },
+    { weight: 7, phrases: [buildAlternation(ALLOW, /have/), /access/, RECORDS] },
     {
       weight: 3,
       phrases: [

@@ -1,12 +1,12 @@
 import { AMOUNT, DEFINITION_CUE, DURATION, OBLIGATION, THIRD_PARTY } from './common';
-import { ADJACENT, anyOf, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
+import { ADJACENT, buildAlternation, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
 
 const PAY = /pays?|paid|payable|payments?|due|settled?|remit(?:ted)?/;
 const INVOICE = /invoice[sd]?|bill(?:s|ing|ed)?/;
-const DEADLINE = anyOf(DURATION, /(?:up)?on (?:receipt|delivery)|in advance|immediately/);
+const DEADLINE = buildAlternation(DURATION, /(?:up)?on (?:receipt|delivery)|in advance|immediately/);
 
 export const PAYMENT_TERMS: ClausePattern = {
-  topic: anyOf(PAY, INVOICE, /net/),
+  topic: buildAlternation(PAY, INVOICE, /net/),
   headingCues: [
     { weight: 4, phrases: [/payments?|invoic[a-z]+|fees?|prices?|billing|charges|compensation|remuneration/] },
   ],
@@ -40,11 +40,15 @@ const PER_PERIOD =
   /(?:per|each|every|any|a) (?:calendar |contract )?(?:year|quarter|month)|annual(?:ly)?|yearly|quarterly|monthly/;
 
 export const MINIMUM_COMMITMENT: ClausePattern = {
-  topic: anyOf(AT_LEAST, SALES_TARGET, /minimums?|take[- ]or[- ]pay|quotas?|commit(?:s|ments?)?|guarantee[sd]?/),
+  topic: buildAlternation(
+    AT_LEAST,
+    SALES_TARGET,
+    /minimums?|take[- ]or[- ]pay|quotas?|commit(?:s|ments?)?|guarantee[sd]?/,
+  ),
   headingCues: [{ weight: 4, phrases: [/minimums?|commitments?|quotas?|volumes?/] }],
   cues: [
     { weight: 8, phrases: [/(?<!at a )minimum/, VOLUME], maxGap: CLOSE },
-    { weight: 8, phrases: [anyOf(BUY, /sell|deliver|achieve|generate|invest|devote/), AT_LEAST] },
+    { weight: 8, phrases: [buildAlternation(BUY, /sell|deliver|achieve|generate|invest|devote/), AT_LEAST] },
     { weight: 10, phrases: [/take[- ]or[- ]pay|commits to (?:purchas|buy|order)(?:e|ing)?/] },
     { weight: 8, phrases: [/guarantee[sd]?/, /impressions|clicks?|page views|volumes?|quantit(?:y|ies)/] },
     { weight: 3, phrases: [/meets?|meeting|achieves?|reach(?:es)?|maintain|satisfy|purchase|pay/, /minimum/] },
@@ -54,13 +58,13 @@ export const MINIMUM_COMMITMENT: ClausePattern = {
     { weight: 5, phrases: [/quotas?|shortfall|guaranteed minimum/] },
     { weight: 2, phrases: [OBLIGATION] },
     { weight: 2, phrases: [PER_PERIOD] },
-    { weight: 2, phrases: [anyOf(AMOUNT, /units|tonnes|pieces|\d,000/)] },
+    { weight: 2, phrases: [buildAlternation(AMOUNT, /units|tonnes|pieces|\d,000/)] },
     {
       weight: 10,
       phrases: [
         /fail(?:s|ure)? to|does not/,
         /meet|achieve|reach|purchase|order/,
-        anyOf(SALES_TARGET, /minimums?|quotas?/),
+        buildAlternation(SALES_TARGET, /minimums?|quotas?/),
       ],
       maxGap: CLOSE,
     },
@@ -79,15 +83,17 @@ export const MINIMUM_COMMITMENT: ClausePattern = {
 const BETTER =
   /(?:more|less|as|most) (?:favou?rabl[ey]|advantageous)|lower|lowest|better|best|(?:no|not be) (?:higher|greater|worse)|less than (?:th[a-z]{1,3} )?(?:price|rate)s?/;
 const TERMS = /prices?|pricing|terms|rates?|discounts?|fees?/;
-const OTHER_CUSTOMER = anyOf(
+const OTHER_CUSTOMER = buildAlternation(
   THIRD_PARTY,
   /(?:other|any) (?:[a-z]+ ){0,2}(?:customer|client|purchaser|buyer|licensee|distributor|reseller|partner)s?|similarly[- ]situated/,
 );
 const MOST_FAVORED = /most[- ]favou?red/;
 
 export const MOST_FAVORED_NATION: ClausePattern = {
-  topic: anyOf(BETTER, MOST_FAVORED),
-  headingCues: [{ weight: 7, phrases: [anyOf(MOST_FAVORED, /best pric[a-z]+|price (?:protection|parity)/)] }],
+  topic: buildAlternation(BETTER, MOST_FAVORED),
+  headingCues: [
+    { weight: 7, phrases: [buildAlternation(MOST_FAVORED, /best pric[a-z]+|price (?:protection|parity)/)] },
+  ],
   cues: [
     { weight: 10, phrases: [MOST_FAVORED] },
     // A comparison of terms counts only together with another customer.

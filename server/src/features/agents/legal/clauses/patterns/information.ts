@@ -1,5 +1,5 @@
 import { DEFINITION_CUE, DURATION, OBLIGATION, PROHIBITION } from './common';
-import { anyOf, type ClausePattern, FAR } from '../clause-pattern';
+import { buildAlternation, type ClausePattern, FAR } from '../clause-pattern';
 
 const SECRET_INFORMATION =
   /(?:confidential|proprietary|non-public) (?:[a-z]+ )?(?:information|materials?|data)|(?:trade|business) secrets/;
@@ -8,8 +8,13 @@ const SECRECY_DUTY = /confidentiality|secrecy|non-?disclosure/;
 const CONTINUE = /survives?|continues?|remains?|lasts?|appl(?:y|ies)|expires?|ends?/;
 
 export const CONFIDENTIALITY: ClausePattern = {
-  topic: anyOf(SECRET_INFORMATION, SECRECY_DUTY, DISCLOSE, /confiden(?:ce|tial|tially)|secret|obligations?|duty/),
-  headingCues: [{ weight: 4, phrases: [anyOf(SECRECY_DUTY, SECRET_INFORMATION)] }],
+  topic: buildAlternation(
+    SECRET_INFORMATION,
+    SECRECY_DUTY,
+    DISCLOSE,
+    /confiden(?:ce|tial|tially)|secret|obligations?|duty/,
+  ),
+  headingCues: [{ weight: 4, phrases: [buildAlternation(SECRECY_DUTY, SECRET_INFORMATION)] }],
   cues: [
     {
       weight: 10,
@@ -27,7 +32,11 @@ export const CONFIDENTIALITY: ClausePattern = {
     // How long the duty lasts.
     {
       weight: 6,
-      phrases: [anyOf(SECRECY_DUTY, /obligations?|duty/), CONTINUE, anyOf(DURATION, /indefinitely/)],
+      phrases: [
+        buildAlternation(SECRECY_DUTY, /obligations?|duty/),
+        CONTINUE,
+        buildAlternation(DURATION, /indefinitely/),
+      ],
       maxGap: FAR,
     },
     { weight: 4, phrases: [SECRECY_DUTY] },
@@ -42,11 +51,13 @@ const PRIVACY_LAW =
 const PROCESSING_AGREEMENT = /data processing (?:agreement|addendum)|standard contractual clauses|sub-?processors?/;
 
 export const DATA_PROTECTION: ClausePattern = {
-  topic: anyOf(PERSONAL_DATA, PRIVACY_LAW, PROCESSING_AGREEMENT, /data/),
-  headingCues: [{ weight: 5, phrases: [anyOf(PERSONAL_DATA, /data (?:protection|security|processing)|privacy|gdpr/)] }],
+  topic: buildAlternation(PERSONAL_DATA, PRIVACY_LAW, PROCESSING_AGREEMENT, /data/),
+  headingCues: [
+    { weight: 5, phrases: [buildAlternation(PERSONAL_DATA, /data (?:protection|security|processing)|privacy|gdpr/)] },
+  ],
   cues: [
-    { weight: 10, phrases: [anyOf(PRIVACY_LAW, PROCESSING_AGREEMENT)] },
-    { weight: 6, phrases: [anyOf(PERSONAL_DATA, /data breach/)] },
+    { weight: 10, phrases: [buildAlternation(PRIVACY_LAW, PROCESSING_AGREEMENT)] },
+    { weight: 6, phrases: [buildAlternation(PERSONAL_DATA, /data breach/)] },
     {
       weight: 4,
       phrases: [

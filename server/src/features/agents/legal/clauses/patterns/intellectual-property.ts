@@ -1,7 +1,7 @@
 import { DEFINITION_CUE, PROHIBITION } from './common';
-import { ADJACENT, anyOf, type ClausePattern, FAR, VERY_FAR } from '../clause-pattern';
+import { ADJACENT, buildAlternation, type ClausePattern, FAR, VERY_FAR } from '../clause-pattern';
 
-const INTELLECTUAL_PROPERTY = anyOf(
+const INTELLECTUAL_PROPERTY = buildAlternation(
   /intellectual property|ipr?|copyrights?|patents?|inventions?|know-how|(?:trade)?marks?|discoveries/,
   /work products?|deliverables?|improvements?|developments|results|derivative works?|source code|designs/,
 );
@@ -11,21 +11,21 @@ const TITLE = /rights?,? title,? and interests?/;
 const CREATED = /created|developed|conceived|made|generated|produced|prepared|arising|resulting|invented/;
 const ASSIGNS =
   /(?:hereby|shall|will|agrees? to|must)(?: [a-z]+,?){0,3} (?:assign|transfer|convey)(?:s|ed)?|assigns (?:to|all)|(?:is|are) (?:assigned|transferred)/;
-const BECOMES_PROPERTY = anyOf(
+const BECOMES_PROPERTY = buildAlternation(
   /(?:be|becomes?|are|is)(?: and remain)? the (?:sole |and |exclusive |absolute ){0,3}property/,
   /(?:shall|will) (?:[a-z]+ )?own|be (?:[a-z]+ )?owned|vests?|belongs?|pass(?:es)? to/,
 );
 
 export const IP_ASSIGNMENT: ClausePattern = {
-  topic: anyOf(ASSIGNS, BECOMES_PROPERTY, /owns|hire/),
-  headingCues: [{ weight: 2, phrases: [anyOf(INTELLECTUAL_PROPERTY, /ownership|proprietary/)] }],
+  topic: buildAlternation(ASSIGNS, BECOMES_PROPERTY, /owns|hire/),
+  headingCues: [{ weight: 2, phrases: [buildAlternation(INTELLECTUAL_PROPERTY, /ownership|proprietary/)] }],
   cues: [
-    { weight: 7, phrases: [ASSIGNS, anyOf(INTELLECTUAL_PROPERTY, TITLE)], maxGap: FAR },
-    { weight: 3, phrases: [ASSIGNS, anyOf(TITLE, /all|ownership/)] },
+    { weight: 7, phrases: [ASSIGNS, buildAlternation(INTELLECTUAL_PROPERTY, TITLE)], maxGap: FAR },
+    { weight: 3, phrases: [ASSIGNS, buildAlternation(TITLE, /all|ownership/)] },
     { weight: 4, phrases: [/hereby (?:irrevocably )?assigns?|agrees to assign/] },
     { weight: 4, phrases: [WORK_RESULTS] },
     { weight: 10, phrases: [/works?[- ](?:made[- ])?for[- ]hire/] },
-    { weight: 6, phrases: [INTELLECTUAL_PROPERTY, anyOf(BECOMES_PROPERTY, ASSIGNS)], maxGap: VERY_FAR },
+    { weight: 6, phrases: [INTELLECTUAL_PROPERTY, buildAlternation(BECOMES_PROPERTY, ASSIGNS)], maxGap: VERY_FAR },
     { weight: 6, phrases: [/(?:shall|will) own|owns/, INTELLECTUAL_PROPERTY] },
     { weight: 4, phrases: [INTELLECTUAL_PROPERTY, CREATED], maxGap: FAR },
     // Other property is assigned in the same words.

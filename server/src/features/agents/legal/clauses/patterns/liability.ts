@@ -1,8 +1,8 @@
 import { AMOUNT, DURATION, EXCEPTION, PROHIBITION } from './common';
-import { ADJACENT, anyOf, type ClausePattern, CLOSE, FAR, VERY_FAR } from '../clause-pattern';
+import { ADJACENT, buildAlternation, type ClausePattern, CLOSE, FAR, VERY_FAR } from '../clause-pattern';
 
 const LIABILITY = /liab(?:le|ility|ilities)/;
-const DENIAL = anyOf(PROHIBITION, /(?:is|are) not|no|waives?|disclaims?|excludes?/);
+const DENIAL = buildAlternation(PROHIBITION, /(?:is|are) not|no|waives?|disclaims?|excludes?/);
 const INDIRECT_LOSS = /consequential|indirect|incidental(?! t)|punitive|exemplary|los[st] (?:of )?profits?/;
 /** "including but not limited to" limits nothing. */
 const LIMITED_TO = /(?<!not (?:be )?)(?:(?:limited|restricted)(?: [a-z]+){0,4} to|capped)/;
@@ -10,19 +10,19 @@ const EXCEED = /exceed(?:s|ing)?|in excess of|greater than|for more than/;
 const SOLE_REMEDY = /(?:sole|exclusive|only) (?:remed(?:y|ies)|liability)/;
 const LIMIT_HEADING =
   /(?:limit(?:ation|ed)?s?|exclusions?|cap|waiver)(?: o[fn])? (?:liabilit(?:y|ies)|damages|remed(?:y|ies))|consequential|liability|damages/;
-const RECOVERY = anyOf(LIABILITY, /damages|recovery|remed(?:y|ies)/);
+const RECOVERY = buildAlternation(LIABILITY, /damages|recovery|remed(?:y|ies)/);
 const NOT_EXCEED = /(?:not|never|no event|no case|circumstances)(?: [a-z]+){0,3} (?:exceed|greater than)/;
-const LIABLE_OR_ENTITLED = anyOf(LIABILITY, /responsible|entitled|recovery?|claim/);
+const LIABLE_OR_ENTITLED = buildAlternation(LIABILITY, /responsible|entitled|recovery?|claim/);
 const TIME_BAR = /(?:must|shall) be (?:brought|commenced|filed) within|time-barred/;
 
 export const LIABILITY_CAP: ClausePattern = {
-  topic: anyOf(LIABILITY, /damages|loss(?:es)?|remed(?:y|ies)|actions?|claims?|recovery?/),
+  topic: buildAlternation(LIABILITY, /damages|loss(?:es)?|remed(?:y|ies)|actions?|claims?|recovery?/),
   headingCues: [{ weight: 4, phrases: [LIMIT_HEADING] }],
   cues: [
     // A maximum amount.
     { weight: 10, phrases: [RECOVERY, LIMITED_TO], maxGap: VERY_FAR },
-    { weight: 10, phrases: [anyOf(LIABILITY, /damages/), NOT_EXCEED], maxGap: VERY_FAR },
-    { weight: 10, phrases: [PROHIBITION, anyOf(LIABILITY, /damages/), EXCEED], maxGap: VERY_FAR },
+    { weight: 10, phrases: [buildAlternation(LIABILITY, /damages/), NOT_EXCEED], maxGap: VERY_FAR },
+    { weight: 10, phrases: [PROHIBITION, buildAlternation(LIABILITY, /damages/), EXCEED], maxGap: VERY_FAR },
     { weight: 10, phrases: [/liable/, /up to|maximum|only for direct/] },
     { weight: 6, phrases: [/aggregate|total|maximum|cumulative|entire/, /liability/], maxGap: ADJACENT },
     { weight: 2, phrases: [/liability/, /is|shall be|amounts to/, AMOUNT] },
@@ -42,7 +42,7 @@ export const LIABILITY_CAP: ClausePattern = {
 };
 
 /** What a limitation of liability usually leaves out. */
-const CARVE_OUT = anyOf(
+const CARVE_OUT = buildAlternation(
   /gross(?:ly)? negligen(?:ce|t)|wil+ful(?:ly)?|intent(?:ional)?|fraud(?:ulent)?|death|(?:personal|bodily) injury/,
   /indemni[a-z]+|confidential(?:ity)?|infring[a-z]+|misappropriation|third[- ]party claims?/,
 );
@@ -53,7 +53,7 @@ const IS_UNLIMITED =
 const LIMITS = /(?:limit|exclude|restrict)s?|excluding|limiting/;
 
 export const UNCAPPED_LIABILITY: ClausePattern = {
-  topic: anyOf(LIABILITY, LIMITATION, /damages|apply/),
+  topic: buildAlternation(LIABILITY, LIMITATION, /damages|apply/),
   headingCues: [{ weight: 4, phrases: [LIMIT_HEADING] }],
   cues: [
     // Liability that is expressly unlimited ranks above a carve-out.
@@ -64,12 +64,23 @@ export const UNCAPPED_LIABILITY: ClausePattern = {
     // Carve-outs from a limitation.
     { weight: 7, phrases: [/nothing|neither party/, LIMITS, LIABILITY], maxGap: FAR },
     { weight: 4, phrases: [/nothing|not/, /(?:limit|exclude|restrict)s?/, CARVE_OUT], maxGap: FAR },
-    { weight: 7, phrases: [anyOf(LIMITATION, INDIRECT_LOSS), /not (?:apply|be applicable|limit)/], maxGap: FAR },
+    {
+      weight: 7,
+      phrases: [buildAlternation(LIMITATION, INDIRECT_LOSS), /not (?:apply|be applicable|limit)/],
+      maxGap: FAR,
+    },
     { weight: 3, phrases: [/not apply/, CARVE_OUT], maxGap: FAR },
-    { weight: 7, phrases: [EXCEPTION, DENIAL, LIABILITY, anyOf(INDIRECT_LOSS, EXCEED)], maxGap: VERY_FAR },
-    { weight: 7, phrases: [EXCEPTION, /liability/, anyOf(LIMITED_TO, /not exceed/)], maxGap: FAR },
-    { weight: 5, phrases: [LIABILITY, anyOf(INDIRECT_LOSS, EXCEED, LIMITED_TO), EXCEPTION], maxGap: VERY_FAR },
-    { weight: 3, phrases: [anyOf(CARVE_OUT, /(?:breach(?:es)? of|obligations under) (?:section|article|clause)s?/)] },
+    { weight: 7, phrases: [EXCEPTION, DENIAL, LIABILITY, buildAlternation(INDIRECT_LOSS, EXCEED)], maxGap: VERY_FAR },
+    { weight: 7, phrases: [EXCEPTION, /liability/, buildAlternation(LIMITED_TO, /not exceed/)], maxGap: FAR },
+    {
+      weight: 5,
+      phrases: [LIABILITY, buildAlternation(INDIRECT_LOSS, EXCEED, LIMITED_TO), EXCEPTION],
+      maxGap: VERY_FAR,
+    },
+    {
+      weight: 3,
+      phrases: [buildAlternation(CARVE_OUT, /(?:breach(?:es)? of|obligations under) (?:section|article|clause)s?/)],
+    },
     { weight: -6, phrases: [/insurance/] },
   ],
 };

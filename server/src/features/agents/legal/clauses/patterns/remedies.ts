@@ -1,5 +1,5 @@
 import { AMOUNT, DEFINITION_CUE, OBLIGATION, PERCENTAGE } from './common';
-import { ADJACENT, anyOf, type ClausePattern, FAR } from '../clause-pattern';
+import { ADJACENT, buildAlternation, type ClausePattern, FAR } from '../clause-pattern';
 
 const AGREED_DAMAGES = /liquidated damages?|contractual penalt(?:y|ies)|not (?:as )?a penalty|genuine pre-estimate/;
 const EXIT_FEE = /(?:termination|cancell?ation|break-?up|exit|kill) (?:fee|charge|payment|penalt(?:y|ie))s?/;
@@ -7,22 +7,31 @@ const PAY = /pays?|payable|owes?|forfeits?|charged?|incurs?/;
 
 export const LIQUIDATED_DAMAGES: ClausePattern = {
   topic: /liquidated|penalt(?:y|ies)|pre-estimate|terminat[a-z]+|cancel[a-z]*|fees?|delay/,
-  headingCues: [{ weight: 4, phrases: [anyOf(AGREED_DAMAGES, EXIT_FEE, /penalt(?:y|ies)/)] }],
+  headingCues: [{ weight: 4, phrases: [buildAlternation(AGREED_DAMAGES, EXIT_FEE, /penalt(?:y|ies)/)] }],
   cues: [
     { weight: 11, phrases: [AGREED_DAMAGES] },
     { weight: 8, phrases: [EXIT_FEE] },
-    { weight: 8, phrases: [/(?:a|as) (?:[a-z]+ )?penalty/, anyOf(AMOUNT, PERCENTAGE, /equal to/)] },
+    { weight: 8, phrases: [/(?:a|as) (?:[a-z]+ )?penalty/, buildAlternation(AMOUNT, PERCENTAGE, /equal to/)] },
     {
       weight: 7,
-      phrases: [/terminat(?:es|ed|ion)|cancels/, PAY, anyOf(PERCENTAGE, /equal to/), /remaining|remainder|unexpired/],
+      phrases: [
+        /terminat(?:es|ed|ion)|cancels/,
+        PAY,
+        buildAlternation(PERCENTAGE, /equal to/),
+        /remaining|remainder|unexpired/,
+      ],
       maxGap: FAR,
     },
     { weight: 7, phrases: [/(?:each|every|per) (?:[a-z]+ )?(?:day|week) of (?:the )?delay/] },
     { weight: 2, phrases: [PAY] },
     // Interest on late payment is a payment term.
     { weight: -4, phrases: [/overdue|late payment|past due/] },
-    { weight: 2, phrases: [anyOf(AMOUNT, PERCENTAGE, /equal to/)] },
-    { weight: -10, phrases: [/no|without/, anyOf(EXIT_FEE, /penalt(?:y|ies)|liquidated/)], maxGap: ADJACENT },
+    { weight: 2, phrases: [buildAlternation(AMOUNT, PERCENTAGE, /equal to/)] },
+    {
+      weight: -10,
+      phrases: [/no|without/, buildAlternation(EXIT_FEE, /penalt(?:y|ies)|liquidated/)],
+      maxGap: ADJACENT,
+    },
     DEFINITION_CUE,
   ],
 };

@@ -1,9 +1,9 @@
 import { DEFINITION_CUE, PROHIBITION, RECITAL_CUE, THIRD_PARTY } from './common';
-import { ADJACENT, anyOf, type ClausePattern, CLOSE, type Cue, FAR } from '../clause-pattern';
+import { ADJACENT, buildAlternation, type ClausePattern, CLOSE, type Cue, FAR } from '../clause-pattern';
 
 const COMPETE = /compet(?:e|es|ing|itors?|ition)|competitive(?! pric| rate| bid)/;
 const NON_COMPETITION = /non-? ?compet[a-z]+|not to compete|restrictive covenants?|restraint of trade/;
-const TRADE = anyOf(
+const TRADE = buildAlternation(
   /engaged?|carry|own|operate|participate|invest|work|represent|enter into|establish|conduct|handle|deal|act as|concerned/,
   /endorse|sponsors?|advertising|advertisements?|render|perform|solicit|launch/,
   /sell|market|distribute|manufacture|develop|promote|provide|supply|offer|produce|commerciali[sz]e|advertise|display|license/,
@@ -19,9 +19,9 @@ const FREEDOM_CUE: Cue = {
 const SIMILAR_BUSINESS = /similar (?:to|business|products?|services?|goods)/;
 
 export const NON_COMPETE: ClausePattern = {
-  topic: anyOf(COMPETE, PROHIBITION),
+  topic: buildAlternation(COMPETE, PROHIBITION),
   headingCues: [
-    { weight: 7, phrases: [anyOf(NON_COMPETITION, COMPETE)] },
+    { weight: 7, phrases: [buildAlternation(NON_COMPETITION, COMPETE)] },
     { weight: 2, phrases: [/exclusiv(?:e|ity)/] },
   ],
   cues: [
@@ -42,7 +42,7 @@ export const NON_COMPETE: ClausePattern = {
 
 const EXCLUSIVE = /(?<!non-|non |not |not an |no )exclusive/;
 const EXCLUSIVELY = /(?<!non-|not )exclusively/;
-const TRADING_ROLE = anyOf(
+const TRADING_ROLE = buildAlternation(
   /(?:distributor|supplier|provider|reseller|manufacturer|vendor|dealer|sponsor|partner|retailer)(?:s|ship)?/,
   /agent|representative|source|licensee/,
 );
@@ -51,27 +51,30 @@ const BUY = /purchases?|buys?|orders?|obtains?|procures?|sources?/;
 const SELL = /sells?|suppl(?:y|ies)|distributes?|manufactures?|markets?/;
 const SOLE = /sole(?! discretion| cost| expense| option| responsib| remed| risk| property)/;
 const EXCLUSIVELY_WITH = /(?<!non-|not )exclusively (?:from|to|for|with|through)/;
-const DEAL_WITH = anyOf(BUY, SELL, /appoint|grant|enter into|engage|license|authori[sz]e/);
+const DEAL_WITH = buildAlternation(BUY, SELL, /appoint|grant|enter into|engage|license|authori[sz]e/);
 const IN_TERRITORY = /(?:in|within) the territory/;
 /** Uses of "exclusive" that restrict no trade. */
 const OTHER_EXCLUSIVE = /exclusive (?:remed(?:y|ies)|jurisdiction|venue|forum|property|owner(?:ship)?|of|right, title)/;
 
 export const EXCLUSIVITY: ClausePattern = {
-  topic: anyOf(/exclusiv[a-z]+|sole(?:ly)?|only|requirements/, PROHIBITION),
+  topic: buildAlternation(/exclusiv[a-z]+|sole(?:ly)?|only|requirements/, PROHIBITION),
   headingCues: [{ weight: 5, phrases: [/(?<!non-|no )exclusiv(?:e|ity)(?! remed| juris)/] }],
   cues: [
-    { weight: 10, phrases: [anyOf(EXCLUSIVE, SOLE), TRADING_ROLE], maxGap: CLOSE },
+    { weight: 10, phrases: [buildAlternation(EXCLUSIVE, SOLE), TRADING_ROLE], maxGap: CLOSE },
     { weight: 7, phrases: [EXCLUSIVE, /rights?(?! and remed| or remed)|(?:sub)?licen[sc]e|basis/], maxGap: FAR },
     { weight: 4, phrases: [/grants?|granted|appoints?|appointed|gives?/, EXCLUSIVE], maxGap: FAR },
-    { weight: 3, phrases: [EXCLUSIVE, /rights?/, anyOf(BUY, SELL, /promote|offer|provide|commerciali[sz]e/)] },
-    { weight: 10, phrases: [anyOf(BUY, SELL, /work|deal|use/), EXCLUSIVELY_WITH], maxGap: FAR },
-    { weight: 10, phrases: [EXCLUSIVELY, anyOf(BUY, SELL, /use|promote/)], maxGap: ADJACENT },
+    {
+      weight: 3,
+      phrases: [EXCLUSIVE, /rights?/, buildAlternation(BUY, SELL, /promote|offer|provide|commerciali[sz]e/)],
+    },
+    { weight: 10, phrases: [buildAlternation(BUY, SELL, /work|deal|use/), EXCLUSIVELY_WITH], maxGap: FAR },
+    { weight: 10, phrases: [EXCLUSIVELY, buildAlternation(BUY, SELL, /use|promote/)], maxGap: ADJACENT },
     { weight: 10, phrases: [BUY, /(?:only|solely) from/] },
     { weight: 10, phrases: [BUY, /all|100%|entire/, /requirements|needs/, /from/] },
     // A ban on dealing with others.
     { weight: 7, phrases: [PROHIBITION, DEAL_WITH, THIRD_PARTY] },
-    { weight: 3, phrases: [PROHIBITION, anyOf(BUY, SELL, /appoint|grant/), IN_TERRITORY], maxGap: FAR },
-    { weight: 3, phrases: [PROHIBITION, anyOf(BUY, /appoint/), /any other|another/] },
+    { weight: 3, phrases: [PROHIBITION, buildAlternation(BUY, SELL, /appoint|grant/), IN_TERRITORY], maxGap: FAR },
+    { weight: 3, phrases: [PROHIBITION, buildAlternation(BUY, /appoint/), /any other|another/] },
     { weight: 5, phrases: [/(?<!non-|no )exclusivity/] },
     { weight: 3, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: FAR },
     { weight: 1, phrases: [PROHIBITION, SELL, GOODS, THIRD_PARTY] },

@@ -1,5 +1,5 @@
 import { AGREEMENT, DURATION, EITHER_PARTY, NOTICE, PERMISSION } from './common';
-import { ADJACENT, anyOf, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
+import { ADJACENT, buildAlternation, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
 
 const RENEW = /(?:auto-)?renew(?:s|ed|able|ing)?|extend(?:s|ed|able)?|prolong(?:s|ed)?|rolls? over/;
 const RENEWAL = /renewals?|extensions?/;
@@ -8,7 +8,7 @@ const AUTOMATICALLY = /automatic(?:ally)?|tacit(?:ly)?/;
 const FURTHER = /successive|additional|further|consecutive|subsequent|another|like/;
 const PERIOD = /terms?|periods?|years?|months?/;
 const PERIODICALLY = /(?:year|month)[- ](?:to|by)[- ](?:year|month)|(?:annual|yearly) basis|evergreen/;
-const CONTRACT_TERM = anyOf(AGREEMENT, /term|^(?:thereafter,? )?it/);
+const CONTRACT_TERM = buildAlternation(AGREEMENT, /term|^(?:thereafter,? )?it/);
 const TERMINATE = /terminat(?:e|es|ed)|terminable|cancel(?:s|l?ed)?|end (?:this|the|it)/;
 const NON_RENEWAL =
   /non-?(?:renewal|extension)|not (?:wish |intend |desire |want )?(?:to )?(?:be |so )?(?:renew|extend)(?:ed)?/;
@@ -17,13 +17,13 @@ const TERM_HEADING = /term|duration|renewals?|extension|period/;
 const OTHER_EXTENSION = /force majeure|cure|insurance|polic(?:y|ies)|warrant(?:y|ies)|delay(?:s|ed)?|credit/;
 
 export const RENEWAL_TERM: ClausePattern = {
-  topic: anyOf(RENEW, RENEWAL, CONTINUE),
+  topic: buildAlternation(RENEW, RENEWAL, CONTINUE),
   headingCues: [{ weight: 3, phrases: [TERM_HEADING] }],
   cues: [
-    { weight: 7, phrases: [AUTOMATICALLY, anyOf(RENEW, RENEWAL, CONTINUE)] },
-    { weight: 7, phrases: [anyOf(RENEW, CONTINUE), AUTOMATICALLY], maxGap: ADJACENT },
-    { weight: 5, phrases: [anyOf(RENEW, CONTINUE), FURTHER, PERIOD] },
-    { weight: 8, phrases: [anyOf(RENEW, CONTINUE), PERIODICALLY] },
+    { weight: 7, phrases: [AUTOMATICALLY, buildAlternation(RENEW, RENEWAL, CONTINUE)] },
+    { weight: 7, phrases: [buildAlternation(RENEW, CONTINUE), AUTOMATICALLY], maxGap: ADJACENT },
+    { weight: 5, phrases: [buildAlternation(RENEW, CONTINUE), FURTHER, PERIOD] },
+    { weight: 8, phrases: [buildAlternation(RENEW, CONTINUE), PERIODICALLY] },
     { weight: 4, phrases: [RENEW, /for|by/, DURATION] },
     { weight: 4, phrases: [RENEW, /annually|yearly|monthly|(?:each|every) year|indefinite(?:ly)?/] },
     {
@@ -33,7 +33,7 @@ export const RENEWAL_TERM: ClausePattern = {
     },
     { weight: 4, phrases: [/thereafter/, CONTINUE, /until|indefinite(?:ly)?/] },
     { weight: 4, phrases: [CONTINUE, /thereafter/, /until|unless/] },
-    { weight: 3, phrases: [CONTRACT_TERM, anyOf(RENEW, CONTINUE)], maxGap: FAR },
+    { weight: 3, phrases: [CONTRACT_TERM, buildAlternation(RENEW, CONTINUE)], maxGap: FAR },
     // An option to renew.
     { weight: 7, phrases: [PERMISSION, RENEW, CONTRACT_TERM], maxGap: ADJACENT },
     { weight: 4, phrases: [CONTRACT_TERM, /(?:may|can) be (?:renewed|extended)|renewable/] },
@@ -55,13 +55,13 @@ export const RENEWAL_NOTICE: ClausePattern = {
     {
       weight: 8,
       phrases: [
-        anyOf(RENEW, PERIODICALLY, /successive/),
+        buildAlternation(RENEW, PERIODICALLY, /successive/),
         /unless|until|provided|except/,
-        anyOf(NOTICE, TERMINATE, /objects?|in writing/),
+        buildAlternation(NOTICE, TERMINATE, /objects?|in writing/),
       ],
       maxGap: FAR,
     },
-    { weight: 7, phrases: [/unless|if neither|if no/, anyOf(NOTICE, TERMINATE), RENEW], maxGap: FAR },
+    { weight: 7, phrases: [/unless|if neither|if no/, buildAlternation(NOTICE, TERMINATE), RENEW], maxGap: FAR },
     { weight: 4, phrases: [DURATION, /prior|before|in advance/, /end|expir[a-z]+|renewal|anniversary/] },
     { weight: 2, phrases: [NOTICE] },
     { weight: 2, phrases: [AUTOMATICALLY] },
@@ -73,11 +73,11 @@ export const RENEWAL_NOTICE: ClausePattern = {
   ],
 };
 
-const WITHOUT_CAUSE = anyOf(
+const WITHOUT_CAUSE = buildAlternation(
   /without (?:any |good |just )?(?:cause|reason)|convenience|at will|for (?:any|no) (?:or no )?reason/,
   /without (?:giving|stating|assigning|providing) (?:an?y? )?reasons?/,
 );
-const CAUSE = anyOf(
+const CAUSE = buildAlternation(
   /breach(?:es|ed|ing)?|defaults?|fail(?:s|ed|ure)?|violat[a-z]+|for (?:good )?cause|cured?/,
   /insolven(?:t|cy)|bankrupt(?:cy)?|receiver|liquidation|ceases|force majeure|change (?:of|in) control/,
 );
@@ -88,7 +88,7 @@ export const TERMINATION_FOR_CONVENIENCE: ClausePattern = {
   topic: TERMINATE,
   headingCues: [
     { weight: 1, phrases: [/term|termination|cancellation|duration/] },
-    { weight: 6, phrases: [anyOf(WITHOUT_CAUSE, /voluntary|ordinary termination/)] },
+    { weight: 6, phrases: [buildAlternation(WITHOUT_CAUSE, /voluntary|ordinary termination/)] },
   ],
   cues: [
     { weight: 4, phrases: [PERMISSION, TERMINATE], maxGap: FAR },
@@ -97,7 +97,10 @@ export const TERMINATION_FOR_CONVENIENCE: ClausePattern = {
     { weight: 6, phrases: [WITHOUT_CAUSE, TERMINATE, AGREEMENT] },
     {
       weight: 2,
-      phrases: [TERMINATE, anyOf(AGREEMENT, /it|agreement|contract|statement of work|services|with|by giving/)],
+      phrases: [
+        TERMINATE,
+        buildAlternation(AGREEMENT, /it|agreement|contract|statement of work|services|with|by giving/),
+      ],
       maxGap: ADJACENT,
     },
     { weight: 2, phrases: [AGREEMENT, /be (?:terminated|cancell?ed)|terminable/] },
