@@ -4,14 +4,17 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { AXE_REPORT_NAME, LAYOUT_REPORT_NAME } from './support/screenshot-reports';
+
+const SCENARIO_TIMEOUT_MS = 600_000;
 const USAGE =
-  'Usage: npm run screenshots -- <directory> [<scenario file name>...] [--grep <title>] [--narrow] [--axe] [--workers <count>]';
+  'Usage: npm run screenshots -- <directory> [<scenario file name>...] [--grep <title>] [--scale <factor>] [--axe] [--workers <count>]';
 
 const { positionals, values } = parseArgs({
   allowPositionals: true,
   options: {
     grep: { type: 'string', default: '.' },
-    narrow: { type: 'boolean' },
+    scale: { type: 'string', default: '1' },
     axe: { type: 'boolean' },
     workers: { type: 'string', default: '1' },
   },
@@ -24,21 +27,28 @@ if (!outputDirectory) {
 
 // npm runs scripts in the repository root, and sets INIT_CWD to the directory in which it was called.
 const screenshotDirectory = path.resolve(process.env.INIT_CWD ?? '.', outputDirectory);
-const axeReportPath = values.axe ? path.join(screenshotDirectory, 'axe-violations.txt') : undefined;
+const axeReportPath = values.axe ? path.join(screenshotDirectory, AXE_REPORT_NAME) : undefined;
 mkdirSync(screenshotDirectory, { recursive: true });
+writeFileSync(path.join(screenshotDirectory, LAYOUT_REPORT_NAME), '');
 if (axeReportPath) writeFileSync(axeReportPath, '');
 
 const playwrightArguments = [
   createRequire(import.meta.url).resolve('@playwright/test/cli'),
   'test',
   ...scenarioNames.map((name) => `screenshots/${name}`),
-  `--project=${values.narrow ? 'narrow-screenshots' : 'screenshots'}`,
+  '--project=screenshots',
+  `--timeout=${SCENARIO_TIMEOUT_MS}`,
   `--grep=${values.grep}`,
   `--workers=${values.workers}`,
 ];
 const { status } = spawnSync(process.execPath, playwrightArguments, {
   cwd: import.meta.dirname,
-  env: { ...process.env, SCREENSHOT_DIRECTORY: screenshotDirectory, AXE_REPORT_PATH: axeReportPath },
+  env: {
+    ...process.env,
+    SCREENSHOT_DIRECTORY: screenshotDirectory,
+    SCREENSHOT_SCALE: values.scale,
+    SCREENSHOT_AXE: values.axe ? '1' : undefined,
+  },
   stdio: 'inherit',
 });
 const violations = axeReportPath ? readFileSync(axeReportPath, 'utf8') : '';

@@ -8,17 +8,24 @@ import type { Page } from '@playwright/test';
 
 import { listSeriousViolations } from './accessibility';
 import { test as phoneTest } from './fixtures';
+import { emulateFontScale } from './font-scale';
+import { listHorizontalOverflows, listSmallTargets } from './layout-warnings';
+import { AXE_REPORT_NAME, LAYOUT_REPORT_NAME } from './screenshot-reports';
 
 export { expect } from './fixtures';
 
 const SEED_TIMEOUT_MS = 300_000;
 // The status bar and the home indicator of an iPhone that is 390 points wide.
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
-// A spinner or a skeleton never yields two equal frames.
-const MAX_FRAME_COUNT = 6;
+const NARROW_VIEWPORT = { width: 320, height: 693 };
+const LARGE_FONT_SCALE = 2;
+// A skeleton never stops changing, so the wait for idle frames has a limit.
+const FRAME_COUNTS = { idle: 5, max: 30 };
 
 /** The demo company is seeded once, and each scenario gets a copy that it may change. */
 export const test = phoneTest.extend<{ demo: DemoCompany }>({
+  deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+
   templateData: [
     async ({ templateData }, provide) => {
       const data = await createTemporaryData(templateData);
@@ -46,22 +53,31 @@ export const test = phoneTest.extend<{ demo: DemoCompany }>({
   },
 });
 
-/** Writes `<screen>-<state>-light.png` and `<screen>-<state>-dark.png`. Wait for the expected content first. */
+/**
+ * Writes `<screen>-<state>-<variant>.png` for the variants `light`, `dark`, `narrow` and `large-text`. Wait for the
+ * expected content first.
+ */
 export async function captureScreen(page: Page, screen: string, state: string): Promise<void> {
-  const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? test.info().outputDir;
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForFunction(
-      () =>
-        document.fonts.status === 'loaded' &&
-        Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
-    );
-    await captureStableFrame(page, path.join(outputDirectory, `${screen}-${state}-${colorScheme}.png`));
-  }
-  if (process.env.AXE_REPORT_PATH) {
-    const violations = await listSeriousViolations(page);
-    await appendFile(process.env.AXE_REPORT_PATH, violations.map((line) => `${screen}-${state} ${line}\n`).join(''));
-  }
+  const name = `${screen}-${state}`;
+  const viewport = page.viewportSize() ?? NARROW_VIEWPORT;
+
+  await captureVariant(page, `${name}-light`);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureVariant(page, `${name}-dark`);
+  await reportViolations(page, `${name}-dark`, ['color-contrast']);
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await captureVariant(page, `${name}-narrow`);
+  await appendToReport(LAYOUT_REPORT_NAME, `${name}-narrow`, await listSmallTargets(page));
+  await page.setViewportSize(viewport);
+  await waitUntilIdle(page);
+
+  const resetFontScale = await emulateFontScale(page, LARGE_FONT_SCALE);
+  await captureVariant(page, `${name}-large-text`);
+  await resetFontScale();
+  await waitUntilIdle(page);
+  await reportViolations(page, `${name}-light`);
 }
 
 /** `captureScreen` once `text` is visible. */
@@ -70,12 +86,40 @@ export async function captureWithText(page: Page, text: string | RegExp, screen:
   await captureScreen(page, screen, state);
 }
 
-/** Overwrites `filePath` until two consecutive frames are equal, so that no transition is in progress. */
-async function captureStableFrame(page: Page, filePath: string): Promise<void> {
-  let previousFrame: Buffer | undefined;
-  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
-    const frame = await page.screenshot({ path: filePath, animations: 'disabled' });
-    if (previousFrame?.equals(frame)) return;
-    previousFrame = frame;
-  }
+async function captureVariant(page: Page, name: string): Promise<void> {
+  await waitUntilIdle(page);
+  await page.screenshot({ path: getOutputPath(`${name}.png`), animations: 'disabled' });
+  await appendToReport(LAYOUT_REPORT_NAME, name, await listHorizontalOverflows(page));
+}
+
+async function reportViolations(page: Page, name: string, ruleIds?: string[]): Promise<void> {
+  if (!process.env.SCREENSHOT_AXE) return;
+  await appendToReport(AXE_REPORT_NAME, name, await listSeriousViolations(page, ruleIds));
+}
+
+async function appendToReport(fileName: string, name: string, lines: string[]): Promise<void> {
+  await appendFile(getOutputPath(fileName), lines.map((line) => `${name} ${line}\n`).join(''));
+}
+
+function getOutputPath(fileName: string): string {
+  return path.join(process.env.SCREENSHOT_DIRECTORY ?? test.info().outputDir, fileName);
+}
+
+/** Waits until fonts and images have loaded and the DOM has stopped changing, so that no transition is in progress. */
+async function waitUntilIdle(page: Page): Promise<void> {
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+  );
+  await page.evaluate(async (frameCounts) => {
+    let idleFrameCount = 0;
+    const observer = new MutationObserver(() => (idleFrameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
+    for (let frameIndex = 0; frameIndex < frameCounts.max && idleFrameCount < frameCounts.idle; frameIndex++) {
+      idleFrameCount++;
+      await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+  }, FRAME_COUNTS);
 }
