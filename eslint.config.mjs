@@ -78,7 +78,6 @@ export default defineConfig(
       },
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         {
