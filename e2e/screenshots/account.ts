@@ -1,5 +1,6 @@
 import { createWorkspace, inviteMember, signInUser } from '@paraph/dev/api-actors';
 
+import { captureSubmissionStates } from '../support/common-states';
 import { captureScreen, test } from '../support/screenshot-fixtures';
 
 test('sign-in', async ({ openPhone }) => {
@@ -11,6 +12,7 @@ test('sign-in', async ({ openPhone }) => {
 
   await page.getByLabel('Work e-mail').fill('dana@kestrel.example');
   await captureScreen(page, 'sign-in', 'default');
+  await captureSubmissionStates(page, 'sign-in', 'Send code', 'requestSignInCode');
 
   await page.getByRole('button', { name: 'Send code' }).tap();
   await page.getByLabel('Sign-in code').fill('481');
@@ -47,6 +49,7 @@ test('the workspace picker', async ({ stack, demo, openPhone }) => {
   await page.getByText('Nordic Cycling').tap();
   await page.getByRole('button', { name: 'Join workspace' }).waitFor();
   await captureScreen(page, 'invitation', 'default');
+  await captureSubmissionStates(page, 'invitation', 'Join workspace', 'acceptInvitation');
 });
 
 test('settings', async ({ demo, openPhone }) => {
@@ -57,6 +60,9 @@ test('settings', async ({ demo, openPhone }) => {
   await page.getByRole('button', { name: 'Settings' }).tap();
   await page.getByRole('button', { name: 'Sign out' }).waitFor();
   await captureScreen(page, 'settings', 'admin');
+
+  await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings', 'admin-end');
 
   await page.getByRole('button', { name: 'Sign out' }).tap();
   await page.getByRole('button', { name: 'Sign out now' }).waitFor();
@@ -92,4 +98,7 @@ test('members', async ({ demo, openPhone }) => {
   await page.getByRole('button', { name: 'Send invitations' }).tap();
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'invite', 'refused');
+
+  await page.getByLabel('E-mail addresses').fill('ana@kestrel.example');
+  await captureSubmissionStates(page, 'invite', 'Send invitations', 'inviteMembers');
 });

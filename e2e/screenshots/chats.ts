@@ -2,6 +2,7 @@ import { addMember, createWorkspace, type MemberActor } from '@paraph/dev/api-ac
 import { createGroup, sendMessage } from '@paraph/dev/chat-actors';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
+import { captureSubmissionStates } from '../support/common-states';
 import { getComposerField } from '../support/conversation';
 import { failRequests, holdRequests } from '../support/requests';
 import { captureScreen, expect, test } from '../support/screenshot-fixtures';
@@ -103,6 +104,9 @@ test('new chat', async ({ demo, openPhone }) => {
   await page.getByRole('button', { name: 'Next' }).tap();
   await expect(page.getByRole('button', { name: 'Create group' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'new-chat', 'group-name');
+
+  await page.getByRole('textbox').last().fill('Spring launch');
+  await captureSubmissionStates(page, 'new-chat', 'Create group', 'createGroup');
 });
 
 test('chat details', async ({ demo, openPhone }) => {

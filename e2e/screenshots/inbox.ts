@@ -1,7 +1,7 @@
 import { createWorkspace } from '@paraph/dev/api-actors';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
-import { tapButton } from '../support/forms';
+import { getButton, tapButton } from '../support/forms';
 import { failRequests, holdRequests } from '../support/requests';
 import { captureScreen, test } from '../support/screenshot-fixtures';
 
@@ -9,6 +9,9 @@ test('a manager', async ({ demo, openPhone }) => {
   const page = await openPhone(demo.members.omar);
   await page.getByText('Pending approvals').waitFor();
   await captureScreen(page, 'inbox', 'manager');
+
+  await getButton(page, 'Add a task').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'inbox', 'quick-actions');
 
   await tapButton(page, /^Notifications/);
   await page.getByText('needs your approval').first().waitFor();

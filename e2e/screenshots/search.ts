@@ -1,8 +1,8 @@
 import { createTask } from '@paraph/dev/work-actors';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
-import { holdRequests } from '../support/requests';
-import { captureScreen, expect, test } from '../support/screenshot-fixtures';
+import { failRequests, holdRequests } from '../support/requests';
+import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 
 test('search', async ({ demo, openPhone }) => {
   await createTask(demo.members.omar, { title: 'Call Voltaro', description: 'Ask for a longer warranty.' });
@@ -37,6 +37,11 @@ test('search', async ({ demo, openPhone }) => {
   await expect(page.getByText('No results')).toBeVisible();
   await captureScreen(page, 'search', 'empty');
 
+  const stopFailing = await failRequests(page, 'search');
+  await searchField.fill('freight');
+  await captureWithText(page, 'Couldn’t load this', 'search', 'failed');
+
+  await stopFailing();
   await enableAirplaneMode(page);
   await searchField.fill('invoice');
   await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();

@@ -21,6 +21,8 @@ const LIGHT_COLORS = {
   foreground: '#11181C',
   muted: '#5F5F66',
   border: '#D1D1D6',
+  /** Unlike `control`, it stands out from `nested` in both themes. */
+  'neutral-tint': '#E5E5EA',
   primary: '#B8400E',
   'primary-tint': '#FCE9DF',
   success: '#0B6B49',
@@ -47,6 +49,7 @@ const DARK_COLORS: Colors = {
   foreground: '#FFFFFF',
   muted: '#ACACB2',
   border: '#3A3A3C',
+  'neutral-tint': '#3A3A3C',
   primary: '#FF8A5C',
   'primary-tint': '#3A1A0D',
   success: '#71DBA3',
@@ -66,7 +69,7 @@ export const COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 /** A tone is a text colour with the tint behind it. Tailwind finds only class names that are written out in full. */
 export const TONES = {
-  neutral: { color: 'muted', tintClassName: 'bg-control' },
+  neutral: { color: 'muted', tintClassName: 'bg-neutral-tint' },
   primary: { color: 'primary', tintClassName: 'bg-primary-tint' },
   success: { color: 'success', tintClassName: 'bg-success-tint' },
   danger: { color: 'danger', tintClassName: 'bg-danger-tint' },

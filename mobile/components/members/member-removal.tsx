@@ -20,6 +20,9 @@ const removalFormSchema = endpoints.removeMember.input.pick({ successorId: true 
 export function MemberRemoval({ member }: { member: Member }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { data: workload } = useApiQuery('getMemberWorkload', { memberId: member.id });
+  const workloadText = workload && describeWorkload(workload);
+  // While the workload is unknown the field is offered, because the server may require a successor.
+  const needsSuccessor = member.role !== 'partner' && workloadText !== '';
   const successorOptions = useMemberOptions((candidate) => candidate.id !== member.id && isActiveStaff(candidate));
   const removeMember = useApiMutation('removeMember');
   const form = useValidatedForm({
@@ -43,12 +46,12 @@ export function MemberRemoval({ member }: { member: Member }): ReactNode {
         title={`Remove ${member.displayName}?`}
         description="They lose access at once. Their messages and decisions stay."
       >
-        {member.role !== 'partner' && (
+        {needsSuccessor && (
           <FormSelectField
             control={form.control}
             name="successorId"
             label="Who takes over their work?"
-            hint={workload && (describeWorkload(workload) || 'They have nothing to hand over.')}
+            hint={workloadText}
             options={successorOptions}
           />
         )}

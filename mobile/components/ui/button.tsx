@@ -10,7 +10,7 @@ import { Text } from './text';
 
 const VARIANTS = {
   primary: { className: 'bg-primary-fill', color: 'on-fill' },
-  secondary: { className: 'bg-control', color: 'foreground' },
+  secondary: { className: 'bg-neutral-tint', color: 'foreground' },
   tinted: { className: 'bg-primary-tint', color: 'primary' },
   danger: { className: 'bg-danger-fill', color: 'on-fill' },
   plain: { className: 'bg-clear', color: 'primary' },
@@ -57,7 +57,7 @@ export function Button({
         className={clsx(
           'items-center justify-center py-1.5',
           isCompact ? 'min-h-10 rounded-field px-3.5' : 'min-h-[50px] rounded-button px-4',
-          isDisabled && variant !== 'plain' ? 'bg-control' : VARIANTS[variant].className,
+          isDisabled && variant !== 'plain' ? 'bg-neutral-tint' : VARIANTS[variant].className,
         )}
       >
         <View className={clsx('max-w-full flex-row items-center gap-1.5', isBusy && 'opacity-0')}>

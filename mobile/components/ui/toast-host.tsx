@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/stores/connection-store';
 import { dismissToast, type Toast, useToastStore } from '@/stores/toast-store';
 
 import { Icon } from './icon';
@@ -13,10 +14,14 @@ import { Text } from './text';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
+/** The height of a header's bar of buttons with a gap beneath it, and of the offline banner above it. */
+const HEADER_BAR_CLEARANCE = 56;
+const OFFLINE_BANNER_CLEARANCE = 32;
 
-/** Shows toasts at the top, where neither the keyboard nor a sheet covers them. */
+/** Shows toasts under the header's buttons, where neither the keyboard nor a sheet covers them. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const toast = useToastStore((state) => state.toasts[0]);
 
   useEffect(() => {
@@ -28,9 +33,10 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast) return null;
+  const top = insets.top + HEADER_BAR_CLEARANCE + (isOnline ? 0 : OFFLINE_BANNER_CLEARANCE);
   return (
-    // A toast without an action lets taps through to the header beneath it.
-    <View className="absolute inset-x-4" style={{ top: insets.top + 4, pointerEvents: toast.action ? 'auto' : 'none' }}>
+    // A toast without an action lets taps through to the screen beneath it.
+    <View className="absolute inset-x-4" style={{ top, pointerEvents: toast.action ? 'auto' : 'none' }}>
       <Animated.View key={toast.message} entering={FadeInUp.duration(ANIMATION_DURATION_MS)}>
         <ToastContent toast={toast} />
       </Animated.View>

@@ -1,5 +1,6 @@
 import { addMember, createWorkspace, inviteMember } from '@paraph/dev/api-actors';
-import { screen } from '@testing-library/react-native';
+import { createTask } from '@paraph/dev/work-actors';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { server } from '../support/server';
@@ -33,6 +34,27 @@ it('removes a member', async () => {
   await pressControl('Remove');
 
   expect(await screen.findByText('Ben Ito was removed')).toBeOnTheScreen();
+});
+
+it('asks for no successor when the member has no work', async () => {
+  const admin = await createWorkspace(server);
+  await renderApp(admin, `/settings/members/${(await addMember(server, admin)).id}`);
+
+  await pressControl('Remove from workspace');
+  await screen.findByText(/They lose access at once/);
+
+  await waitFor(() => expect(screen.queryByText('Who takes over their work?')).not.toBeOnTheScreen());
+});
+
+it('asks for a successor when the member has an open task', async () => {
+  const admin = await createWorkspace(server);
+  const member = await addMember(server, admin);
+  await createTask(member);
+  await renderApp(admin, `/settings/members/${member.id}`);
+
+  await pressControl('Remove from workspace');
+
+  expect(await screen.findByText('1 open task')).toBeOnTheScreen();
 });
 
 it('revokes an invitation', async () => {

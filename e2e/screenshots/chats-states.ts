@@ -1,0 +1,34 @@
+import { captureQueryStates } from '../support/common-states';
+import { captureWithText, test } from '../support/screenshot-fixtures';
+
+const QUERY_SCREENS = [
+  { screen: 'chat-details', segment: 'details', endpointName: 'getConversation' },
+  { screen: 'chat-pins', segment: 'pins', endpointName: 'listPinnedMessages' },
+  { screen: 'chat-files', segment: 'files', endpointName: 'listSharedFiles' },
+  { screen: 'chat-add-members', segment: 'add-members', endpointName: 'getConversation' },
+] as const;
+
+const INACCESSIBLE_SCREENS = [
+  { screen: 'chat-details', segment: 'details' },
+  { screen: 'chat-pins', segment: 'pins' },
+  { screen: 'chat-files', segment: 'files' },
+  { screen: 'thread', segment: `threads/${crypto.randomUUID()}` },
+];
+
+test('loading, failed and offline chat screens', async ({ demo, createPhone }) => {
+  const { items } = await demo.members.omar.api.listConversations({});
+  const group = items.find(({ title }) => title === 'Battery supply deal');
+  for (const { screen, segment, endpointName } of QUERY_SCREENS) {
+    const page = await createPhone(demo.members.omar);
+    await captureQueryStates(page, screen, `/chats/${group?.id}/${segment}`, endpointName);
+    await page.close();
+  }
+});
+
+test('chat screens without access', async ({ demo, createPhone }) => {
+  const page = await createPhone(demo.members.omar);
+  for (const { screen, segment } of INACCESSIBLE_SCREENS) {
+    await page.goto(`/chats/${crypto.randomUUID()}/${segment}`);
+    await captureWithText(page, 'Not available', screen, 'no-access');
+  }
+});

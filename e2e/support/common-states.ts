@@ -1,0 +1,51 @@
+import { ApiError, type EndpointName } from '@paraph/api-schema';
+import type { Page } from '@playwright/test';
+
+import { enableAirplaneMode } from './airplane-mode';
+import { getButton, tapButton } from './forms';
+import { failRequests, holdRequests } from './requests';
+import { captureScreen, captureWithText, expect } from './screenshot-fixtures';
+
+const REFUSAL = new ApiError('rate_limited', 'Too many attempts. Try again in a few minutes.');
+
+/** Opens `path` on a page from `createPhone`, and captures `loading`, `failed` and `offline` with cached content. */
+export async function captureQueryStates(
+  page: Page,
+  screen: string,
+  path: string,
+  endpointName: EndpointName,
+): Promise<void> {
+  const skeleton = page.getByRole('progressbar');
+  const stopFailing = await failRequests(page, endpointName);
+  const releaseRequests = await holdRequests(page, endpointName);
+  await page.goto(path);
+  await skeleton.first().waitFor();
+  await captureScreen(page, screen, 'loading');
+
+  await releaseRequests();
+  await captureWithText(page, 'Couldn’t load this', screen, 'failed');
+
+  await stopFailing();
+  await tapButton(page, 'Retry');
+  await expect(getButton(page, 'Retry').or(skeleton)).toHaveCount(0);
+  await enableAirplaneMode(page);
+  await captureWithText(page, /^Offline/, screen, 'offline');
+}
+
+/** Submits the valid form that `page` shows, and captures `submitting` and `server-refusal`. */
+export async function captureSubmissionStates(
+  page: Page,
+  screen: string,
+  submitLabel: string,
+  endpointName: EndpointName,
+): Promise<void> {
+  const stopFailing = await failRequests(page, endpointName, REFUSAL);
+  const releaseRequests = await holdRequests(page, endpointName);
+  await tapButton(page, submitLabel);
+  await expect(getButton(page, submitLabel)).toHaveAttribute('aria-busy', 'true');
+  await captureScreen(page, screen, 'submitting');
+
+  await releaseRequests();
+  await captureWithText(page, REFUSAL.message, screen, 'server-refusal');
+  await stopFailing();
+}
