@@ -19,8 +19,8 @@ const SEED_TIMEOUT_MS = 300_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const NARROW_VIEWPORT = { width: 320, height: 693 };
 const LARGE_FONT_SCALE = 2;
-// A skeleton never stops changing, so the wait for idle frames has a limit.
-const FRAME_COUNTS = { idle: 5, max: 30 };
+// A recording's waveform never stops changing, so the wait for idle frames has a limit.
+const FRAME_COUNTS = { idle: 4, max: 20 };
 
 /** The demo company is seeded once, and each scenario gets a copy that it may change. */
 export const test = phoneTest.extend<{ demo: DemoCompany }>({
@@ -46,6 +46,8 @@ export const test = phoneTest.extend<{ demo: DemoCompany }>({
   async createPhone({ createPhone }, provide) {
     await provide(async (actor) => {
       const page = await createPhone(actor);
+      // Without it a skeleton pulses, and the page is never idle.
+      await page.emulateMedia({ reducedMotion: 'reduce' });
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
       return page;

@@ -33,7 +33,7 @@ export function Chip({ label, onPress, isSelected = false, hasDropdown, role = '
     >
       <View
         className={clsx(
-          'min-h-10 flex-row items-center gap-1 rounded-full border px-4',
+          'min-h-10 flex-row items-center gap-1 rounded-full border px-4 py-1',
           isSelected ? 'border-primary-tint bg-primary-tint' : 'border-border',
         )}
       >

@@ -46,13 +46,18 @@ export interface TextProps extends NativeTextProps {
 export const MAX_FONT_SCALE = 2;
 /** For large titles, and for text inside a shape of fixed size. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+/** Titles grow less than other text, and a heading never outgrows a title. */
+const MAX_TITLE_FONT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: MAX_COMPACT_FONT_SCALE,
+  title: MAX_COMPACT_FONT_SCALE,
+  heading: 1.6,
+};
 
 /** `className` is for layout. Size, colour and weight are props, because of two conflicting classes either may win. */
 export function Text({ variant = 'body', color = 'foreground', weight, className, ...props }: TextProps): ReactNode {
-  const isLargeTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isLargeTitle ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={clsx(
         VARIANTS[variant].className,
         WEIGHT_CLASS_NAMES[weight ?? VARIANTS[variant].weight],
