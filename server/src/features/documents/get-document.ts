@@ -21,10 +21,9 @@ export async function getPartnerDocument(
   { database, member }: MemberContext,
   { documentId }: Input<'getPartnerDocument'>,
 ): Promise<PartnerDocument> {
-  const version = await database.queryOptionalRow<
-    Pick<PartnerDocument, 'versionNumber' | 'attachment' | 'senderName'>
-  >(sql`
-    SELECT versions.number AS version_number, ${selectAttachmentJson(sql`versions.attachment_id`)} AS attachment,
+  const version = await database.queryOptionalRow<Omit<PartnerDocument, 'allowedActions'>>(sql`
+    SELECT requests.document_id AS id, requests.document_title AS title, requests.document_kind AS kind,
+      versions.number AS version_number, ${selectAttachmentJson(sql`versions.attachment_id`)} AS attachment,
       sender.display_name AS sender_name
     FROM visible_document_versions visible
     JOIN document_versions versions ON versions.document_id = visible.document_id AND versions.number = visible.version_number
@@ -37,6 +36,5 @@ export async function getPartnerDocument(
   if (!version) throw createDocumentNotFoundError();
 
   const snapshot = await loadSnapshot(database, documentId);
-  const { id, kind, title } = snapshot;
-  return { id, kind, title, ...version, allowedActions: getAllowedActions(snapshot, member.id) };
+  return { ...version, allowedActions: getAllowedActions(snapshot, member.id) };
 }

@@ -52,11 +52,12 @@ async function saveRequest(
   await transaction.executeStatement(sql`
     INSERT INTO signature_requests (id, workspace_id, document_id, version_number, envelope_number, sign_order,
       signer_member_id, signer_name, signer_email, signer_country, is_counterparty, status, expiry_reason,
-      decline_comment, requested_by, created_at, activated_at, closed_at)
+      decline_comment, requested_by, created_at, activated_at, closed_at, document_title, document_kind)
     VALUES (${request.id}, ${document.workspaceId}, ${document.id}, ${request.versionNumber}, ${request.envelopeNumber},
       ${request.signOrder}, ${request.memberId}, ${request.name}, ${request.email}, ${request.country},
       ${request.isCounterparty}, ${request.status}, ${request.expiryReason}, ${request.declineComment},
-      ${document.ownerId}, ${currentTime}, ${request.activatedAt}, ${request.closedAt})
+      ${document.ownerId}, ${currentTime}, ${request.activatedAt}, ${request.closedAt}, ${document.title},
+      ${document.kind})
     ON CONFLICT (id) DO UPDATE
     SET status = excluded.status, expiry_reason = excluded.expiry_reason, decline_comment = excluded.decline_comment,
       activated_at = excluded.activated_at, closed_at = excluded.closed_at`);

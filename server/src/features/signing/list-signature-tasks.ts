@@ -14,8 +14,7 @@ export async function listSignatureTasks(
   const sortKey = decodeCursor(timeAndIdSchema, cursor);
   const rows = await database.queryRows<SignatureTask>(sql`
     SELECT request.id, request.document_id, request.version_number, request.activated_at, invitation.expires_at,
-      evidence.signed_at, documents.title AS document_title, documents.kind AS document_kind,
-      sender.display_name AS sender_name
+      evidence.signed_at, request.document_title, request.document_kind, sender.display_name AS sender_name
     FROM ${SIGNATURE_TABLES}
     JOIN documents ON documents.id = request.document_id
     JOIN members sender ON sender.id = documents.owner_id

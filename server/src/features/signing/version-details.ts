@@ -22,22 +22,27 @@ export interface VersionDetails {
   senderEmail: string;
 }
 
+/** The version must have a signature request. */
 export function getVersionDetails(database: Queryable, key: VersionKey): Promise<VersionDetails> {
   return database.queryRow(sql`
     SELECT workspaces.name AS workspace_name, workspaces.country AS workspace_country,
-      documents.title AS document_title, version.number AS version_number,
+      request.document_title, version.number AS version_number,
       version.attachment_id, attachments.file_name, version.sha256 AS file_sha256, sender.id AS sender_id,
       sender.display_name AS sender_name, users.email AS sender_email
     FROM document_versions version
+    JOIN signature_requests request ON (request.document_id, request.version_number) = (version.document_id, version.number)
     JOIN attachments ON attachments.id = version.attachment_id
     JOIN documents ON documents.id = version.document_id
     JOIN workspaces ON workspaces.id = documents.workspace_id
     JOIN members sender ON sender.id = documents.owner_id
     JOIN users ON users.id = sender.user_id
-    WHERE version.document_id = ${key.documentId} AND version.number = ${key.versionNumber}`);
+    WHERE version.document_id = ${key.documentId} AND version.number = ${key.versionNumber}
+    ORDER BY request.envelope_number DESC
+    LIMIT 1`);
 }
 
 export async function getVersionAttachment(database: Queryable, key: VersionKey): Promise<StoredAttachment> {
-  const { attachmentId } = await getVersionDetails(database, key);
+  const { attachmentId } = await database.queryRow<{ attachmentId: string }>(sql`
+    SELECT attachment_id FROM document_versions WHERE document_id = ${key.documentId} AND number = ${key.versionNumber}`);
   return getAttachment(database, attachmentId);
 }

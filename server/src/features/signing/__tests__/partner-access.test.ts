@@ -1,10 +1,11 @@
 import { attachmentEndpoints } from '@paraph/api-schema';
 import { addMember, enterWorkspace, fetchEndpoint, inviteMember, signInUser } from '@paraph/dev/api-actors';
-import { createCounterparty, requestSignatures, signInApp } from '@paraph/dev/signing-actors';
+import { addVersion } from '@paraph/dev/document-actors';
+import { createCounterparty, getSigningUrl, requestSignatures, signInApp } from '@paraph/dev/signing-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { describe, expect, it } from 'vitest';
 
-import { createApprovedContract } from './signing-fixtures';
+import { createApprovedContract, fetchText } from './signing-fixtures';
 
 const server = await startTestServer();
 
@@ -51,5 +52,32 @@ describe('a partner who is asked to sign before accepting their invitation', () 
 
     const partner = await enterWorkspace(user, owner.workspaceId);
     expect((await partner.api.listSignatureTasks({})).items).toMatchObject([{ id: signature.id }]);
+  });
+});
+
+describe('a partner who signed a version of a document that was renamed later', async () => {
+  const { owner, document, documentId } = await createApprovedContract(server, { title: 'Supply agreement' });
+  const partner = await addMember(server, owner, { role: 'partner' });
+  const [signature] = await requestSignatures(owner, document, [partner, createCounterparty()]);
+  await server.runJobs();
+  await signInApp(partner, signature);
+  await addVersion(owner, document);
+  await owner.api.withdrawDocument({ documentId });
+  await owner.api.updateDocument({ documentId, title: 'Exit plan', kind: 'other' });
+
+  it('gets the earlier title and kind in the document', async () => {
+    const partnerDocument = await partner.api.getPartnerDocument({ documentId });
+
+    expect(partnerDocument).toMatchObject({ title: 'Supply agreement', kind: 'contract' });
+  });
+
+  it('gets the earlier title and kind in their list', async () => {
+    const { items } = await partner.api.listSignatureTasks({ status: 'signed' });
+
+    expect(items).toMatchObject([{ documentTitle: 'Supply agreement', documentKind: 'contract' }]);
+  });
+
+  it('does not get the later title on the page of their link', async () => {
+    expect(await fetchText(getSigningUrl(server, partner.email))).not.toContain('Exit plan');
   });
 });
