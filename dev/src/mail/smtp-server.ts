@@ -6,6 +6,9 @@ import { SMTPServer, type SMTPServerDataStream, type SMTPServerOptions, type SMT
 
 import { type Listener, startListener } from '../network';
 
+/** A message to this domain is accepted, and the connection then closes without a reply. */
+export const UNCONFIRMED_DOMAIN = 'unconfirmed.example';
+
 export type EmailHandler = (email: Email) => void;
 
 /** Accepts messages on a free loopback port, delivers none, and calls `onEmail` once for each recipient. */
@@ -13,9 +16,12 @@ export function startSmtpServer(
   onEmail: EmailHandler,
   options: SMTPServerOptions = { disabledCommands: ['AUTH', 'STARTTLS'] },
 ): Promise<Listener> {
-  async function receiveMessage(stream: SMTPServerDataStream, { envelope }: SMTPServerSession): Promise<void> {
+  async function receiveMessage(stream: SMTPServerDataStream, { id, envelope }: SMTPServerSession): Promise<void> {
     const message = await parseMessage(await buffer(stream));
     for (const recipient of envelope.rcptTo) onEmail({ ...message, to: recipient.address });
+    if (envelope.rcptTo.some(({ address }) => address.endsWith(`@${UNCONFIRMED_DOMAIN}`))) {
+      [...smtpServer.connections].find((connection) => connection.id === id)?.close();
+    }
   }
 
   const smtpServer = new SMTPServer({

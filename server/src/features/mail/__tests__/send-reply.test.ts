@@ -1,5 +1,7 @@
 import { generateEmail } from '@paraph/dev/api-actors';
+import { FAKE_HOSTS } from '@paraph/dev/fake-hosts';
 import type { MailDraft } from '@paraph/dev/mail/mail-provider';
+import { startSmtpServer, UNCONFIRMED_DOMAIN } from '@paraph/dev/mail/smtp-server';
 import PostalMime from 'postal-mime';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -70,6 +72,35 @@ describe('sendMailReply', () => {
     await owner.api.sendMailReply(input);
 
     expect(server.mailbox.getEmails(senderAddress)).toHaveLength(1);
+  });
+
+  it('sends once when the connection closes before the SMTP server confirms the message', async () => {
+    const replyTo = `jonas@${UNCONFIRMED_DOMAIN}`;
+    const { owner, input } = await receiveMail({ replyTo });
+
+    await expect(owner.api.sendMailReply(input)).rejects.toThrow('it may have been sent');
+    await expect(owner.api.sendMailReply(input)).rejects.toThrow('it may have been sent');
+
+    expect(server.mailbox.getEmails(replyTo)).toHaveLength(1);
+  });
+
+  it('tries again after the SMTP server has rejected every recipient', async () => {
+    const { owner, input } = await receiveMail({ replyTo: 'mira@closed.invalid' });
+    await Promise.allSettled([owner.api.sendMailReply(input)]);
+
+    await expect(owner.api.sendMailReply(input)).rejects.toMatchObject({ status: 503 });
+  });
+
+  it('reports the failure when the SMTP port accepts no connection', async () => {
+    const { owner, input } = await receiveMail();
+    await owner.api.getMailItem({ mailItemId: input.mailItemId });
+    const closedServer = await startSmtpServer(() => undefined);
+    await closedServer.close();
+    const { outbound } = server.services;
+    const target = await outbound.resolveTarget({ host: FAKE_HOSTS.smtp, port: 587, usesTls: true });
+    vi.spyOn(outbound, 'resolveTarget').mockResolvedValueOnce({ ...target, port: closedServer.port });
+
+    await expect(owner.api.sendMailReply(input)).rejects.toMatchObject({ status: 503 });
   });
 
   it('reports a recipient that the SMTP server rejects', async () => {

@@ -38,7 +38,7 @@ export function convertToMailServerError(
 ): MailServerError {
   const error = cause as ClientError;
   const host = account[`${protocol}Host`];
-  if (isPasswordRefusal(error)) {
+  if (isAuthenticationFailure(error)) {
     return new MailServerError('password', `${host} refused the user name or password.`, error);
   }
   if (error.code === 'EENVELOPE') {
@@ -53,8 +53,18 @@ export function convertToMailServerError(
   return new MailServerError(isSecurityFailure ? `${protocol}Security` : `${protocol}Host`, userMessage, error);
 }
 
+/** False after a timeout or a lost connection. */
+export function hasSmtpReply(error: unknown): boolean {
+  return error instanceof MailServerError && (error.cause as ClientError).responseCode !== undefined;
+}
+
 /** A server whose user database is down also fails the login, with UNAVAILABLE (IMAP) or a 4xx code (SMTP). */
-function isPasswordRefusal({ authenticationFailed, serverResponseCode, code, responseCode = 0 }: ClientError): boolean {
+function isAuthenticationFailure({
+  authenticationFailed,
+  serverResponseCode,
+  code,
+  responseCode = 0,
+}: ClientError): boolean {
   if (authenticationFailed) return serverResponseCode !== 'UNAVAILABLE' && serverResponseCode !== 'LIMIT';
   return code === 'EAUTH' && responseCode >= MIN_PERMANENT_SMTP_CODE;
 }

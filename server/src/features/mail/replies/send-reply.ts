@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { ApiError, type Input, type MailReply } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
@@ -13,12 +15,25 @@ import { loadMailContent } from '../mail-content';
 import { publishMailChange } from '../mail-events';
 import { createMissingMailError, requireMailItem } from '../mail-queries';
 import { findStoredMailbox } from '../mailbox-queries';
-import type { MailAccount } from '../protocols/mail-server-error';
+import { hasSmtpReply, type MailAccount } from '../protocols/mail-server-error';
 import { runSmtpSession } from '../protocols/smtp-session';
 
 type ReplyInput = Input<'sendMailReply'>;
 
+/** The SMTP server may have accepted the message. */
+class UnconfirmedReplyError extends ApiError {
+  constructor() {
+    super(
+      'conflict',
+      'Your mail server hasn’t confirmed this reply, but it may have been sent. Check with the recipient before you write it again.',
+    );
+  }
+}
+
 export async function sendMailReply(context: MemberContext, input: ReplyInput): Promise<MailReply> {
+  const storedReply = await findSentReply(context, input);
+  if (storedReply) return storedReply;
+
   const mailbox = await findStoredMailbox(context, context.member.id);
   if (!mailbox) throw createMissingMailError();
   const message = await prepareMessage(context, mailbox.account, input);
@@ -31,9 +46,15 @@ export async function sendMailReply(context: MemberContext, input: ReplyInput): 
     FROM mail_items WHERE id = ${input.mailItemId} FOR KEY SHARE
     ON CONFLICT DO NOTHING
     RETURNING id`);
-  if (!replyId) return requireSentReply(context, input);
+  if (!replyId) {
+    const concurrentReply = await findSentReply(context, input);
+    if (!concurrentReply) throw new UnconfirmedReplyError();
+    return concurrentReply;
+  }
 
   const rejectedAddresses = await submitMessage(context, mailbox.account, message).catch(async (error: unknown) => {
+    // The row of an unconfirmed reply stays, so that a retry with its idempotencyKey sends nothing.
+    if (error instanceof UnconfirmedReplyError) throw error;
     await context.database.executeStatement(sql`DELETE FROM mail_replies WHERE id = ${replyId}`);
     throw error;
   });
@@ -73,16 +94,26 @@ async function submitMessage(
   { recipients, source }: ComposedReply,
 ): Promise<string[]> {
   const envelope = { from: account.emailAddress, to: recipients.map(({ address }) => address) };
-  const result = await runSmtpSession(outbound, account, (transport) => transport.sendMail({ envelope, raw: source }));
-  return result.rejected;
+  // nodemailer first reads the stream after login. From then on, only the server's reply rules out delivery.
+  let hasStartedTransfer = false;
+  const raw = new Readable({
+    read() {
+      hasStartedTransfer = true;
+      this.push(source);
+      this.push(null);
+    },
+  });
+  try {
+    const result = await runSmtpSession(outbound, account, (transport) => transport.sendMail({ envelope, raw }));
+    return result.rejected;
+  } catch (error) {
+    throw hasStartedTransfer && !hasSmtpReply(error) ? new UnconfirmedReplyError() : error;
+  }
 }
 
-async function requireSentReply(context: MemberContext, input: ReplyInput): Promise<MailReply> {
+async function findSentReply(context: MemberContext, input: ReplyInput): Promise<MailReply | undefined> {
   await requireMailItem(context, input.mailItemId);
-  const reply = await context.database.queryOptionalRow<MailReply>(sql`
+  return context.database.queryOptionalRow(sql`
     SELECT ${MAIL_REPLY_COLUMNS} FROM mail_replies
     WHERE mail_item_id = ${input.mailItemId} AND idempotency_key = ${input.idempotencyKey} AND sent_at IS NOT NULL`);
-  if (!reply)
-    throw new ApiError('conflict', 'Your mail server hasn’t confirmed this reply yet. It may have been sent.');
-  return reply;
 }
