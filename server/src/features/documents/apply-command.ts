@@ -5,8 +5,9 @@ import sql from 'sql-template-tag';
 import { assertActiveStaff } from '#features/workspaces/active-staff';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
+import { enqueueJob } from '#infrastructure/jobs/job';
 
-import { getParticipantIds, updateDiscussion } from './discussion';
+import { getParticipantIds, updateDiscussion, updateDiscussionJob } from './discussion';
 import { publishDocumentChange } from './document-events';
 import { updateDocumentNotifications } from './document-notifications';
 import { appendHistoryEvent } from './history';
@@ -39,7 +40,11 @@ export async function applyCommand(
     await appendHistoryEvent(transaction, next, { actor, ...event, fromState, at: environment.currentTime });
   }
   if (next.title !== document.title) await indexDocumentTitle(transaction, next.id);
-  if (isDiscussionAffected(document, next)) await updateDiscussion(context, transaction, next);
+  if (isDiscussionAffected(document, next)) {
+    // A removal changes many documents in one transaction, and message sending waits for every locked conversation.
+    if (command.type === 'replace_member') await enqueueJob(transaction, updateDiscussionJob, { documentId: next.id });
+    else await updateDiscussion(context, transaction, next);
+  }
 
   await enqueueSignatureJobs(transaction, document, next);
   await updateDocumentNotifications(context, transaction, document, transition, actor);

@@ -1,16 +1,32 @@
-import { MAX_GROUP_TITLE_LENGTH, removeUnstorableCharacters } from '@paraph/api-schema';
+import { idSchema, MAX_GROUP_TITLE_LENGTH, removeUnstorableCharacters } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
+import { z } from 'zod';
 
 import { addConversationMembers } from '#features/chat/conversation-members';
 import { insertGroup } from '#features/chat/groups';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
+import { defineJob } from '#infrastructure/jobs/job';
 
+import { publishDocumentChange } from './document-events';
+import { lockDocument } from './lock-document';
 import type { DocumentSnapshot } from './transitions';
 
 interface DiscussionLink {
   conversationId: string | null;
   rootId: string | null;
+}
+
+export const updateDiscussionJob = defineJob({
+  name: 'update-document-discussion',
+  payloadSchema: z.object({ documentId: idSchema }),
+});
+
+export function runDiscussionUpdate(context: ServiceContext, { documentId }: { documentId: string }): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    await updateDiscussion(context, transaction, await lockDocument(transaction, documentId));
+    await publishDocumentChange(context, transaction, documentId);
+  });
 }
 
 export function getParticipantIds({ ownerId, steps }: DocumentSnapshot): string[] {

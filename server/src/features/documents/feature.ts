@@ -7,6 +7,7 @@ import { defineJobHandler } from '#infrastructure/jobs/job';
 import { listApprovalTemplates, previewApprovalRoute, saveApprovalTemplate } from './approval-templates';
 import { createDocument, registerDocument } from './create-document';
 import { deleteDelegation, getDelegation, saveDelegation } from './delegations';
+import { runDiscussionUpdate, updateDiscussionJob } from './discussion';
 import {
   approveDocument,
   archiveDocument,
@@ -51,5 +52,8 @@ export const documentsFeature: Feature = {
     defineRoute(endpoints.saveDelegation, saveDelegation),
     defineRoute(endpoints.deleteDelegation, deleteDelegation),
   ],
-  jobHandlers: [defineJobHandler(analyzeVersionJob, analyzeVersion)],
+  jobHandlers: [
+    defineJobHandler(analyzeVersionJob, analyzeVersion),
+    defineJobHandler(updateDiscussionJob, runDiscussionUpdate),
+  ],
 };

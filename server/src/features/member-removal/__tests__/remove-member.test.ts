@@ -11,6 +11,8 @@ import { startTestServer } from '@paraph/dev/testing/test-server';
 import { connectSocket } from '@paraph/dev/testing/test-socket';
 import { describe, expect, it } from 'vitest';
 
+import { lockConversation } from '#features/chat/conversation-lock';
+
 const server = await startTestServer();
 
 describe('POST /members/:memberId/remove', () => {
@@ -52,6 +54,29 @@ describe('POST /members/:memberId/remove', () => {
 
     expect((await approvePendingStep(admin, pendingDocument)).state).toBe('approved');
     expect((await approvePendingStep(secondApprover, queuedDocument)).pendingStep?.approverId).toBe(admin.id);
+  });
+
+  it('locks no discussion', async () => {
+    const { admin, owner, firstApprover } = await createApprovalTeam(server);
+    const { discussion } = await createDocumentInApproval(owner, [firstApprover]);
+
+    const response = await server.services.database.runTransaction(async (transaction) => {
+      await lockConversation(transaction, discussion?.conversationId ?? '');
+      return admin.api.removeMember({ memberId: firstApprover.id, successorId: admin.id });
+    });
+
+    expect(response).toEqual({});
+  });
+
+  it('adds the successor to the discussion in a job', async () => {
+    const { admin, owner, firstApprover } = await createApprovalTeam(server);
+    const { discussion } = await createDocumentInApproval(owner, [firstApprover]);
+    const conversationId = discussion?.conversationId ?? '';
+
+    await admin.api.removeMember({ memberId: firstApprover.id, successorId: admin.id });
+    await server.runJobs();
+
+    expect(await admin.api.getConversation({ conversationId })).toMatchObject({ id: conversationId });
   });
 
   it('gives an admin the step of a successor who becomes the owner', async () => {
