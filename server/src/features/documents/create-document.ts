@@ -1,4 +1,5 @@
 import { createFieldError, type DocumentDetails, type Input } from '@paraph/api-schema';
+import sql from 'sql-template-tag';
 
 import { storeAttachment } from '#features/attachments/attachment-content';
 import { requireReadableAttachment, type StoredAttachment } from '#features/attachments/attachment-queries';
@@ -30,6 +31,11 @@ async function createFromSource(
   input: Input<'registerDocument'>,
   state: NewDocument['state'],
 ): Promise<DocumentDetails> {
+  // A retry must succeed even if the source message, its file or the owner has been removed since.
+  const [storedDocumentId] = await context.database.queryColumn<string>(sql`
+    SELECT id FROM documents WHERE created_by = ${context.member.id} AND idempotency_key = ${input.idempotencyKey}`);
+  if (storedDocumentId) return loadDocumentDetails(context.database, context.member.id, storedDocumentId);
+
   const attachment = await resolveFirstVersion(context, input);
   const newDocument = { ...input, state, attachment, sourceMessageId: input.messageId };
   return context.database.runTransaction(async (transaction) => {

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 
 import { requireReadableAttachment, type StoredAttachment } from '#features/attachments/attachment-queries';
 import type { MemberContext } from '#infrastructure/context';
-import type { Transaction } from '#infrastructure/database/database';
+import type { Queryable, Transaction } from '#infrastructure/database/database';
 import { enqueueJob } from '#infrastructure/jobs/job';
 
 import { applyCommand } from './apply-command';
@@ -36,9 +36,7 @@ export async function appendVersion(
 ): Promise<DocumentSnapshot> {
   const { member } = context;
   const document = await lockVisibleDocument(transaction, member, documentId);
-  const storedVersion = await transaction.queryOptionalRow(sql`
-    SELECT id FROM document_versions WHERE document_id = ${documentId} AND idempotency_key = ${idempotencyKey}`);
-  if (storedVersion) return document;
+  if (await hasStoredVersion(transaction, { documentId, idempotencyKey })) return document;
 
   const attachment = await requireReadableAttachment(transaction, member.id, attachmentId);
   if (document.currentVersion >= MAX_DOCUMENT_VERSIONS) {
@@ -49,6 +47,15 @@ export async function appendVersion(
   const next = await applyCommand(context, transaction, document, actor, { type: 'add_version', ...changes });
   await insertCurrentVersion(context, transaction, next, { attachment, comment: changes.comment, idempotencyKey });
   return next;
+}
+
+export async function hasStoredVersion(
+  database: Queryable,
+  { documentId, idempotencyKey }: { documentId: string; idempotencyKey?: string },
+): Promise<boolean> {
+  const versionCount = await database.executeStatement(sql`
+    SELECT FROM document_versions WHERE document_id = ${documentId} AND idempotency_key = ${idempotencyKey}`);
+  return versionCount > 0;
 }
 
 export async function insertCurrentVersion(

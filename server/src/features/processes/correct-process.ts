@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 
 import { applyCommand } from '#features/documents/apply-command';
 import { lockVisibleDocument } from '#features/documents/lock-document';
-import { appendVersion } from '#features/documents/versions';
+import { appendVersion, hasStoredVersion } from '#features/documents/versions';
 import type { MemberContext } from '#infrastructure/context';
-import type { Transaction } from '#infrastructure/database/database';
+import type { Queryable, Transaction } from '#infrastructure/database/database';
 
 import { findDocumentProcess, loadProcess } from './process-queries';
 
@@ -15,6 +15,15 @@ interface Correction extends Pick<Process, 'type' | 'formData' | 'title'> {
   amount?: Money;
   approverIds: string[];
   idempotencyKey?: string;
+}
+
+/** Returns the process if an earlier call with this `idempotencyKey` has corrected it. */
+export async function findCorrectedProcess(
+  database: Queryable,
+  memberId: string,
+  key: Pick<Correction, 'documentId' | 'idempotencyKey'>,
+): Promise<Process | undefined> {
+  return (await hasStoredVersion(database, key)) ? findDocumentProcess(database, memberId, key.documentId) : undefined;
 }
 
 /** Stores the corrected form, adds its file as the next version and restarts approval. */
@@ -29,9 +38,7 @@ export async function correctProcess(
   if (process?.type !== type) throw new ApiError('not_found', 'This document wasn’t made with this form.');
   if (document.ownerId !== member.id) throw new ApiError('forbidden', 'Only the document’s owner can do this.');
 
-  const storedVersion = await transaction.queryOptionalRow(sql`
-    SELECT id FROM document_versions WHERE document_id = ${document.id} AND idempotency_key = ${version.idempotencyKey}`);
-  if (storedVersion) return process;
+  if (await hasStoredVersion(transaction, version)) return process;
   if (!process.canCorrect) throw new ApiError('conflict', 'Only a returned or withdrawn request can be corrected.');
 
   const actor = { kind: 'member', memberId: member.id } as const;

@@ -4,13 +4,16 @@ import { requireReadableAttachment, type StoredAttachment } from '#features/atta
 import { storeTextAsPdf } from '#features/documents/create-document';
 import type { MemberContext } from '#infrastructure/context';
 
-import { startProcess } from './start-process';
+import { findStoredProcess, startProcess } from './start-process';
 import { submitNewDocument } from './submit-new-document';
 
 export async function startApprovalProcess(
   context: MemberContext,
   input: Input<'startApprovalProcess'>,
 ): Promise<Process> {
+  const storedProcess = await findStoredProcess(context.database, context.member.id, input.idempotencyKey);
+  if (storedProcess) return storedProcess;
+
   const { title, kind, approverIds } = input;
   const attachment = await resolveAttachment(context, input);
   return startProcess(context, input, async (transaction, sourceMessage) => {

@@ -5,7 +5,7 @@ import { insertMessage } from '#features/chat/insert-messages';
 import { assertNotDeleted, requireVisibleMessage } from '#features/chat/message-queries';
 import { preventMemberRemoval } from '#features/workspaces/active-staff';
 import type { MemberContext } from '#infrastructure/context';
-import type { Transaction } from '#infrastructure/database/database';
+import type { Queryable, Transaction } from '#infrastructure/database/database';
 import { lockIdempotencyKey } from '#infrastructure/database/idempotency-lock';
 
 import { loadProcess, selectProcesses } from './process-queries';
@@ -20,10 +20,11 @@ export function startProcess(
 ): Promise<Process> {
   const { clock, database, member } = context;
   return database.runTransaction(async (transaction) => {
+    if (origin.idempotencyKey) await lockIdempotencyKey(transaction, member.id, origin.idempotencyKey);
     const storedProcess = await findStoredProcess(transaction, member.id, origin.idempotencyKey);
     if (storedProcess) return storedProcess;
 
-    // A removal locks the workspace and then conversations, so the same order here prevents a deadlock.
+    // Taken first, so that no conversation stays locked while this waits for a removal.
     await preventMemberRemoval(transaction, member.workspaceId);
     const sourceMessage = await resolveSourceMessage(context, transaction, origin);
     const { type, formData, documentId, taskId } = await createRecord(transaction, sourceMessage);
@@ -37,14 +38,14 @@ export function startProcess(
   });
 }
 
-async function findStoredProcess(
-  transaction: Transaction,
+/** Also call it before any work that precedes `startProcess`, whose inputs can be gone by the time of a retry. */
+export async function findStoredProcess(
+  database: Queryable,
   memberId: string,
   idempotencyKey: string | undefined,
 ): Promise<Process | undefined> {
   if (!idempotencyKey) return undefined;
-  await lockIdempotencyKey(transaction, memberId, idempotencyKey);
-  return transaction.queryOptionalRow(
+  return database.queryOptionalRow(
     sql`${selectProcesses(memberId)} WHERE started_by = ${memberId} AND idempotency_key = ${idempotencyKey}`,
   );
 }

@@ -6,6 +6,7 @@ import { requireReadableAttachment, type StoredAttachment } from '#features/atta
 import { assertNotDeleted, requireVisibleMessage } from '#features/chat/message-queries';
 import { storeTextAsPdf } from '#features/documents/create-document';
 import { loadDocumentDetails } from '#features/documents/document-queries';
+import { getDocument } from '#features/documents/get-document';
 import { insertDocument } from '#features/documents/insert-document';
 import { publishMailChange } from '#features/mail/mail-events';
 import type { MemberContext } from '#infrastructure/context';
@@ -29,6 +30,12 @@ export async function registerProposal(
 ): Promise<DocumentDetails> {
   const { clock, database, member } = context;
   const run = await requireOwnRun(database, member.id, agentRunId);
+  // A retry must succeed even if the message or the mail has been deleted since.
+  const [storedDocumentId] = await database.queryColumn<string | null>(
+    sql`SELECT document_id FROM agent_runs WHERE id = ${run.id} AND proposal ->> 'type' = 'registration'`,
+  );
+  if (storedDocumentId) return getDocument(context, { documentId: storedDocumentId });
+
   const { attachment, mail, sourceMessageId } = await loadRunInput(context, run, attachmentId);
   const { sourceKey, senderAddress } = await getRegistrationSource(database, mail, attachment.id);
 

@@ -25,6 +25,15 @@ async function sendGroupMessage(
 }
 
 describe('POST /documents', () => {
+  it('returns the stored document for a retry after the source message was deleted', async () => {
+    const { id: messageId } = await sendGroupMessage([firstApprover]);
+    const input = { ...FIELDS, messageId, attachmentId: await uploadDocumentFile(owner), idempotencyKey: 'deleted' };
+    const { id } = await owner.api.createDocument(input);
+    await owner.api.deleteMessage({ messageId });
+
+    expect(await owner.api.createDocument(input)).toMatchObject({ id });
+  });
+
   it('returns the stored document for a repeated idempotencyKey', async () => {
     const [first, second] = await Promise.all([
       createDraft(owner, { idempotencyKey: 'retry' }),

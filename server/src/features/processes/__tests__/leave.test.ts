@@ -1,4 +1,4 @@
-import { createWorkspace } from '@paraph/dev/api-actors';
+import { addMember, createWorkspace } from '@paraph/dev/api-actors';
 import { returnPendingStep } from '@paraph/dev/document-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { createWorkTeam, getProcessDocument, LEAVE_FORM, startLeave } from '@paraph/dev/work-actors';
@@ -122,5 +122,26 @@ describe('POST /documents/:documentId/leave-corrections', () => {
     const documentId = await createReturnedLeave();
 
     await expect(manager.api.correctLeaveProcess({ ...LEAVE_FORM, documentId })).rejects.toMatchObject({ status: 403 });
+  });
+});
+
+describe('a retry after the substitute was removed', () => {
+  it('returns the started process', async () => {
+    const substitute = await addMember(server, admin);
+    const input = { substituteId: substitute.id, idempotencyKey: 'start' };
+    const { id } = await startLeave(employee, input);
+    await admin.api.removeMember({ memberId: substitute.id });
+
+    expect(await startLeave(employee, input)).toMatchObject({ id });
+  });
+
+  it('returns the corrected process', async () => {
+    const substitute = await addMember(server, admin);
+    const documentId = await createReturnedLeave();
+    const input = { ...LEAVE_FORM, documentId, substituteId: substitute.id, idempotencyKey: 'correct' };
+    const { id } = await employee.api.correctLeaveProcess(input);
+    await admin.api.removeMember({ memberId: substitute.id });
+
+    expect(await employee.api.correctLeaveProcess(input)).toMatchObject({ id });
   });
 });

@@ -8,8 +8,8 @@ import type { MemberContext } from '#infrastructure/context';
 
 import { previewLeavePeriod } from './leave-queries';
 import { formatLeaveText, formatLeaveTitle } from './leave-text';
-import { correctProcess } from '../correct-process';
-import { startProcess } from '../start-process';
+import { correctProcess, findCorrectedProcess } from '../correct-process';
+import { findStoredProcess, startProcess } from '../start-process';
 import { submitNewDocument } from '../submit-new-document';
 
 interface PreparedLeave extends Pick<Process<'hr_leave'>, 'title' | 'formData'> {
@@ -18,6 +18,9 @@ interface PreparedLeave extends Pick<Process<'hr_leave'>, 'title' | 'formData'> 
 }
 
 export async function startLeaveProcess(context: MemberContext, input: Input<'startLeaveProcess'>): Promise<Process> {
+  const storedProcess = await findStoredProcess(context.database, context.member.id, input.idempotencyKey);
+  if (storedProcess) return storedProcess;
+
   const { formData, ...fields } = await prepareLeave(context, input);
   return startProcess(context, input, async (transaction, sourceMessage) => {
     const document = { ...fields, kind: 'leave', sourceMessageId: sourceMessage?.id } as const;
@@ -29,6 +32,9 @@ export async function correctLeaveProcess(
   context: MemberContext,
   { documentId, idempotencyKey, ...form }: Input<'correctLeaveProcess'>,
 ): Promise<Process> {
+  const storedProcess = await findCorrectedProcess(context.database, context.member.id, { documentId, idempotencyKey });
+  if (storedProcess) return storedProcess;
+
   const { attachment, ...fields } = await prepareLeave(context, form);
   const correction = { ...fields, type: 'hr_leave', documentId, attachmentId: attachment.id, idempotencyKey } as const;
   return context.database.runTransaction((transaction) => correctProcess(context, transaction, correction));

@@ -60,6 +60,15 @@ describe('POST /documents/:documentId/signatures', () => {
     expect(server.mailbox.getEmails(second.signerEmail)).toHaveLength(1);
   });
 
+  it('accepts a retry after a new version was added', async () => {
+    const { owner, document } = await createApprovedContract(server);
+    const input = { documentId: document.id, versionNumber: 1, signers: [createCounterparty()], idempotencyKey: 'key' };
+    await owner.api.requestSignatures(input);
+    await addVersion(owner, document);
+
+    expect((await owner.api.requestSignatures(input)).signatures).toMatchObject([{ expiryReason: 'superseded' }]);
+  });
+
   it('returns the stored request for a repeated idempotencyKey', async () => {
     const { owner, document } = await createApprovedContract(server);
     const signers = [createCounterparty()];

@@ -7,7 +7,7 @@ import { assertDocumentVisible } from '#features/documents/document-access';
 import { loadSnapshot, lockDocument } from '#features/documents/lock-document';
 import type { DocumentSnapshot, Signer } from '#features/documents/transitions/index';
 import type { MemberContext } from '#infrastructure/context';
-import type { Transaction } from '#infrastructure/database/database';
+import type { Queryable, Transaction } from '#infrastructure/database/database';
 
 import { EMAILS_PER_MEMBER } from '../email-delivery';
 import { getDocumentSignatures } from '../get-document-signatures';
@@ -21,8 +21,10 @@ export async function requestSignatures(
   input: RequestSignaturesInput,
 ): Promise<DocumentSignatures> {
   const { database, member, rateLimiter } = context;
-  await rateLimiter.consumeAttempt(EMAILS_PER_MEMBER, member.id, input.signers.length);
   await assertDocumentVisible(database, member.id, input.documentId);
+  if (await isRepeatedRequest(database, input)) return getDocumentSignatures(context, input);
+
+  await rateLimiter.consumeAttempt(EMAILS_PER_MEMBER, member.id, input.signers.length);
   // Opening a PDF can take seconds, so it happens before the lock, and the version is checked again under the lock.
   assertCurrentVersion(await loadSnapshot(database, input.documentId), input);
   await assertFileOpens(context, input);
@@ -63,8 +65,8 @@ async function assertFileOpens(context: MemberContext, input: RequestSignaturesI
   }
 }
 
-async function isRepeatedRequest(transaction: Transaction, input: RequestSignaturesInput): Promise<boolean> {
-  const invitationCount = await transaction.executeStatement(sql`
+async function isRepeatedRequest(database: Queryable, input: RequestSignaturesInput): Promise<boolean> {
+  const invitationCount = await database.executeStatement(sql`
     SELECT FROM signature_invitations JOIN signature_requests request ON request.id = signature_request_id
     WHERE request.document_id = ${input.documentId} AND idempotency_key = ${input.idempotencyKey}`);
   return invitationCount > 0;

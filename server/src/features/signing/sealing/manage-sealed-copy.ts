@@ -23,8 +23,8 @@ export async function sendSealedCopy(context: MemberContext, input: SendSealedCo
   await database.runTransaction(async (transaction) => {
     const { document, sealedCopy } = await lockOwnSealedCopy(transaction, member, input.documentId);
     const repeatedCount = await transaction.executeStatement(sql`
-      SELECT FROM sealed_copy_deliveries
-      WHERE sealed_copy_id = ${sealedCopy.id} AND idempotency_key = ${input.idempotencyKey}`);
+      SELECT FROM sealed_copy_deliveries JOIN sealed_copies ON sealed_copies.id = sealed_copy_id
+      WHERE document_id = ${document.id} AND idempotency_key = ${input.idempotencyKey}`);
     if (repeatedCount > 0) return;
     if (!getAllowedActions(document, member.id).includes('send_sealed_copy')) {
       throw new ApiError('conflict', 'The signed copy can be sent only while the document’s status is “signed”.');

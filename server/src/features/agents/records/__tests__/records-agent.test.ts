@@ -218,3 +218,12 @@ describe('registering a mail', () => {
     await expect(owner.api.startMailRun({ mailItemId })).rejects.toThrow('This agent is off in this workspace.');
   });
 });
+
+it('returns the registered document for a retry after the message was deleted', async () => {
+  const { employee, chat } = await createWorkTeam(server);
+  const run = await proposeForFile(employee, chat);
+  const { id } = await acceptProposal(employee, run);
+  await employee.api.deleteMessage({ messageId: run.triggerMessageId ?? '' });
+
+  expect(await acceptProposal(employee, run)).toMatchObject({ id });
+});
