@@ -1,15 +1,16 @@
+import type { CountryCode } from '@paraph/api-schema';
 import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 
 import { createNotifications, type NotificationDraft } from '#features/notifications/create-notifications';
+import { getWeekendDays } from '#features/processes/working-days';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { defineJob } from '#infrastructure/jobs/job';
 
 const REMINDER_HOUR = 9;
 const STALLED_STEP_DAYS = 2;
-const FRIDAY = 5;
 
 const MEMBER_TIME_ZONES = sql`(
   SELECT id, coalesce(time_zone, 'UTC') AS time_zone
@@ -35,8 +36,8 @@ export async function createDailyReminders(context: ServiceContext): Promise<voi
     await database.runTransaction(async (transaction) => {
       const memberIds = await claimMembers(transaction, timeZone, localDate);
       const taskDrafts = await listDueTaskDrafts(transaction, memberIds, localDate);
-      const stepDrafts =
-        localTime.weekday <= FRIDAY ? await listStalledStepDrafts(transaction, memberIds, stalledBefore) : [];
+      const workingMemberIds = await filterWorkingMembers(transaction, memberIds, localTime.weekday);
+      const stepDrafts = await listStalledStepDrafts(transaction, workingMemberIds, stalledBefore);
       await createNotifications(context, transaction, [...taskDrafts, ...stepDrafts]);
     });
   }
@@ -50,6 +51,15 @@ function claimMembers(transaction: Transaction, timeZone: string, localDate: str
     ON CONFLICT (member_id) DO UPDATE SET reminded_on = excluded.reminded_on
     WHERE daily_reminders.reminded_on < excluded.reminded_on
     RETURNING member_id`);
+}
+
+/** Drops the members for whom `weekday` is a weekend day in their workspace's country. */
+async function filterWorkingMembers(transaction: Transaction, memberIds: string[], weekday: number): Promise<string[]> {
+  const groups = await transaction.queryRows<{ country: CountryCode; memberIds: string[] }>(sql`
+    SELECT country, array_agg(members.id) AS member_ids FROM members JOIN workspaces ON workspaces.id = workspace_id
+    WHERE members.id = ANY (${memberIds})
+    GROUP BY country`);
+  return groups.filter(({ country }) => !getWeekendDays(country).includes(weekday)).flatMap((group) => group.memberIds);
 }
 
 function listDueTaskDrafts(

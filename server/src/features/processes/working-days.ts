@@ -20,16 +20,21 @@ export async function getWorkspaceCountry(database: Queryable, workspaceId: stri
   return workspace.country;
 }
 
+/** Returns ISO weekday numbers: 1 is Monday. */
+export function getWeekendDays(country: CountryCode): number[] {
+  return Info.getWeekendWeekdays({ locale: `en-${country}` });
+}
+
 /** Lists the days of `period` that are neither a weekend nor a national public holiday in `country`. */
 export async function listWorkingDays(country: CountryCode, period: LeavePeriod): Promise<WorkingDays> {
   const firstDay = parseDay(period.firstDay);
   const lastDay = parseDay(period.lastDay);
-  const weekendWeekdays = Info.getWeekendWeekdays({ locale: `en-${country}` });
+  const weekendDays = getWeekendDays(country);
   const holidayNames = await loadHolidayNames(country, firstDay.year, lastDay.year);
 
   const result: WorkingDays = { workingDays: [], holidays: [] };
   for (let day = firstDay; day <= lastDay; day = day.plus({ days: 1 })) {
-    if (weekendWeekdays.includes(day.weekday)) continue;
+    if (weekendDays.includes(day.weekday)) continue;
     const date = day.toISODate();
     const name = holidayNames.get(date);
     if (name) result.holidays.push({ date, name });

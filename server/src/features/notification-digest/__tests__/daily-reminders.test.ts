@@ -1,4 +1,4 @@
-import { createWorkspace, type MemberActor } from '@paraph/dev/api-actors';
+import { addMember, createWorkspace, type MemberActor } from '@paraph/dev/api-actors';
 import { createApprovalTeam, createDocumentInApproval } from '@paraph/dev/document-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -62,5 +62,18 @@ describe('the reminder for a step that is pending since Wednesday', () => {
     await createDocumentInApproval(owner, [firstApprover]);
 
     expect(await countRemindersAt(firstApprover, time)).toBe(expectedCount);
+  });
+});
+
+describe('the reminder for a step where the weekend is Friday and Saturday', () => {
+  it.each([
+    { weekday: 'Friday', time: '2027-03-12T09:00Z', expectedCount: 0 },
+    { weekday: 'Sunday', time: '2027-03-14T09:00Z', expectedCount: 1 },
+  ])('exists $expectedCount times on $weekday', async ({ time, expectedCount }) => {
+    const owner = await createWorkspace(server, { country: 'SA' });
+    const approver = await addMember(server, owner);
+    await createDocumentInApproval(owner, [approver]);
+
+    expect(await countRemindersAt(approver, time)).toBe(expectedCount);
   });
 });
