@@ -23,7 +23,7 @@ export async function createApprovalTeam(server: ServerHandle): Promise<Approval
   return { admin, owner, firstApprover, secondApprover };
 }
 
-/** Returns the id of the attachment, by default a Word file, whose upload starts no worker thread. */
+/** Returns the id of the attachment, by default a Word file, whose upload starts no file worker. */
 export async function uploadDocumentFile(actor: MemberActor, options: FileOptions = {}): Promise<string> {
   const { content, fileName = content ? 'Supply agreement.pdf' : 'Supply agreement.docx' } = options;
   const attachment = await uploadFile(actor, fileName, content ?? createDocx());

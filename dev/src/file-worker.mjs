@@ -1,7 +1,6 @@
-// Node 20 does not pass tsx's loader on to worker threads, so each thread registers it before it loads TypeScript.
+// A worker process does not inherit tsx's loader, so it registers it before it loads TypeScript.
 import { register } from 'tsx/esm/api';
 
 register();
 
-const fileWorker = await import('@paraph/server/file-worker');
-export default fileWorker.default;
+await import('@paraph/server/file-worker');

@@ -11,7 +11,7 @@ const DEV_ENVIRONMENT = {
   WORKSPACE_CREATOR_EMAILS: '*',
 };
 
-// A worker thread takes seconds to load from source, so the servers of one process share theirs. Idle threads do not
+// A file worker takes seconds to load from source, so the servers of one process share theirs. Idle workers do not
 // keep the process alive.
 const { runOperation } = createFileProcessor(FILE_WORKER_URL);
 

@@ -24,7 +24,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Builds the real dependencies. `fileWorkerUrl` is the script of the worker threads that parse files. */
+/** Builds the real dependencies. `fileWorkerUrl` is the script of the worker processes that parse files. */
 export async function createDependencies(
   configuration: Configuration,
   fileWorkerUrl: URL,

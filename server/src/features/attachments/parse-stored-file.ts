@@ -1,7 +1,7 @@
 import { getAttachmentKind } from '@paraph/api-schema';
 
 import type { ServiceContext } from '#infrastructure/context';
-import { type FileOperation, FileOperationError } from '#infrastructure/file-processing/file-operation';
+import { type FileOperation, isResourceLimitError } from '#infrastructure/file-processing/file-operation';
 import type { FileInput, UnreadableFile } from '#infrastructure/file-processing/file-results';
 import { inspectImageOperation, inspectPdfOperation } from '#infrastructure/file-processing/operations';
 import { readObjectBytes } from '#infrastructure/storage/file-storage';
@@ -13,7 +13,7 @@ const MAX_MEASURED_FILE_BYTES = 10 * 1024 * 1024;
 
 type TypedObject = Pick<StoredAttachment, 'objectKey' | 'mimeType' | 'sizeBytes'>;
 
-/** Runs `operation` on a stored file. A file that exceeds the time or memory limit is unreadable as `too_large`. */
+/** Runs `operation` on a stored file. A file that exceeds the CPU time or memory limit is unreadable as `too_large`. */
 export async function parseStoredFile<TOptions extends object, TOutput>(
   context: ServiceContext,
   { objectKey, mimeType }: TypedObject,
@@ -27,7 +27,7 @@ export async function parseStoredFile<TOptions extends object, TOutput>(
       content: await readObjectBytes(context.fileStorage, objectKey),
     }));
   } catch (error) {
-    if (!(error instanceof FileOperationError) || error.reason === 'handler_error') throw error;
+    if (!isResourceLimitError(error)) throw error;
     context.logger.warn({ err: error, objectKey }, 'file operation exceeded a limit');
     return { status: 'unreadable', cause: 'too_large' };
   }

@@ -19,7 +19,7 @@ export interface SnapshotInput {
   timeZone: string;
 }
 
-/** The rows are JSON text, so that the main thread passes them to PostgreSQL without iterating over them. */
+/** The rows are JSON text, so that the server process passes them to PostgreSQL without iterating over them. */
 export interface CalendarSnapshot {
   name: string | null;
   contentsJson: string;

@@ -4,6 +4,6 @@ import { defineFileOperation } from '#infrastructure/file-processing/file-operat
 export const buildCalendarSnapshotOperation = defineFileOperation({
   name: 'buildCalendarSnapshot',
   queue: 'background',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   loadHandler: async () => (await import('./build-snapshot')).buildSnapshot,
 });

@@ -1,12 +1,16 @@
 import pLimit from 'p-limit';
 
 import type { FileOperation, FileQueueName } from './file-operation';
-import { createWorkerPool, runInPool, THREADS_PER_POOL } from './worker-pool';
+import { WorkerPool } from './worker-pool';
+
+const WORKERS_PER_QUEUE = 2;
+/** An operation times out before `maxCpuTimeMs` only if it gets less than a quarter of a CPU. */
+const TIMEOUT_TO_CPU_TIME_RATIO = 4;
 
 export interface FileProcessor {
   /**
-   * Runs `operation` in a worker thread, and rejects with `FileOperationError`. If `input` is a function, it is called
-   * once a thread is free, so that a queued operation holds no file in memory.
+   * Runs `operation` in a worker process, and rejects with `FileOperationError`. If `input` is a function, it is called
+   * once a worker is free, so that a queued operation holds no file in memory.
    */
   runOperation<TInput, TOutput>(
     operation: FileOperation<TInput, TOutput>,
@@ -30,15 +34,17 @@ export function createFileProcessor(workerUrl: URL): FileProcessor {
 }
 
 function createQueue(workerUrl: URL): FileProcessor {
-  const limitConcurrency = pLimit(THREADS_PER_POOL);
-  const pool = createWorkerPool(workerUrl);
+  const limitConcurrency = pLimit(WORKERS_PER_QUEUE);
+  const pool = new WorkerPool(workerUrl);
   return {
-    runOperation: (operation, input) =>
+    runOperation: <TInput, TOutput>(
+      { name, maxCpuTimeMs }: FileOperation<TInput, TOutput>,
+      input: TInput | (() => Promise<TInput>),
+    ) =>
       limitConcurrency(async () => {
-        // sharp requires this of the main thread: otherwise glibc unloads libvips when a worker thread exits.
-        await import('sharp');
-        return runInPool(pool, operation, input instanceof Function ? await input() : input);
+        const task = { operationName: name, maxCpuTimeMs, input: input instanceof Function ? await input() : input };
+        return (await pool.runTask(task, maxCpuTimeMs * TIMEOUT_TO_CPU_TIME_RATIO)) as TOutput;
       }),
-    close: () => pool.destroy(),
+    close: async () => pool.close(),
   };
 }

@@ -5,42 +5,42 @@ import { defineFileOperation } from './file-operation';
 export const inspectPdfOperation = defineFileOperation({
   name: 'inspectPdf',
   queue: 'interactive',
-  timeoutMs: 30_000,
+  maxCpuTimeMs: 30_000,
   loadHandler: async () => (await import('./formats/pdf')).inspectPdf,
 });
 
 export const inspectImageOperation = defineFileOperation({
   name: 'inspectImage',
   queue: 'interactive',
-  timeoutMs: 30_000,
+  maxCpuTimeMs: 30_000,
   loadHandler: async () => (await import('./formats/image')).inspectImage,
 });
 
 export const renderPageOperation = defineFileOperation({
   name: 'renderPage',
   queue: 'interactive',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   loadHandler: async () => (await import('./render-page')).renderPage,
 });
 
 export const renderTextPdfOperation = defineFileOperation({
   name: 'renderTextPdf',
   queue: 'interactive',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   loadHandler: async () => (await import('./render-text-pdf')).renderTextPdf,
 });
 
 export const readTextLayerOperation = defineFileOperation({
   name: 'readTextLayer',
   queue: 'background',
-  timeoutMs: 3 * MINUTE_MS,
+  maxCpuTimeMs: 3 * MINUTE_MS,
   loadHandler: async () => (await import('./read-text-layer')).readTextLayer,
 });
 
 export const recognizeTextOperation = defineFileOperation({
   name: 'recognizeText',
   queue: 'ocr',
-  timeoutMs: 10 * MINUTE_MS,
+  maxCpuTimeMs: 10 * MINUTE_MS,
   loadHandler: async () => (await import('./recognize-text')).recognizeText,
 });
 

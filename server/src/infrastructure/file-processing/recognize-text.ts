@@ -13,8 +13,8 @@ import type { TextRun } from './formats/text-layout';
 
 /** About 260 dpi on an A4 page. */
 const OCR_BOUNDS = { width: 3000, height: 3000 };
-/** No page is started after this time, so that a long scan returns its first pages before the operation's timeout. */
-const OCR_DURATION_LIMIT_MS = 7 * MINUTE_MS;
+/** No page is started after this CPU time, so that a long scan returns its first pages within `maxCpuTimeMs`. */
+const OCR_CPU_TIME_MS = 7 * MINUTE_MS;
 /** Out of 100. A rotated page, or one in another script, scores lower and gives wrong text. */
 const MIN_CONFIDENCE = 65;
 const ROTATION_DEGREES = [0, 180, 90, 270];
@@ -71,10 +71,10 @@ function recognizeFile(
   mode: OcrMode,
 ): Promise<Map<number, Tesseract.Page>> {
   async function recognizePages(loadPageImage: (pageNumber: number) => Promise<Sharp>) {
-    const deadline = performance.now() + OCR_DURATION_LIMIT_MS;
+    const initialCpuUsage = process.cpuUsage();
     const pages = new Map<number, Tesseract.Page>();
     for (const pageNumber of pageNumbers) {
-      if (performance.now() > deadline) break;
+      if (process.cpuUsage(initialCpuUsage).user / 1000 > OCR_CPU_TIME_MS) break;
       const page = await recognizeImage(worker, await loadPageImage(pageNumber), mode);
       if (page) pages.set(pageNumber, page);
     }

@@ -1,74 +1,96 @@
-import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
+import { type ChildProcess, fork } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { MINUTE_MS } from '#infrastructure/clock';
 
-import { type FileOperation, FileOperationError, type FileOperationFailure, type FileTask } from './file-operation';
+import { FileOperationError, type FileTask, type FileTaskResult } from './file-operation';
 
-export const THREADS_PER_POOL = 2;
-const MAX_THREAD_HEAP_MB = 768;
-const MAX_RSS_GROWTH_BYTES = 1536 * 1024 * 1024;
-const RSS_CHECK_INTERVAL_MS = 100;
+const MAX_HEAP_MB = 768;
+const MAX_IDLE_RSS_BYTES = 768 * 1024 * 1024;
+const IDLE_TIMEOUT_MS = MINUTE_MS;
+/** The watchdog and the kernel's OOM killer send SIGKILL. V8 aborts at MAX_HEAP_MB. */
+const RESOURCE_LIMIT_SIGNALS: unknown[] = ['SIGKILL', 'SIGABRT'];
 
-const runSerially = pLimit(1);
+/**
+ * Runs each task in a child process that has no other task. Unlike a thread, a process returns all of its memory when
+ * it exits, and a crash in native code ends only that task. Workers start on demand and exit when idle.
+ */
+export class WorkerPool {
+  private readonly workers = new Set<ChildProcess>();
+  private readonly idleTimersByWorker = new Map<ChildProcess, NodeJS.Timeout>();
+  private readonly workerUrl: URL;
 
-export type WorkerPool = Piscina<FileTask>;
+  constructor(workerUrl: URL) {
+    this.workerUrl = workerUrl;
+  }
 
-/** Threads start on demand and exit after a minute without work. */
-export function createWorkerPool(workerUrl: URL): WorkerPool {
-  return new Piscina({
-    filename: workerUrl.href,
-    minThreads: 0,
-    maxThreads: THREADS_PER_POOL,
-    idleTimeout: MINUTE_MS,
-    // With Atomics an idle thread blocks its event loop, and so never runs the finalizers that free native memory.
-    atomics: 'disabled',
-    recordTiming: false,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MB },
-  });
-}
+  async runTask(task: FileTask, timeoutMs: number): Promise<unknown> {
+    const worker = this.takeIdleWorker() ?? this.startWorker();
+    const result = await sendTask(worker, task, timeoutMs).catch((error: unknown) => {
+      this.stopWorker(worker);
+      throw error;
+    });
 
-/** RSS belongs to the process, so one file can exceed the limit of its neighbours. Each is retried on its own. */
-export async function runInPool<TInput, TOutput>(
-  pool: WorkerPool,
-  operation: FileOperation<TInput, TOutput>,
-  input: TInput,
-): Promise<TOutput> {
-  try {
-    return await runWithLimits(pool, operation, input);
-  } catch (error) {
-    if (!(error instanceof FileOperationError) || error.reason !== 'memory_limit') throw error;
-    return runSerially(() => runWithLimits(pool, operation, input));
+    if (result.rssBytes > MAX_IDLE_RSS_BYTES) this.stopWorker(worker);
+    else this.idleTimersByWorker.set(worker, setTimeout(() => this.stopWorker(worker), IDLE_TIMEOUT_MS).unref());
+    if ('error' in result) throw new FileOperationError(task.operationName, 'handler_error', result.error);
+    return result.output;
+  }
+
+  close(): void {
+    for (const worker of this.workers) this.stopWorker(worker);
+  }
+
+  private takeIdleWorker(): ChildProcess | undefined {
+    const worker = [...this.idleTimersByWorker.keys()].at(-1);
+    if (worker) this.clearIdleTimer(worker);
+    return worker;
+  }
+
+  private startWorker(): ChildProcess {
+    const worker = fork(this.workerUrl, {
+      execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    worker.on('error', () => this.stopWorker(worker));
+    worker.on('exit', () => this.stopWorker(worker));
+    // An idle worker must not keep this process alive. During a task, the timer of `sendTask` does.
+    worker.unref();
+    worker.channel?.unref();
+    this.workers.add(worker);
+    return worker;
+  }
+
+  /** Sends SIGHUP, because a worker ignores SIGTERM and SIGKILL would report a running task as `resource_limit`. */
+  private stopWorker(worker: ChildProcess): void {
+    this.clearIdleTimer(worker);
+    if (this.workers.delete(worker)) worker.kill('SIGHUP');
+  }
+
+  private clearIdleTimer(worker: ChildProcess): void {
+    clearTimeout(this.idleTimersByWorker.get(worker));
+    this.idleTimersByWorker.delete(worker);
   }
 }
 
-/** Aborting terminates the thread. RSS is checked because `resourceLimits` does not count ArrayBuffers. */
-async function runWithLimits<TInput, TOutput>(
-  pool: WorkerPool,
-  operation: FileOperation<TInput, TOutput>,
-  input: TInput,
-): Promise<TOutput> {
+async function sendTask(worker: ChildProcess, task: FileTask, timeoutMs: number): Promise<FileTaskResult> {
   const abortController = new AbortController();
   const { signal } = abortController;
-  const abortOperation = (reason: FileOperationFailure): void => abortController.abort(reason);
-  const maxRssBytes = process.memoryUsage.rss() + MAX_RSS_GROWTH_BYTES;
-  const timeoutTimer = setTimeout(() => abortOperation('timeout'), operation.timeoutMs);
-  const rssTimer = setInterval(() => {
-    if (process.memoryUsage.rss() > maxRssBytes) abortOperation('memory_limit');
-  }, RSS_CHECK_INTERVAL_MS);
-
   try {
-    return (await pool.run({ operationName: operation.name, input }, { signal })) as TOutput;
-  } catch (error) {
-    throw new FileOperationError(operation.name, getFailureReason(error, signal), error);
+    worker.send(task);
+    return await Promise.race([
+      once(worker, 'message', { signal }).then(([result]) => result as FileTaskResult),
+      once(worker, 'exit', { signal }).then(([, exitSignal]) => {
+        const reason = RESOURCE_LIMIT_SIGNALS.includes(exitSignal) ? 'resource_limit' : 'handler_error';
+        throw new FileOperationError(task.operationName, reason);
+      }),
+      delay(timeoutMs, undefined, { signal }).then(() => {
+        throw new FileOperationError(task.operationName, 'timeout');
+      }),
+    ]);
   } finally {
-    clearTimeout(timeoutTimer);
-    clearInterval(rssTimer);
+    abortController.abort();
   }
-}
-
-function getFailureReason(error: unknown, signal: AbortSignal): FileOperationFailure {
-  if (signal.aborted) return signal.reason as FileOperationFailure;
-  const isOutOfMemory = error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
-  return isOutOfMemory ? 'memory_limit' : 'handler_error';
 }

@@ -4,14 +4,14 @@ import { defineFileOperation } from '#infrastructure/file-processing/file-operat
 export const parseInvoiceOperation = defineFileOperation({
   name: 'parseInvoice',
   queue: 'background',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   loadHandler: async () => (await import('./parse-invoice')).parseInvoice,
 });
 
 export const recognizeInvoiceOperation = defineFileOperation({
   name: 'recognizeInvoice',
   queue: 'ocr',
-  timeoutMs: 10 * MINUTE_MS,
+  maxCpuTimeMs: 10 * MINUTE_MS,
   loadHandler: async () => (await import('./recognize-invoice')).recognizeInvoice,
 });
 

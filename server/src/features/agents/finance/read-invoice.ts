@@ -1,10 +1,10 @@
-import { FileOperationError } from '#infrastructure/file-processing/file-operation';
+import { isResourceLimitError } from '#infrastructure/file-processing/file-operation';
 import type { FileProcessor } from '#infrastructure/file-processing/file-processor';
 
 import type { InvoiceFile, InvoiceResult } from './invoice';
 import { parseInvoiceOperation, recognizeInvoiceOperation } from './operations';
 
-/** Reads a file in worker threads. `loadFile` is called once a thread is free, and again if the file needs OCR. */
+/** Reads a file in file workers. `loadFile` is called once a worker is free, and again if the file needs OCR. */
 export async function readInvoice(
   fileProcessor: FileProcessor,
   loadFile: () => Promise<InvoiceFile>,
@@ -18,7 +18,7 @@ export async function readInvoice(
       pageNumbers,
     }));
   } catch (error) {
-    if (!(error instanceof FileOperationError) || error.reason === 'handler_error') throw error;
+    if (!isResourceLimitError(error)) throw error;
     return { status: 'unreadable', cause: 'too_large' };
   }
 }

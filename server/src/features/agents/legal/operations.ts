@@ -6,7 +6,7 @@ import type { ReviewRule } from './review/review-contract';
 export const derivePolicyOperation = defineFileOperation({
   name: 'derivePolicy',
   queue: 'background',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   async loadHandler() {
     const { derivePolicy } = await import('./rules/derive-policy');
     return async (pages: string[]) => derivePolicy(pages);
@@ -16,7 +16,7 @@ export const derivePolicyOperation = defineFileOperation({
 export const reviewContractOperation = defineFileOperation({
   name: 'reviewContract',
   queue: 'background',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   async loadHandler() {
     const { reviewContract } = await import('./review/review-contract');
     return async ({ pages, rules }: { pages: string[]; rules: ReviewRule[] }) => reviewContract(pages, rules);
@@ -26,7 +26,7 @@ export const reviewContractOperation = defineFileOperation({
 export const splitClausesOperation = defineFileOperation({
   name: 'splitClauses',
   queue: 'background',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   async loadHandler() {
     const { splitClauses } = await import('./clauses/split-clauses');
     return async (pages: string[]) => splitClauses(pages);

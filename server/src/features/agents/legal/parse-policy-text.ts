@@ -1,5 +1,5 @@
 import type { ExtractedText } from '#features/attachments/attachment-text';
-import { FileOperationError } from '#infrastructure/file-processing/file-operation';
+import { isResourceLimitError } from '#infrastructure/file-processing/file-operation';
 import type { FileProcessor } from '#infrastructure/file-processing/file-processor';
 import type { UnreadableFile } from '#infrastructure/file-processing/file-results';
 
@@ -15,7 +15,7 @@ export async function parsePolicyText(
     const policy = await fileProcessor.runOperation(derivePolicyOperation, text.pages);
     return { ...policy, status: 'ready', isTruncated: policy.isTruncated || text.isTruncated };
   } catch (error) {
-    if (!(error instanceof FileOperationError) || error.reason === 'handler_error') throw error;
+    if (!isResourceLimitError(error)) throw error;
     return { status: 'unreadable', cause: 'too_large' };
   }
 }

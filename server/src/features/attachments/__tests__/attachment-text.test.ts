@@ -27,7 +27,7 @@ async function createPageImage(text: string, rotationDegrees: number) {
 }
 
 function failNextOperation(reason: FileOperationFailure) {
-  const error = new FileOperationError('readTextLayer', reason, undefined);
+  const error = new FileOperationError('readTextLayer', reason);
   vi.spyOn(server.services.fileProcessor, 'runOperation').mockRejectedValueOnce(error);
 }
 
@@ -72,16 +72,16 @@ it.each([
   expect(await extractText(content)).toEqual({ status: 'unreadable', cause });
 });
 
-it('reports a file that exceeds the timeout as too_large', async () => {
-  failNextOperation('timeout');
+it('reports a file that exceeds a resource limit as too_large', async () => {
+  failNextOperation('resource_limit');
 
   expect(await extractText(createDocx())).toEqual({ status: 'unreadable', cause: 'too_large' });
 });
 
-it('does not store a failure of the worker thread as the result', async () => {
+it.each(['timeout', 'handler_error'] as const)('does not store a %s as the result', async (reason) => {
   const { id } = await uploadFile(admin, 'contract.docx', createDocx([CLAUSE]));
-  failNextOperation('handler_error');
-  await expect(getAttachmentText(server.services, id)).rejects.toThrow('handler_error');
+  failNextOperation(reason);
+  await expect(getAttachmentText(server.services, id)).rejects.toThrow(reason);
 
   expect(await getAttachmentText(server.services, id)).toMatchObject({ pages: [CLAUSE] });
 });

@@ -15,7 +15,7 @@ export interface CalendarSource {
 
 export interface CalendarClient {
   testConnection(policy: OutboundPolicy, source: CalendarSource): Promise<unknown>;
-  /** Returns the response bodies unparsed, because parsing belongs in a worker thread. */
+  /** Returns the response bodies unparsed, because parsing belongs in a file worker. */
   downloadEvents(policy: OutboundPolicy, source: CalendarSource, range: TimeRange): Promise<Uint8Array[]>;
 }
 

@@ -4,7 +4,7 @@ import { defineFileOperation } from '#infrastructure/file-processing/file-operat
 export const compareTextsOperation = defineFileOperation({
   name: 'compareTexts',
   queue: 'background',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   async loadHandler() {
     const { compareTexts } = await import('./compare-texts');
     return async ({ previousText, text }: { previousText: string; text: string }) => compareTexts(previousText, text);
@@ -14,7 +14,7 @@ export const compareTextsOperation = defineFileOperation({
 export const buildSearchVectorOperation = defineFileOperation({
   name: 'buildSearchVector',
   queue: 'background',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   async loadHandler() {
     const { buildSearchVector } = await import('#infrastructure/full-text/search-vector');
     return async (text: string) => buildSearchVector(text);

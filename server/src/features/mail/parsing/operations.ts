@@ -4,13 +4,13 @@ import { defineFileOperation } from '#infrastructure/file-processing/file-operat
 export const parseMailOperation = defineFileOperation({
   name: 'parseMail',
   queue: 'interactive',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   loadHandler: async () => (await import('./parse-mail')).parseMail,
 });
 
 export const summarizeMessagesOperation = defineFileOperation({
   name: 'summarizeMessages',
   queue: 'background',
-  timeoutMs: 3 * MINUTE_MS,
+  maxCpuTimeMs: 3 * MINUTE_MS,
   loadHandler: async () => (await import('./summarize-messages')).summarizeMessages,
 });

@@ -4,13 +4,13 @@ import { defineFileOperation } from '#infrastructure/file-processing/file-operat
 export const sealPdfOperation = defineFileOperation({
   name: 'sealPdf',
   queue: 'background',
-  timeoutMs: 5 * MINUTE_MS,
+  maxCpuTimeMs: 5 * MINUTE_MS,
   loadHandler: async () => (await import('./seal-pdf')).sealPdf,
 });
 
 export const inspectSealsOperation = defineFileOperation({
   name: 'inspectSeals',
   queue: 'interactive',
-  timeoutMs: MINUTE_MS,
+  maxCpuTimeMs: MINUTE_MS,
   loadHandler: async () => (await import('./inspect-seals')).inspectSeals,
 });

@@ -1,11 +1,18 @@
 import { Buffer } from 'node:buffer';
+import process from 'node:process';
+
+import { tsImport } from 'tsx/esm/api';
 
 const CHUNK_BYTES = 64 * 1024 * 1024;
 
-export default function runFileTask({ operationName, input }) {
+const { serveFileTasks } = await tsImport('../serve-file-tasks.ts', import.meta.url);
+
+serveFileTasks(async ({ operationName, input }) => {
   const chunks = [];
   while (operationName === 'allocateMemory') chunks.push(Buffer.alloc(CHUNK_BYTES, 1));
-  if (operationName === 'blockThread') Atomics.wait(input, 0, 0);
+  while (operationName === 'useCpu');
+  if (operationName === 'waitWithoutEnd') await new Promise(() => undefined);
   if (operationName === 'throwError') throw new Error('parser failed');
-  return input;
-}
+  if (operationName === 'exitProcess') process.exit(1);
+  return operationName === 'getProcessId' ? process.pid : input;
+});
