@@ -12,6 +12,7 @@ import sql from 'sql-template-tag';
 import { describe, expect, it, vi } from 'vitest';
 
 import { DAY_MS } from '#infrastructure/clock';
+import { FileOperationError } from '#infrastructure/file-processing/file-operation';
 
 import {
   createApprovedContract,
@@ -274,4 +275,14 @@ describe('POST /documents/:documentId/sealed-copy/deliveries', () => {
 
     await expect(request).rejects.toMatchObject({ status: 409 });
   });
+});
+
+it('seals the certificate as its own PDF if extending the original exceeds a resource limit', async () => {
+  const { getSignatures } = await createSignedContract(server, { fileName: 'Offer.pdf', content: await createPdf() });
+  const { fileProcessor } = server.services;
+  vi.spyOn(fileProcessor, 'runOperation').mockRejectedValueOnce(new FileOperationError('sealPdf', 'resource_limit'));
+
+  await server.runJobs();
+
+  expect((await getSignatures()).sealedCopy?.attachment?.fileName).toBe('Offer (signature certificate).pdf');
 });

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
-import { CryptoKeySigner, HttpTimestampAuthority, PDF } from '@libpdf/core';
-import { getAttachmentKind, getMimeTypeExtensions, SIGNATURE_CLAIM } from '@paraph/api-schema';
+import { CryptoKeySigner, HttpTimestampAuthority, PDF, TimestampError } from '@libpdf/core';
+import { getMimeTypeExtensions, SIGNATURE_CLAIM } from '@paraph/api-schema';
 
 import { type Credential, encodeCertificatePem, importPrivateKey } from '../cryptography/certificates';
 import type { SealEvidence } from '../evidence';
@@ -13,6 +13,8 @@ const SEAL_PLACEHOLDER_BYTES = 20 * 1024;
 
 interface SealPdfInput {
   original: { content: Uint8Array; mimeType: string };
+  /** False seals the certificate as its own PDF, without parsing `original`. */
+  canExtendOriginal: boolean;
   evidence: SealEvidence;
   seal: Credential;
   authorityCertificate: Uint8Array;
@@ -33,10 +35,25 @@ export async function sealPdf(input: SealPdfInput): Promise<SealPdfOutput> {
     throw new Error(`the stored file has SHA-256 ${actualSha256}, but fileSha256 ${evidence.fileSha256} was signed`);
   }
 
-  const isPdf = getAttachmentKind(original.mimeType) === 'pdf';
-  const originalPdf = isPdf ? await loadExtendablePdf(original.content) : undefined;
-  const hasOriginalPages = originalPdf !== undefined;
-  const pdf = originalPdf ?? PDF.create();
+  const extendedContent = input.canExtendOriginal ? await sealWithOriginalPages(input) : undefined;
+  if (extendedContent) return { content: extendedContent, hasOriginalPages: true };
+  return { content: await appendCertificateAndSeal(PDF.create(), input), hasOriginalPages: false };
+}
+
+async function sealWithOriginalPages(input: SealPdfInput): Promise<Uint8Array | undefined> {
+  try {
+    const pdf = await loadExtendablePdf(input.original.content);
+    return pdf && (await appendCertificateAndSeal(pdf, input));
+  } catch (error) {
+    if (error instanceof TimestampError) throw error;
+    // @libpdf/core parses lazily, so a PDF that loads can still fail while it is extended, saved or signed.
+    return undefined;
+  }
+}
+
+async function appendCertificateAndSeal(pdf: PDF, input: SealPdfInput): Promise<Uint8Array> {
+  const { original, evidence } = input;
+  const hasOriginalPages = pdf.getPageCount() > 0;
   const embeddedFileName = `original.${getMimeTypeExtensions(original.mimeType)[0]}`;
 
   await appendCertificatePages(pdf, {
@@ -50,7 +67,7 @@ export async function sealPdf(input: SealPdfInput): Promise<SealPdfOutput> {
   // `sign` would embed whole fonts, so the pages are saved first. The save is not incremental, because strict
   // validators reject a signature in a file with the hybrid cross-reference table that Word writes.
   const unsealedContent = await pdf.save({ subsetFonts: true });
-  return { content: await applySeal(unsealedContent, input), hasOriginalPages };
+  return applySeal(unsealedContent, input);
 }
 
 function embedEvidence(pdf: PDF, { evidence, authorityCertificate }: SealPdfInput): void {

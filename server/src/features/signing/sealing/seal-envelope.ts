@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { getAttachmentKind } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { readAttachmentContent, storeAttachment } from '#features/attachments/attachment-content';
@@ -8,6 +9,7 @@ import { publishDocumentChange } from '#features/documents/document-events';
 import { lockDocument } from '#features/documents/lock-document';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
+import { isResourceLimitError } from '#infrastructure/file-processing/file-operation';
 
 import { loadCertificateAuthority } from '../cryptography/certificate-authority';
 import { getSerialNumber, issueCredential } from '../cryptography/certificates';
@@ -60,14 +62,21 @@ async function createSealedFile(
   const subject = { commonName: version.workspaceName, country: version.workspaceCountry };
   const seal = await issueCredential(authority, subject, new Date(evidence.sealedAt));
 
-  const { content, hasOriginalPages } = await fileProcessor.runOperation(sealPdfOperation, async () => ({
-    original: { content: await readAttachmentContent(context, original), mimeType: original.mimeType },
-    evidence,
-    seal,
-    authorityCertificate: authority.certificate,
-    verificationUrl: buildPublicUrl(configuration, 'showVerificationPage', {}),
-    timestampAuthorityUrl: configuration.TIMESTAMP_AUTHORITY_URL,
-  }));
+  const runSealOperation = (canExtendOriginal: boolean) =>
+    fileProcessor.runOperation(sealPdfOperation, async () => ({
+      original: { content: await readAttachmentContent(context, original), mimeType: original.mimeType },
+      canExtendOriginal,
+      evidence,
+      seal,
+      authorityCertificate: authority.certificate,
+      verificationUrl: buildPublicUrl(configuration, 'showVerificationPage', {}),
+      timestampAuthorityUrl: configuration.TIMESTAMP_AUTHORITY_URL,
+    }));
+  const isPdf = getAttachmentKind(original.mimeType) === 'pdf';
+  const { content, hasOriginalPages } = await runSealOperation(isPdf).catch((error: unknown) => {
+    if (!isPdf || !isResourceLimitError(error)) throw error;
+    return runSealOperation(false);
+  });
   const attachment = await storeAttachment(context, {
     workspaceId: sealedCopy.workspaceId,
     uploadedBy: version.senderId,
