@@ -18,15 +18,17 @@ export async function lockConversations(
   transaction: Transaction,
   conversationIds: string[],
 ): Promise<Map<string, LockedConversation>> {
-  const rows = await transaction.queryRows<Omit<LockedConversation, 'participants'>>(
-    prepareStatement(sql`
+  const lockStatement = prepareStatement(sql`
     SELECT id, workspace_id, type, title, revision FROM conversations
     WHERE id = ANY(${conversationIds})
     ORDER BY id
-    FOR NO KEY UPDATE`),
-  );
+    FOR NO KEY UPDATE`);
+  const [rows, participants] = await Promise.all([
+    transaction.queryRows<Omit<LockedConversation, 'participants'>>(lockStatement),
+    listParticipants(transaction, conversationIds),
+  ]);
   const conversations = new Map<string, LockedConversation>(rows.map((row) => [row.id, { ...row, participants: [] }]));
-  for (const participant of await listParticipants(transaction, conversationIds)) {
+  for (const participant of participants) {
     conversations.get(participant.conversationId)?.participants.push(participant);
   }
   return conversations;

@@ -1,7 +1,9 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { ApiError } from '@paraph/api-schema';
 
 const MAX_BATCH_SIZE = 200;
-/** Bounds memory while the database is slow. The app retries the refusal with backoff. */
+/** Bounds memory while the database is slow. The app retries the 503 with backoff. */
 export const MAX_QUEUE_LENGTH = 5000;
 
 interface QueueEntry<TItem, TResult> {
@@ -11,8 +13,8 @@ interface QueueEntry<TItem, TResult> {
 }
 
 /**
- * Commits items in batches, one batch at a time and in arrival order. It needs no timer: an item that finds the queue
- * idle is committed at once, and the items that arrive during one commit form the next batch.
+ * Commits items in batches, one batch at a time and in arrival order. It needs no timer: a batch has the items that
+ * arrived during the previous commit and the current iteration of the event loop.
  */
 export class GroupCommitQueue<TItem, TResult> {
   private readonly entries: QueueEntry<TItem, TResult>[] = [];
@@ -36,7 +38,10 @@ export class GroupCommitQueue<TItem, TResult> {
 
   private async drainQueue(): Promise<void> {
     this.isDraining = true;
-    while (this.entries.length > 0) await this.commitBatch(this.entries.splice(0, MAX_BATCH_SIZE));
+    while (this.entries.length > 0) {
+      await setImmediate();
+      await this.commitBatch(this.entries.splice(0, MAX_BATCH_SIZE));
+    }
     this.isDraining = false;
   }
 

@@ -26,7 +26,7 @@ export async function insertMessage(
   return message;
 }
 
-/** Inserts every draft in order, or throws the first refusal. Any number of plain group messages take three statements. */
+/** Inserts every draft in order, or throws the first error. Any number of plain group messages take two round trips. */
 export async function insertMessages(
   context: ServiceContext,
   transaction: Transaction,
@@ -43,7 +43,7 @@ export async function insertMessages(
     preparedMessages.push(await prepareMessage(transaction, conversation, draft, createdAt));
   }
 
-  await insertMessageRows(transaction, preparedMessages);
+  insertMessageRows(transaction, preparedMessages);
   await insertAttachmentRows(transaction, preparedMessages);
   // Registered before the roots are updated, so that events leave in revision order.
   transaction.onCommit(() => {
@@ -59,7 +59,7 @@ export async function insertMessages(
   return preparedMessages.map(({ message }) => message);
 }
 
-async function insertMessageRows(transaction: Transaction, preparedMessages: PreparedMessage[]): Promise<void> {
+function insertMessageRows(transaction: Transaction, preparedMessages: PreparedMessage[]): void {
   const rows = preparedMessages.map(({ message, conversation, root }) => ({
     id: message.id,
     workspace_id: conversation.workspaceId,
@@ -83,7 +83,7 @@ async function insertMessageRows(transaction: Transaction, preparedMessages: Pre
     id, workspace_id, conversation_id, parent_id, sequence_number, root_sequence_number, revision, author_id,
     author_kind, idempotency_key, text, search_vector, mentions, attachment_ids, voice_duration_sec, voice_waveform,
     created_at`;
-  await transaction.executeStatement(
+  transaction.sendStatement(
     prepareStatement(sql`
     WITH inserted AS (
       INSERT INTO messages (${columns})

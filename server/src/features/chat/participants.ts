@@ -16,12 +16,13 @@ export function createConversationNotFoundError(): ApiError {
   return new ApiError('not_found', 'This chat doesn’t exist, or you are no longer in it.');
 }
 
+/** The subquery hides the length of `conversationIds`, for which PostgreSQL would otherwise plan each call again. */
 export function listParticipants(database: Queryable, conversationIds: string[]): Promise<Participant[]> {
   return database.queryRows(
     prepareStatement(sql`
     SELECT members.id, display_name, status, conversation_id, is_partner, is_muted, visible_after_revision
     FROM conversation_members JOIN members ON members.id = member_id
-    WHERE conversation_id = ANY(${conversationIds}) AND status <> 'removed'`),
+    WHERE conversation_id = ANY((SELECT ${conversationIds}::uuid[])::uuid[]) AND status <> 'removed'`),
   );
 }
 

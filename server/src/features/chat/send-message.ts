@@ -12,13 +12,19 @@ import { selectVisibleMessages } from './message-queries';
 
 const MESSAGES_PER_MEMBER: RateLimit = { name: 'messages', maxAttempts: MAX_MESSAGES_PER_MINUTE, windowMinutes: 1 };
 
-const queuesByDatabase = new WeakMap<Database, GroupCommitQueue<MessageDraft, Message>>();
+/** While one queue waits for PostgreSQL or for a row lock, the others deliver. */
+const QUEUE_COUNT = 3;
+
+type MessageQueue = GroupCommitQueue<MessageDraft, Message>;
+
+const queuesByDatabase = new WeakMap<Database, MessageQueue[]>();
 
 /** The one use case that shares its transaction: concurrent messages are committed together. */
 export async function sendMessage(context: MemberContext, input: Input<'sendMessage'>): Promise<Message> {
   context.rateLimiter.consumeBatchedAttempt(MESSAGES_PER_MEMBER, context.member.id);
   try {
-    return await getQueue(context).commitItem({ ...input, author: { kind: 'member', id: context.member.id } });
+    const queue = getQueue(context, input.conversationId);
+    return await queue.commitItem({ ...input, author: { kind: 'member', id: context.member.id } });
   } catch (error) {
     // A repeated idempotencyKey fails on its unique constraint. Retries are rare, so no lookup precedes the insert.
     const storedMessage = await findStoredMessage(context, input.idempotencyKey);
@@ -27,15 +33,15 @@ export async function sendMessage(context: MemberContext, input: Input<'sendMess
   }
 }
 
-function getQueue(context: ServiceContext): GroupCommitQueue<MessageDraft, Message> {
-  let queue = queuesByDatabase.get(context.database);
-  if (!queue) {
-    queue = new GroupCommitQueue((drafts: MessageDraft[]) =>
-      context.database.runTransaction((transaction) => insertMessages(context, transaction, drafts)),
-    );
-    queuesByDatabase.set(context.database, queue);
-  }
-  return queue;
+/** A conversation always uses the same queue, which keeps its messages in arrival order. */
+function getQueue(context: ServiceContext, conversationId: string): MessageQueue {
+  const queues = queuesByDatabase.get(context.database) ?? [];
+  queuesByDatabase.set(context.database, queues);
+  const queueIndex = Number.parseInt(conversationId.slice(-2), 16) % QUEUE_COUNT;
+  queues[queueIndex] ??= new GroupCommitQueue((drafts: MessageDraft[]) =>
+    context.database.runTransaction((transaction) => insertMessages(context, transaction, drafts)),
+  );
+  return queues[queueIndex];
 }
 
 function findStoredMessage({ database, member }: MemberContext, idempotencyKey: string): Promise<Message | undefined> {

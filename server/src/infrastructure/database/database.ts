@@ -2,9 +2,11 @@ import pg, { type Pool, type PoolClient } from 'pg';
 
 import { columnTypes } from './column-types';
 import type { Statement } from './prepared-statement';
+import { createRows } from './rows';
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_DEADLOCK_RETRIES = 2;
+const BEGIN: Statement = { text: 'BEGIN', values: [] };
 
 /** Runs SQL. Column names arrive in camelCase: `display_name` becomes `displayName`. */
 export interface Queryable {
@@ -19,6 +21,8 @@ export interface Queryable {
 }
 
 export interface Transaction extends Queryable {
+  /** Sends `statement` without waiting for its result, which saves a round trip. Its error fails the transaction. */
+  sendStatement(statement: Statement): void;
   /** Runs `callback` after COMMIT, and never after ROLLBACK. Socket events are emitted this way. */
   onCommit(callback: () => void): void;
 }
@@ -53,16 +57,27 @@ async function runTransaction<TResult>(
 ): Promise<TResult> {
   const commitCallbacks: (() => void)[] = [];
   const client = await pool.connect();
+  const queryable = createQueryable(client);
+  let sentStatementError: unknown;
+  const transaction: Transaction = {
+    ...queryable,
+    sendStatement(statement) {
+      queryable.executeStatement(statement).catch((error: unknown) => (sentStatementError ??= error));
+    },
+    onCommit: (callback) => commitCallbacks.push(callback),
+  };
+
   let result: TResult;
   try {
-    await client.query('BEGIN');
-    result = await work({ ...createQueryable(client), onCommit: (callback) => commitCallbacks.push(callback) });
+    transaction.sendStatement(BEGIN);
+    result = await work(transaction);
     const { command } = await client.query('COMMIT');
     // PostgreSQL answers ROLLBACK, without an error, when `work` has caught the error of a failed statement.
     if (command !== 'COMMIT') throw new Error(`COMMIT of an aborted transaction returned command ${command}`);
   } catch (error) {
     await rollBackAndRelease(client);
-    throw error;
+    // Every statement after a failed one reports only that the transaction is aborted.
+    throw sentStatementError ?? error;
   }
   client.release();
   for (const callback of commitCallbacks) callback();
@@ -85,8 +100,7 @@ function createQueryable(client: Pool | PoolClient): Queryable {
 
   async function queryRows<TRow>(statement: Statement): Promise<TRow[]> {
     const { fields, rows } = await runQuery(statement);
-    const keys = fields.map((field) => convertToCamelCase(field.name));
-    return rows.map((values) => createRow(keys, values) as TRow);
+    return createRows(fields, rows) as TRow[];
   }
 
   async function queryOptionalRow<TRow>(statement: Statement): Promise<TRow | undefined> {
@@ -111,14 +125,4 @@ function createQueryable(client: Pool | PoolClient): Queryable {
   }
 
   return { queryRows, queryOptionalRow, queryRow, queryColumn, executeStatement };
-}
-
-function createRow(keys: string[], values: unknown[]): Record<string, unknown> {
-  const row: Record<string, unknown> = {};
-  keys.forEach((key, index) => (row[key] = values[index]));
-  return row;
-}
-
-function convertToCamelCase(columnName: string): string {
-  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
 }

@@ -20,6 +20,8 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnections =
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
+    // A statement is sent without waiting for the previous one's result. PostgreSQL still runs them in order.
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Without TCP keep-alive, a query waits forever for a database host that has disappeared.
     keepAlive: true,

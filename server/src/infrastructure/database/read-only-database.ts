@@ -5,8 +5,8 @@ import type { Database } from './database';
 /** Runs every statement in a read-only transaction, so that PostgreSQL refuses a write. */
 export function createReadOnlyDatabase(database: Database): Database {
   const runTransaction: Database['runTransaction'] = (work) =>
-    database.runTransaction(async (transaction) => {
-      await transaction.executeStatement(sql`SET TRANSACTION READ ONLY`);
+    database.runTransaction((transaction) => {
+      transaction.sendStatement(sql`SET TRANSACTION READ ONLY`);
       return work(transaction);
     });
 

@@ -37,6 +37,52 @@ describe('runTransaction', () => {
   });
 });
 
+describe('sendStatement', () => {
+  it('runs before the next statement', async () => {
+    const values = await database.runTransaction((transaction) => {
+      transaction.sendStatement(sql`SET LOCAL application_name = 'sent'`);
+      return transaction.queryColumn(sql`SHOW application_name`);
+    });
+
+    expect(values).toEqual(['sent']);
+  });
+
+  it('rejects the transaction with its own error when a later statement fails too', async () => {
+    const result = database.runTransaction((transaction) => {
+      transaction.sendStatement(sql`SELECT 1 / 0`);
+      return transaction.queryRows(sql`SELECT 1`);
+    });
+
+    await expect(result).rejects.toThrow('division by zero');
+  });
+
+  it('runs no commit callback when it fails', async () => {
+    const callback = vi.fn();
+
+    await Promise.allSettled([
+      database.runTransaction(async (transaction) => {
+        transaction.sendStatement(sql`SELECT 1 / 0`);
+        transaction.onCommit(callback);
+      }),
+    ]);
+
+    expect(callback).not.toHaveBeenCalled();
+  });
+
+  it('leaves a prepared statement usable that was first sent after its failure', async () => {
+    const statement = prepareStatement(sql`SELECT 'usable'`);
+
+    await Promise.allSettled([
+      database.runTransaction((transaction) => {
+        transaction.sendStatement(sql`SELECT 1 / 0`);
+        return transaction.queryColumn(statement);
+      }),
+    ]);
+
+    expect(await database.queryColumn(statement)).toEqual(['usable']);
+  });
+});
+
 describe('prepareStatement', () => {
   const selectDouble = (value: number) => prepareStatement(sql`SELECT ${value}::integer * 2`);
 
@@ -53,7 +99,7 @@ describe('prepareStatement', () => {
     const statements = await database.runTransaction(async (transaction) => {
       await transaction.queryColumn(selectDouble(1));
       await transaction.queryColumn(selectDouble(2));
-      return transaction.queryColumn(sql`SELECT statement FROM pg_prepared_statements`);
+      return transaction.queryColumn(sql`SELECT statement FROM pg_prepared_statements WHERE statement LIKE '%* 2'`);
     });
 
     expect(statements).toEqual(['SELECT $1::integer * 2']);
