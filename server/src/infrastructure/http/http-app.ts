@@ -9,7 +9,6 @@ import { resolvePackagePath } from '#infrastructure/package-files';
 import type { RateLimit } from '#infrastructure/rate-limiter';
 
 import { createErrorHandler } from './error-handler';
-import { buildOpenApiDocument } from './openapi';
 import { createRequestContext } from './request-context';
 import type { Route } from './route';
 
@@ -41,7 +40,9 @@ export function createHttpApp(services: ServiceContext, authenticator: Authentic
 
   const endpoints = routes.map((route) => route.endpoint);
   let openApiDocument: object | undefined;
-  app.get('/openapi.json', (_request, response) => {
+  app.get('/openapi.json', async (_request, response) => {
+    // Imported on demand: few servers are ever asked for the document, and its generator holds 3 MB.
+    const { buildOpenApiDocument } = await import('./openapi');
     openApiDocument ??= buildOpenApiDocument(endpoints, configuration.PUBLIC_URL);
     response.json(openApiDocument);
   });
