@@ -50,9 +50,12 @@ export interface CurrentMember {
   role: Role;
 }
 
-export interface MemberContext extends UserContext {
+export interface MemberIdentity {
+  session: Session;
   member: CurrentMember;
 }
+
+export interface MemberContext extends UserContext, MemberIdentity {}
 
 /** What a query needs to read as a member, whether a request, a transaction or an agent runs it. */
 export interface ReadContext {
@@ -66,5 +69,5 @@ export type RequestContext<TAccess extends AccessLevel = AccessLevel> = PublicCo
 /** Resolves credentials for HTTP requests and socket handshakes alike. Each method throws `ApiError` on failure. */
 export interface Authenticator {
   requireSession(context: ServiceContext, token: Credentials['token']): Promise<Session>;
-  requireMembership(context: UserContext, workspaceId: Credentials['workspaceId']): Promise<CurrentMember>;
+  requireMembership(context: ServiceContext, credentials: Credentials): Promise<MemberIdentity>;
 }

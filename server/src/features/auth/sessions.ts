@@ -1,5 +1,5 @@
 import { ApiError, SESSION_IDLE_TIMEOUT_DAYS, SIGN_ON_SESSION_LIFETIME_DAYS } from '@paraph/api-schema';
-import sql from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 
 import { DAY_MS, getOffsetTime, HOUR_MS } from '#infrastructure/clock';
 import type { ServiceContext, Session } from '#infrastructure/context';
@@ -32,21 +32,25 @@ export async function createSession(
   return token;
 }
 
-export async function requireSession(context: ServiceContext, token: string | undefined): Promise<Session> {
+/** `extraColumns` begins with a comma and can refer to `sessions`. It saves the caller a second statement. */
+export async function requireSession<TExtraColumns = unknown>(
+  context: ServiceContext,
+  token: string | undefined,
+  extraColumns: Sql = empty,
+): Promise<Session & TExtraColumns> {
   const { clock, database } = context;
   if (!token) throw new ApiError('unauthenticated', 'Sign in to continue.');
-  const row = await database.queryOptionalRow<Session & { needsRenewal: boolean }>(
+  const row = await database.queryOptionalRow<Session & TExtraColumns & { needsRenewal: boolean }>(
     prepareStatement(sql`
     SELECT sessions.id, sessions.user_id, users.email, sessions.sign_on_workspace_id,
-      sessions.last_used_at < ${getOffsetTime(clock, -RENEWAL_INTERVAL_MS)} AS needs_renewal
+      sessions.last_used_at < ${getOffsetTime(clock, -RENEWAL_INTERVAL_MS)} AS needs_renewal ${extraColumns}
     FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE sessions.token_hash = ${hashToken(token)} AND sessions.expires_at > ${clock.getCurrentTime()}`),
   );
   if (!row) throw new ApiError('unauthenticated', 'Your session has ended. Sign in again.');
 
-  const { needsRenewal, ...session } = row;
-  if (needsRenewal) await renewSession(context, session);
-  return session;
+  if (row.needsRenewal) await renewSession(context, row);
+  return row;
 }
 
 export function filterValidSessionIds({ clock, database }: ServiceContext, sessionIds: string[]): Promise<string[]> {

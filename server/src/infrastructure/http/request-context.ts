@@ -22,15 +22,16 @@ export async function createRequestContext(
   if (accessLevel === 'public') return { ...services, client };
 
   const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
-  const userContext = { ...services, client, session: await authenticator.requireSession(services, token) };
   if (accessLevel === 'user') {
-    if (userContext.session.signOnWorkspaceId && !acceptsSignOnSession) {
+    const session = await authenticator.requireSession(services, token);
+    if (session.signOnWorkspaceId && !acceptsSignOnSession) {
       throw new ApiError('forbidden', 'Company sign-on opens one workspace only. Sign in by e-mail to do this.');
     }
-    return userContext;
+    return { ...services, client, session };
   }
 
-  const member = await authenticator.requireMembership(userContext, request.get(WORKSPACE_HEADER));
+  const workspaceId = request.get(WORKSPACE_HEADER);
+  const { session, member } = await authenticator.requireMembership(services, { token, workspaceId });
   if (!hasAccess(member.role, accessLevel)) throw new ApiError('forbidden', FORBIDDEN_MESSAGES[accessLevel]);
-  return { ...userContext, member };
+  return { ...services, client, session, member };
 }

@@ -2,14 +2,12 @@ import type { Acknowledgement } from '@paraph/api-schema';
 import type { Server, Socket } from 'socket.io';
 import { z } from 'zod';
 
-import type { Authenticator, MemberContext, ServiceContext } from '#infrastructure/context';
+import type { Authenticator, MemberContext, MemberIdentity, ServiceContext } from '#infrastructure/context';
 import { convertToApiError, parseInput } from '#infrastructure/errors';
 
 import { coalesceWrites } from './coalesce-writes';
 import { getMemberRoom, getSessionRoom } from './realtime';
 import type { SocketHandler } from './socket-handler';
-
-type SocketIdentity = Pick<MemberContext, 'session' | 'member'>;
 
 const credentialsSchema = z.object({ token: z.string().optional(), workspaceId: z.string().optional() });
 
@@ -36,7 +34,7 @@ export function registerSocketHandlers(
   });
 
   io.on('connection', (socket) => {
-    const { member, session } = socket.data as SocketIdentity;
+    const { member, session } = socket.data as MemberIdentity;
     const context: MemberContext = { member, session, ...services };
     void socket.join([getMemberRoom(member.id), getSessionRoom(session.id)]);
 
@@ -53,10 +51,8 @@ async function authenticateSocket(
   services: ServiceContext,
   authenticator: Authenticator,
   socket: Socket,
-): Promise<SocketIdentity> {
-  const { token, workspaceId } = parseInput(credentialsSchema, socket.handshake.auth);
-  const session = await authenticator.requireSession(services, token);
-  return { session, member: await authenticator.requireMembership({ ...services, session }, workspaceId) };
+): Promise<MemberIdentity> {
+  return authenticator.requireMembership(services, parseInput(credentialsSchema, socket.handshake.auth));
 }
 
 function isAcknowledgementCallback(value: unknown): value is (acknowledgement: Acknowledgement<unknown>) => void {
