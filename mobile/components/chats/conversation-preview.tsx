@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/text';
 import { useChatState, useDraft, useTypingStatus } from '@/hooks/use-chat';
-import { summarizeMessage, summarizeText } from '@/lib/chats/message-summary';
+import { formatMessagePreview, formatTextPreview } from '@/lib/chats/message-preview';
 import { getOutboxStatus } from '@/lib/chats/outbox-status';
 
 import { AuthorPrefix } from './author-prefix';
@@ -13,7 +13,7 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   const { id: conversationId, lastMessage, peerMemberId } = conversation;
   const outboxStatus = useChatState(({ outbox }) => getOutboxStatus(outbox, conversationId));
   const typingStatus = useTypingStatus({ conversationId, parentId: null });
-  const draft = summarizeText(useDraft({ conversationId, parentId: null }));
+  const draft = formatTextPreview(useDraft({ conversationId, parentId: null }));
 
   if (outboxStatus === 'failed')
     return (
@@ -44,7 +44,7 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   return (
     <>
       {!isFromPeer && <AuthorPrefix authorId={lastMessage.authorId} />}
-      {summarizeMessage(lastMessage)}
+      {formatMessagePreview(lastMessage)}
     </>
   );
 }

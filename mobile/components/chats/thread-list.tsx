@@ -9,7 +9,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { useApiList } from '@/hooks/use-api';
 import { useConversationTitle } from '@/hooks/use-conversation-title';
-import { summarizeMessage } from '@/lib/chats/message-summary';
+import { formatMessagePreview } from '@/lib/chats/message-preview';
 
 import { AuthorPrefix } from './author-prefix';
 import { CHAT_ROW_INSET, SummaryLine, SummaryRow } from './summary-row';
@@ -44,14 +44,14 @@ function ThreadRow({ thread }: { thread: ThreadSummary }): ReactNode {
       onPress={() => router.push(`/chats/${root.conversationId}/threads/${root.id}`)}
     >
       <Text variant="secondary" numberOfLines={2}>
-        {summarizeMessage(root)}
+        {formatMessagePreview(root)}
       </Text>
       <SummaryLine
         leading={<Icon name="subdirectory-arrow-right" size={15} color="primary" />}
         trailing={<UnreadBadges unreadCount={unreadCount} mentionCount={mentionCount} />}
       >
         <AuthorPrefix authorId={lastReply.authorId} />
-        {summarizeMessage(lastReply)}
+        {formatMessagePreview(lastReply)}
       </SummaryLine>
     </SummaryRow>
   );

@@ -6,7 +6,7 @@ import { SummaryLine, SummaryRow } from '@/components/chats/summary-row';
 import { Avatar } from '@/components/ui/avatar';
 import { useAuthorName } from '@/hooks/use-author-name';
 import { useMember } from '@/hooks/use-members';
-import { summarizeMessage } from '@/lib/chats/message-summary';
+import { formatMessagePreview } from '@/lib/chats/message-preview';
 
 export function PinnedMessageRow({ message }: { message: Message }): ReactNode {
   const authorName = useAuthorName(message.authorId);
@@ -18,7 +18,7 @@ export function PinnedMessageRow({ message }: { message: Message }): ReactNode {
       timestamp={message.createdAt}
       onPress={() => openMessage(message)}
     >
-      <SummaryLine lineCount={4}>{summarizeMessage(message)}</SummaryLine>
+      <SummaryLine lineCount={4}>{formatMessagePreview(message)}</SummaryLine>
     </SummaryRow>
   );
 }

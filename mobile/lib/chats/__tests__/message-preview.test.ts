@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { createMessage } from '@/lib/chat/__tests__/fixtures';
 
-import { summarizeMessage } from '../message-summary';
+import { formatMessagePreview } from '../message-preview';
 
 const PHOTO = { fileName: 'IMG_0042.jpg', mimeType: 'image/jpeg' } as Attachment;
 const PDF = { fileName: 'Offer.pdf', mimeType: 'application/pdf' } as Attachment;
@@ -16,6 +16,6 @@ it.each([
   ['2 photos', { attachments: [PHOTO, PHOTO] }],
   ['Offer.pdf', { attachments: [PDF] }],
   ['2 files', { attachments: [PDF, PHOTO] }],
-])('summarizeMessage returns "%s"', (expectedSummary, fields) => {
-  expect(summarizeMessage(createMessage(1, { text: '', ...fields }))).toBe(expectedSummary);
+])('formatMessagePreview returns "%s"', (expectedPreview, fields) => {
+  expect(formatMessagePreview(createMessage(1, { text: '', ...fields }))).toBe(expectedPreview);
 });
