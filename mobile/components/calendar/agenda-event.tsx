@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { coversWholeDay } from '@/lib/calendar/days';
 import { formatCountdown, formatEventLabel, getEventCaption } from '@/lib/calendar/event-text';
+import { getClockFormat } from '@/lib/format/clock-format';
 import { formatTime } from '@/lib/format/dates';
 
 import { openEvent } from './calendar-navigation';
@@ -24,7 +25,7 @@ export function AgendaEvent({ event, day, now }: AgendaEventProps): ReactNode {
   const [startText, endText] = getTimeLines(event, day);
   return (
     <View className="flex-row">
-      <View aria-hidden className="w-14 pt-3">
+      <View aria-hidden className={clsx('pt-3', getClockFormat() === '12-hour' ? 'w-20' : 'w-14')}>
         <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {startText}
         </Text>

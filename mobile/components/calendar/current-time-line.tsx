@@ -12,7 +12,7 @@ export function CurrentTimeLine({ now }: { now: number }): ReactNode {
         weight="semibold"
         color="primary"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        className="w-[52px] bg-background"
+        className="min-w-[52px] bg-background pr-1"
       >
         {formatTime(now)}
       </Text>

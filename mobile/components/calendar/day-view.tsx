@@ -15,6 +15,7 @@ import {
   MINUTES_PER_DAY,
 } from '@/lib/calendar/day-layout';
 import { coversWholeDay, includesDay } from '@/lib/calendar/days';
+import { formatHour } from '@/lib/format/dates';
 
 import { CurrentTimeLine } from './current-time-line';
 import { EventTile } from './event-tile';
@@ -104,7 +105,7 @@ function HourLine({ hour }: { hour: number }): ReactNode {
       style={{ top: hour * 60 * MINUTE_HEIGHT }}
     >
       <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="w-14">
-        {`${hour}:00`}
+        {formatHour(hour)}
       </Text>
       <View className="h-px flex-1 bg-border opacity-60" />
     </View>

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
+import { getClockFormat } from './clock-format';
 import { formatCount } from './text';
 
 /** An instant: a `Date`, epoch milliseconds or an ISO timestamp. Never a `YYYY-MM-DD` calendar date. */
@@ -9,9 +10,14 @@ type Instant = Date | number | string;
 
 const DAYS_PER_WEEK = 7;
 
-/** "9:05" */
+/** "16:05", or "4:05 PM" with a no-break space. */
 export function formatTime(instant: Instant): string {
-  return format(instant, 'H:mm');
+  return format(instant, getClockFormat() === '12-hour' ? 'h:mm\u00a0a' : 'H:mm');
+}
+
+/** "16:00" or "4 PM", for `hour` 16. */
+export function formatHour(hour: number): string {
+  return format(new Date(2000, 0, 1, hour), getClockFormat() === '12-hour' ? 'h a' : 'H:mm');
 }
 
 /** "8 Jan", or "8 Jan 2026" in another year. */

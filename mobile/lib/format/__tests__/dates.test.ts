@@ -1,6 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
-import { formatAge, formatRelativeDay, formatListTime } from '../dates';
+import { setClockFormat } from '../clock-format';
+import { formatAge, formatHour, formatListTime, formatRelativeDay, formatTime } from '../dates';
 
 const NOW = '2027-01-08T09:41';
 
@@ -15,4 +16,16 @@ describe.each([
   it(`is under the heading ${dayHeading}`, () => expect(formatRelativeDay(instant, NOW)).toBe(dayHeading));
 
   it(`has the age ${age}`, () => expect(formatAge(instant, NOW)).toBe(age));
+});
+
+describe.each([
+  { clockFormat: '24-hour', time: '16:05', hour: '0:00' },
+  { clockFormat: '12-hour', time: '4:05\u00a0PM', hour: '12 AM' },
+] as const)('the $clockFormat clock', ({ clockFormat, time, hour }) => {
+  beforeEach(() => setClockFormat(clockFormat));
+  afterEach(() => setClockFormat('24-hour'));
+
+  it(`shows 16:05 as ${time}`, () => expect(formatTime('2027-01-08T16:05')).toBe(time));
+
+  it(`shows hour 0 as ${hour}`, () => expect(formatHour(0)).toBe(hour));
 });
