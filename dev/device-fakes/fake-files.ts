@@ -14,12 +14,15 @@ export interface FakeFilePicker extends FilePicker {
   /** Each `pickFiles` call takes the first entry; with none left the user cancels. */
   results: PickResult[];
   requestedSources: FileSource[];
+  recoveredPhotos: LocalFile[];
 }
 
 export function createFakeFilePicker(): FakeFilePicker {
   const filePicker: FakeFilePicker = {
     results: [],
     requestedSources: [],
+    recoveredPhotos: [],
+    takeRecoveredPhotos: async () => filePicker.recoveredPhotos.splice(0),
     async pickFiles(source) {
       filePicker.requestedSources.push(source);
       return filePicker.results.shift() ?? { status: 'cancelled' };

@@ -13,4 +13,6 @@ export type PickResult = { status: 'picked'; files: LocalFile[] } | { status: 'c
 
 export interface FilePicker {
   pickFiles(source: FileSource, options: PickOptions): Promise<PickResult>;
+  /** The photos of a pick during which Android ended the app to free memory. Only the first call returns them. */
+  takeRecoveredPhotos(): Promise<LocalFile[]>;
 }

@@ -71,8 +71,8 @@ export function useAssistant(): AssistantState {
 
   function sendDraft(): void {
     if (isSendingRef.current) return;
-    const { text } = drafts.takeContent(DRAFT_ADDRESS);
-    if (text) void submitMessage(text, undefined, () => drafts.prependContent(DRAFT_ADDRESS, text, []));
+    const text = drafts.takeText(DRAFT_ADDRESS);
+    if (text) void submitMessage(text, undefined, () => drafts.prependText(DRAFT_ADDRESS, text));
   }
 
   return {

@@ -10,25 +10,34 @@ interface ComposerState {
   text: string;
   files: LocalFile[];
   setText(text: string): void;
-  setFiles(files: LocalFile[]): void;
+  addFiles(files: LocalFile[]): void;
+  removeFile(file: LocalFile): void;
   sendDraft(): void;
   /** Rejects when the clip could not be stored. */
   sendVoiceClip(clip: VoiceClip): Promise<void>;
 }
 
 export function useComposer(address: ChatAddress, onQueued: () => void): ComposerState {
-  const { drafts, outbox, typing } = useChatEngine();
+  const { drafts, outbox, stagedFiles, typing } = useChatEngine();
   const text = useDraft(address);
-  const files = useChatState(({ stagedFiles }) => stagedFiles[getAddressKey(address)]) ?? [];
+  const files = useChatState((state) => state.stagedFiles[getAddressKey(address)]) ?? [];
 
   function sendDraft(): void {
-    const content = drafts.takeContent(address);
-    if (content.text === '' && content.files.length === 0) return;
+    const draftText = drafts.takeText(address);
+    if (draftText === '' && stagedFiles.getFiles(address).length === 0) return;
     playLightHaptic();
-    outbox.enqueueMessage({ ...address, ...content }).then(onQueued, () => {
-      drafts.prependContent(address, content.text, content.files);
-      showErrorToast('Couldn’t save this message. Free up some space on your phone and try again.');
-    });
+    stagedFiles
+      .sendFiles(address, (localFiles) => outbox.enqueueMessage({ ...address, text: draftText, files: localFiles }))
+      .then(onQueued, () => {
+        drafts.prependText(address, draftText);
+        showErrorToast('Couldn’t save this message. Free up some space on your phone and try again.');
+      });
+  }
+
+  function addFiles(localFiles: LocalFile[]): void {
+    stagedFiles
+      .addFiles(address, localFiles)
+      .catch(() => showErrorToast('Couldn’t attach this file. Free up some space on your phone and try again.'));
   }
 
   async function sendVoiceClip({ file, ...voice }: VoiceClip): Promise<void> {
@@ -38,12 +47,13 @@ export function useComposer(address: ChatAddress, onQueued: () => void): Compose
 
   return {
     text,
-    files,
+    files: files.map(({ localFile }) => localFile),
     setText(newText) {
       drafts.setText(address, newText);
       if (newText) typing.reportTyping(address);
     },
-    setFiles: (newFiles) => drafts.setFiles(address, newFiles),
+    addFiles,
+    removeFile: (localFile) => stagedFiles.removeFile(address, localFile),
     sendDraft,
     sendVoiceClip,
   };

@@ -16,4 +16,5 @@ export const browserFilePicker: FilePicker = {
       input.click();
     });
   },
+  takeRecoveredPhotos: () => Promise.resolve([]),
 };

@@ -12,6 +12,7 @@ import type { Tone } from '@/constants/theme';
 import type { FileSource, PickOptions } from '@/device/file-picker';
 import type { LocalFile } from '@/device/local-file';
 import { useDeviceServices } from '@/hooks/use-app-services';
+import { useRecoveredPhotos } from '@/hooks/use-recovered-photos';
 import { formatFileSize } from '@/lib/attachments/file-details';
 import { FILE_COUNT_ERROR_MESSAGE, selectFiles } from '@/lib/attachments/file-selection';
 
@@ -51,6 +52,7 @@ export function AttachSheet({ isOpen, children, ...props }: AttachSheetProps): R
 
 function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 'isOpen' | 'children'>): ReactNode {
   const { filePicker, openSystemSettings } = useDeviceServices();
+  const recovered = useRecoveredPhotos();
   const isFull = pickOptions.maxFileCount < 1;
   const [errorMessages, setErrorMessages] = useState(isFull ? [FILE_COUNT_ERROR_MESSAGE] : []);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -59,8 +61,16 @@ function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 
   async function pickFiles(source: FileSource): Promise<void> {
     const result = await filePicker.pickFiles(source, pickOptions);
     setIsCameraDenied(result.status === 'denied');
-    if (result.status !== 'picked') return;
-    const selection = selectFiles(result.files, pickOptions);
+    if (result.status === 'picked') attachFiles(result.files);
+  }
+
+  function attachRecoveredPhotos(): void {
+    recovered.clearPhotos();
+    attachFiles(recovered.photos);
+  }
+
+  function attachFiles(files: LocalFile[]): void {
+    const selection = selectFiles(files, pickOptions);
     setErrorMessages(selection.errorMessages);
     if (selection.acceptedFiles.length > 0) onPick(selection.acceptedFiles);
     if (selection.errorMessages.length === 0) onClose();
@@ -80,6 +90,15 @@ function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 
         />
       )}
       <RowGroup separatorInset={ROW_INSETS.tile}>
+        {acceptsPhotos && recovered.photos.length > 0 && (
+          <Row
+            title={recovered.photos.length === 1 ? 'Recovered photo' : 'Recovered photos'}
+            subtitle="From before Paraph restarted"
+            leading={<IconTile icon="restore" tone="warning" />}
+            isDisabled={isFull}
+            onPress={attachRecoveredPhotos}
+          />
+        )}
         {SOURCES.filter(({ source }) => acceptsPhotos || source === 'documents').map(
           ({ source, icon, tone, ...texts }) => (
             <Row

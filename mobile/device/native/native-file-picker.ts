@@ -15,6 +15,10 @@ export const nativeFilePicker: FilePicker = {
     if (source === 'documents') return pickDocuments(options);
     return source === 'photoLibrary' ? pickPhotos(options) : takePhoto();
   },
+  async takeRecoveredPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? convertPhotos(result.assets ?? []) : [];
+  },
 };
 
 async function pickDocuments({ maxFileCount, mimeTypes }: PickOptions): Promise<PickResult> {
@@ -47,15 +51,17 @@ async function takePhoto(): Promise<PickResult> {
   return convertPhotoResult(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
 }
 
-/** `asset.fileName` is null for the iOS camera and a UUID or media id on Android, so photos are named by time. */
 function convertPhotoResult(result: ImagePicker.ImagePickerResult): PickResult {
-  if (result.canceled) return { status: 'cancelled' };
+  return result.canceled ? { status: 'cancelled' } : { status: 'picked', files: convertPhotos(result.assets) };
+}
+
+/** `asset.fileName` is null for the iOS camera and a UUID or media id on Android, so photos are named by time. */
+function convertPhotos(assets: ImagePicker.ImagePickerAsset[]): LocalFile[] {
   const baseName = `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}`;
-  const files = result.assets.map((asset, index) => {
+  return assets.map((asset, index) => {
     const counter = index === 0 ? '' : ` (${index + 1})`;
     return convertAsset(asset, baseName + counter + getFileSuffix(asset.uri));
   });
-  return { status: 'picked', files };
 }
 
 /** The pickers' own size fields are optional, so the size is read from the copy. */

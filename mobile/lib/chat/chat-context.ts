@@ -1,7 +1,7 @@
 import type { ApiClient, Attachment, TypingInput } from '@paraph/api-schema';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { FileStore } from '@/device/file-store';
+import type { FileStore, StoredFile } from '@/device/file-store';
 import type { UploadOptions } from '@/device/file-transfer';
 import type { LocalFile } from '@/device/local-file';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
@@ -9,6 +9,11 @@ import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { OutboxEntry } from './outbox-entry';
 import type { Clock } from './scheduling';
 import type { SyncedConversation } from './timeline';
+
+export interface StagedFile {
+  localFile: LocalFile;
+  storedFile: StoredFile;
+}
 
 export interface ChatState {
   /** By conversation id. */
@@ -19,7 +24,7 @@ export interface ChatState {
   uploadProgress: Record<string, number | undefined>;
   /** This and the following fields are keyed by `getAddressKey`. */
   drafts: Record<string, string | undefined>;
-  stagedFiles: Record<string, LocalFile[] | undefined>;
+  stagedFiles: Record<string, StagedFile[] | undefined>;
   typingMemberIds: Record<string, string[] | undefined>;
   ownReadPositions: Record<string, number | undefined>;
   othersReadPositions: Record<string, number | undefined>;

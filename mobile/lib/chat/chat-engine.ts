@@ -5,6 +5,7 @@ import { Drafts } from './drafts';
 import { Outbox } from './outbox';
 import { ReadPositions } from './read-positions';
 import { createAbortableClock, ignoreError, throttleCalls } from './scheduling';
+import { StagedFiles } from './staged-files';
 import { TimelineSync } from './timeline-sync';
 import { TypingTracker } from './typing';
 
@@ -19,6 +20,7 @@ export class ChatEngine {
   readonly timelines: TimelineSync;
   readonly outbox: Outbox;
   readonly drafts: Drafts;
+  readonly stagedFiles: StagedFiles;
   readonly typing: TypingTracker;
   readonly readPositions: ReadPositions;
   readonly stopSignal: AbortSignal;
@@ -36,6 +38,7 @@ export class ChatEngine {
     this.timelines = new TimelineSync(this.context);
     this.outbox = new Outbox(this.context, (message) => this.receiveMessage(message));
     this.drafts = new Drafts(this.context);
+    this.stagedFiles = new StagedFiles(this.context);
     this.typing = new TypingTracker(this.context);
     this.readPositions = new ReadPositions(this.context);
     this.scheduleRefresh();

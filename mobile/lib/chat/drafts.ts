@@ -1,5 +1,3 @@
-import type { LocalFile } from '@/device/local-file';
-
 import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry } from './chat-context';
 import { coalesceCalls, ignoreError } from './scheduling';
@@ -12,7 +10,7 @@ interface StoredDraft {
   text: string;
 }
 
-/** The unsent content of each composer. Text survives a restart; a staged file's URI does not. */
+/** The unsent text of each composer. It survives a restart. */
 export class Drafts {
   private readonly context: ChatContext;
   private readonly persistDraft = coalesceCalls((addressKey) => this.writeDraft(addressKey));
@@ -28,24 +26,16 @@ export class Drafts {
     this.persistDraft(addressKey).catch(ignoreError);
   }
 
-  setFiles(address: ChatAddress, files: LocalFile[]): void {
-    setStateEntry(this.context.store, 'stagedFiles', getAddressKey(address), files);
-  }
-
   /** Empties the draft, so that a second tap on Send finds nothing to send. */
-  takeContent(address: ChatAddress): { text: string; files: LocalFile[] } {
-    const { drafts, stagedFiles } = this.context.store.getState();
-    const addressKey = getAddressKey(address);
+  takeText(address: ChatAddress): string {
+    const text = this.context.store.getState().drafts[getAddressKey(address)]?.trim() ?? '';
     this.setText(address, '');
-    this.setFiles(address, []);
-    return { text: drafts[addressKey]?.trim() ?? '', files: stagedFiles[addressKey] ?? [] };
+    return text;
   }
 
-  /** Puts back the content of a message that could not be queued, in front of whatever was typed since. */
-  prependContent(address: ChatAddress, text: string, files: LocalFile[]): void {
-    const laterContent = this.takeContent(address);
-    this.setText(address, [text, laterContent.text].filter(Boolean).join('\n'));
-    this.setFiles(address, [...files, ...laterContent.files]);
+  /** Puts back the text of a message that could not be queued, in front of whatever was typed since. */
+  prependText(address: ChatAddress, text: string): void {
+    this.setText(address, [text, this.takeText(address)].filter(Boolean).join('\n'));
   }
 
   private async writeDraft(addressKey: string): Promise<void> {

@@ -107,6 +107,17 @@ describe('attach sheet', () => {
     expect(await screen.findByRole('button', { name: 'Remove Lease.pdf' })).toBeOnTheScreen();
   });
 
+  it('offers the photo that was taken when Android ended the app', async () => {
+    const deviceServices = createFakeDeviceServices();
+    deviceServices.filePicker.recoveredPhotos.push(createLocalFile({ fileName: 'Site.jpg', mimeType: 'image/jpeg' }));
+    await renderApp(chat.user, chat.chatPath, { deviceServices });
+    await pressControl('Attach');
+
+    await pressControl(/^Recovered photo/);
+
+    expect(await screen.findByRole('button', { name: 'Remove Site.jpg' })).toBeOnTheScreen();
+  });
+
   it('refuses a file above 100 MB before the upload', async () => {
     const { filePicker } = await openAttachSheet();
     filePicker.results.push({

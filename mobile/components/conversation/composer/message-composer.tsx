@@ -23,7 +23,7 @@ interface MessageComposerProps {
 }
 
 export function MessageComposer({ address, memberIds, onQueued }: MessageComposerProps): ReactNode {
-  const { text, files, setText, setFiles, sendDraft, sendVoiceClip } = useComposer(address, onQueued);
+  const { text, files, setText, addFiles, removeFile, sendDraft, sendVoiceClip } = useComposer(address, onQueued);
   const mentionPicker = useMentionPicker(memberIds, text, setText, useEnabledAgents());
   const [isAttaching, setIsAttaching] = useState(false);
   const hasContent = text.trim() !== '' || files.length > 0;
@@ -44,10 +44,7 @@ export function MessageComposer({ address, memberIds, onQueued }: MessageCompose
       <HrVisibilityNotice draftText={text} />
       <LengthError text={text} />
       <View className="gap-1 py-2.5 pl-2 pr-3">
-        <StagedFilesStrip
-          files={files}
-          onRemove={(removedFile) => setFiles(files.filter((file) => file !== removedFile))}
-        />
+        <StagedFilesStrip files={files} onRemove={removeFile} />
         <VoiceComposer onSend={sendVoiceClip} action={hasContent ? sendButton : undefined}>
           <IconButton icon="add" label="Attach" onPress={() => setIsAttaching(true)} />
           <ComposerField
@@ -63,7 +60,7 @@ export function MessageComposer({ address, memberIds, onQueued }: MessageCompose
         isOpen={isAttaching}
         onClose={() => setIsAttaching(false)}
         maxFileCount={MAX_MESSAGE_ATTACHMENTS - files.length}
-        onPick={(pickedFiles) => setFiles([...files, ...pickedFiles])}
+        onPick={addFiles}
       >
         <StartProcessRow address={address} onClose={() => setIsAttaching(false)} />
       </AttachSheet>

@@ -206,6 +206,19 @@ describe('nativeFilePicker', () => {
     });
   });
 
+  it('recovers the photo of a pick during which the app was ended', async () => {
+    const assets = [{ uri: 'file:///mock/cache/5F3A.jpg', width: 1, height: 1, mimeType: 'image/jpeg' }];
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+
+    expect(await nativeFilePicker.takeRecoveredPhotos()).toMatchObject([{ uri: 'file:///mock/cache/5F3A.jpg' }]);
+  });
+
+  it.each([null, { code: 'ERR_FAILED_TO_PICK_MEDIA', message: '' }])('recovers no photo from %j', async (result) => {
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result);
+
+    expect(await nativeFilePicker.takeRecoveredPhotos()).toEqual([]);
+  });
+
   it('returns denied when the camera is refused', async () => {
     jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
 

@@ -46,7 +46,7 @@ describe('drafts', () => {
 
   it('puts returned text in front of what was typed since', () => {
     device.engine.drafts.setText(ADDRESS, 'Second');
-    device.engine.drafts.prependContent(ADDRESS, 'First', []);
+    device.engine.drafts.prependText(ADDRESS, 'First');
 
     expect(device.getState().drafts[CONVERSATION_ID]).toBe('First\nSecond');
   });

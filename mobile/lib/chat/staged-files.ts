@@ -1,0 +1,98 @@
+import type { StoredFile } from '@/device/file-store';
+import type { LocalFile } from '@/device/local-file';
+
+import { type ChatAddress, getAddressKey } from './chat-address';
+import { type ChatContext, setStateEntry, type StagedFile } from './chat-context';
+import { coalesceCalls, ignoreError } from './scheduling';
+
+const FORMAT_VERSION = 1;
+const KEY_PREFIX = 'staged-files/';
+
+interface StoredRow {
+  version: number;
+  files: StoredFile[];
+}
+
+/** The files that are attached in each composer. Each has a copy in the file store, which survives a restart. */
+export class StagedFiles {
+  private readonly context: ChatContext;
+  private readonly restoration: Promise<void>;
+  private readonly persistRow = coalesceCalls((addressKey) => this.writeRow(addressKey));
+
+  constructor(context: ChatContext) {
+    this.context = context;
+    this.restoration = this.restoreRows().catch(ignoreError);
+  }
+
+  /** Rejects at the first file that could not be copied; the files before it stay attached. */
+  async addFiles(address: ChatAddress, localFiles: LocalFile[]): Promise<void> {
+    const { fileStore, scopeId } = this.context;
+    await this.restoration;
+    for (const localFile of localFiles) {
+      const storedFile = await fileStore.saveFile(scopeId, localFile);
+      this.setFiles(address, [...this.getFiles(address), { localFile, storedFile }]);
+    }
+  }
+
+  removeFile(address: ChatAddress, localFile: LocalFile): void {
+    const files = this.getFiles(address);
+    const removedFiles = files.filter((file) => file.localFile === localFile);
+    this.setFiles(
+      address,
+      files.filter((file) => !removedFiles.includes(file)),
+    );
+    this.deleteCopies(removedFiles);
+  }
+
+  /**
+   * Empties the composer at once, so that a second tap on Send finds no file. When `queueFiles` rejects, the files
+   * return to it.
+   */
+  async sendFiles(address: ChatAddress, queueFiles: (localFiles: LocalFile[]) => Promise<void>): Promise<void> {
+    const files = this.getFiles(address);
+    if (files.length > 0) this.setFiles(address, []);
+    try {
+      await queueFiles(files.map(({ localFile }) => localFile));
+    } catch (error) {
+      this.setFiles(address, [...files, ...this.getFiles(address)]);
+      throw error;
+    }
+    this.deleteCopies(files);
+  }
+
+  getFiles(address: ChatAddress): StagedFile[] {
+    return this.context.store.getState().stagedFiles[getAddressKey(address)] ?? [];
+  }
+
+  private setFiles(address: ChatAddress, files: StagedFile[]): void {
+    const addressKey = getAddressKey(address);
+    setStateEntry(this.context.store, 'stagedFiles', addressKey, files);
+    this.persistRow(addressKey).catch(ignoreError);
+  }
+
+  private deleteCopies(files: StagedFile[]): void {
+    for (const { storedFile } of files) this.context.fileStore.deleteFile(storedFile).catch(ignoreError);
+  }
+
+  private async writeRow(addressKey: string): Promise<void> {
+    const { stopSignal, storage, store } = this.context;
+    if (stopSignal.aborted) return;
+    const files = store.getState().stagedFiles[addressKey]?.map(({ storedFile }) => storedFile) ?? [];
+    if (files.length > 0) await storage.writeValue(KEY_PREFIX + addressKey, { version: FORMAT_VERSION, files });
+    else await storage.deleteValue(KEY_PREFIX + addressKey);
+  }
+
+  private async restoreRows(): Promise<void> {
+    const { fileStore, storage, store } = this.context;
+    for (const key of await storage.listKeys(KEY_PREFIX)) {
+      const row = await storage.readValue<StoredRow>(key);
+      if (row?.version !== FORMAT_VERSION) continue;
+      const files: StagedFile[] = [];
+      for (const storedFile of row.files) {
+        const localFile = await fileStore.resolveFile(storedFile);
+        if (localFile) files.push({ localFile, storedFile });
+      }
+      setStateEntry(store, 'stagedFiles', key.slice(KEY_PREFIX.length), files);
+    }
+  }
+}
