@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
+import { FlashListCell } from '@/components/ui/flash-list-cell';
 import { SectionHeader } from '@/components/ui/row-group';
 import { ScrollContent, useRefreshControl } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
@@ -62,6 +63,7 @@ export function AgendaView({ calendar, events }: { calendar: CalendarState; even
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={({ item: row }) => <View className={row.type === 'heading' ? 'pb-0' : 'pb-3'}>{renderRow(row)}</View>}
+      CellRendererComponent={FlashListCell}
       ListFooterComponent={laterButton}
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN }}

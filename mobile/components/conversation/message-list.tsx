@@ -1,7 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { FlashListCell } from '@/components/ui/flash-list-cell';
 import { useChatEngine } from '@/hooks/use-chat';
 import { usePageLoader } from '@/hooks/use-page-loader';
 import { useReadMarking } from '@/hooks/use-read-marking';
@@ -40,6 +42,7 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
   const reportVisibleRows = useReadMarking(address);
   const olderPage = usePageLoader(() => timelines.loadOlderMessages(address));
   const newerPage = usePageLoader(() => timelines.loadNewerMessages(address));
+  const isAnimated = !useReducedMotion();
   const hasLayoutRef = useRef(false);
   // isPinned holds from reaching the end until the user scrolls up.
   const scrollStateRef = useRef({ offset: 0, isPinned: false });
@@ -48,7 +51,7 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
 
   function scrollToLatest(): void {
     if (hasNewer) clearAnchor();
-    else listRef.current?.scrollToEnd({ animated: true });
+    else listRef.current?.scrollToEnd({ animated: isAnimated });
   }
 
   useImperativeHandle(ref, () => ({ scrollToLatest }));
@@ -72,7 +75,7 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
 
   /** FlashList follows new rows, but misses a row that grows just after it scrolled, as when a card loads. */
   function handleContentSizeChange(): void {
-    if (scrollStateRef.current.isPinned) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: true });
+    if (scrollStateRef.current.isPinned) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: isAnimated });
   }
 
   /** FlashList derives viewability from an estimated offset until it scrolls, which a short list never does. */
@@ -109,9 +112,12 @@ export function MessageList({ ref, timelineState, rows }: MessageListProps): Rea
         renderItem={renderRow}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
-        initialScrollIndex={initialRowIndex}
+        CellRendererComponent={FlashListCell}
+        // FlashList also throws when the rows shrink below this index before its first layout is complete.
+        initialScrollIndex={initialRowIndex && Math.min(initialRowIndex, rows.length - 1)}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
+          animateAutoScrollToBottom: isAnimated,
           autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
         }}
         ListHeaderComponent={

@@ -1,6 +1,7 @@
 import type { MailDetails } from '@paraph/api-schema';
 import { type ReactNode, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/button';
 import { ConnectionHint } from '@/components/ui/notice';
@@ -23,6 +24,7 @@ export function MailRegistration({ mail, children }: { mail: MailDetails; childr
   const startRun = useApiMutation('startMailRun');
   const draft = useRegistrationDraft(run);
   const isOnline = useIsOnline();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [isRequested, setIsRequested] = useState(false);
   const documentId = mail.registeredDocumentId;
@@ -34,7 +36,7 @@ export function MailRegistration({ mail, children }: { mail: MailDetails; childr
 
   /** Under a long mail the card is out of view. A mail that is only opened again starts at its top. */
   function revealCard(): void {
-    if (isRequested) scrollRef.current?.scrollToEnd();
+    if (isRequested) scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
   }
 
   function renderCard(): ReactNode {
