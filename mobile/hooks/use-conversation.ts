@@ -1,7 +1,7 @@
-import type { Conversation, ConversationSummary, Message, Page } from '@paraph/api-schema';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { Conversation, ConversationSummary, Message } from '@paraph/api-schema';
 
 import type { QueryState } from '@/components/ui/query-view';
+import { findListedItem } from '@/lib/queries/find-listed-item';
 
 import { useApiQuery } from './use-api';
 import { useLoadedMessage } from './use-chat';
@@ -13,10 +13,8 @@ export type OpenConversation = ConversationSummary & Partial<Conversation>;
 export function useConversation(conversationId: string): QueryState<OpenConversation> {
   const { queryClient } = useWorkspaceRuntime();
   const { data, error, refetch } = useApiQuery('getConversation', { conversationId });
-  const summary = queryClient
-    .getQueriesData<InfiniteData<Page<ConversationSummary>>>({ queryKey: ['listConversations', {}, 'pages'] })
-    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-    .find(({ id }) => id === conversationId);
+  const listFilters = { queryKey: ['listConversations', {}, 'pages'] };
+  const summary = findListedItem<ConversationSummary>(queryClient, listFilters, conversationId);
   return { data: data ?? summary, error, refetch };
 }
 

@@ -1,8 +1,8 @@
-import type { Page, Task } from '@paraph/api-schema';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { Task } from '@paraph/api-schema';
 
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import type { QueryState } from '@/components/ui/query-view';
+import { findListedItem } from '@/lib/queries/find-listed-item';
 import { showToast } from '@/stores/toast-store';
 
 import { useApiMutation, useApiQuery } from './use-api';
@@ -14,10 +14,7 @@ type TaskActions = Record<'completeTask' | 'cancelTask' | 'reopenTask', () => Pr
 export function useTask(taskId: string): QueryState<Task> {
   const { queryClient } = useWorkspaceRuntime();
   const { data, error, refetch } = useApiQuery('getTask', { taskId });
-  const listedTask = queryClient
-    .getQueriesData<InfiniteData<Page<Task>>>({ queryKey: ['listTasks'], type: 'active' })
-    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-    .find(({ id }) => id === taskId);
+  const listedTask = findListedItem<Task>(queryClient, { queryKey: ['listTasks'], type: 'active' }, taskId);
   return { data: data ?? listedTask, error, refetch };
 }
 

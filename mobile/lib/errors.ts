@@ -19,3 +19,8 @@ export function getErrorMessage(error: unknown): string {
   const hasUserMessage = error instanceof ApiError || error instanceof NetworkError;
   return hasUserMessage ? error.message : 'Something went wrong. Try again.';
 }
+
+/** For background work whose failure loses nothing. */
+export function ignoreError(): undefined {
+  return undefined;
+}

@@ -9,7 +9,7 @@ import { FilterChips } from '@/components/ui/chips';
 import { BackButton } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDebouncedText } from '@/hooks/use-debounced-text';
 import { useHasAccess } from '@/hooks/use-workspace';
 import { getSearchTypes, SEARCH_TYPE_LABELS } from '@/lib/search/search-list';
 
@@ -19,7 +19,7 @@ export default function SearchScreen(): ReactNode {
   const types = getSearchTypes({ isStaff, isInConversation: conversationId !== undefined });
   const [filter, setFilter] = useState<SearchType | 'all'>('all');
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const query = useDebouncedText(searchText);
 
   return (
     <Screen>

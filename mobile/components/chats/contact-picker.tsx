@@ -8,7 +8,7 @@ import { CheckRow } from '@/components/ui/check-row';
 import { ScreenFooter } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { describeContact } from '@/lib/chats/contacts';
-import { getFirstName } from '@/lib/chats/conversation-title';
+import { getFirstName } from '@/lib/format/text';
 
 import { ContactList } from './contact-list';
 

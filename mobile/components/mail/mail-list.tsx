@@ -8,8 +8,8 @@ import type { Option } from '@/components/ui/option';
 import { ROW_INSETS } from '@/components/ui/row';
 import { SearchField } from '@/components/ui/search-field';
 import { useApiList, useApiMutation } from '@/hooks/use-api';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useInitialRefresh } from '@/hooks/use-mail';
+import { useDebouncedText } from '@/hooks/use-debounced-text';
+import { useInitialMailRefresh } from '@/hooks/use-initial-mail-refresh';
 import { formatCappedCount, joinDetails } from '@/lib/format/text';
 
 import { EmptyMailList, type MailFilter } from './empty-mail-list';
@@ -20,10 +20,10 @@ export function MailList({ mailbox }: { mailbox: Mailbox }): ReactNode {
   const { status, syncedCount, unreadCount } = mailbox;
   const [filter, setFilter] = useState<MailFilter>('all');
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_QUERY_LENGTH)) || undefined;
+  const query = useDebouncedText(searchText, MAX_SEARCH_QUERY_LENGTH) || undefined;
   const mailItems = useApiList('listMailItems', { filter, query }, { isTransient: query !== undefined });
   const refreshMailbox = useApiMutation('refreshMailbox');
-  useInitialRefresh(mailbox);
+  useInitialMailRefresh(mailbox);
 
   const filterOptions: Option<MailFilter>[] = [
     { value: 'all', label: 'All' },

@@ -8,7 +8,7 @@ import { ItemList } from '@/components/ui/item-list';
 import { StateMessage } from '@/components/ui/state-message';
 import { useApiList } from '@/hooks/use-api';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDebouncedText } from '@/hooks/use-debounced-text';
 import { getCalendarDate } from '@/lib/format/calendar-dates';
 import { formatRelativeDay } from '@/lib/format/dates';
 import { getDueSectionTitle } from '@/lib/tasks/task-labels';
@@ -18,7 +18,7 @@ import { TASK_ROW_INSET, TaskRow } from './task-row';
 
 export function TaskList({ filter, searchText }: { filter: TaskFilter; searchText: string }): ReactNode {
   const currentTime = useCurrentTime();
-  const queryText = useDebouncedValue(searchText.trim().slice(0, MAX_TASK_QUERY_LENGTH)) || undefined;
+  const queryText = useDebouncedText(searchText, MAX_TASK_QUERY_LENGTH) || undefined;
   const query = useApiList('listTasks', { ...filter, query: queryText }, { isTransient: queryText !== undefined });
 
   function getSectionTitle({ status, dueDate, statusChangedAt }: Task): string {

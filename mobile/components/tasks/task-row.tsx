@@ -10,8 +10,8 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useMemberDirectory } from '@/hooks/use-members';
 import { useTaskActions } from '@/hooks/use-task';
 import { useCurrentMember } from '@/hooks/use-workspace';
-import { getFirstName } from '@/lib/chats/conversation-title';
 import { formatRelativeCalendarDate, getCalendarDate } from '@/lib/format/calendar-dates';
+import { getFirstName } from '@/lib/format/text';
 import { formatMemberName } from '@/lib/members/member-directory';
 import { describeTaskOrigin, isPastDueDate } from '@/lib/tasks/task-labels';
 

@@ -1,10 +1,12 @@
 import type { Message, ReadEvent } from '@paraph/api-schema';
 
+import { ignoreError } from '@/lib/errors';
+
 import type { ChatContext, ChatDependencies, ChatStore } from './chat-context';
 import { Drafts } from './drafts';
 import { Outbox } from './outbox';
 import { ReadPositions } from './read-positions';
-import { createAbortableClock, ignoreError, throttleCalls } from './scheduling';
+import { createAbortableClock, throttleCalls } from './scheduling';
 import { StagedFiles } from './staged-files';
 import { TimelineSync } from './timeline-sync';
 import { TypingTracker } from './typing';

@@ -1,6 +1,8 @@
+import { ignoreError } from '@/lib/errors';
+
 import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry } from './chat-context';
-import { coalesceCalls, ignoreError } from './scheduling';
+import { coalesceCalls } from './scheduling';
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'draft/';

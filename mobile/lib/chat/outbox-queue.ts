@@ -1,4 +1,5 @@
 import type { StoredFile } from '@/device/file-store';
+import { ignoreError } from '@/lib/errors';
 
 import type { ChatContext } from './chat-context';
 import {
@@ -8,7 +9,6 @@ import {
   readOutboxEntries,
   writeOutboxEntry,
 } from './outbox-entry';
-import { ignoreError } from './scheduling';
 
 /** Keeps `state.outbox`, its stored rows and its files in step. */
 export class OutboxQueue {

@@ -1,10 +1,12 @@
 import type { Message } from '@paraph/api-schema';
 
+import { ignoreError } from '@/lib/errors';
+
 import type { ChatContext } from './chat-context';
 import { deliverEntry, isPermanentRefusal } from './outbox-delivery';
 import type { OutboxEntry, OutgoingMessage } from './outbox-entry';
 import { OutboxQueue } from './outbox-queue';
-import { type CancelTimer, ignoreError } from './scheduling';
+import { type CancelTimer } from './scheduling';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;

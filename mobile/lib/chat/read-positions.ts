@@ -1,9 +1,11 @@
 import type { ReadEvent, ReadInput } from '@paraph/api-schema';
 
+import { ignoreError } from '@/lib/errors';
+
 import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry } from './chat-context';
 import { isPermanentRefusal } from './outbox-delivery';
-import { ignoreError, throttleCalls } from './scheduling';
+import { throttleCalls } from './scheduling';
 
 const FORMAT_VERSION = 1;
 const CACHE_KEY = 'read-positions';

@@ -1,3 +1,5 @@
+import { ignoreError } from '@/lib/errors';
+
 export type CancelTimer = () => void;
 
 export interface Clock {
@@ -12,11 +14,6 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
-
-/** For background work that the next refresh repeats. */
-export function ignoreError(): undefined {
-  return undefined;
-}
 
 /** Returns a clock whose timers are all cancelled when `signal` aborts. */
 export function createAbortableClock(clock: Clock, signal: AbortSignal): Clock {

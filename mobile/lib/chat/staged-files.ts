@@ -1,9 +1,10 @@
 import type { StoredFile } from '@/device/file-store';
 import type { LocalFile } from '@/device/local-file';
+import { ignoreError } from '@/lib/errors';
 
 import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry, type StagedFile } from './chat-context';
-import { coalesceCalls, ignoreError } from './scheduling';
+import { coalesceCalls } from './scheduling';
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'staged-files/';

@@ -1,6 +1,6 @@
+import { ignoreError } from '@/lib/errors';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 
-import { ignoreError } from './scheduling';
 import type { SyncedConversation, Timeline } from './timeline';
 
 const FORMAT_VERSION = 1;

@@ -1,7 +1,9 @@
 import { ApiError, MAX_PAGE_SIZE, MAX_UNREAD_COUNT, type Message } from '@paraph/api-schema';
 
+import { ignoreError } from '@/lib/errors';
+
 import { type ChatContext, setStateEntry } from './chat-context';
-import { coalesceCalls, ignoreError, throttleCalls } from './scheduling';
+import { coalesceCalls, throttleCalls } from './scheduling';
 import {
   applyChanges,
   applyEvent,

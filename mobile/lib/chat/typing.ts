@@ -1,6 +1,6 @@
 import { TYPING_INTERVAL_MS, TYPING_TIMEOUT_MS, type TypingEvent } from '@paraph/api-schema';
 
-import { getFirstName } from '@/lib/chats/conversation-title';
+import { getFirstName } from '@/lib/format/text';
 
 import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry } from './chat-context';

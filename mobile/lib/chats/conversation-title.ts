@@ -1,10 +1,8 @@
 import { MAX_GROUP_TITLE_LENGTH } from '@paraph/api-schema';
 
-const MAX_SUGGESTED_NAMES = 3;
+import { getFirstName } from '@/lib/format/text';
 
-export function getFirstName(displayName: string): string {
-  return displayName.split(' ')[0] ?? displayName;
-}
+const MAX_SUGGESTED_NAMES = 3;
 
 /** "Ada, Ben, Cleo +2" */
 export function suggestGroupTitle(displayNames: string[]): string {

@@ -1,6 +1,5 @@
 import {
   approverIdsSchema,
-  attachmentSchema,
   commentSchema,
   type DocumentDetails,
   documentFieldsSchema,
@@ -9,13 +8,10 @@ import {
 } from '@paraph/api-schema';
 import { z } from 'zod';
 
+import { optionalFileInputSchema } from '@/lib/attachments/file-input';
 import { optionalAmountInputSchema } from '@/lib/format/amount-input';
 
-/** Reads the value of a `FormFileField` as the id of its attachment. */
-export const fileInputSchema = attachmentSchema
-  .nullable()
-  .transform((attachment) => attachment?.id)
-  .pipe(z.string('Choose a file.'));
+export const fileInputSchema = optionalFileInputSchema.pipe(z.string('Choose a file.'));
 
 export const detailsFormSchema = documentFieldsSchema.extend({ amount: optionalAmountInputSchema });
 

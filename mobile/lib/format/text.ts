@@ -23,6 +23,10 @@ export function preventLineBreaks(phrase: string): string {
   return phrase.replace(/ /g, '\u00a0');
 }
 
+export function getFirstName(displayName: string): string {
+  return displayName.split(' ')[0] ?? displayName;
+}
+
 export function getInitials(name: string): string {
   const nameParts = name.normalize('NFC').match(/[\p{L}\p{N}][^\s]*/gu) ?? [name];
   // Destructuring reads a whole code point, where charAt would split a surrogate pair.

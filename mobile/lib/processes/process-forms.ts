@@ -7,15 +7,12 @@ import {
 } from '@paraph/api-schema';
 import { z } from 'zod';
 
+import { optionalFileInputSchema } from '@/lib/attachments/file-input';
 import { amountInputSchema } from '@/lib/format/amount-input';
-
-// A file field holds a whole attachment, where the API takes its id.
-
-const optionalFileIdSchema = attachmentSchema.nullable().transform((attachment) => attachment?.id);
 
 export const invoiceFieldsSchema = invoiceFormSchema
   .omit({ attachmentId: true })
-  .extend({ file: optionalFileIdSchema.pipe(z.string('Attach the invoice.')), amount: amountInputSchema })
+  .extend({ file: optionalFileInputSchema.pipe(z.string('Attach the invoice.')), amount: amountInputSchema })
   .transform(({ file, ...fields }) => ({ ...fields, attachmentId: file }));
 export type InvoiceFields = z.input<typeof invoiceFieldsSchema>;
 
@@ -27,7 +24,7 @@ export type SupportFields = z.input<typeof supportFieldsSchema>;
 
 export const approvalFieldsSchema = approvalFormSchema
   .omit({ attachmentId: true })
-  .extend({ file: optionalFileIdSchema })
+  .extend({ file: optionalFileInputSchema })
   .refine(({ file, text }) => file !== undefined || text !== '', {
     path: ['text'],
     error: MISSING_APPROVAL_CONTENT_MESSAGE,

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileStore } from '@/device/file-store';
 import type { TokenStorage } from '@/device/token-storage';
+import { ignoreError } from '@/lib/errors';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { Scopes } from '@/lib/storage/scopes';
 
@@ -95,7 +96,7 @@ export class Session {
 
   /** For callers with nowhere to show a failure. The next connection refreshes again. */
   refreshAccountInBackground(): void {
-    this.refreshAccount().catch(() => undefined);
+    this.refreshAccount().catch(ignoreError);
   }
 
   async selectWorkspace(workspaceId: string): Promise<void> {
@@ -107,10 +108,7 @@ export class Session {
     const state = this.store.getState();
     if (state.status !== 'signedIn') return;
     // Offline the server cannot revoke the token, but the phone no longer has it.
-    this.dependencies
-      .createApi(state.token)
-      .signOut({})
-      .catch(() => undefined);
+    this.dependencies.createApi(state.token).signOut({}).catch(ignoreError);
     await this.eraseUserData(state.account.userId);
   }
 

@@ -1,3 +1,5 @@
+import { ignoreError } from '@/lib/errors';
+
 import type { StringStorage } from './key-value-store';
 
 // Android limits AsyncStorage to 2 MB a row and 6 MB in total. The cache leaves half of it to the outbox and drafts.
@@ -21,7 +23,7 @@ export function createBoundedStorage(storage: StringStorage): StringStorage {
       index ??= new Map(JSON.parse((await storage.getItem(INDEX_KEY)) ?? '[]') as [string, number][]);
       return operation(index);
     });
-    previousOperation = result.catch(() => undefined);
+    previousOperation = result.catch(ignoreError);
     return result;
   }
 

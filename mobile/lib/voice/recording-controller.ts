@@ -2,6 +2,7 @@ import { MAX_VOICE_DURATION_SEC } from '@paraph/api-schema';
 import { createStore } from 'zustand/vanilla';
 
 import type { Recording, RecordingSample, VoiceRecorder } from '@/device/voice-recorder';
+import { ignoreError } from '@/lib/errors';
 
 import type { VoiceClip } from './voice-clip';
 import { createWaveform } from './waveform';
@@ -86,7 +87,7 @@ export class RecordingController {
     const { recording } = this;
     this.recording = null;
     // A failed cancel leaves only a file in the cache directory.
-    await recording?.cancel().catch(() => undefined);
+    await recording?.cancel().catch(ignoreError);
     this.setState({ phase: 'idle' });
   }
 

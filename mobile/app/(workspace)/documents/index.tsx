@@ -10,12 +10,12 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { StateMessage } from '@/components/ui/state-message';
 import { useApiList } from '@/hooks/use-api';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDebouncedText } from '@/hooks/use-debounced-text';
 
 export default function DocumentsScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<DocumentFilter>({});
-  const query = useDebouncedValue(searchText.trim().slice(0, MAX_DOCUMENT_QUERY_LENGTH)) || undefined;
+  const query = useDebouncedText(searchText, MAX_DOCUMENT_QUERY_LENGTH) || undefined;
   const isFiltered = [query, ...Object.values(filter)].some(Boolean);
   const documentsQuery = useApiList('listDocuments', { ...filter, query }, { isTransient: isFiltered });
   const openNewDocument = (): void => router.push('/documents/new');

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 
 import { navigateBack } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
-import { useReadState } from '@/hooks/use-mail';
+import { useMailReadState } from '@/hooks/use-mail-read-state';
 
 /** The reader's header buttons. Rendering them marks `mail` as read. */
 export function MailActions({ mail }: { mail: MailDetails }): ReactNode {
-  const markAsUnread = useReadState(mail);
+  const markAsUnread = useMailReadState(mail);
   return (
     <>
       <IconButton icon="mark-email-unread" label="Mark as unread" onPress={() => markAsUnread().then(navigateBack)} />

@@ -9,7 +9,7 @@ import { FormDateField } from '@/components/ui/date-field';
 import { Notice } from '@/components/ui/notice';
 import { FormTextField } from '@/components/ui/text-field';
 import { useApiQuery } from '@/hooks/use-api';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDebouncedText } from '@/hooks/use-debounced-text';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { optionalAmountInputSchema } from '@/lib/format/amount-input';
 import { formatDate } from '@/lib/format/dates';
@@ -52,8 +52,8 @@ function useDuplicateWarning(
   documentId: string | undefined,
 ): string | undefined {
   const input = {
-    supplier: useDebouncedValue(supplier.trim()),
-    invoiceNumber: useDebouncedValue(invoiceNumber.trim()),
+    supplier: useDebouncedText(supplier),
+    invoiceNumber: useDebouncedText(invoiceNumber),
   };
   const isEnabled = input.supplier !== '' && input.invoiceNumber !== '';
   const { data } = useApiQuery('listDuplicateInvoices', input, { isEnabled, isTransient: true });
