@@ -51,8 +51,8 @@ export interface ChatDependencies {
   fileStore: FileStore;
   clock: Clock;
   generateId(): string;
-  /** Refetches the REST reads that depend on messages, such as the conversation list and the unread counts. */
-  invalidateQueries(): void;
+  /** Refetches the REST reads that depend on `changedData`, such as the conversation list and the unread counts. */
+  invalidateQueries(changedData: 'messages' | 'readPosition'): void;
 }
 
 export interface ChatContext extends ChatDependencies {

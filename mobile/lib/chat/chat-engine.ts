@@ -11,7 +11,7 @@ import { StagedFiles } from './staged-files';
 import { TimelineSync } from './timeline-sync';
 import { TypingTracker } from './typing';
 
-const REFRESH_INTERVAL_MS = 60_000;
+export const REFRESH_INTERVAL_MS = 60_000;
 const INVALIDATION_INTERVAL_MS = 1000;
 /** This many of the most recent conversations are synced without being opened, so that they can be read offline. */
 const BACKGROUND_SYNC_COUNT = 20;
@@ -68,12 +68,12 @@ export class ChatEngine {
     if (message.authorId === this.context.memberId && message.idempotencyKey) {
       this.outbox.removeEntry(message.idempotencyKey);
     }
-    this.context.invalidateQueries();
+    this.context.invalidateQueries('messages');
   }
 
   receiveReadEvent(event: ReadEvent): void {
     this.readPositions.receiveEvent(event);
-    if (event.memberId === this.context.memberId) this.context.invalidateQueries();
+    if (event.memberId === this.context.memberId) this.context.invalidateQueries('readPosition');
   }
 
   private async syncRecentConversations(): Promise<void> {
@@ -89,7 +89,7 @@ export class ChatEngine {
 
   private scheduleRefresh(): void {
     this.context.clock.startTimer(() => {
-      this.context.invalidateQueries();
+      this.context.invalidateQueries('messages');
       this.refreshState();
       this.scheduleRefresh();
     }, REFRESH_INTERVAL_MS);

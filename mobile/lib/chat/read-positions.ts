@@ -68,7 +68,7 @@ export class ReadPositions {
     try {
       await this.context.transport.markRead({ conversationId, parentId, sequenceNumber });
       position.isReported = true;
-      this.context.invalidateQueries();
+      this.context.invalidateQueries('readPosition');
     } catch (error) {
       if (isPermanentRefusal(error)) position.isReported = true;
     }

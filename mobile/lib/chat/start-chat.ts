@@ -1,13 +1,16 @@
-import type { ServerEvents } from '@paraph/api-schema';
+import type { EndpointName, ServerEvents } from '@paraph/api-schema';
 
 import type { DeviceServices } from '@/device/device-services';
 import { invalidateRecordTypes } from '@/lib/queries/query-client';
+import { refreshQueries } from '@/lib/queries/refresh-queries';
 import type { WorkspaceRuntime } from '@/lib/session/workspace-runtime';
 
 import type { ChatDependencies } from './chat-context';
 import { ChatEngine } from './chat-engine';
 import { createChatTransport } from './chat-transport';
 import { systemClock } from './scheduling';
+
+const UNREAD_COUNT_ENDPOINT_NAMES: EndpointName[] = ['getUnreadCounts', 'listConversations', 'listThreads'];
 
 interface ChatOptions extends Pick<ChatDependencies, 'memberId' | 'store' | 'generateId'> {
   deviceServices: DeviceServices;
@@ -24,7 +27,10 @@ export function startChat(runtime: WorkspaceRuntime, { deviceServices, ...option
     clock: systemClock,
     fileStore: deviceServices.fileStore,
     transport: createChatTransport(runtime, deviceServices.fileTransfer),
-    invalidateQueries: () => void invalidateRecordTypes(queryClient, ['message']),
+    invalidateQueries(changedData) {
+      if (changedData === 'messages') void invalidateRecordTypes(queryClient, ['message']);
+      else for (const name of UNREAD_COUNT_ENDPOINT_NAMES) void refreshQueries(queryClient, { queryKey: [name] });
+    },
   });
 
   const listeners = {

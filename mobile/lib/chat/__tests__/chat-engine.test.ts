@@ -120,6 +120,13 @@ describe('read positions', () => {
     expect(device.requests).toEqual([]);
   });
 
+  it('invalidates only the reads that depend on an acknowledged position', async () => {
+    device.engine.readPositions.markRead(ADDRESS, 7);
+    await device.takeRequest('markRead').resolve({});
+
+    expect(device.invalidateQueries.mock.calls).toEqual([['readPosition']]);
+  });
+
   it('ignores a read event that arrives out of order', () => {
     device.engine.receiveReadEvent({ ...ADDRESS, memberId: COLLEAGUE_ID, sequenceNumber: 9 });
     device.engine.receiveReadEvent({ ...ADDRESS, memberId: COLLEAGUE_ID, sequenceNumber: 4 });
