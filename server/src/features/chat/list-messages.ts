@@ -12,6 +12,8 @@ import {
 } from './message-queries';
 import { requireConversationAccess } from './participants';
 
+const LATEST_PAGE_PIVOT = Number.MAX_SAFE_INTEGER;
+
 /** A page has `olderLimit` messages up to and including the sequence number `pivot`, and `newerLimit` above it. */
 interface PageBounds {
   pivot: number;
@@ -25,15 +27,19 @@ export function getMessage({ database, member }: MemberContext, { messageId }: I
 
 export async function listMessages(context: MemberContext, input: Input<'listMessages'>): Promise<MessagePage> {
   const { database, member } = context;
-  // revision is read first: a change that commits during this request is then repeated by listChanges, not lost.
-  const { revision } = await requireConversationAccess(database, member.id, input.conversationId);
-  const { pivot, olderLimit, newerLimit } = await getPageBounds(context, input, revision);
+  const { pivot, olderLimit, newerLimit } = await getPageBounds(context, input);
 
   const timeline = sql`${selectVisibleMessages(member.id)} AND ${matchTimeline(input.conversationId, input.parentId)}`;
   const olderQuery = sql`${timeline} AND sequence_number <= ${pivot} ORDER BY sequence_number DESC LIMIT ${olderLimit + 1}`;
   const newerQuery = sql`${timeline} AND sequence_number > ${pivot} ORDER BY sequence_number LIMIT ${newerLimit + 1}`;
-  const olderMessages = await database.queryRows<Message>(prepareStatement(olderQuery));
-  const newerMessages = pivot < revision ? await database.queryRows<Message>(prepareStatement(newerQuery)) : [];
+  // revision is read first: a change that commits during this request is then repeated by listChanges, not lost.
+  const [{ revision }, olderMessages, newerMessages] = await database.runPipeline((connection) =>
+    Promise.all([
+      requireConversationAccess(connection, member.id, input.conversationId),
+      connection.queryRows<Message>(prepareStatement(olderQuery)),
+      pivot === LATEST_PAGE_PIVOT ? [] : connection.queryRows<Message>(prepareStatement(newerQuery)),
+    ]),
+  );
 
   return {
     messages: [...olderMessages.slice(0, olderLimit).reverse(), ...newerMessages.slice(0, newerLimit)],
@@ -43,11 +49,7 @@ export async function listMessages(context: MemberContext, input: Input<'listMes
   };
 }
 
-async function getPageBounds(
-  context: MemberContext,
-  input: Input<'listMessages'>,
-  revision: number,
-): Promise<PageBounds> {
+async function getPageBounds(context: MemberContext, input: Input<'listMessages'>): Promise<PageBounds> {
   const { beforeSequenceNumber, afterSequenceNumber, limit } = input;
   if (input.aroundMessageId) {
     const pivot = await requireAnchorSequenceNumber(context, input);
@@ -55,7 +57,7 @@ async function getPageBounds(
   }
   if (afterSequenceNumber !== undefined) return { pivot: afterSequenceNumber, olderLimit: 0, newerLimit: limit };
   if (beforeSequenceNumber !== undefined) return { pivot: beforeSequenceNumber - 1, olderLimit: limit, newerLimit: 0 };
-  return { pivot: revision, olderLimit: limit, newerLimit: 0 };
+  return { pivot: LATEST_PAGE_PIVOT, olderLimit: limit, newerLimit: 0 };
 }
 
 async function requireAnchorSequenceNumber(

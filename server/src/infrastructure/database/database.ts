@@ -33,10 +33,19 @@ export interface Database extends Queryable {
    * when PostgreSQL aborts it to end a deadlock, so its effects outside the database belong in `onCommit`.
    */
   runTransaction<TResult>(work: (transaction: Transaction) => Promise<TResult>): Promise<TResult>;
+  /** Statements that `work` starts together share a round trip and run in order, each in a transaction of its own. */
+  runPipeline<TResult>(work: (connection: Queryable) => Promise<TResult>): Promise<TResult>;
 }
 
 export function createDatabase(pool: Pool): Database {
-  return { ...createQueryable(pool), runTransaction: (work) => retryOnDeadlock(() => runTransaction(pool, work)) };
+  return {
+    ...createQueryable(pool),
+    runTransaction: (work) => retryOnDeadlock(() => runTransaction(pool, work)),
+    async runPipeline(work) {
+      const client = await pool.connect();
+      return work(createQueryable(client)).finally(() => client.release());
+    },
+  };
 }
 
 /** Some use cases cannot order their locks: removing a member locks the discussion of each of their documents. */

@@ -12,6 +12,7 @@ export function createReadOnlyDatabase(database: Database): Database {
 
   return {
     runTransaction,
+    runPipeline: runTransaction,
     queryRows: (statement) => runTransaction((transaction) => transaction.queryRows(statement)),
     queryOptionalRow: (statement) => runTransaction((transaction) => transaction.queryOptionalRow(statement)),
     queryRow: (statement) => runTransaction((transaction) => transaction.queryRow(statement)),

@@ -83,6 +83,19 @@ describe('sendStatement', () => {
   });
 });
 
+describe('runPipeline', () => {
+  it('runs the statements in the order in which they were started', async () => {
+    const [, values] = await database.runPipeline((connection) =>
+      Promise.all([
+        connection.executeStatement(sql`SET paraph.step = 'first'`),
+        connection.queryColumn(sql`SHOW paraph.step`),
+      ]),
+    );
+
+    expect(values).toEqual(['first']);
+  });
+});
+
 describe('prepareStatement', () => {
   const selectDouble = (value: number) => prepareStatement(sql`SELECT ${value}::integer * 2`);
 
