@@ -94,6 +94,8 @@ test('the states of a run', async ({ demo, openPhone }) => {
   await captureWithText(unloadedPage, 'Retry', 'agent-reply', 'load-failed');
 
   await captureWithText(await openPhone(ingrid, '/settings/agents'), 'Records', 'agent-settings', 'full');
+  await page.goto('/settings/agents');
+  await captureWithText(page, 'Not available', 'agent-settings', 'no-access');
 });
 
 test('the records agent', async ({ demo, openPhone }) => {

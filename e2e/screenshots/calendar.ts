@@ -1,20 +1,19 @@
 import { CALDAV_LOGIN, connectDemoCalendar } from '@paraph/dev/calendar-actors';
 import { runQuery } from '@paraph/dev/postgres';
 
-import { holdRequests } from '../support/requests';
-import { captureScreen, test } from '../support/screenshot-fixtures';
+import { disableAirplaneMode, enableAirplaneMode } from '../support/airplane-mode';
+import { captureLoadStates } from '../support/screen-states';
+import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 test('calendar with events', async ({ demo, stack, createPhone }) => {
   const page = await createPhone(demo.members.omar);
   await page.clock.setSystemTime(new Date().setHours(9, 41));
-  const releaseRequests = await holdRequests(page, 'listCalendarEvents');
   await page.goto('/calendar');
-  await page.getByRole('tab', { name: 'Agenda' }).waitFor();
-  await captureScreen(page, 'calendar', 'loading');
-
-  await releaseRequests();
   await page.getByText('Budget review').waitFor();
   await captureScreen(page, 'calendar', 'agenda');
+  await enableAirplaneMode(page);
+  await captureWithText(page, /^Offline/, 'calendar', 'offline');
+  await disableAirplaneMode(page);
 
   await page.getByRole('tab', { name: 'Day' }).tap();
   await captureScreen(page, 'calendar', 'day');
@@ -48,6 +47,9 @@ test('calendar without events', async ({ demo, stack, openPhone }) => {
   await page.getByText('refused this user name').waitFor();
   await captureScreen(page, 'calendar-connect', 'refused');
 
+  await page.getByRole('tab', { name: 'ICS link' }).tap();
+  await captureWithText(page, 'Calendar link', 'calendar-connect', 'link');
+
   await connectDemoCalendar(demo.members.yuki, 'workshop@kestrel.example');
   await page.goto('/calendar');
   await page.getByText('Nothing planned').waitFor();
@@ -66,4 +68,15 @@ test('calendar without events', async ({ demo, stack, openPhone }) => {
   await demo.members.yuki.api.refreshCalendars({});
   await page.getByText('Couldn’t sync your calendar').waitFor();
   await captureScreen(page, 'calendar', 'failed');
+});
+
+test('calendar screens without content', async ({ demo, createPhone }) => {
+  const eventPath = `/calendar/${crypto.randomUUID()}`;
+  const page = await createPhone(demo.members.omar);
+  await captureLoadStates(page, [
+    { screen: 'calendar', path: '/calendar', endpointName: 'listCalendarEvents' },
+    { screen: 'calendar-event', path: eventPath, endpointName: 'getCalendarEvent' },
+  ]);
+  await page.goto(eventPath);
+  await captureWithText(page, 'Not available', 'calendar-event', 'no-access');
 });

@@ -1,14 +1,18 @@
-import type { MemberActor } from '@paraph/dev/api-actors';
+import { addMember, createWorkspace, type MemberActor } from '@paraph/dev/api-actors';
 import { createGroup, sendMessage } from '@paraph/dev/chat-actors';
-import { createDocumentInApproval } from '@paraph/dev/document-actors';
+import { createDocumentInApproval, uploadDocumentFile } from '@paraph/dev/document-actors';
 import { createPdf } from '@paraph/dev/fixtures/pdf';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
 import { uploadPdf } from '../support/documents';
 import { getButton, selectOption } from '../support/forms';
 import { holdElement } from '../support/gestures';
-import { failRequests, holdRequests } from '../support/requests';
+import { captureLoadStates, captureSubmitStates } from '../support/screen-states';
 import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
+
+const LONG_NAME = 'Maria-Magdalena van der Westhuizen-Papadopoulou';
+const LONG_TITLE =
+  'Framework agreement on the collection, refurbishment and recycling of lithium battery packs in the Benelux';
 
 async function getDocumentPath(viewer: MemberActor, title: string): Promise<string> {
   const { items } = await viewer.api.listDocuments({ query: title });
@@ -37,17 +41,44 @@ test('approvals of an employee', async ({ demo, openPhone }) => {
   await captureWithText(page, 'Nothing to approve', 'approvals', 'empty');
   await page.getByRole('tab', { name: 'Sent by me' }).tap();
   await captureWithText(page, 'With Omar Haddad', 'approvals', 'sent');
-  await failRequests(page, 'listDocuments');
-  await page.getByRole('tab', { name: 'Decided' }).tap();
-  await captureWithText(page, 'Retry', 'approvals', 'error');
 });
 
-test('document for an approver', async ({ demo: { members }, createPhone }) => {
-  const page = await createPhone(members.omar);
-  const releaseRequests = await holdRequests(page, 'getDocument');
-  await page.goto(await getDocumentPath(members.omar, 'Motor supply agreement'));
-  await captureWithText(page, 'Back', 'document', 'loading');
-  await releaseRequests();
+test('approvals with long names and 100 documents', async ({ stack, openPhone }) => {
+  const admin = await createWorkspace(stack);
+  const page = await openPhone(admin, '/documents');
+  await captureWithText(page, 'No documents yet', 'documents', 'empty');
+
+  const owner = await addMember(stack, admin, { displayName: LONG_NAME });
+  await page.goto('about:blank');
+  const attachmentId = await uploadDocumentFile(owner);
+  const amount = { minorUnits: 1_234_567_890, currency: 'EUR' } as const;
+  for (let index = 0; index < 100; index++) {
+    await createDocumentInApproval(owner, [admin], { title: LONG_TITLE, attachmentId, amount });
+  }
+  await page.goto('/approvals');
+  await captureWithText(page, 'Step 1 of 1', 'approvals', 'extremes');
+  await getButton(page, /^Framework/)
+    .first()
+    .tap();
+  await captureWithText(page, 'Your turn', 'document', 'extremes');
+  await page.goto('/documents');
+  await captureWithText(page, 'Maria-Magdalena', 'documents', 'extremes');
+  await page.goto('/tracker');
+  await captureWithText(page, 'In approval · 100', 'tracker', 'extremes');
+});
+
+test('document screens while loading and after a failure', async ({ demo: { members }, createPhone }) => {
+  const documentPath = await getDocumentPath(members.omar, 'Motor supply agreement');
+  await captureLoadStates(await createPhone(members.omar), [
+    { screen: 'approvals', path: '/approvals', endpointName: 'listDocuments' },
+    { screen: 'documents', path: '/documents', endpointName: 'listDocuments' },
+    { screen: 'document', path: documentPath, endpointName: 'getDocument' },
+    { screen: 'document-changes', path: `${documentPath}/changes?versionNumber=2`, endpointName: 'getVersionChanges' },
+  ]);
+});
+
+test('document for an approver', async ({ demo: { members }, openPhone }) => {
+  const page = await openPhone(members.omar, await getDocumentPath(members.omar, 'Motor supply agreement'));
   await page.locator('img').waitFor();
   await captureWithText(page, 'Your turn', 'document', 'overview');
 
@@ -66,9 +97,19 @@ test('document for an approver', async ({ demo: { members }, createPhone }) => {
   await captureScreen(page, 'document', 'reassign');
   await page.reload();
   await getButton(page, 'Return').tap();
-  await captureWithText(page, 'Return for revision', 'document', 'return');
   await getButton(page, 'Return to owner').tap();
-  await captureWithText(page, 'Add a comment for the owner.', 'document', 'return-invalid');
+  await captureWithText(page, 'Add a comment for the owner.', 'document-return', 'invalid');
+  await page.getByRole('textbox').fill('Please cap the liability at 12 months of fees.');
+  await captureSubmitStates(page, {
+    screen: 'document-return',
+    buttonName: 'Return to owner',
+    endpointName: 'returnDocument',
+    refusalMessage: 'This step is no longer waiting for a decision.',
+  });
+
+  await enableAirplaneMode(page);
+  await page.reload();
+  await captureWithText(page, 'Needs connection', 'document', 'offline');
 });
 
 test('document for its owner', async ({ demo: { members }, openPhone }) => {
@@ -82,16 +123,17 @@ test('document for its owner', async ({ demo: { members }, openPhone }) => {
   await page.goto(await getDocumentPath(sofia, 'Letter to tyre suppliers'));
   await captureWithText(page, 'Dear supplier', 'document', 'draft');
   await getButton(page, 'More actions').tap();
+  await getButton(page, 'Edit details').tap();
+  await captureWithText(page, 'Amount (optional)', 'document-edit', 'filled');
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'More actions').tap();
   await getButton(page, 'Archive').tap();
   await captureWithText(page, 'Archive this document?', 'document', 'archive');
   await getButton(page, 'Archive document').tap();
   await captureWithText(page, /^Restore$/, 'document', 'archived');
 
-  const title =
-    'Framework agreement on the collection, refurbishment and recycling of lithium battery packs in the Benelux';
-  const longDocument = await createDocumentInApproval(sofia, [pawel], { title, content: await createPdf(title) });
-  await page.goto(`/documents/${longDocument.id}`);
-  await captureWithText(page, 'Waiting since', 'document', 'long-title');
+  await page.goto(await getDocumentPath(sofia, 'Motor supply agreement'));
+  await captureWithText(page, 'Remind Omar', 'document', 'submitted');
   await page.goto(await getDocumentPath(pawel, 'Invoice A-0877'));
   await captureWithText(page, 'Not available', 'document', 'no-access');
 });
@@ -141,4 +183,7 @@ test('approval settings', async ({ demo: { members }, openPhone }) => {
   });
   await page.reload();
   await captureWithText(page, 'Helen Okafor decides', 'delegation', 'planned');
+
+  const employeePage = await openPhone(members.sofia, '/settings/approval-templates');
+  await captureWithText(employeePage, 'Not available', 'approval-templates', 'no-access');
 });

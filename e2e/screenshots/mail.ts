@@ -4,8 +4,9 @@ import { API_PATH_PREFIX } from '@paraph/dev/gateway';
 import { MAIL_PASSWORD } from '@paraph/dev/mail/mail-account';
 import type { Page } from '@playwright/test';
 
+import { enableAirplaneMode } from '../support/airplane-mode';
 import { tapButton } from '../support/forms';
-import { holdRequests } from '../support/requests';
+import { captureLoadStates, captureSubmitStates } from '../support/screen-states';
 import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 
 /** A sync of the fake provider ends too soon to capture, so the response is changed instead. */
@@ -43,8 +44,28 @@ test('the mail list', async ({ demo, openPhone }) => {
   await page.getByRole('searchbox').fill('tandem');
   await captureWithText(page, 'No mail matches', 'mail', 'no-match');
 
-  await reloadWithMailbox(page, demo.members.omar, { status: 'syncing', syncedCount: 2550, totalCount: 8412 });
+  await reloadWithMailbox(page, demo.members.omar, {
+    status: 'syncing',
+    syncedCount: 2550,
+    totalCount: 8412,
+    unreadCount: 640,
+  });
   await captureWithText(page, '2,550 of 8,412', 'mail', 'syncing');
+
+  await enableAirplaneMode(page);
+  await captureWithText(page, /^Offline/, 'mail', 'offline');
+});
+
+test('mail screens without content', async ({ demo, createPhone, openPhone }) => {
+  const readerPath = `/mail/${crypto.randomUUID()}`;
+  const page = await createPhone(demo.members.omar);
+  await captureLoadStates(page, [
+    { screen: 'mail', path: '/mail', endpointName: 'listMailItems' },
+    { screen: 'mail-reader', path: readerPath, endpointName: 'getMailItem' },
+  ]);
+  await page.goto(readerPath);
+  await captureWithText(page, 'Not available', 'mail-reader', 'no-access');
+  await captureWithText(await openPhone(demo.members.viktor, '/mail'), 'Not available', 'mail', 'partner');
 });
 
 test('mailbox settings', async ({ demo, stack, openPhone }) => {
@@ -61,10 +82,7 @@ test('mailbox settings', async ({ demo, stack, openPhone }) => {
 
 test('the mail reader', async ({ demo, openPhone }) => {
   const page = await openPhone(demo.members.omar, '/mail');
-  const releaseRequests = await holdRequests(page, 'getMailItem');
   await tapButton(page, /Amara Diallo/);
-  await captureScreen(page, 'mail-reader', 'loading');
-  await releaseRequests();
   await captureWithText(page, 'MF-20931.pdf', 'mail-reader', 'attachment');
 
   await tapButton(page, 'Back');
@@ -90,6 +108,12 @@ test('replying to a mail', async ({ demo, openPhone }) => {
   await tapButton(page, 'Reply');
   await page.getByLabel('Your reply').fill('Thanks, Viktor. Please address them to Yuki at the test lab.');
   await captureScreen(page, 'mail-reply', 'filled');
+  await captureSubmitStates(page, {
+    screen: 'mail-reply',
+    buttonName: 'Send reply',
+    endpointName: 'sendMailReply',
+    refusalMessage: 'Your mail server hasn’t confirmed this reply yet. It may have been sent.',
+  });
 
   await tapButton(page, 'Send reply');
   await captureWithText(page, 'You replied', 'mail-reader', 'replied');

@@ -5,7 +5,7 @@ import { createLegalTeam, createPolicy, createPolicyPdf, sendContract } from '@p
 
 import { sendText } from '../support/conversation';
 import { tapButton } from '../support/forms';
-import { failRequests, holdRequests } from '../support/requests';
+import { captureLoadStates } from '../support/screen-states';
 import { captureWithText, test } from '../support/screenshot-fixtures';
 
 test('policy rules', async ({ demo, openPhone }) => {
@@ -33,10 +33,14 @@ test('policy rules', async ({ demo, openPhone }) => {
 test('policies of a new workspace', async ({ stack, createPhone }) => {
   const { admin } = await createLegalTeam(stack);
   const page = await createPhone(admin);
-  const releaseRequests = await holdRequests(page, 'listPolicies');
+  const unknownPolicyPath = `/settings/policies/${crypto.randomUUID()}`;
+  await captureLoadStates(page, [
+    { screen: 'policies', path: '/settings/policies', endpointName: 'listPolicies' },
+    { screen: 'policy', path: unknownPolicyPath, endpointName: 'getPolicy' },
+  ]);
+  await page.goto(unknownPolicyPath);
+  await captureWithText(page, 'Not available', 'policy', 'no-access');
   await page.goto('/settings/policies');
-  await captureWithText(page, 'Policies', 'policies', 'loading');
-  await releaseRequests();
   await captureWithText(page, 'No policies yet', 'policies', 'empty');
   await tapButton(page, 'Upload a policy');
   await captureWithText(page, 'Add policy', 'policy-upload', 'empty');
@@ -58,9 +62,8 @@ test('policies of a new workspace', async ({ stack, createPhone }) => {
   await tapButton(page, /^Code of conduct/);
   await captureWithText(page, 'No rules', 'policy', 'no-rules');
   await tapButton(page, 'Back');
-  await failRequests(page, 'getPolicy');
   await tapButton(page, /^Group procurement/);
-  await captureWithText(page, 'Retry', 'policy', 'error');
+  await captureWithText(page, 'At least 30 days', 'policy', 'inactive');
 });
 
 test('policy that is being read', async ({ demo, createPhone }) => {

@@ -1,12 +1,18 @@
-import type { DocumentSignatures } from '@paraph/api-schema';
+import type { DocumentSignatures, SealedCopy } from '@paraph/api-schema';
 import { DEALER_AGREEMENT } from '@paraph/dev/demo/signature-contracts';
 import { createApprovedContract } from '@paraph/dev/demo/signatures';
-import { createCounterparty, declineWithLink, requestSignatures, signInApp } from '@paraph/dev/signing-actors';
+import {
+  createCounterparty,
+  declineWithLink,
+  requestSignatures,
+  signInApp,
+  signWithLink,
+} from '@paraph/dev/signing-actors';
 import type { Page } from '@playwright/test';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
-import { failRequests, holdRequests } from '../support/requests';
-import { captureScreen, expect, test } from '../support/screenshot-fixtures';
+import { captureLoadStates, captureSubmitStates } from '../support/screen-states';
+import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 import { drawSignature, fillCounterparty } from '../support/signing';
 
 const FAILED_DELIVERY = {
@@ -43,6 +49,12 @@ test('partner signs', async ({ demo, openPhone }) => {
   await drawSignature(page);
   await page.getByRole('checkbox').tap();
   await captureScreen(page, 'sign', 'drawn');
+  await captureSubmitStates(page, {
+    screen: 'sign',
+    buttonName: 'Sign document',
+    endpointName: 'signDocument',
+    refusalMessage: 'The sender cancelled the request, so there is nothing to sign.',
+  });
   await page.getByText('Read the terms').tap();
   await captureScreen(page, 'sign', 'terms');
 
@@ -72,17 +84,21 @@ test('partner declines offline', async ({ demo, openPhone }) => {
   await captureScreen(page, 'partner-document', 'offline');
 });
 
-test('to sign while loading and after a failure', async ({ demo, createPhone }) => {
+test('partner screens without content', async ({ demo, createPhone }) => {
+  const documentPath = `/documents/${crypto.randomUUID()}`;
   const page = await createPhone(demo.members.viktor);
-  await failRequests(page, 'listSignatureTasks');
-  const releaseRequests = await holdRequests(page, 'listSignatureTasks');
-  await page.goto('/to-sign');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'to-sign', 'loading');
+  await captureLoadStates(page, [
+    { screen: 'to-sign', path: '/to-sign', endpointName: 'listSignatureTasks' },
+    { screen: 'partner-document', path: documentPath, endpointName: 'getPartnerDocument' },
+  ]);
+  await page.goto(documentPath);
+  await captureWithText(page, 'Not available', 'partner-document', 'no-access');
+});
 
-  await releaseRequests();
-  await expect(page.getByText('Couldn’t load this')).toBeVisible();
-  await captureScreen(page, 'to-sign', 'failed');
+test('colleague whose turn it is to sign', async ({ demo: { members }, openPhone }) => {
+  const { items } = await members.ingrid.api.listSignatureTasks({ status: 'requested' });
+  const page = await openPhone(members.ingrid, `/documents/${items[0]?.documentId}`);
+  await captureWithText(page, 'Your turn', 'signatures', 'own-turn');
 });
 
 test('owner requests signatures', async ({ demo, openPhone }) => {
@@ -145,4 +161,31 @@ test('owner sees a failed seal and a failed e-mail', async ({ demo, createPhone 
   await page.goto(`/documents/${document.id}`);
   await page.getByText('Cancel signing').scrollIntoViewIfNeeded();
   await captureScreen(page, 'signatures', 'failed');
+});
+
+test('owner sees sealing and a failed delivery of the sealed copy', async ({ demo, stack, createPhone }) => {
+  const { omar, claire } = demo.members;
+  const document = await createApprovedContract(omar, claire, DEALER_AGREEMENT);
+  const signer = createCounterparty({ email: 'jonas@radhaus-brandt.example' });
+  const [signature] = await requestSignatures(omar, document, [signer]);
+  await stack.waitForJobs();
+  await signWithLink(stack, signature);
+  await stack.waitForJobs();
+  const { sealedCopy } = await omar.api.getDocumentSignatures({ documentId: document.id });
+  if (!sealedCopy) throw new Error(`document ${document.id} has no sealedCopy`);
+
+  const deliveries = sealedCopy.deliveries.map((delivery) =>
+    delivery.recipientEmail === signer.email ? { ...delivery, ...FAILED_DELIVERY } : delivery,
+  );
+  const states: { state: string; text: string; changes: Partial<SealedCopy> }[] = [
+    { state: 'sealing', text: 'Sealing…', changes: { status: 'sealing', attachment: null, deliveries: [] } },
+    { state: 'sent', text: 'Sent to', changes: {} },
+    { state: 'delivery-failed', text: 'Not sent to', changes: { deliveries } },
+  ];
+  const page = await createPhone(omar);
+  for (const { state, text, changes } of states) {
+    await overrideSignatures(page, { sealedCopy: { ...sealedCopy, ...changes } });
+    await page.goto(`/documents/${document.id}`);
+    await captureWithText(page, text, 'signatures', state);
+  }
 });

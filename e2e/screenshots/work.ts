@@ -1,23 +1,11 @@
-import type { EndpointName } from '@paraph/api-schema';
 import { createWorkspace } from '@paraph/dev/api-actors';
-import { createAssignment } from '@paraph/dev/work-actors';
-import type { Page } from '@playwright/test';
+import { createAssignment, createTask, startSupport } from '@paraph/dev/work-actors';
 
-import { enableAirplaneMode } from '../support/airplane-mode';
+import { disableAirplaneMode, enableAirplaneMode } from '../support/airplane-mode';
 import { getMessageRows, openMessageMenu } from '../support/conversation';
 import { selectDate, selectOption, tapButton } from '../support/forms';
-import { failRequests, holdRequests } from '../support/requests';
+import { captureLoadStates, captureSubmitStates } from '../support/screen-states';
 import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
-
-async function captureLoadStates(page: Page, screen: string, endpointName: EndpointName): Promise<void> {
-  await failRequests(page, endpointName);
-  const releaseRequests = await holdRequests(page, endpointName);
-  await page.goto(`/${screen}`);
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await captureScreen(page, screen, 'loading');
-  await releaseRequests();
-  await captureWithText(page, 'Couldn’t load this', screen, 'failed');
-}
 
 test('task list', async ({ demo, openPhone }) => {
   const page = await openPhone(demo.members.omar, '/tasks');
@@ -39,18 +27,37 @@ test('task list', async ({ demo, openPhone }) => {
 
 test('task states', async ({ demo, createPhone, openPhone }) => {
   const { helen, pawel } = demo.members;
-  await captureLoadStates(await createPhone(pawel), 'tasks', 'listTasks');
+  await captureLoadStates(await createPhone(pawel), [
+    { screen: 'tasks', path: '/tasks', endpointName: 'listTasks' },
+    { screen: 'task', path: `/tasks/${crypto.randomUUID()}`, endpointName: 'getTask' },
+  ]);
   await captureWithText(await openPhone(pawel, `/tasks/${crypto.randomUUID()}`), 'Not available', 'task', 'no-access');
 
   const page = await openPhone(pawel, '/tasks');
   await captureWithText(page, 'No open tasks', 'tasks', 'empty');
   const title = 'Reconcile the freight, customs and insurance charges of every battery shipment since last summer';
   await createAssignment(helen, pawel, { title, description: 'Start with the two shipments that were split.' });
+  for (let index = 1; index <= 100; index++) await createTask(pawel, { title: `Check delivery note ${index}` });
   await page.getByRole('checkbox', { name: title }).waitFor();
+  await captureWithText(page, 'Open · 99+', 'tasks', 'extremes');
   await enableAirplaneMode(page);
   await captureWithText(page, /^Offline/, 'tasks', 'offline');
   await tapButton(page, /^Reconcile/);
   await captureWithText(page, 'Needs connection', 'task', 'offline');
+});
+
+test('tasks of their creator', async ({ demo, openPhone }) => {
+  const { omar, yuki } = demo.members;
+  const { taskId } = await startSupport(omar, yuki, { description: 'The battery lasts 20 minutes.', priority: 'high' });
+  const page = await openPhone(omar, `/tasks/${taskId}`);
+  await captureWithText(page, 'Priority', 'task', 'support');
+  await page.goto('/tasks');
+  await page.getByRole('tab', { name: 'Assigned by me' }).tap();
+  await captureWithText(page, 'Laptop replacement', 'tasks', 'assigned');
+  await tapButton(page, 'New assignment');
+  await tapButton(page, 'Create assignment');
+  await page.getByRole('alert').first().waitFor();
+  await captureScreen(page, 'task-new', 'invalid');
 });
 
 test('chips and cards', async ({ demo, openPhone }) => {
@@ -79,6 +86,12 @@ test('process forms', async ({ demo, openPhone }) => {
   await selectDate(page, 'First day', '2030-04-22');
   await selectDate(page, 'Last day', '2030-04-26');
   await captureWithText(page, /not counting/, 'process', 'leave');
+  await captureSubmitStates(page, {
+    screen: 'process',
+    buttonName: 'Send for approval',
+    endpointName: 'startLeaveProcess',
+    refusalMessage: 'You already have leave on some of these days.',
+  });
 
   await page.goto('/processes/new?type=finance_invoice&supplier=Karton%20Noord&invoiceNumber=KN-5531&amount=2,870');
   await tapButton(page, 'Send for approval');
@@ -98,6 +111,9 @@ test('process forms', async ({ demo, openPhone }) => {
 test('tracker', async ({ demo, openPhone }) => {
   const page = await openPhone(demo.members.omar, '/tracker');
   await captureWithText(page, /In approval · \d/, 'tracker', 'groups');
+  await enableAirplaneMode(page);
+  await captureWithText(page, /^Offline/, 'tracker', 'offline');
+  await disableAirplaneMode(page);
   await tapButton(page, /\d Over 5 days/);
   await page.getByRole('heading', { name: 'Over 5 days' }).waitFor();
   await captureScreen(page, 'tracker', 'stale');
@@ -106,10 +122,14 @@ test('tracker', async ({ demo, openPhone }) => {
   await tapButton(page, 'Remind');
   await selectOption(page, 'All types', 'Leave');
   await captureWithText(page, 'Nothing matches', 'tracker', 'no-matches');
+
+  await captureWithText(await openPhone(demo.members.sofia, '/tracker'), 'Not available', 'tracker', 'no-access');
 });
 
 test('tracker states', async ({ stack, createPhone, openPhone }) => {
   const admin = await createWorkspace(stack);
-  await captureLoadStates(await createPhone(admin), 'tracker', 'getTracker');
+  await captureLoadStates(await createPhone(admin), [
+    { screen: 'tracker', path: '/tracker', endpointName: 'getTracker' },
+  ]);
   await captureWithText(await openPhone(admin, '/tracker'), 'No work in progress', 'tracker', 'empty');
 });
