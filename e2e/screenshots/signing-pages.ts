@@ -9,7 +9,7 @@ import { createWav } from '@paraph/dev/fixtures/audio';
 import { createLayoutPdf } from '@paraph/dev/fixtures/invoices';
 import { createDocx } from '@paraph/dev/fixtures/office';
 import { declineWithLink, getSigningUrl, requestSignatures, signWithLink } from '@paraph/dev/signing-actors';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 import { confirmWithCode, drawSignature, getSealedPdf, openLatestEmail, verifyFile } from '../support/signing';
@@ -76,7 +76,10 @@ test('signing page and verification', async ({ demo, stack, createPhone }) => {
   await openLatestEmail(mailPage, stack, SIGNER.email);
   await captureScreen(mailPage, 'signing-email', 'code');
   await page.getByLabel('Confirmation code').fill('000000');
+  const heldRoute = new Promise<Route>((resolve) => page.route('**/sign', resolve, { times: 1 }));
   await page.getByRole('button', { name: 'Confirm and sign' }).tap();
+  await captureScreen(page, 'signing-page', 'submitting');
+  await (await heldRoute).continue();
   await expect(page.getByRole('alert')).not.toBeEmpty();
   await captureScreen(page, 'signing-page', 'refused');
   await confirmWithCode(page, stack, SIGNER.email);

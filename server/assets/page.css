@@ -79,13 +79,14 @@ a {
   place-items: center;
   width: 100%;
   min-height: 50px;
-  padding: 0 20px;
+  padding: 8px 20px;
   border: 0;
   border-radius: 14px;
   background: var(--primary);
   color: #ffffff;
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

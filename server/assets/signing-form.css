@@ -18,8 +18,35 @@ form.stack {
 }
 
 [aria-busy='true'] button {
-  opacity: 0.6;
   cursor: progress;
+}
+
+/* Only the submit button of a form has no `type`. */
+[aria-busy='true'] button:not([type]) {
+  grid-auto-flow: column;
+  justify-content: center;
+  gap: 10px;
+}
+
+[aria-busy='true'] button:not([type])::before {
+  content: '';
+  width: 16px;
+  height: 16px;
+  border: 2px solid;
+  border-right-color: transparent;
+  border-radius: 50%;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  [aria-busy='true'] button::before {
+    animation: spin 800ms linear infinite;
+  }
+}
+
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
 }
 
 .text-button {
@@ -87,8 +114,10 @@ form.stack {
 }
 
 .field input::file-selector-button {
+  display: block;
+  width: 100%;
   min-height: 44px;
-  margin-right: 12px;
+  margin-bottom: 8px;
   padding: 0 16px;
   border: 0;
   border-radius: 12px;
@@ -175,7 +204,7 @@ label.pad:focus-within {
 
 .pad-hint {
   position: absolute;
-  inset: 76% 20px auto;
+  inset: auto 20px 6px;
   padding-top: 4px;
   border-top: 1px solid var(--border);
   color: var(--muted);

@@ -147,8 +147,9 @@ footer {
 
 .details div {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: 24px;
+  column-gap: 16px;
   padding: 12px 0;
 }
 
@@ -156,13 +157,8 @@ footer {
   border-top: 1px solid var(--border);
 }
 
-.details dt {
-  flex: none;
-}
-
 .details dd {
   color: var(--muted);
-  text-align: right;
 }
 
 .details code {
@@ -182,7 +178,6 @@ footer {
 
   .narrow .details dd {
     color: inherit;
-    text-align: left;
   }
 }
 
@@ -202,13 +197,19 @@ footer {
 .signers p,
 .file p {
   display: grid;
-  flex: 1;
+  flex: 1 1 8em;
 }
 
 .file {
+  flex-wrap: wrap;
+  row-gap: 0;
   padding: 12px 8px 12px 16px;
   border-radius: 16px;
   background: var(--card);
+}
+
+.file .text-button {
+  margin-left: auto;
 }
 
 .signing {
@@ -264,6 +265,8 @@ footer {
 
 .preview audio {
   width: 100%;
+  border: 1px solid var(--border);
+  border-radius: 28px;
 }
 
 /* It floats over the pages and takes no row of its own. */

@@ -34,12 +34,14 @@ interface DetailRowProps {
 export function DetailRow({ label, value, onPress }: DetailRowProps): ReactNode {
   const content = (
     <View accessible={!onPress} className="flex-row items-center gap-1 py-1.5">
-      <Text variant="secondary" color="muted" className="max-w-[45%] pr-2">
-        {label}
-      </Text>
-      <Text variant="secondary" weight="semibold" numberOfLines={3} className="flex-1 text-right">
-        {value}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="secondary" color="muted">
+          {label}
+        </Text>
+        <Text variant="secondary" weight="semibold" numberOfLines={3} className="max-w-full">
+          {value}
+        </Text>
+      </View>
       {onPress && <Icon name="chevron-right" size={20} />}
     </View>
   );

@@ -47,9 +47,9 @@ function StateRow({ document, subtitle }: { document: DocumentSummary; subtitle?
         <Text variant="label" numberOfLines={2}>
           {document.title}
         </Text>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <DocumentStateBadge state={document.state} />
-          <Text variant="secondary" color="muted" numberOfLines={1} className="flex-1">
+          <Text variant="secondary" color="muted" numberOfLines={2} className="max-w-full">
             {subtitle ?? joinDetails(formatMemberName(owner), formatListTime(document.updatedAt, currentTime))}
           </Text>
         </View>

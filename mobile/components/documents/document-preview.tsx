@@ -38,9 +38,9 @@ function TextExcerpt({ attachment }: { attachment: Attachment }): ReactNode {
   const { data } = useApiQuery('getOfficeText', { attachmentId: attachment.id });
   const paragraphs = data?.status === 'extracted' ? data.text.slice(0, EXCERPT_LENGTH).split(/\s*\n\s*/) : undefined;
   return (
-    <View aria-hidden className="h-40 w-64 gap-1.5 overflow-hidden rounded-t-md bg-card p-4">
+    <View aria-hidden className="h-40 w-64 gap-1.5 overflow-hidden rounded-t-md bg-paper p-4">
       {paragraphs?.map((paragraph, index) => (
-        <Text key={index} variant="caption" weight={index === 0 ? 'semibold' : 'regular'} allowFontScaling={false}>
+        <Text key={index} variant="caption" color="ink" weight={index === 0 ? 'semibold' : 'regular'} allowFontScaling={false}>
           {paragraph}
         </Text>
       ))}

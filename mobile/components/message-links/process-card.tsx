@@ -38,9 +38,9 @@ export function ProcessCard({ process }: { process: Process }): ReactNode {
         </View>
       </View>
       <Separator inset={0} />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
         <Badge label={PROCESS_STATE_LABELS[state]} tone={STATE_TONES[state]} />
-        <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
+        <Text variant="secondary" color="muted" numberOfLines={2} className="max-w-full">
           {holderName ? `With ${holderName}` : PROCESS_TYPE_LABELS[type]}
         </Text>
       </View>

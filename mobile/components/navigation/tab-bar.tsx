@@ -72,7 +72,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
         )}
       >
         <Icon name={icon} color={color} />
-        <View className="absolute -top-1.5 right-0">
+        <View className="absolute -top-1.5 left-9">
           <CountBadge value={badgeCount} variant="inverted" />
         </View>
       </View>

@@ -26,16 +26,18 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
   return (
     <View className={clsx('flex-row items-center gap-2.5 rounded-field pl-3', !action && 'pr-3', tintClassName)}>
       <Icon name={icon ?? (isError ? 'error-outline' : 'info-outline')} size={20} color={color} />
-      <Text
-        role={isError ? 'alert' : undefined}
-        aria-live="polite"
-        variant="secondary"
-        color={color}
-        className="flex-1 py-3"
-      >
-        {message}
-      </Text>
-      {action && <Button {...action} variant="plain" isCompact />}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end">
+        <Text
+          role={isError ? 'alert' : undefined}
+          aria-live="polite"
+          variant="secondary"
+          color={color}
+          className={clsx('shrink grow basis-48 py-3', action && 'pr-2')}
+        >
+          {message}
+        </Text>
+        {action && <Button {...action} variant="plain" isCompact />}
+      </View>
     </View>
   );
 }

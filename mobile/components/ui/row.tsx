@@ -14,7 +14,7 @@ export const ROW_INSETS = { icon: 50, avatar: 68, tile: 72 };
 export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   subtitle?: string;
-  /** Muted text at the end of the row. */
+  /** Muted text opposite `title`, or under it when the two do not fit on one line. */
   value?: string;
   icon?: IconName;
   /** An avatar or an icon tile. */
@@ -51,25 +51,28 @@ export function Row({
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View className="flex-1">
-        <Text
-          variant="label"
-          weight={leading ? 'semibold' : 'regular'}
-          color={color}
-          numberOfLines={isTextOnly ? undefined : 2}
-        >
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text
+            variant="label"
+            weight={leading ? 'semibold' : 'regular'}
+            color={color}
+            numberOfLines={isTextOnly ? undefined : 2}
+            className="max-w-full"
+          >
+            {title}
+          </Text>
+          {value ? (
+            <Text color="muted" numberOfLines={isTextOnly ? undefined : 2} className="max-w-full">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
-          <Text variant="secondary" color="muted" numberOfLines={isTextOnly ? undefined : 3}>
+          <Text variant="secondary" color="muted" numberOfLines={isTextOnly ? undefined : 4}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="muted" numberOfLines={isTextOnly ? undefined : 2} className="max-w-[60%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {isPending ? <Spinner /> : trailing}
       {isChevronVisible && (
         <View className="-mx-1.5">

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ChangedPassages } from '@/components/documents/changed-passages';
+import { ChangedPassages, PassagesSkeleton } from '@/components/documents/changed-passages';
 import { StackHeader } from '@/components/ui/headers';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { CardsSkeleton } from '@/components/ui/skeleton';
 import { useApiQuery } from '@/hooks/use-api';
 
 export default function VersionChangesScreen(): ReactNode {
@@ -16,7 +15,7 @@ export default function VersionChangesScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="What changed" subtitle={`From version ${versionNumber - 1} to version ${versionNumber}`} />
-      <QueryView query={query} skeleton={<CardsSkeleton />}>
+      <QueryView query={query} skeleton={<PassagesSkeleton />}>
         {(changes) => <ChangedPassages changes={changes} refetch={query.refetch} />}
       </QueryView>
     </Screen>
