@@ -2,7 +2,7 @@ import { CALDAV_LOGIN, connectDemoCalendar } from '@paraph/dev/calendar-actors';
 import { runQuery } from '@paraph/dev/postgres';
 
 import { disableAirplaneMode, enableAirplaneMode } from '../support/airplane-mode';
-import { captureLoadStates } from '../support/screen-states';
+import { captureLoadStates } from '../support/common-states';
 import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 test('calendar with events', async ({ demo, stack, createPhone }) => {
@@ -67,16 +67,14 @@ test('calendar without events', async ({ demo, stack, openPhone }) => {
   stack.calendarServer.password = 'changed';
   await demo.members.yuki.api.refreshCalendars({});
   await page.getByText('Couldn’t sync your calendar').waitFor();
-  await captureScreen(page, 'calendar', 'failed');
+  await captureScreen(page, 'calendar', 'sync-failed');
 });
 
 test('calendar screens without content', async ({ demo, createPhone }) => {
   const eventPath = `/calendar/${crypto.randomUUID()}`;
   const page = await createPhone(demo.members.omar);
-  await captureLoadStates(page, [
-    { screen: 'calendar', path: '/calendar', endpointName: 'listCalendarEvents' },
-    { screen: 'calendar-event', path: eventPath, endpointName: 'getCalendarEvent' },
-  ]);
+  await captureLoadStates(page, 'calendar', '/calendar', 'listCalendarEvents');
+  await captureLoadStates(page, 'calendar-event', eventPath, 'getCalendarEvent');
   await page.goto(eventPath);
   await captureWithText(page, 'Not available', 'calendar-event', 'no-access');
 });

@@ -4,11 +4,11 @@ import { createDocumentInApproval, uploadDocumentFile } from '@paraph/dev/docume
 import { createPdf } from '@paraph/dev/fixtures/pdf';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
+import { captureLoadStates, captureSubmissionStates } from '../support/common-states';
 import { uploadPdf } from '../support/documents';
 import { getButton, selectOption } from '../support/forms';
 import { holdElement } from '../support/gestures';
-import { captureLoadStates, captureSubmitStates } from '../support/screen-states';
-import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
+import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 
 const LONG_NAME = 'Maria-Magdalena van der Westhuizen-Papadopoulou';
 const LONG_TITLE =
@@ -69,12 +69,16 @@ test('approvals with long names and 100 documents', async ({ stack, openPhone })
 
 test('document screens while loading and after a failure', async ({ demo: { members }, createPhone }) => {
   const documentPath = await getDocumentPath(members.omar, 'Motor supply agreement');
-  await captureLoadStates(await createPhone(members.omar), [
-    { screen: 'approvals', path: '/approvals', endpointName: 'listDocuments' },
-    { screen: 'documents', path: '/documents', endpointName: 'listDocuments' },
-    { screen: 'document', path: documentPath, endpointName: 'getDocument' },
-    { screen: 'document-changes', path: `${documentPath}/changes?versionNumber=2`, endpointName: 'getVersionChanges' },
-  ]);
+  const uncachedPage = await createPhone(members.omar);
+  await captureLoadStates(uncachedPage, 'approvals', '/approvals', 'listDocuments');
+  await captureLoadStates(uncachedPage, 'documents', '/documents', 'listDocuments');
+  await captureLoadStates(uncachedPage, 'document', documentPath, 'getDocument');
+  await captureLoadStates(
+    uncachedPage,
+    'document-changes',
+    `${documentPath}/changes?versionNumber=2`,
+    'getVersionChanges',
+  );
 });
 
 test('document for an approver', async ({ demo: { members }, openPhone }) => {
@@ -93,19 +97,16 @@ test('document for an approver', async ({ demo: { members }, openPhone }) => {
   await getButton(page, 'More actions').tap();
   await captureWithText(page, 'Reject', 'document', 'menu');
   await getButton(page, 'Reassign to a colleague').tap();
+  await expect(getButton(page, 'Reassign step')).toBeInViewport({ ratio: 1 });
   await selectOption(page, 'Colleague', 'Helen Okafor');
   await captureScreen(page, 'document', 'reassign');
   await page.reload();
   await getButton(page, 'Return').tap();
+  await expect(getButton(page, 'Return to owner')).toBeInViewport({ ratio: 1 });
   await getButton(page, 'Return to owner').tap();
   await captureWithText(page, 'Add a comment for the owner.', 'document-return', 'invalid');
   await page.getByRole('textbox').fill('Please cap the liability at 12 months of fees.');
-  await captureSubmitStates(page, {
-    screen: 'document-return',
-    buttonName: 'Return to owner',
-    endpointName: 'returnDocument',
-    refusalMessage: 'This step is no longer waiting for a decision.',
-  });
+  await captureSubmissionStates(page, 'document-return', 'Return to owner', 'returnDocument');
 
   await enableAirplaneMode(page);
   await page.reload();
@@ -115,6 +116,7 @@ test('document for an approver', async ({ demo: { members }, openPhone }) => {
 test('document for its owner', async ({ demo: { members }, openPhone }) => {
   const { sofia, pawel } = members;
   const page = await openPhone(sofia, await getDocumentPath(sofia, 'Supplier visit to Porto'));
+  await page.locator('img').waitFor();
   await captureWithText(page, 'frame makers', 'document', 'returned');
   await getButton(page, 'Upload a new version').tap();
   await uploadPdf(page, 'Supplier visit v2.pdf', await createPdf());
@@ -133,6 +135,7 @@ test('document for its owner', async ({ demo: { members }, openPhone }) => {
   await captureWithText(page, /^Restore$/, 'document', 'archived');
 
   await page.goto(await getDocumentPath(sofia, 'Motor supply agreement'));
+  await page.locator('img').waitFor();
   await captureWithText(page, 'Remind Omar', 'document', 'submitted');
   await page.goto(await getDocumentPath(pawel, 'Invoice A-0877'));
   await captureWithText(page, 'Not available', 'document', 'no-access');

@@ -5,8 +5,8 @@ import { MAIL_PASSWORD } from '@paraph/dev/mail/mail-account';
 import type { Page } from '@playwright/test';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
+import { captureLoadStates, captureSubmissionStates } from '../support/common-states';
 import { tapButton } from '../support/forms';
-import { captureLoadStates, captureSubmitStates } from '../support/screen-states';
 import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 
 /** A sync of the fake provider ends too soon to capture, so the response is changed instead. */
@@ -59,10 +59,8 @@ test('the mail list', async ({ demo, openPhone }) => {
 test('mail screens without content', async ({ demo, createPhone, openPhone }) => {
   const readerPath = `/mail/${crypto.randomUUID()}`;
   const page = await createPhone(demo.members.omar);
-  await captureLoadStates(page, [
-    { screen: 'mail', path: '/mail', endpointName: 'listMailItems' },
-    { screen: 'mail-reader', path: readerPath, endpointName: 'getMailItem' },
-  ]);
+  await captureLoadStates(page, 'mail', '/mail', 'listMailItems');
+  await captureLoadStates(page, 'mail-reader', readerPath, 'getMailItem');
   await page.goto(readerPath);
   await captureWithText(page, 'Not available', 'mail-reader', 'no-access');
   await captureWithText(await openPhone(demo.members.viktor, '/mail'), 'Not available', 'mail', 'partner');
@@ -77,7 +75,7 @@ test('mailbox settings', async ({ demo, stack, openPhone }) => {
   await captureWithText(page, 'Reconnect', 'mailbox', 'failed');
 
   await page.goto('/mail');
-  await captureWithText(page, 'Reconnect', 'mail', 'failed');
+  await captureWithText(page, 'Reconnect', 'mail', 'sync-failed');
 });
 
 test('the mail reader', async ({ demo, openPhone }) => {
@@ -108,12 +106,7 @@ test('replying to a mail', async ({ demo, openPhone }) => {
   await tapButton(page, 'Reply');
   await page.getByLabel('Your reply').fill('Thanks, Viktor. Please address them to Yuki at the test lab.');
   await captureScreen(page, 'mail-reply', 'filled');
-  await captureSubmitStates(page, {
-    screen: 'mail-reply',
-    buttonName: 'Send reply',
-    endpointName: 'sendMailReply',
-    refusalMessage: 'Your mail server hasn’t confirmed this reply yet. It may have been sent.',
-  });
+  await captureSubmissionStates(page, 'mail-reply', 'Send reply', 'sendMailReply');
 
   await tapButton(page, 'Send reply');
   await captureWithText(page, 'You replied', 'mail-reader', 'replied');

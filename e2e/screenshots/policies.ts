@@ -3,9 +3,9 @@ import { createPasswordProtectedPdf } from '@paraph/dev/fixtures/pdf';
 import { API_PATH_PREFIX } from '@paraph/dev/gateway';
 import { createLegalTeam, createPolicy, createPolicyPdf, sendContract } from '@paraph/dev/policy-actors';
 
+import { captureLoadStates } from '../support/common-states';
 import { sendText } from '../support/conversation';
 import { tapButton } from '../support/forms';
-import { captureLoadStates } from '../support/screen-states';
 import { captureWithText, test } from '../support/screenshot-fixtures';
 
 test('policy rules', async ({ demo, openPhone }) => {
@@ -34,10 +34,8 @@ test('policies of a new workspace', async ({ stack, createPhone }) => {
   const { admin } = await createLegalTeam(stack);
   const page = await createPhone(admin);
   const unknownPolicyPath = `/settings/policies/${crypto.randomUUID()}`;
-  await captureLoadStates(page, [
-    { screen: 'policies', path: '/settings/policies', endpointName: 'listPolicies' },
-    { screen: 'policy', path: unknownPolicyPath, endpointName: 'getPolicy' },
-  ]);
+  await captureLoadStates(page, 'policies', '/settings/policies', 'listPolicies');
+  await captureLoadStates(page, 'policy', unknownPolicyPath, 'getPolicy');
   await page.goto(unknownPolicyPath);
   await captureWithText(page, 'Not available', 'policy', 'no-access');
   await page.goto('/settings/policies');

@@ -11,7 +11,7 @@ import {
 import type { Page } from '@playwright/test';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
-import { captureLoadStates, captureSubmitStates } from '../support/screen-states';
+import { captureLoadStates, captureSubmissionStates } from '../support/common-states';
 import { captureScreen, captureWithText, expect, test } from '../support/screenshot-fixtures';
 import { drawSignature, fillCounterparty } from '../support/signing';
 
@@ -49,12 +49,7 @@ test('partner signs', async ({ demo, openPhone }) => {
   await drawSignature(page);
   await page.getByRole('checkbox').tap();
   await captureScreen(page, 'sign', 'drawn');
-  await captureSubmitStates(page, {
-    screen: 'sign',
-    buttonName: 'Sign document',
-    endpointName: 'signDocument',
-    refusalMessage: 'The sender cancelled the request, so there is nothing to sign.',
-  });
+  await captureSubmissionStates(page, 'sign', 'Sign document', 'signDocument');
   await page.getByText('Read the terms').tap();
   await captureScreen(page, 'sign', 'terms');
 
@@ -87,10 +82,8 @@ test('partner declines offline', async ({ demo, openPhone }) => {
 test('partner screens without content', async ({ demo, createPhone }) => {
   const documentPath = `/documents/${crypto.randomUUID()}`;
   const page = await createPhone(demo.members.viktor);
-  await captureLoadStates(page, [
-    { screen: 'to-sign', path: '/to-sign', endpointName: 'listSignatureTasks' },
-    { screen: 'partner-document', path: documentPath, endpointName: 'getPartnerDocument' },
-  ]);
+  await captureLoadStates(page, 'to-sign', '/to-sign', 'listSignatureTasks');
+  await captureLoadStates(page, 'partner-document', documentPath, 'getPartnerDocument');
   await page.goto(documentPath);
   await captureWithText(page, 'Not available', 'partner-document', 'no-access');
 });
@@ -98,6 +91,7 @@ test('partner screens without content', async ({ demo, createPhone }) => {
 test('colleague whose turn it is to sign', async ({ demo: { members }, openPhone }) => {
   const { items } = await members.ingrid.api.listSignatureTasks({ status: 'requested' });
   const page = await openPhone(members.ingrid, `/documents/${items[0]?.documentId}`);
+  await page.locator('img').waitFor();
   await captureWithText(page, 'Your turn', 'signatures', 'own-turn');
 });
 
@@ -106,6 +100,7 @@ test('owner requests signatures', async ({ demo, openPhone }) => {
   const document = await createApprovedContract(omar, claire, DEALER_AGREEMENT);
   const page = await openPhone(omar, `/documents/${document.id}`);
   await expect(page.getByText('Send to a counterparty')).toBeVisible();
+  await page.locator('img').waitFor();
   await captureScreen(page, 'signatures', 'approved');
 
   await page.getByRole('button', { name: 'Request a signature' }).tap();
@@ -141,6 +136,7 @@ test('owner sends a sealed copy after a decline', async ({ demo, stack, openPhon
   await declineWithLink(stack, linkRequest, 'My co-director has to sign this, not me.');
 
   const page = await openPhone(omar, `/documents/${document.id}`);
+  await page.locator('img').waitFor();
   await page.getByText('Request another signature').scrollIntoViewIfNeeded();
   await captureScreen(page, 'signatures', 'declined');
   await page.getByText('Send the sealed copy').tap();
@@ -159,6 +155,7 @@ test('owner sees a failed seal and a failed e-mail', async ({ demo, createPhone 
   });
 
   await page.goto(`/documents/${document.id}`);
+  await page.locator('img').waitFor();
   await page.getByText('Cancel signing').scrollIntoViewIfNeeded();
   await captureScreen(page, 'signatures', 'failed');
 });
@@ -186,6 +183,7 @@ test('owner sees sealing and a failed delivery of the sealed copy', async ({ dem
   for (const { state, text, changes } of states) {
     await overrideSignatures(page, { sealedCopy: { ...sealedCopy, ...changes } });
     await page.goto(`/documents/${document.id}`);
+    await page.locator('img').waitFor();
     await captureWithText(page, text, 'signatures', state);
   }
 });

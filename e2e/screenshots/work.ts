@@ -2,9 +2,9 @@ import { createWorkspace } from '@paraph/dev/api-actors';
 import { createAssignment, createTask, startSupport } from '@paraph/dev/work-actors';
 
 import { disableAirplaneMode, enableAirplaneMode } from '../support/airplane-mode';
+import { captureLoadStates, captureSubmissionStates } from '../support/common-states';
 import { getMessageRows, openMessageMenu } from '../support/conversation';
 import { selectDate, selectOption, tapButton } from '../support/forms';
-import { captureLoadStates, captureSubmitStates } from '../support/screen-states';
 import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 test('task list', async ({ demo, openPhone }) => {
@@ -27,10 +27,9 @@ test('task list', async ({ demo, openPhone }) => {
 
 test('task states', async ({ demo, createPhone, openPhone }) => {
   const { helen, pawel } = demo.members;
-  await captureLoadStates(await createPhone(pawel), [
-    { screen: 'tasks', path: '/tasks', endpointName: 'listTasks' },
-    { screen: 'task', path: `/tasks/${crypto.randomUUID()}`, endpointName: 'getTask' },
-  ]);
+  const uncachedPage = await createPhone(pawel);
+  await captureLoadStates(uncachedPage, 'tasks', '/tasks', 'listTasks');
+  await captureLoadStates(uncachedPage, 'task', `/tasks/${crypto.randomUUID()}`, 'getTask');
   await captureWithText(await openPhone(pawel, `/tasks/${crypto.randomUUID()}`), 'Not available', 'task', 'no-access');
 
   const page = await openPhone(pawel, '/tasks');
@@ -86,12 +85,7 @@ test('process forms', async ({ demo, openPhone }) => {
   await selectDate(page, 'First day', '2030-04-22');
   await selectDate(page, 'Last day', '2030-04-26');
   await captureWithText(page, /not counting/, 'process', 'leave');
-  await captureSubmitStates(page, {
-    screen: 'process',
-    buttonName: 'Send for approval',
-    endpointName: 'startLeaveProcess',
-    refusalMessage: 'You already have leave on some of these days.',
-  });
+  await captureSubmissionStates(page, 'process', 'Send for approval', 'startLeaveProcess');
 
   await page.goto('/processes/new?type=finance_invoice&supplier=Karton%20Noord&invoiceNumber=KN-5531&amount=2,870');
   await tapButton(page, 'Send for approval');
@@ -103,6 +97,7 @@ test('process forms', async ({ demo, openPhone }) => {
 
   const { items } = await demo.members.sofia.api.listDocuments({ kind: 'leave', state: 'returned' });
   await page.goto(`/documents/${items[0]?.id}`);
+  await page.locator('img').waitFor();
   await captureWithText(page, 'Correct and resubmit', 'document', 'leave-returned');
   await tapButton(page, 'Correct and resubmit');
   await captureWithText(page, /\d working days/, 'process', 'correction');
@@ -128,8 +123,6 @@ test('tracker', async ({ demo, openPhone }) => {
 
 test('tracker states', async ({ stack, createPhone, openPhone }) => {
   const admin = await createWorkspace(stack);
-  await captureLoadStates(await createPhone(admin), [
-    { screen: 'tracker', path: '/tracker', endpointName: 'getTracker' },
-  ]);
+  await captureLoadStates(await createPhone(admin), 'tracker', '/tracker', 'getTracker');
   await captureWithText(await openPhone(admin, '/tracker'), 'No work in progress', 'tracker', 'empty');
 });

@@ -8,26 +8,34 @@ import { captureScreen, captureWithText, expect } from './screenshot-fixtures';
 
 const REFUSAL = new ApiError('rate_limited', 'Too many attempts. Try again in a few minutes.');
 
-/** Opens `path` on a page from `createPhone`, and captures `loading`, `failed` and `offline` with cached content. */
+/** Opens `path` on a page that has not cached the response of `endpointName`, and captures `loading` and `failed`. */
+export async function captureLoadStates(
+  page: Page,
+  screen: string,
+  path: string,
+  endpointName: EndpointName,
+): Promise<void> {
+  const stopFailing = await failRequests(page, endpointName);
+  const releaseRequests = await holdRequests(page, endpointName);
+  await page.goto(path);
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, screen, 'loading');
+
+  await releaseRequests();
+  await captureWithText(page, 'Couldn’t load this', screen, 'failed');
+  await stopFailing();
+}
+
+/** `captureLoadStates`, and then `offline` with cached content. */
 export async function captureQueryStates(
   page: Page,
   screen: string,
   path: string,
   endpointName: EndpointName,
 ): Promise<void> {
-  const skeleton = page.getByRole('progressbar');
-  const stopFailing = await failRequests(page, endpointName);
-  const releaseRequests = await holdRequests(page, endpointName);
-  await page.goto(path);
-  await skeleton.first().waitFor();
-  await captureScreen(page, screen, 'loading');
-
-  await releaseRequests();
-  await captureWithText(page, 'Couldn’t load this', screen, 'failed');
-
-  await stopFailing();
+  await captureLoadStates(page, screen, path, endpointName);
   await tapButton(page, 'Retry');
-  await expect(getButton(page, 'Retry').or(skeleton)).toHaveCount(0);
+  await expect(getButton(page, 'Retry').or(page.getByRole('progressbar'))).toHaveCount(0);
   await enableAirplaneMode(page);
   await captureWithText(page, /^Offline/, screen, 'offline');
 }

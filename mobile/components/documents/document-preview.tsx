@@ -40,7 +40,13 @@ function TextExcerpt({ attachment }: { attachment: Attachment }): ReactNode {
   return (
     <View aria-hidden className="h-40 w-64 gap-1.5 overflow-hidden rounded-t-md bg-paper p-4">
       {paragraphs?.map((paragraph, index) => (
-        <Text key={index} variant="caption" color="ink" weight={index === 0 ? 'semibold' : 'regular'} allowFontScaling={false}>
+        <Text
+          key={index}
+          variant="caption"
+          color="ink"
+          weight={index === 0 ? 'semibold' : 'regular'}
+          allowFontScaling={false}
+        >
           {paragraph}
         </Text>
       ))}
