@@ -33,15 +33,15 @@ export function AgendaEvent({ event, day, now }: AgendaEventProps): ReactNode {
           {endText}
         </Text>
       </View>
-      <Card className="flex-1 flex-row items-center">
+      <Card className="flex-1 flex-row flex-wrap items-center justify-end">
         <Pressable
           role="button"
           aria-label={formatEventLabel(event)}
           onPress={() => openEvent(event.id)}
-          className="flex-1 flex-row gap-3 p-3.5 active:opacity-60"
+          className="max-w-full grow flex-row gap-3 p-3.5 active:opacity-60"
         >
           <View className={clsx('w-1 rounded-full', getEventAppearance(event).barClassName)} />
-          <View className="flex-1">
+          <View className="shrink">
             <Text variant="label" numberOfLines={2}>
               {event.title}
             </Text>
@@ -57,7 +57,7 @@ export function AgendaEvent({ event, day, now }: AgendaEventProps): ReactNode {
             event={event}
             variant={formatCountdown(event, now) ? 'primary' : 'tinted'}
             isCompact
-            className="mr-3.5"
+            className="mr-3.5 py-2"
           />
         )}
       </Card>

@@ -20,7 +20,7 @@ export function SignatureDetails({ signature, onResend }: SignatureDetailsProps)
   return (
     <>
       <RowGroup footnote={onResend && RESEND_FOOTNOTE}>
-        <Row title="E-mail" subtitle={signature.signerEmail} />
+        <Row title="E-mail" value={signature.signerEmail} />
         <Row title="Country" value={getCountryName(signature.signerCountry)} />
         <Row title="Version" value={String(signature.versionNumber)} />
         <Row title="File fingerprint" value={formatFingerprint(signature.fileSha256)} />
