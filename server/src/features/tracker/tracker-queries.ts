@@ -15,14 +15,11 @@ import {
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 
-import { getVisibleDocumentSet } from '#features/documents/document-access';
 import type { CurrentMember, MemberContext } from '#infrastructure/context';
-import type { Queryable } from '#infrastructure/database/database';
-import { filterByIdSet } from '#infrastructure/database/id-sets';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 
 import { getAgeDays, getAgeLimitTime } from './item-age';
-import { isItemVisible, TRACKER_COLUMNS, type TrackerRow } from './tracker-rows';
+import { TRACKER_COLUMNS, type TrackerRow } from './tracker-rows';
 
 const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
@@ -33,18 +30,17 @@ export async function getTracker(
   const currentTime = clock.getCurrentTime();
   const ageLimitTime = getAgeLimitTime(currentTime, filter.timeZone);
   const rows = await database.queryRows<TrackerRow & Pick<TrackerGroup, 'count' | 'staleCount'>>(sql`
-    SELECT ${TRACKER_COLUMNS}, items.count, items.stale_count
+    SELECT ${TRACKER_COLUMNS}, groups.count, groups.stale_count
     FROM (
-      SELECT items.*,
-        count(*) OVER state_group,
-        count(*) FILTER (WHERE changed_at < ${ageLimitTime}) OVER state_group AS stale_count,
-        row_number() OVER (state_group ORDER BY changed_at, id) AS position
-      FROM tracker_items items
-      WHERE ${await matchFilter(database, member, filter, ageLimitTime)}
-      WINDOW state_group AS (PARTITION BY state)
-    ) items
-    WHERE position <= ${TRACKER_PREVIEW_SIZE}
-    ORDER BY array_position(${trackerStateSchema.options}::text[], items.state), position`);
+      SELECT count(*), count(*) FILTER (WHERE changed_at < ${ageLimitTime}) AS stale_count,
+        (array_agg(id ORDER BY changed_at, id))[:${TRACKER_PREVIEW_SIZE}] AS preview_ids
+      FROM tracker_items
+      WHERE ${matchFilter(member, filter, ageLimitTime)}
+      GROUP BY state
+    ) groups,
+    -- OFFSET 0 keeps the subquery lateral. As a join, it would read every item.
+    LATERAL (SELECT * FROM tracker_items WHERE id = ANY(groups.preview_ids) OFFSET 0) items
+    ORDER BY array_position(${trackerStateSchema.options}::text[], items.state), items.changed_at, items.id`);
 
   const groups = new Map<TrackerState, TrackerGroup>();
   for (const { count, staleCount, ...row } of rows) {
@@ -62,28 +58,29 @@ export async function listTrackerItems(
   const currentTime = clock.getCurrentTime();
   const ageLimitTime = getAgeLimitTime(currentTime, filter.timeZone);
   const sortKey = decodeCursor(sortKeySchema, cursor);
-  const rows = await database.queryRows<TrackerRow>(sql`
-    SELECT ${TRACKER_COLUMNS}
-    FROM tracker_items items
-    WHERE ${await matchFilter(database, member, filter, ageLimitTime)}
+  const pageIds = sql`
+    SELECT id FROM tracker_items
+    WHERE ${matchFilter(member, filter, ageLimitTime)}
       AND ${selection === 'stale' ? sql`changed_at < ${ageLimitTime}` : sql`state = ${selection}`}
       ${sortKey ? sql`AND (changed_at, id) > (${join(sortKey)})` : empty}
     ORDER BY changed_at, id
-    LIMIT ${limit + 1}`);
+    LIMIT ${limit + 1}`;
+  const rows = await database.queryRows<TrackerRow>(sql`
+    SELECT ${TRACKER_COLUMNS} FROM tracker_items items WHERE id = ANY(ARRAY(${pageIds})) ORDER BY changed_at, id`);
   const items = rows.map((row) => addAge(row, currentTime, filter.timeZone));
   return createPage(items, limit, (item) => [item.changedAt, item.id]);
 }
 
-async function matchFilter(
-  database: Queryable,
-  viewer: CurrentMember,
-  { memberId, type }: TrackerFilter,
-  ageLimitTime: Date,
-): Promise<Sql> {
+/** Lists the visible ids once, among the tracked items only. A check of each item takes several times as long. */
+function matchFilter(viewer: CurrentMember, { memberId, type }: TrackerFilter, ageLimitTime: Date): Sql {
+  const isTracked = sql`workspace_id = ${viewer.workspaceId} AND finished_at >= ${ageLimitTime}`;
+  const isTrackedByViewer = sql`viewer_id = ${viewer.id} AND ${isTracked}`;
   const conditions = [
-    sql`workspace_id = ${viewer.workspaceId}`,
-    sql`(is_unfinished OR changed_at >= ${ageLimitTime})`,
-    isItemVisible(viewer.id, await filterByIdSet(database, sql`items.id`, getVisibleDocumentSet(viewer.id))),
+    isTracked,
+    sql`CASE type
+      WHEN 'support' THEN id IN (SELECT task_id FROM visible_tasks WHERE ${isTrackedByViewer} AND priority IS NOT NULL)
+      ELSE id IN (SELECT document_id FROM visible_documents WHERE ${isTrackedByViewer})
+    END`,
   ];
   if (type) conditions.push(sql`type = ${type}`);
   if (memberId) {

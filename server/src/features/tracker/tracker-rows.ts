@@ -26,9 +26,9 @@ export const TRACKER_COLUMNS = sql`
   END AS progress`;
 
 /** A condition on the current row of `items`. */
-export function isItemVisible(viewerId: string, documentCondition = isDocumentVisible(viewerId, sql`items.id`)): Sql {
+export function isItemVisible(viewerId: string): Sql {
   return sql`CASE items.type
     WHEN 'support' THEN ${isTaskVisible(viewerId, sql`items.id`)}
-    ELSE ${documentCondition}
+    ELSE ${isDocumentVisible(viewerId, sql`items.id`)}
   END`;
 }

@@ -8,7 +8,7 @@ import {
 } from '@paraph/dev/document-actors';
 import { createCounterparty, requestSignatures } from '@paraph/dev/signing-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
-import { createTask, createWorkTeam, startInvoice, startSupport } from '@paraph/dev/work-actors';
+import { createTask, createWorkTeam, getProcessTaskId, startInvoice, startSupport } from '@paraph/dev/work-actors';
 import { describe, expect, it } from 'vitest';
 
 import { DAY_MS } from '#infrastructure/clock';
@@ -40,6 +40,29 @@ describe('tracker access', () => {
     expect(await listItems(otherManager)).toMatchObject([{ title: 'Own team' }]);
     expect(await listItems(otherManager, { memberId: employee.id })).toEqual([]);
     expect((await otherManager.api.listTrackerItems({ selection: 'in_approval' })).items).toEqual([]);
+  });
+
+  it('shows an approver the leave request of another team', async () => {
+    const { manager, colleague } = await createWorkTeam(server);
+    const { id } = await createDocumentInApproval(colleague, [manager], { kind: 'leave' });
+
+    expect(await listItems(manager)).toMatchObject([{ id }]);
+  });
+
+  it('shows a signer the document of another team', async () => {
+    const { admin, manager, colleague } = await createWorkTeam(server);
+    const document = await createApprovedDocument(colleague, admin, { kind: 'leave' });
+    await requestSignatures(colleague, document, [manager]);
+
+    expect(await listItems(manager)).toMatchObject([{ id: document.id }]);
+  });
+
+  it('shows a member of its discussion the document of another team', async () => {
+    const { admin, manager, colleague } = await createWorkTeam(server);
+    const { id, discussion } = await createDocumentInApproval(colleague, [admin]);
+    await colleague.api.addGroupMembers({ conversationId: discussion?.conversationId ?? '', memberIds: [manager.id] });
+
+    expect(await listItems(manager)).toMatchObject([{ id }]);
   });
 });
 
@@ -82,6 +105,18 @@ describe('tracker age', async () => {
     server.clock.advanceTime(6 * DAY_MS);
 
     expect(await listItems(team.manager)).toEqual([]);
+  });
+
+  it.each([
+    [4, ['done']],
+    [6, []],
+  ])('%i days after a support request is done gives the states %j', async (dayCount, expectedStates) => {
+    const team = await createWorkTeam(server);
+    await team.employee.api.completeTask({ taskId: getProcessTaskId(await startSupport(team.admin, team.employee)) });
+
+    server.clock.advanceTime(dayCount * DAY_MS);
+
+    expect((await listItems(team.manager)).map(({ state }) => state)).toEqual(expectedStates);
   });
 
   it('refuses an unknown time zone', async () => {
