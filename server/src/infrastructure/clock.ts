@@ -18,5 +18,8 @@ export function getOffsetTime(clock: Clock, offsetMs: number): Date {
 
 /** Returns the date of `instant` in `timeZone`, as `YYYY-MM-DD`. */
 export function getCalendarDate(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
+  // toFormat takes five times as long, which dominates a list of calendar events.
+  const date = DateTime.fromJSDate(instant, { zone: timeZone }).toISODate();
+  if (!date) throw new Error(`instant ${instant.getTime()} has no date in timeZone ${timeZone}`);
+  return date;
 }

@@ -9,11 +9,10 @@ import {
 import { DateTime } from 'luxon';
 import sql, { type Sql } from 'sql-template-tag';
 
+import { getCalendarDate } from '#infrastructure/clock';
 import type { ReadContext } from '#infrastructure/context';
 
 type EventRow<TEvent> = Omit<TEvent, 'firstDay' | 'lastDay'>;
-
-const DATE_FORMAT = 'yyyy-MM-dd';
 
 const EVENT_COLUMNS = sql`
   occurrence.id, title, starts_at AS start, ends_at AS "end", is_all_day, location, join_url, recurrence`;
@@ -22,8 +21,13 @@ function selectOwnEvents(memberId: string, columns: Sql): Sql {
   return sql`
     SELECT ${columns}
     FROM calendar_occurrences occurrence
-    JOIN calendar_event_contents USING (connection_id, content_index)
-    JOIN calendar_connections connection ON connection.id = connection_id
+    JOIN calendar_connections connection ON connection.id = connection_id,
+    -- OFFSET 0 keeps the subquery lateral. As a join, it could read the occurrences again for every content row.
+    LATERAL (
+      SELECT * FROM calendar_event_contents
+      WHERE connection_id = occurrence.connection_id AND content_index = occurrence.content_index
+      OFFSET 0
+    ) content
     WHERE connection.member_id = ${memberId}`;
 }
 
@@ -87,12 +91,7 @@ function localizeTimes(
   return {
     start: new Date(startMs).toISOString(),
     end: new Date(endMs).toISOString(),
-    firstDay: formatLocalDate(startMs, timeZone),
-    lastDay: formatLocalDate(Math.max(endMs - 1, startMs), timeZone),
+    firstDay: getCalendarDate(new Date(startMs), timeZone),
+    lastDay: getCalendarDate(new Date(Math.max(endMs - 1, startMs)), timeZone),
   };
-}
-
-/** Each DateTime in a named zone costs a call to Intl, which dominates the time of a long list. */
-function formatLocalDate(timeMs: number, zone: string): string {
-  return DateTime.fromMillis(timeMs, { zone }).toFormat(DATE_FORMAT);
 }
