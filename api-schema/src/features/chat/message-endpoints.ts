@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { emojiSchema, messageSchema, messageTextSchema, sendMessageInputSchema } from './message';
+import { MAX_LISTED_READERS } from './read-position';
 import { defineEndpoint } from '../../core/endpoint';
 import { idSchema } from '../../core/fields';
 
@@ -64,10 +65,10 @@ export const messageEndpoints = {
   getMessageReaders: defineEndpoint({
     method: 'GET',
     path: '/messages/:messageId/readers',
-    summary: 'Get the members, other than its author, who have read a message',
+    summary: `Count the members, other than its author, who have read a message, and list up to ${MAX_LISTED_READERS}`,
     access: 'member',
     input: messageIdSchema,
-    output: z.object({ memberIds: z.array(idSchema) }),
+    output: z.object({ readerCount: z.int(), memberIds: z.array(idSchema) }),
     recordTypes: ['message'],
   }),
 };

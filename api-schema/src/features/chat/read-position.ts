@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { defineEndpoint } from '../../core/endpoint';
 import { emptySchema, idSchema } from '../../core/fields';
 
+export const MAX_LISTED_READERS = 50;
+
 /** Covers the root messages up to `sequenceNumber`, or with `parentId` the replies of that thread. */
 export const readInputSchema = z.object({
   conversationId: idSchema,

@@ -20,20 +20,31 @@ export function ReaderList({ message }: { message: Message }): ReactNode {
   if (error)
     return <Notice tone="danger" message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />;
   if (!data) return <Spinner />;
-  if (data.memberIds.length === 0) return <Text color="muted">Nobody has read this message yet.</Text>;
-  return <MemberList memberIds={data.memberIds} />;
+  if (data.readerCount === 0) return <Text color="muted">Nobody has read this message yet.</Text>;
+  return <MemberList memberIds={data.memberIds} totalCount={data.readerCount} />;
 }
 
 export function ReactionList({ message }: { message: Message }): ReactNode {
   return message.reactions.map(({ emoji, memberIds }) => (
-    <MemberList key={emoji} title={`${emoji} ${memberIds.length}`} memberIds={memberIds} />
+    <MemberList
+      key={emoji}
+      title={`${emoji} ${memberIds.length}`}
+      memberIds={memberIds}
+      totalCount={memberIds.length}
+    />
   ));
 }
 
-function MemberList({ title, memberIds }: { title?: string; memberIds: string[] }): ReactNode {
+interface MemberListProps {
+  title?: string;
+  memberIds: string[];
+  totalCount: number;
+}
+
+function MemberList({ title, memberIds, totalCount }: MemberListProps): ReactNode {
   const directory = useMemberDirectory();
   const members = memberIds.slice(0, MAX_LISTED_MEMBERS).flatMap((memberId) => directory.get(memberId) ?? []);
-  const unlistedCount = memberIds.length - members.length;
+  const unlistedCount = totalCount - members.length;
   return (
     <RowGroup
       title={title}

@@ -6,7 +6,7 @@ import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/datab
 
 import { getMessagesById } from './message-queries';
 import { createConversationNotFoundError } from './participants';
-import { HAS_UNREAD_MESSAGES, LAST_READ_SEQUENCE_NUMBER, UNREAD_COUNT_COLUMNS } from './unread-counts';
+import { hasUnreadMessage, LAST_READ_SEQUENCE_NUMBER, UNREAD_COUNT_COLUMNS } from './unread-counts';
 
 type SummaryRow = Omit<ConversationSummary, 'lastMessage'> & { lastMessageId: string | null };
 
@@ -25,11 +25,9 @@ const LAST_MESSAGE_AT = sql`coalesce(
   END,
   viewer.joined_at)`;
 
-const CONDITIONS_BY_FILTER: Record<ConversationFilter, Sql> = {
-  all: sql`true`,
-  unread: HAS_UNREAD_MESSAGES,
-  partners: HAS_PARTNER,
-};
+function matchFilter(viewerId: string, filter: ConversationFilter): Sql {
+  return { all: sql`true`, unread: hasUnreadMessage(viewerId), partners: HAS_PARTNER }[filter];
+}
 
 /** The other member when the current row of `conversations` is a direct chat, or else NULL. */
 export function selectPeerMemberId(viewerId: string): Sql {
@@ -46,7 +44,7 @@ export async function listConversations(
 ): Promise<Page<ConversationSummary>> {
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
   const condition = sql`
-    viewer.is_listed AND ${CONDITIONS_BY_FILTER[filter]}
+    viewer.is_listed AND ${matchFilter(context.member.id, filter)}
     ${lastSortKey ? sql`AND (${LAST_MESSAGE_AT}, viewer.conversation_id) < (${join(lastSortKey)})` : empty}`;
   const summaries = await querySummaries(context, condition, limit + 1);
   return createPage(summaries, limit, (summary) => [summary.lastMessageAt, summary.id]);
@@ -76,18 +74,19 @@ async function querySummaries(
   const rows = await database.queryRows<SummaryRow>(sql`
     SELECT conversations.id, conversations.workspace_id, conversations.type, conversations.title,
       conversations.revision, ${selectPeerMemberId(member.id)} AS peer_member_id, ${HAS_PARTNER} AS has_partner,
-      viewer.is_muted, viewer.last_message_at,
+      viewer.is_muted, page.last_message_at,
       (SELECT id FROM ${VIEWER_MESSAGES} ORDER BY sequence_number DESC LIMIT 1) AS last_message_id,
       ${LAST_READ_SEQUENCE_NUMBER} AS last_read_sequence_number, ${UNREAD_COUNT_COLUMNS}
     FROM (
-      SELECT viewer.*, ${LAST_MESSAGE_AT} AS last_message_at
+      SELECT viewer.conversation_id, ${LAST_MESSAGE_AT} AS last_message_at
       FROM conversation_members viewer
       -- The planner removes a LEFT JOIN that no condition uses.
       LEFT JOIN conversations ON conversations.id = viewer.conversation_id
       WHERE viewer.member_id = ${member.id} AND ${condition}
       ORDER BY last_message_at DESC, viewer.conversation_id DESC
       LIMIT ${limit}
-    ) viewer
+    ) page
+    JOIN conversation_members viewer ON viewer.conversation_id = page.conversation_id AND viewer.member_id = ${member.id}
     JOIN conversations ON conversations.id = viewer.conversation_id
     ORDER BY last_message_at DESC, conversations.id DESC`);
   const messages = await getMessagesById(

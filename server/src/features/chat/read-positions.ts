@@ -1,4 +1,11 @@
-import { type EmptyOutput, type Input, MAX_UNREAD_COUNT, type Output, type ReadEvent } from '@paraph/api-schema';
+import {
+  type EmptyOutput,
+  type Input,
+  MAX_LISTED_READERS,
+  MAX_UNREAD_COUNT,
+  type Output,
+  type ReadEvent,
+} from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { MemberContext } from '#infrastructure/context';
@@ -32,14 +39,16 @@ export async function getMessageReaders(
 ): Promise<Output<'getMessageReaders'>> {
   const message = await requireVisibleMessage(database, member.id, messageId);
   const readPositions = message.parentId
-    ? sql`thread_members WHERE root_id = ${message.parentId}`
-    : sql`conversation_members WHERE conversation_id = ${message.conversationId}`;
-  const memberIds = await database.queryColumn<string>(sql`
-    SELECT viewer_id FROM visible_messages
-    WHERE id = ${messageId} AND viewer_id IS DISTINCT FROM author_id
-      AND viewer_id IN (
-        SELECT member_id FROM ${readPositions} AND last_read_sequence_number >= ${message.sequenceNumber})`);
-  return { memberIds };
+    ? sql`thread_members positions JOIN conversation_members USING (conversation_id, member_id)
+        WHERE root_id = ${message.parentId}`
+    : sql`conversation_members positions WHERE conversation_id = ${message.conversationId}`;
+  // Staff see every message, so only a partner costs a lookup.
+  return database.queryRow(sql`
+    SELECT count(*) AS reader_count, coalesce((array_agg(member_id))[:${MAX_LISTED_READERS}], '{}') AS member_ids
+    FROM ${readPositions}
+      AND positions.last_read_sequence_number >= ${message.sequenceNumber}
+      AND member_id IS DISTINCT FROM ${message.authorId}
+      AND (NOT is_partner OR EXISTS (SELECT FROM visible_messages WHERE viewer_id = member_id AND id = ${messageId}))`);
 }
 
 /**

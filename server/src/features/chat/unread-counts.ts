@@ -38,7 +38,18 @@ const UNREAD_REPLIES = sql`
 
 const UNREAD_MENTIONS = sql`${UNREAD_ROOTS} AND ${MENTIONS_VIEWER} UNION ALL ${UNREAD_REPLIES} AND ${MENTIONS_VIEWER}`;
 
-export const HAS_UNREAD_MESSAGES = sql`EXISTS (${UNREAD_ROOTS} UNION ALL ${UNREAD_REPLIES})`;
+/** Selects the conversation_id of each thread in which `memberId` has an unread reply that meets `condition`. */
+function selectUnreadThreads(memberId: string, condition = sql`true`): Sql {
+  return sql`
+    SELECT conversation_id FROM thread_members thread JOIN conversation_members viewer USING (conversation_id, member_id)
+    WHERE member_id = ${memberId} AND EXISTS (SELECT FROM messages WHERE ${IS_UNREAD_REPLY} AND ${condition})`;
+}
+
+/** Whether `viewer` has an unread message that meets `condition`. Threads are read once for all rows of `memberId`. */
+export function hasUnreadMessage(memberId: string, condition = sql`true`): Sql {
+  return sql`(
+    EXISTS (${UNREAD_ROOTS} AND ${condition}) OR viewer.conversation_id IN (${selectUnreadThreads(memberId, condition)}))`;
+}
 
 /** Counts at most MAX_UNREAD_COUNT rows of `query`, so that a long backlog costs no more than a short one. */
 export function selectCappedCount(query: Sql): Sql {
@@ -55,15 +66,14 @@ export async function countUnreadChats(database: Queryable, memberId: string): P
   const { count } = await database.queryRow<{ count: number }>(sql`
     SELECT count(*) FROM conversation_members viewer
     WHERE viewer.member_id = ${memberId} AND viewer.is_listed
-      AND CASE WHEN viewer.is_muted THEN EXISTS (${UNREAD_MENTIONS}) ELSE ${HAS_UNREAD_MESSAGES} END`);
+      AND CASE WHEN viewer.is_muted THEN ${hasUnreadMessage(memberId, MENTIONS_VIEWER)}
+        ELSE ${hasUnreadMessage(memberId)} END`);
   return count;
 }
 
 async function countUnreadThreads(database: Queryable, memberId: string): Promise<number> {
   const { count } = await database.queryRow<{ count: number }>(sql`
-    SELECT count(*)
-    FROM thread_members thread JOIN conversation_members viewer USING (conversation_id, member_id)
-    WHERE member_id = ${memberId} AND EXISTS (SELECT FROM messages WHERE ${IS_UNREAD_REPLY})`);
+    SELECT count(*) FROM (${selectUnreadThreads(memberId)}) threads`);
   return count;
 }
 

@@ -51,7 +51,8 @@ export async function endOwnMembership(
 async function planDeparture(database: Queryable, { id, workspaceId, managerId }: Member): Promise<DeparturePlan> {
   const workload = await countWorkload(database, id);
   const others = await database.queryRow<{ hasMembers: boolean; adminId: string | null; managerId: string | null }>(sql`
-    WITH others AS (SELECT * FROM members WHERE workspace_id = ${workspaceId} AND status <> 'removed' AND id <> ${id})
+    WITH others AS NOT MATERIALIZED (
+      SELECT * FROM members WHERE workspace_id = ${workspaceId} AND status <> 'removed' AND id <> ${id})
     SELECT EXISTS (SELECT FROM others) AS has_members,
       (SELECT id FROM others WHERE status = 'active' AND role = 'admin' ORDER BY created_at LIMIT 1) AS admin_id,
       (SELECT id FROM others WHERE status = 'active' AND id = ${managerId}) AS manager_id`);

@@ -1,9 +1,11 @@
-import { markRead, sendMessage } from '@paraph/dev/chat-actors';
+import { inviteMember } from '@paraph/dev/api-actors';
+import { markRead, sendMessage, sendReply } from '@paraph/dev/chat-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { connectSocket } from '@paraph/dev/testing/test-socket';
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 
-import { createTestGroup } from './test-group';
+import { addPartner, createTestGroup } from './test-group';
 
 const server = await startTestServer();
 
@@ -92,8 +94,53 @@ describe('read', () => {
     await markRead(reader, readMessage);
 
     expect((await author.api.getConversation({ conversationId })).othersReadSequenceNumber).toBe(1);
-    expect(await author.api.getMessageReaders({ messageId: readMessage.id })).toEqual({ memberIds: [reader.id] });
-    expect(await author.api.getMessageReaders({ messageId: unreadMessage.id })).toEqual({ memberIds: [] });
+    expect(await author.api.getMessageReaders({ messageId: readMessage.id })).toEqual({
+      readerCount: 1,
+      memberIds: [reader.id],
+    });
+    expect(await author.api.getMessageReaders({ messageId: unreadMessage.id })).toEqual({
+      readerCount: 0,
+      memberIds: [],
+    });
+  });
+});
+
+describe('message readers', () => {
+  it('include a partner only for a message that the partner sees', async () => {
+    const { author, group } = await createTestGroup(server);
+    const earlierMessage = await sendMessage(author, group);
+    const partner = await addPartner(server, author, group);
+    const laterMessage = await sendMessage(author, group);
+
+    await markRead(partner, laterMessage);
+
+    expect((await author.api.getMessageReaders({ messageId: earlierMessage.id })).memberIds).toEqual([]);
+    expect((await author.api.getMessageReaders({ messageId: laterMessage.id })).memberIds).toEqual([partner.id]);
+  });
+
+  it('of a reply follow the position in its thread', async () => {
+    const { author, reader, group } = await createTestGroup(server);
+    const root = await sendMessage(author, group);
+    const [readReply, unreadReply] = [await sendReply(author, root), await sendReply(author, root)];
+
+    await markRead(reader, readReply);
+    await markRead(reader, await sendMessage(author, group));
+
+    expect((await author.api.getMessageReaders({ messageId: readReply.id })).memberIds).toEqual([reader.id]);
+    expect((await author.api.getMessageReaders({ messageId: unreadReply.id })).memberIds).toEqual([]);
+  });
+
+  it('are all counted, and listed up to MAX_LISTED_READERS', async () => {
+    const { author, group, conversationId } = await createTestGroup(server);
+    const invitees = await Promise.all(Array.from({ length: 50 }, () => inviteMember(author)));
+    await author.api.addGroupMembers({ conversationId, memberIds: invitees.map(({ id }) => id) });
+    const message = await sendMessage(author, group);
+    await server.services.database.executeStatement(sql`
+      UPDATE conversation_members SET last_read_sequence_number = 1 WHERE conversation_id = ${conversationId}`);
+
+    const { readerCount, memberIds } = await author.api.getMessageReaders({ messageId: message.id });
+
+    expect([readerCount, memberIds.length]).toEqual([51, 50]);
   });
 });
 

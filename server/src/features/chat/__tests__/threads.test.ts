@@ -76,6 +76,26 @@ describe('followed threads', () => {
     expect(await author.api.getUnreadCounts({})).toEqual({ unreadChatCount: 1, unreadThreadCount: 1 });
   });
 
+  it('make their chat match the unread filter', async () => {
+    const { author, reader, group, root } = await createTestThread();
+
+    await sendReply(reader, root);
+
+    expect((await author.api.listConversations({ filter: 'unread' })).items).toMatchObject([{ id: group.id }]);
+  });
+
+  it.each([
+    ['Hello', 0],
+    ['@Ada Admin', 1],
+  ])('with the reply %s give a muted chat unreadChatCount %i', async (text, expectedCount) => {
+    const { author, reader, group, root } = await createTestThread();
+    await author.api.setConversationMuted({ conversationId: group.id, isMuted: true });
+
+    await sendReply(reader, root, text);
+
+    expect((await author.api.getUnreadCounts({})).unreadChatCount).toBe(expectedCount);
+  });
+
   it('clear on every device when the reply is read', async () => {
     const { author, reader, root } = await createTestThread();
     const otherDevice = await connectSocket(author);

@@ -22,7 +22,7 @@ function queryMessages({ database, member }: AnswerContext, condition: Sql): Pro
 function queryEachConversation(context: AnswerContext, selectIds: Sql): Promise<Message[]> {
   const condition = sql`messages.id = ANY(ARRAY(
     SELECT latest.id FROM conversation_members viewer, LATERAL (${selectIds}) latest
-    WHERE viewer.member_id = ${context.member.id}))`;
+    WHERE viewer.member_id = ${context.member.id} AND viewer.is_listed))`;
   return queryMessages(context, condition);
 }
 
@@ -80,7 +80,7 @@ export function listActiveChats({ database, member }: AnswerContext, limit: numb
     SELECT 'conversation' AS type, viewer.conversation_id AS id
     FROM conversation_members viewer,
       LATERAL (SELECT max(created_at) AS time FROM messages WHERE conversation_id = viewer.conversation_id) activity
-    WHERE viewer.member_id = ${member.id} AND activity.time IS NOT NULL
+    WHERE viewer.member_id = ${member.id} AND viewer.is_listed AND activity.time IS NOT NULL
     ORDER BY activity.time DESC
     LIMIT ${limit}`);
 }
