@@ -17,7 +17,7 @@ const PERIOD_START_DAYS = [7, 28, 112];
  * fills the page from the viewer's recent messages, so those are read first, and the index only when they have too few.
  */
 export async function findNewestMatches<TRow>(
-  { member, clock }: MemberContext,
+  { database, member, clock }: MemberContext,
   { query, conversationId, limit }: SearchRequest,
   endTime: string | undefined,
   queryMatches: (messageCondition: Sql, rowCount: number) => Promise<TRow[]>,
@@ -42,6 +42,9 @@ export async function findNewestMatches<TRow>(
     if (rows.length * PERIOD_GROWTH_FACTOR <= limit) break;
   }
 
-  await addMatches(sql`conversation_id IN (${selectIds}) AND ${matchIndexedVector(sql`search_vector`, query)}`);
+  // With the ids as a constant, the planner knows how many messages those conversations have. With a subquery, it
+  // would scan the GIN index again for each conversation.
+  const conversationIds = await database.queryColumn<string>(selectIds);
+  await addMatches(sql`conversation_id = ANY(${conversationIds}) AND ${matchIndexedVector(sql`search_vector`, query)}`);
   return rows;
 }
