@@ -25,6 +25,13 @@ test('loading, failed and offline chat screens', async ({ demo, createPhone }) =
   }
 });
 
+test('a loading, failed and offline thread', async ({ demo, createPhone }) => {
+  const { items } = await demo.members.omar.api.listThreads({});
+  const root = items[0]?.root;
+  const page = await createPhone(demo.members.omar);
+  await captureQueryStates(page, 'thread', `/chats/${root?.conversationId}/threads/${root?.id}`, 'getThread');
+});
+
 test('chat screens without access', async ({ demo, createPhone }) => {
   const page = await createPhone(demo.members.omar);
   for (const { screen, segment } of INACCESSIBLE_SCREENS) {

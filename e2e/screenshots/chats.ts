@@ -3,7 +3,7 @@ import { createGroup, sendMessage } from '@paraph/dev/chat-actors';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
 import { captureSubmissionStates } from '../support/common-states';
-import { getComposerField } from '../support/conversation';
+import { getComposerField, getMessageRows } from '../support/conversation';
 import { failRequests, holdRequests } from '../support/requests';
 import { captureScreen, expect, test } from '../support/screenshot-fixtures';
 
@@ -18,6 +18,7 @@ test('chats', async ({ demo, openPhone }) => {
   await getComposerField(page).fill('Can we move the review to');
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(page.getByText('Draft:')).toBeVisible();
+  await page.getByRole('button', { name: /^Battery supply deal/ }).evaluate((row) => row.scrollIntoView(false));
   await captureScreen(page, 'chats', 'all');
 
   await page.getByRole('radio', { name: /Threads/ }).tap();
@@ -39,6 +40,11 @@ test('chats of a partner', async ({ demo, openPhone }) => {
   await page.getByRole('radio', { name: 'Unread' }).tap();
   await expect(page.getByText('All caught up')).toBeVisible();
   await captureScreen(page, 'chats', 'no-unread');
+
+  await page.getByRole('radio', { name: 'All' }).tap();
+  await page.getByText('Voltaro Cells').tap();
+  await getMessageRows(page, 'battery samples').waitFor();
+  await captureScreen(page, 'conversation', 'as-partner');
 
   await page.goto(await getDetailsPath(demo.members.viktor, 'Voltaro Cells'));
   await expect(page.getByText('Sofia Marchetti')).toBeVisible();

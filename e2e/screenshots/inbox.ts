@@ -1,9 +1,10 @@
 import { createWorkspace } from '@paraph/dev/api-actors';
+import { createAssignment } from '@paraph/dev/work-actors';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
 import { getButton, tapButton } from '../support/forms';
 import { failRequests, holdRequests } from '../support/requests';
-import { captureScreen, test } from '../support/screenshot-fixtures';
+import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 test('a manager', async ({ demo, openPhone }) => {
   const page = await openPhone(demo.members.omar);
@@ -20,6 +21,13 @@ test('a manager', async ({ demo, openPhone }) => {
   await tapButton(page, 'Notification settings');
   await page.getByText('By e-mail').waitFor();
   await captureScreen(page, 'notification-settings', 'default');
+});
+
+test('large counts', async ({ demo, openPhone }) => {
+  const { ingrid, omar } = demo.members;
+  await Promise.all(Array.from({ length: 100 }, () => createAssignment(ingrid, omar)));
+  const page = await openPhone(omar);
+  await captureWithText(page, '99+', 'inbox', 'extremes');
 });
 
 test('an employee', async ({ demo, openPhone }) => {

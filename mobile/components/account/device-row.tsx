@@ -28,6 +28,7 @@ export function DeviceRow({ session }: { session: DeviceSession }): ReactNode {
         leading={<IconTile icon="smartphone" tone={isCurrent ? 'success' : 'neutral'} />}
         title={deviceName}
         subtitle={`${activityText}\n${signInText}`}
+        subtitleLineCount={0}
         trailing={
           !isCurrent && (
             <IconButton icon="logout" label={`Sign out ${deviceName}`} onPress={() => setIsConfirming(true)} />

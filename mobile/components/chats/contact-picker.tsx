@@ -33,6 +33,7 @@ export function ContactPicker({ selection, onChange, children, ...listProps }: C
         leading={<Avatar name={member.displayName} />}
         title={member.displayName}
         subtitle={describeContact(member)}
+        subtitleLineCount={1}
         isChecked={isSelected}
         onPress={() => onChange(isSelected ? selection.filter(({ id }) => id !== member.id) : [...selection, member])}
       />

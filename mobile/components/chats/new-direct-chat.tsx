@@ -17,6 +17,7 @@ export function NewDirectChat({ searchText }: { searchText: string }): ReactNode
           leading={<Avatar name={member.displayName} />}
           title={member.displayName}
           subtitle={describeContact(member)}
+          subtitleLineCount={1}
           onPress={() => openDirectChat(member.id)}
         />
       )}

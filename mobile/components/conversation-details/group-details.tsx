@@ -43,6 +43,7 @@ export function GroupDetails({ group, onRefresh }: GroupDetailsProps): ReactNode
         leading={<Avatar name={member.displayName} />}
         title={member.displayName}
         subtitle={describeContact(member)}
+        subtitleLineCount={1}
         trailing={
           isCurrentMember ? (
             <Badge label="You" />

@@ -14,7 +14,7 @@ export function ThreadLink({ message, unsentCount }: { message: Message; unsentC
   return (
     <Pressable
       role="button"
-      hitSlop={{ top: 11, bottom: 11, left: 12 }}
+      hitSlop={{ top: 12, bottom: 12, left: 12 }}
       onPress={openThread}
       className="max-w-full grow flex-row items-center gap-1.5 active:opacity-60"
     >

@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { useCurrentWorkspace } from '@/hooks/use-workspace';
 
 export function WorkspaceSwitcher(): ReactNode {
@@ -17,7 +17,7 @@ export function WorkspaceSwitcher(): ReactNode {
       className="min-h-11 shrink flex-row items-center gap-2 rounded-button bg-card px-2 active:opacity-60"
     >
       <Avatar name={name} size="small" />
-      <Text weight="semibold" numberOfLines={1} className="shrink">
+      <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="shrink">
         {name}
       </Text>
       <Icon name="expand-more" size={20} />

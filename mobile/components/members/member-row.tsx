@@ -15,6 +15,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress?: () =>
       leading={<Avatar name={displayName} />}
       title={displayName}
       subtitle={email}
+      subtitleLineCount={1}
       trailing={role !== 'employee' && <Badge label={ROLE_LABELS[role]} tone={ROLE_TONES[role]} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}

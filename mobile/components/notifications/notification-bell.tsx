@@ -16,7 +16,7 @@ export function NotificationBell(): ReactNode {
         label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
         onPress={() => router.push('/notifications')}
       />
-      <View aria-hidden className="pointer-events-none absolute left-[22px] top-0">
+      <View aria-hidden className="pointer-events-none absolute right-0 top-0">
         <CountBadge value={unreadCount} />
       </View>
     </View>

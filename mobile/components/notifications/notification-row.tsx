@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Text } from '@/components/ui/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
 import { useApiMutation } from '@/hooks/use-api';
 import { formatTime } from '@/lib/format/dates';
@@ -65,7 +65,7 @@ export function NotificationRow({ notification }: { notification: Notification }
         ) : null}
       </View>
       <View className="items-end gap-2 pt-1">
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatTime(createdAt)}
         </Text>
         {!isRead && <View className="h-2.5 w-2.5 rounded-full bg-primary-fill" />}

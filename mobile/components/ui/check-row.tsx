@@ -4,7 +4,10 @@ import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
 import { Row, type RowProps } from './row';
 
-interface CheckRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'isDisabled'> {
+interface CheckRowProps extends Pick<
+  RowProps,
+  'title' | 'subtitle' | 'subtitleLineCount' | 'icon' | 'leading' | 'isDisabled'
+> {
   role: 'checkbox' | 'radio';
   isChecked: boolean;
   onPress: () => unknown;

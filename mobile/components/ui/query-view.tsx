@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { classifyFailure, getErrorMessage } from '@/lib/errors';
 import { useIsOnline } from '@/stores/connection-store';
@@ -48,14 +48,16 @@ export function QueryView<TData>({ query, skeleton, children }: QueryViewProps<T
   if (failureKind) {
     const isOffline = failureKind === 'offline';
     return (
-      <StateMessage
-        icon={isOffline ? 'cloud-off' : 'error-outline'}
-        tone={isOffline ? 'warning' : 'danger'}
-        title={isOffline ? 'No connection' : 'Couldn’t load this'}
-        description={getErrorMessage(error)}
-      >
-        <Button label="Retry" isCompact onPress={refetch} />
-      </StateMessage>
+      <FailureScrollView>
+        <StateMessage
+          icon={isOffline ? 'cloud-off' : 'error-outline'}
+          tone={isOffline ? 'warning' : 'danger'}
+          title={isOffline ? 'No connection' : 'Couldn’t load this'}
+          description={getErrorMessage(error)}
+        >
+          <Button label="Retry" isCompact onPress={refetch} />
+        </StateMessage>
+      </FailureScrollView>
     );
   }
   return <View className="flex-1 overflow-hidden">{skeleton ?? <RowsSkeleton />}</View>;
@@ -63,8 +65,19 @@ export function QueryView<TData>({ query, skeleton, children }: QueryViewProps<T
 
 export function NoAccessMessage({ description }: { description: string }): ReactNode {
   return (
-    <StateMessage icon="lock-outline" tone="neutral" title="Not available" description={description}>
-      <Button label="Go back" variant="secondary" isCompact onPress={navigateBack} />
-    </StateMessage>
+    <FailureScrollView>
+      <StateMessage icon="lock-outline" tone="neutral" title="Not available" description={description}>
+        <Button label="Go back" variant="secondary" isCompact onPress={navigateBack} />
+      </StateMessage>
+    </FailureScrollView>
+  );
+}
+
+/** Keeps the button of a failure within reach when large text makes its message taller than the screen. */
+function FailureScrollView({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      {children}
+    </ScrollView>
   );
 }

@@ -14,6 +14,8 @@ export const ROW_INSETS = { icon: 50, avatar: 68, tile: 72 };
 export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   subtitle?: string;
+  /** 1 suits an e-mail address, which would wrap in the middle of a word. 0 is unlimited. */
+  subtitleLineCount?: number;
   /** Muted text opposite `title`, or under it when the two do not fit on one line. */
   value?: string;
   icon?: IconName;
@@ -32,6 +34,7 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' |
 export function Row({
   title,
   subtitle,
+  subtitleLineCount = 4,
   value,
   icon,
   leading,
@@ -56,7 +59,7 @@ export function Row({
             variant="label"
             weight={leading ? 'semibold' : 'regular'}
             color={color}
-            numberOfLines={isTextOnly ? undefined : 2}
+            numberOfLines={isTextOnly ? undefined : 3}
             className="max-w-full"
           >
             {title}
@@ -68,7 +71,7 @@ export function Row({
           ) : null}
         </View>
         {subtitle ? (
-          <Text variant="secondary" color="muted" numberOfLines={isTextOnly ? undefined : 4}>
+          <Text variant="secondary" color="muted" numberOfLines={isTextOnly ? undefined : subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -24,7 +24,9 @@ export function SearchField({ placeholder = 'Search', ...inputProps }: SearchFie
         enterKeyHint="search"
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {inputProps.value === '' ? (
+        <View className="w-1" />
+      ) : (
         <Pressable
           role="button"
           aria-label="Clear search"

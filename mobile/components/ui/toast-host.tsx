@@ -15,7 +15,7 @@ import { Text } from './text';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
 /** The height of a header's bar of buttons with a gap beneath it, and of the offline banner above it. */
-const HEADER_BAR_CLEARANCE = 56;
+const HEADER_BAR_CLEARANCE = 50;
 const OFFLINE_BANNER_CLEARANCE = 32;
 
 /** Shows toasts under the header's buttons, where neither the keyboard nor a sheet covers them. */

@@ -13,5 +13,5 @@ export function selectContacts(members: Member[], excludedIds: string[], searchT
 }
 
 export function describeContact({ status, email }: Member): string {
-  return joinDetails(email, status === 'invited' && 'Invited');
+  return joinDetails(status === 'invited' && 'Invited', email);
 }

@@ -28,6 +28,7 @@ export default function AssistantScreen(): ReactNode {
             hasMessages || pendingText ? (
               <>
                 <AssistantTimeline assistant={assistant} />
+                <View className="mb-1.5 h-px bg-control" />
                 <SuggestionChips onSelect={sendMessage} />
               </>
             ) : (

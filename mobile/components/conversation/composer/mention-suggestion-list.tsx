@@ -23,7 +23,7 @@ export function MentionSuggestionList({ picker }: { picker: MentionPickerState }
           role="button"
           aria-label={`Mention ${suggestion.displayName}`}
           onPress={() => picker.selectSuggestion(suggestion)}
-          className="min-h-11 flex-row items-center gap-2.5 px-4 active:opacity-60"
+          className="min-h-11 flex-row items-center gap-2.5 px-4 py-1 active:opacity-60"
         >
           {'role' in suggestion ? <MemberSuggestion member={suggestion} /> : <AgentSuggestion agent={suggestion.id} />}
         </Pressable>
