@@ -11,6 +11,8 @@ import { selectAttachment } from '../select-attachment';
 import { compilePhrases, foldCharacters } from './text/phrase-patterns';
 
 const NO_FILE_TEXT = 'Send me the invoice in this thread, as a PDF, a scan or a photo.';
+/** The approvers of the invoice also read the answer, and they may see more invoices than the requester. */
+const COMPARISON_SCOPE_TEXT = 'Duplicates and bank details were checked only against invoices that the requester can see.';
 const INVOICE_FILE_NAME_PATTERN = compilePhrases(INVOICE_TITLES);
 
 export const runFinanceAgent: Agent = async (context, request) => {
@@ -41,7 +43,8 @@ export const runFinanceAgent: Agent = async (context, request) => {
   const kindText = invoice.isCreditNote ? 'Credit note' : 'Invoice';
   const subjectText = request.attachments.length > 1 ? `Only ${file.fileName}` : kindText;
   const outcomeText = formatOutcome(proposal, findings.length);
-  return { text: `${subjectText} read · ${outcomeText}`, attachmentId: file.id, proposal, findings };
+  const text = `${subjectText} read · ${outcomeText}. ${COMPARISON_SCOPE_TEXT}`;
+  return { text, attachmentId: file.id, proposal, findings };
 };
 
 function isInvoiceName(fileName: string): boolean {

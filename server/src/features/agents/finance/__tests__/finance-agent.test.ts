@@ -52,6 +52,12 @@ describe('@finance', () => {
     expect(proposal).toMatchObject({ total: { minorUnits: -8000 } });
   });
 
+  it('says which invoices it compared with', async () => {
+    const { text } = await runOnFile(await createInvoicePdf());
+
+    expect(text).toContain('checked only against invoices that the requester can see');
+  });
+
   it('reports an unreadable file', async () => {
     expect(await runOnFile(await createPasswordProtectedPdf())).toMatchObject({
       text: 'I couldn’t read File.pdf. This file needs a password to open.',
