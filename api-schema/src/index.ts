@@ -7,6 +7,7 @@ export * from './core/pagination';
 export * from './core/record-types';
 export * from './core/roles';
 export * from './endpoints';
+export * from './features/accepted-files';
 export * from './features/agents';
 export * from './features/assistant';
 export * from './features/attachments';

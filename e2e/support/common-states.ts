@@ -6,7 +6,7 @@ import { getButton, tapButton } from './forms';
 import { failRequests, holdRequests } from './requests';
 import { captureScreen, captureWithText, expect } from './screenshot-fixtures';
 
-const REFUSAL = new ApiError('rate_limited', 'Too many attempts. Try again in a few minutes.');
+const REJECTION = new ApiError('rate_limited', 'Too many attempts. Try again in a few minutes.');
 
 /** Opens `path` on a page that has not cached the response of `endpointName`, and captures `loading` and `failed`. */
 export async function captureLoadStates(
@@ -40,20 +40,20 @@ export async function captureQueryStates(
   await captureWithText(page, /^Offline/, screen, 'offline');
 }
 
-/** Submits the valid form that `page` shows, and captures `submitting` and `server-refusal`. */
+/** Submits the valid form that `page` shows, and captures `submitting` and `server-rejection`. */
 export async function captureSubmissionStates(
   page: Page,
   screen: string,
   submitLabel: string,
   endpointName: EndpointName,
 ): Promise<void> {
-  const stopFailing = await failRequests(page, endpointName, REFUSAL);
+  const stopFailing = await failRequests(page, endpointName, REJECTION);
   const releaseRequests = await holdRequests(page, endpointName);
   await tapButton(page, submitLabel);
   await expect(getButton(page, submitLabel)).toHaveAttribute('aria-busy', 'true');
   await captureScreen(page, screen, 'submitting');
 
   await releaseRequests();
-  await captureWithText(page, REFUSAL.message, screen, 'server-refusal');
+  await captureWithText(page, REJECTION.message, screen, 'server-rejection');
   await stopFailing();
 }

@@ -39,7 +39,7 @@ const REVISED_MOTOR_CLAUSES = {
 export async function seedDocuments(company: DemoCompany): Promise<void> {
   await seedInvoiceTemplate(company);
   await seedApprovedContracts(company);
-  await seedRefusedRequests(company);
+  await seedRejectedRequests(company);
   await seedInvoices(company);
   await seedRevisedContract(company);
   await seedRecentDocuments(company);
@@ -77,7 +77,7 @@ async function seedApprovedContracts(company: DemoCompany): Promise<void> {
   await approveAllSteps(company, await createDocumentInApproval(sofia, [claire, omar], packaging));
 }
 
-async function seedRefusedRequests({ members: { omar, sofia, yuki }, setClockDaysAgo }: DemoCompany): Promise<void> {
+async function seedRejectedRequests({ members: { omar, sofia, yuki }, setClockDaysAgo }: DemoCompany): Promise<void> {
   setClockDaysAgo(9, '11:10');
   const printer = await createDocumentInApproval(yuki, [omar], {
     ...buildWordFile('Second 3D printer', 'A second printer would halve the wait for prototype brackets.'),

@@ -24,7 +24,7 @@ interface EntryProps {
 export function PendingBubble({ row }: { row: PendingRow }): ReactNode {
   const { entry } = row;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isRefused = entry.errorMessage !== null;
+  const isRejected = entry.errorMessage !== null;
 
   function openMenu(): void {
     playLightHaptic();
@@ -35,10 +35,10 @@ export function PendingBubble({ row }: { row: PendingRow }): ReactNode {
     <>
       <Bubble row={row} onLongPress={openMenu}>
         <PendingMedia entry={entry} />
-        <BubbleLine status={<PendingStatus isRefused={isRefused} onPress={openMenu} />}>
+        <BubbleLine status={<PendingStatus isRejected={isRejected} onPress={openMenu} />}>
           <MessageText text={entry.text} onLongPress={openMenu} />
         </BubbleLine>
-        {isRefused && <Refusal entry={entry} />}
+        {isRejected && <Rejection entry={entry} />}
       </Bubble>
       <PendingMenu entry={entry} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </>
@@ -60,12 +60,12 @@ function PendingMedia({ entry }: EntryProps): ReactNode {
   );
 }
 
-function PendingStatus({ isRefused, onPress }: { isRefused: boolean; onPress: () => void }): ReactNode {
-  const color = isRefused ? 'danger' : 'muted';
-  const label = isRefused ? 'Not sent' : 'Sending…';
+function PendingStatus({ isRejected, onPress }: { isRejected: boolean; onPress: () => void }): ReactNode {
+  const color = isRejected ? 'danger' : 'muted';
+  const label = isRejected ? 'Not sent' : 'Sending…';
   return (
     <StatusButton description={label} onPress={onPress}>
-      <Icon name={isRefused ? 'error-outline' : 'schedule'} size={13} color={color} />
+      <Icon name={isRejected ? 'error-outline' : 'schedule'} size={13} color={color} />
       <Text variant="caption" color={color}>
         {label}
       </Text>
@@ -73,7 +73,7 @@ function PendingStatus({ isRefused, onPress }: { isRefused: boolean; onPress: ()
   );
 }
 
-function Refusal({ entry }: EntryProps): ReactNode {
+function Rejection({ entry }: EntryProps): ReactNode {
   const { idempotencyKey, errorMessage } = entry;
   const { outbox } = useChatEngine();
   return (

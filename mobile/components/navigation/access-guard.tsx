@@ -6,7 +6,7 @@ import { NoAccessMessage } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useHasAccess } from '@/hooks/use-workspace';
 
-/** For a screen whose reads would succeed without `accessLevel`, so that `QueryView` would not explain the refusal. */
+/** For a screen whose reads would succeed without `accessLevel`, so that `QueryView` would not explain the rejection. */
 export function AccessGuard({
   accessLevel,
   children,

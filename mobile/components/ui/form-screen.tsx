@@ -19,7 +19,7 @@ interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'ico
   form: FormStatus;
 }
 
-/** The form's button, with the server's refusal above it. It is disabled offline. */
+/** The form's button, with the server's rejection above it. It is disabled offline. */
 export function SubmitButton({ form, isDisabled = false, ...buttonProps }: SubmitButtonProps): ReactNode {
   const isOnline = useIsOnline();
   return (

@@ -13,7 +13,7 @@ export interface DeliveryContext extends ChatContext {
 }
 
 /** An expired session is not permanent: the outbox is kept until the user signs in again. */
-export function isPermanentRefusal(error: unknown): error is ApiError {
+export function isPermanentRejection(error: unknown): error is ApiError {
   if (!(error instanceof ApiError)) return false;
   return error.status < 500 && error.code !== 'rate_limited' && error.code !== 'unauthenticated';
 }

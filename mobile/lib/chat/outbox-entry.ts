@@ -25,7 +25,7 @@ export interface OutboxEntry extends Omit<OutgoingMessage, 'files'> {
   files: StoredFile[];
   /** The uploads that have finished, in the order of `files`. */
   attachmentIds: string[];
-  /** The reason for a permanent refusal, shown to the user. The entry is skipped until they retry it. */
+  /** The reason for a permanent rejection, shown to the user. The entry is skipped until they retry it. */
   errorMessage: string | null;
 }
 

@@ -3,7 +3,7 @@ import type { Message } from '@paraph/api-schema';
 import { ignoreError } from '@/lib/errors';
 
 import type { ChatContext } from './chat-context';
-import { deliverEntry, isPermanentRefusal } from './outbox-delivery';
+import { deliverEntry, isPermanentRejection } from './outbox-delivery';
 import type { OutboxEntry, OutgoingMessage } from './outbox-entry';
 import { OutboxQueue } from './outbox-queue';
 import { type CancelTimer } from './scheduling';
@@ -85,7 +85,7 @@ export class Outbox {
       this.onDelivered(await deliverEntry({ ...this.context, queue: this.queue, signal }, entry));
       this.queue.removeEntry(entry.idempotencyKey);
     } catch (error) {
-      if (isPermanentRefusal(error)) this.queue.updateEntry(entry.idempotencyKey, { errorMessage: error.message });
+      if (isPermanentRejection(error)) this.queue.updateEntry(entry.idempotencyKey, { errorMessage: error.message });
       else if (!signal.aborted) return 'retry';
     }
     return 'finished';

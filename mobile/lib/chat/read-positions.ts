@@ -4,7 +4,7 @@ import { ignoreError } from '@/lib/errors';
 
 import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry } from './chat-context';
-import { isPermanentRefusal } from './outbox-delivery';
+import { isPermanentRejection } from './outbox-delivery';
 import { throttleCalls } from './scheduling';
 
 const FORMAT_VERSION = 1;
@@ -70,7 +70,7 @@ export class ReadPositions {
       position.isReported = true;
       this.context.invalidateQueries('readPosition');
     } catch (error) {
-      if (isPermanentRefusal(error)) position.isReported = true;
+      if (isPermanentRejection(error)) position.isReported = true;
     }
   }
 

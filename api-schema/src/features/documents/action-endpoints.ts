@@ -27,7 +27,9 @@ const newDocumentSchema = documentFieldsSchema.extend({
 });
 
 const stepActionSchema = documentIdSchema.extend({ stepId: idSchema, comment: commentSchema.optional() });
-const stepRefusalSchema = stepActionSchema.extend({ comment: commentSchema.min(1, 'Add a comment for the owner.') });
+const commentedDecisionSchema = stepActionSchema.extend({
+  comment: commentSchema.min(1, 'Add a comment for the owner.'),
+});
 
 function defineAction<TInput extends z.ZodObject>(
   path: string,
@@ -58,8 +60,12 @@ export const documentActionEndpoints = {
     documentIdSchema.extend({ approverIds: approverIdsSchema.default([]) }),
   ),
   approveDocument: defineAction('/documents/:documentId/approve', 'Approve the pending step', stepActionSchema),
-  returnDocument: defineAction('/documents/:documentId/return', 'Return to the owner for revision', stepRefusalSchema),
-  rejectDocument: defineAction('/documents/:documentId/reject', 'Reject and archive', stepRefusalSchema),
+  returnDocument: defineAction(
+    '/documents/:documentId/return',
+    'Return to the owner for revision',
+    commentedDecisionSchema,
+  ),
+  rejectDocument: defineAction('/documents/:documentId/reject', 'Reject and archive', commentedDecisionSchema),
   reassignApprovalStep: defineAction(
     '/documents/:documentId/reassign',
     'Give the pending step to a colleague',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineEndpoint, type Endpoint } from '../../core/endpoint';
 import { emptySchema, idSchema } from '../../core/fields';
-import { MAX_ATTACHMENT_BYTES } from '../attachments';
+import { MAX_ATTACHMENT_BYTES } from '../accepted-files';
 
 const MAX_CERTIFICATE_BYTES = 10 * 1024 * 1024;
 

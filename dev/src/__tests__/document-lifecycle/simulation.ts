@@ -7,7 +7,7 @@ import { createApprovalTeam, createDraft, getHistory, uploadDocumentFile } from 
 import { selectRoundRobin } from '../../round-robin';
 import type { TestServer } from '../../testing/test-server';
 
-const REFUSAL_STATUSES = [400, 403, 404, 409];
+const REJECTION_STATUSES = [400, 403, 404, 409];
 
 export interface Step {
   /** How the request departs from what the app would send. */
@@ -86,7 +86,7 @@ async function runStep(
     // A concurrent reassignment can make anyone the approver.
     return { action, actorId: actor.id, hasRole: role === 'approver' || actor === roleMember };
   } catch (error) {
-    if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status)) return undefined;
+    if (error instanceof ApiError && REJECTION_STATUSES.includes(error.status)) return undefined;
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { FILE_REFUSAL_MESSAGES, type MailFile } from '@paraph/api-schema';
+import { FILE_REJECTION_MESSAGES, type MailFile } from '@paraph/api-schema';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -27,7 +27,7 @@ export function MailFileRow({ file: { fileName, sizeBytes, attachment } }: { fil
           {fileName}
         </Text>
         <Text variant="caption" color="muted">
-          {sizeBytes === 0 ? FILE_REFUSAL_MESSAGES.empty : 'Open this type of file in your mail app.'}
+          {sizeBytes === 0 ? FILE_REJECTION_MESSAGES.empty : 'Open this type of file in your mail app.'}
         </Text>
       </View>
     </View>

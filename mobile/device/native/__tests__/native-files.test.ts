@@ -121,7 +121,7 @@ describe('uploadFile', () => {
     expect(onProgress.mock.calls).toEqual([[0]]);
   });
 
-  it('rejects with the ApiError of a refusal', async () => {
+  it('rejects with the ApiError of a rejection', async () => {
     jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 413, body: '', headers: {} });
 
     await expect(nativeFileTransfer.uploadFile(REQUEST, createPickedFile())).rejects.toMatchObject({

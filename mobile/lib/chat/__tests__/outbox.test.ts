@@ -5,7 +5,7 @@ import { createMessage, createPage, MEMBER_ID } from './fixtures';
 import { flushPromises, TestDevice } from './test-device';
 import { createAttachment, createLocalFile } from '../../../../dev/device-fakes/fake-files';
 
-const REFUSAL = new ApiError('conflict', 'This person has left.');
+const REJECTION = new ApiError('conflict', 'This person has left.');
 const EXPIRED_UPLOAD = new ApiError('not_found', 'Attach the file again.', { attachmentIds: 'Attach the file again.' });
 
 let device: TestDevice;
@@ -101,7 +101,7 @@ describe('text', () => {
 describe('a refused message', () => {
   beforeEach(async () => {
     await device.enqueueMessage('A');
-    await device.takeRequest('sendMessage').reject(REFUSAL);
+    await device.takeRequest('sendMessage').reject(REJECTION);
   });
 
   it('keeps its reason across a restart and is not sent again', async () => {

@@ -1,5 +1,5 @@
 import { MAIL_PASSWORD } from '@paraph/dev/mail/mail-account';
-import { startRefusingSmtpServer } from '@paraph/dev/mail/refusing-smtp-server';
+import { startRejectingSmtpServer } from '@paraph/dev/mail/rejecting-smtp-server';
 import { extractCode } from '@paraph/dev/mailbox';
 import { buildLoopbackUrl } from '@paraph/dev/network';
 import { SIGN_ON_CLIENT } from '@paraph/dev/sign-on/client';
@@ -55,11 +55,11 @@ async function failEveryWrite(): Promise<void> {
   }
 }
 
-/** Sends each e-mail to an SMTP server whose refusal repeats the subject and text, as a spam filter's can. */
-function refuseEveryEmail(): void {
+/** Sends each e-mail to an SMTP server whose rejection repeats the subject and text, as a spam filter's can. */
+function rejectEveryEmail(): void {
   vi.spyOn(mailer, 'sendEmail').mockImplementation(async (email) => {
     server.mailbox.addEmail(email);
-    const smtpServer = await startRefusingSmtpServer(451, `${email.subject} ${email.text}`.replace(/\s+/g, ' '));
+    const smtpServer = await startRejectingSmtpServer(451, `${email.subject} ${email.text}`.replace(/\s+/g, ' '));
     onTestFinished(() => smtpServer.close());
     await createSmtpMailer({ ...configuration, SMTP_URL: buildLoopbackUrl(smtpServer.port, 'smtp') }).sendEmail(email);
   });
@@ -86,8 +86,8 @@ it('logs the code of a database error, but not the row that it quotes', async ()
   expect(findLoggedSecrets()).toEqual([]);
 });
 
-it('logs the status of an SMTP refusal, but not the code that it quotes', async () => {
-  refuseEveryEmail();
+it('logs the status of an SMTP rejection, but not the code that it quotes', async () => {
+  rejectEveryEmail();
 
   await expect(owner.api.requestSignInCode({ email: owner.email })).rejects.toMatchObject({ status: 503 });
 
@@ -96,7 +96,7 @@ it('logs the status of an SMTP refusal, but not the code that it quotes', async 
 });
 
 it('logs a failed job, but not the signing link that its error quotes', async () => {
-  refuseEveryEmail();
+  rejectEveryEmail();
   await owner.api.resendSignatureRequest({
     documentId: fixture.documents.signing.id,
     signatureId: fixture.linkSignature.id,

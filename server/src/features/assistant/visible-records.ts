@@ -10,10 +10,10 @@ import sql from 'sql-template-tag';
 
 import { listEventDetails } from '#features/calendar/event-queries';
 import { selectPeerMemberId } from '#features/chat/conversation-queries';
-import { isDocumentVisible } from '#features/documents/document-access';
+import { matchVisibleDocument } from '#features/documents/document-access';
 import { selectDocumentSummaries } from '#features/documents/document-queries';
 import { MAIL_ITEM_COLUMNS } from '#features/mail/mail-queries';
-import { isTaskVisible, queryTasks } from '#features/tasks/task-queries';
+import { matchVisibleTask, queryTasks } from '#features/tasks/task-queries';
 import type { MemberContext } from '#infrastructure/context';
 
 import type { RecordReference, StoredAnswer } from './answers/answer';
@@ -34,11 +34,11 @@ const ITEM_LOADERS: Record<AssistantItem['type'], ItemLoader> = {
   async document({ database, member }, ids) {
     const documents = await database.queryRows<DocumentSummary>(sql`
       ${selectDocumentSummaries(member.id)}
-      WHERE documents.id = ANY(${ids}) AND ${isDocumentVisible(member.id, sql`documents.id`)}`);
+      WHERE documents.id = ANY(${ids}) AND ${matchVisibleDocument(member.id, sql`documents.id`)}`);
     return documents.map((record) => ({ type: 'document', record }));
   },
   async task({ database, member }, ids) {
-    const clauses = sql`WHERE id = ANY(${ids}) AND ${isTaskVisible(member.id, sql`tasks.id`)}`;
+    const clauses = sql`WHERE id = ANY(${ids}) AND ${matchVisibleTask(member.id, sql`tasks.id`)}`;
     const tasks = await queryTasks(database, member.id, clauses);
     return tasks.map((record) => ({ type: 'task', record }));
   },

@@ -1,6 +1,6 @@
 import { addAbortSignal, type Readable } from 'node:stream';
 
-import { ApiError, attachmentSchema, FILE_REFUSAL_MESSAGES, MAX_ATTACHMENT_BYTES } from '@paraph/api-schema';
+import { ApiError, attachmentSchema, FILE_REJECTION_MESSAGES, MAX_ATTACHMENT_BYTES } from '@paraph/api-schema';
 import multer, { MulterError, type StorageEngine } from 'multer';
 import { z } from 'zod';
 
@@ -49,7 +49,7 @@ async function receiveFile(context: MemberContext, exchange: HttpExchange, objec
   });
 
   if (parseError instanceof MulterError && parseError.code === 'LIMIT_FILE_SIZE') {
-    throw new ApiError('payload_too_large', FILE_REFUSAL_MESSAGES.tooLarge);
+    throw new ApiError('payload_too_large', FILE_REJECTION_MESSAGES.tooLarge);
   }
   if (parseError || !storedObject || !request.file) throw new ApiError('invalid_input', INCOMPLETE_UPLOAD_MESSAGE);
   const fileName = formFieldsSchema.safeParse(request.body).data?.fileName ?? request.file.originalname;

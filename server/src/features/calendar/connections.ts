@@ -66,7 +66,7 @@ export async function connectCalendar(
         ${clock.getCurrentTime()})
       ON CONFLICT (id) DO UPDATE
       SET encrypted_source = excluded.encrypted_source, time_zone = excluded.time_zone, status = 'syncing',
-        failure_message = NULL, is_login_refused = false
+        failure_message = NULL, is_login_rejected = false
       RETURNING ${CONNECTION_COLUMNS}`);
     await assertConnectionLimit(transaction, member.id);
     await enqueueJob(transaction, syncCalendarJob, { connectionId });

@@ -22,7 +22,7 @@ export function scheduleCalendarSyncs({ database }: ServiceContext): Promise<voi
   return database.runTransaction(async (transaction) => {
     await deleteRemovedMembersCalendars(transaction);
     const connectionIds = await transaction.queryColumn<string>(sql`
-      SELECT id FROM calendar_connections WHERE NOT is_login_refused ORDER BY synced_at NULLS FIRST`);
+      SELECT id FROM calendar_connections WHERE NOT is_login_rejected ORDER BY synced_at NULLS FIRST`);
     for (const connectionId of connectionIds) await enqueueJob(transaction, syncCalendarJob, { connectionId });
   });
 }
@@ -32,7 +32,7 @@ export async function refreshCalendars({ database, member, rateLimiter }: Member
   return database.runTransaction(async (transaction) => {
     const connectionIds = await transaction.queryColumn<string>(sql`
       UPDATE calendar_connections SET status = 'syncing', failure_message = NULL
-      WHERE member_id = ${member.id} AND NOT is_login_refused
+      WHERE member_id = ${member.id} AND NOT is_login_rejected
       RETURNING id`);
     for (const connectionId of connectionIds) await enqueueJob(transaction, syncCalendarJob, { connectionId });
     return {};

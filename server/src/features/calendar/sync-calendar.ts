@@ -52,13 +52,13 @@ export async function syncCalendar(context: ServiceContext, { connectionId }: { 
       logger.info({ connectionId, reason: result.message }, 'calendar sync failed');
       await transaction.executeStatement(sql`
         UPDATE calendar_connections
-        SET status = 'failed', failure_message = ${result.message}, is_login_refused = ${result.fieldName === 'password'}
+        SET status = 'failed', failure_message = ${result.message}, is_login_rejected = ${result.fieldName === 'password'}
         WHERE id = ${connectionId}`);
     } else {
       if (result.contentHash !== current.contentHash) await replaceEvents(transaction, connectionId, result);
       await transaction.executeStatement(sql`
         UPDATE calendar_connections
-        SET status = 'synced', failure_message = NULL, is_login_refused = false, name = coalesce(${result.name}, name),
+        SET status = 'synced', failure_message = NULL, is_login_rejected = false, name = coalesce(${result.name}, name),
           content_hash = ${result.contentHash}, skipped_event_count = ${result.skippedEventCount},
           synced_at = ${startedAt}
         WHERE id = ${connectionId}`);

@@ -53,17 +53,17 @@ export async function retractMessageNotifications(
   deletedMessage: Message,
 ): Promise<void> {
   const recordId = getRecordId(deletedMessage);
-  const isAffected = sql`record_id = ${recordId} AND path = ${getMessagePath(deletedMessage)}`;
+  const affectedCondition = sql`record_id = ${recordId} AND path = ${getMessagePath(deletedMessage)}`;
   const unreadMessages = sql`
     ${selectSourceMessages(deletedMessage)} AND sequence_number > (${selectReadPosition(deletedMessage)})`;
   const movedRecipientIds = await transaction.queryColumn<string>(sql`
     UPDATE notifications SET (actor_id, created_at, path) = (
       SELECT author_id, unread.created_at, replace(path, ${deletedMessage.id}, unread.id::text)
       FROM (${unreadMessages} ORDER BY sequence_number DESC LIMIT 1) unread)
-    WHERE ${isAffected} AND EXISTS (${unreadMessages})
+    WHERE ${affectedCondition} AND EXISTS (${unreadMessages})
     RETURNING recipient_id`);
   const otherRecipientIds = await transaction.queryColumn<string>(
-    sql`DELETE FROM notifications WHERE ${isAffected} RETURNING recipient_id`,
+    sql`DELETE FROM notifications WHERE ${affectedCondition} RETURNING recipient_id`,
   );
   const recipientIds = [...movedRecipientIds, ...otherRecipientIds];
   realtime.publishRecordChange(transaction, recipientIds, { recordType: 'notification', recordId });

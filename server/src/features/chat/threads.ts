@@ -49,11 +49,11 @@ export async function listThreads(
 export async function getThread({ database, member }: MemberContext, { rootId }: Input<'getThread'>): Promise<Thread> {
   const root = await requireVisibleMessage(database, member.id, rootId);
   assertThreadRoot(root);
-  const isCaller = sql`member_id = ${member.id}`;
+  const callerCondition = sql`member_id = ${member.id}`;
   const state = await database.queryRow<Omit<Thread, 'root'>>(sql`
-    SELECT coalesce(bool_or(is_following) FILTER (WHERE ${isCaller}), false) AS is_following,
-      coalesce(max(${LAST_READ_REPLY_SEQUENCE_NUMBER}) FILTER (WHERE ${isCaller}), 0) AS last_read_sequence_number,
-      coalesce(max(last_read_sequence_number) FILTER (WHERE NOT ${isCaller}), 0) AS others_read_sequence_number
+    SELECT coalesce(bool_or(is_following) FILTER (WHERE ${callerCondition}), false) AS is_following,
+      coalesce(max(${LAST_READ_REPLY_SEQUENCE_NUMBER}) FILTER (WHERE ${callerCondition}), 0) AS last_read_sequence_number,
+      coalesce(max(last_read_sequence_number) FILTER (WHERE NOT ${callerCondition}), 0) AS others_read_sequence_number
     FROM thread_members thread
     WHERE root_id = ${rootId}`);
   return { root, ...state };

@@ -10,12 +10,12 @@ export function createDocumentNotFoundError(): ApiError {
 }
 
 /** A condition that checks one document at a time. */
-export function isDocumentVisible(viewerId: string, documentId: Sql | string): Sql {
+export function matchVisibleDocument(viewerId: string, documentId: Sql | string): Sql {
   return lookUpId(documentId, getVisibleDocumentSet(viewerId));
 }
 
 export async function assertDocumentVisible(database: Queryable, viewerId: string, documentId: string): Promise<void> {
-  const [isVisible] = await database.queryColumn<boolean>(sql`SELECT ${isDocumentVisible(viewerId, documentId)}`);
+  const [isVisible] = await database.queryColumn<boolean>(sql`SELECT ${matchVisibleDocument(viewerId, documentId)}`);
   if (!isVisible) throw createDocumentNotFoundError();
 }
 

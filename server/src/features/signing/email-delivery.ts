@@ -1,6 +1,6 @@
 import type { DeliveryStatus } from '@paraph/api-schema';
 
-import { isPermanentRefusal, parseSmtpRefusal } from '#infrastructure/mailer/smtp-refusal';
+import { isPermanentRejection, parseSmtpRejection } from '#infrastructure/mailer/smtp-rejection';
 import type { RateLimit } from '#infrastructure/rate-limiter';
 
 /** Counts recipients, because a member can make the server write to any address. */
@@ -22,17 +22,17 @@ export async function trackDelivery(
   try {
     await sendEmail();
   } catch (error) {
-    const refusal = parseSmtpRefusal(error);
-    const deliveryError = refusal
-      ? `The mail server answered: ${refusal.response.slice(0, MAX_SMTP_RESPONSE_LENGTH)}`
+    const rejection = parseSmtpRejection(error);
+    const deliveryError = rejection
+      ? `The mail server answered: ${rejection.response.slice(0, MAX_SMTP_RESPONSE_LENGTH)}`
       : 'Paraph couldn’t connect to your company’s mail server.';
     await saveResult({ deliveryStatus: 'failed', deliveryError });
-    if (isPermanentRefusal(error)) return;
+    if (isPermanentRejection(error)) return;
     throw error;
   }
   await saveResult({ deliveryStatus: 'sent', deliveryError: null });
 }
 
 export function isMessageTooLarge(error: unknown): boolean {
-  return parseSmtpRefusal(error)?.responseCode === MESSAGE_TOO_LARGE_REPLY_CODE;
+  return parseSmtpRejection(error)?.responseCode === MESSAGE_TOO_LARGE_REPLY_CODE;
 }

@@ -9,7 +9,7 @@ import { type IdSet, lookUpId } from '#infrastructure/database/id-sets';
 import { getAllowedActions, type TaskAccess } from './task-rules';
 
 /** A condition that checks one task at a time. */
-export function isTaskVisible(viewerId: string, taskId: Sql | string): Sql {
+export function matchVisibleTask(viewerId: string, taskId: Sql | string): Sql {
   return lookUpId(taskId, getVisibleTaskSet(viewerId));
 }
 
@@ -37,7 +37,11 @@ export async function queryTasks(database: Queryable, viewerId: string, clauses:
 }
 
 export async function requireVisibleTask(database: Queryable, viewerId: string, taskId: string): Promise<Task> {
-  const [task] = await queryTasks(database, viewerId, sql`WHERE id = ${taskId} AND ${isTaskVisible(viewerId, taskId)}`);
+  const [task] = await queryTasks(
+    database,
+    viewerId,
+    sql`WHERE id = ${taskId} AND ${matchVisibleTask(viewerId, taskId)}`,
+  );
   if (!task) throw new ApiError('not_found', 'This task doesn’t exist, or it now belongs to someone else.');
   return task;
 }

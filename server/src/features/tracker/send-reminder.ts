@@ -14,7 +14,7 @@ import { type Clock, getOffsetTime, HOUR_MS } from '#infrastructure/clock';
 import type { CurrentMember, MemberContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 
-import { isItemVisible, TRACKER_COLUMNS, type TrackerRow } from './tracker-rows';
+import { matchVisibleItem, TRACKER_COLUMNS, type TrackerRow } from './tracker-rows';
 
 const NOTIFICATION_TYPES: Partial<Record<TrackerState, NotificationType>> = {
   in_approval: 'approval_reminder',
@@ -59,7 +59,7 @@ async function requireRemindableItem(
   itemId: string,
 ): Promise<TrackerRow> {
   const item = await transaction.queryOptionalRow<TrackerRow>(sql`
-    SELECT ${TRACKER_COLUMNS} FROM tracker_items items WHERE id = ${itemId} AND ${isItemVisible(member.id)}`);
+    SELECT ${TRACKER_COLUMNS} FROM tracker_items items WHERE id = ${itemId} AND ${matchVisibleItem(member.id)}`);
   if (!item) throw new ApiError('not_found', 'This item doesn’t exist, or you don’t have access to it.');
   if (item.ownerId !== member.id && !hasAccess(member.role, 'manager')) {
     throw new ApiError('forbidden', 'Only the owner or a manager can send a reminder.');

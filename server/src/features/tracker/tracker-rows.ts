@@ -1,8 +1,8 @@
 import type { TrackerItem } from '@paraph/api-schema';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { isDocumentVisible } from '#features/documents/document-access';
-import { isTaskVisible } from '#features/tasks/task-queries';
+import { matchVisibleDocument } from '#features/documents/document-access';
+import { matchVisibleTask } from '#features/tasks/task-queries';
 
 export type TrackerRow = Omit<TrackerItem, 'ageDays' | 'isStale'>;
 
@@ -26,9 +26,9 @@ export const TRACKER_COLUMNS = sql`
   END AS progress`;
 
 /** A condition on the current row of `items`. */
-export function isItemVisible(viewerId: string): Sql {
+export function matchVisibleItem(viewerId: string): Sql {
   return sql`CASE items.type
-    WHEN 'support' THEN ${isTaskVisible(viewerId, sql`items.id`)}
-    ELSE ${isDocumentVisible(viewerId, sql`items.id`)}
+    WHEN 'support' THEN ${matchVisibleTask(viewerId, sql`items.id`)}
+    ELSE ${matchVisibleDocument(viewerId, sql`items.id`)}
   END`;
 }

@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 import type { ServiceContext } from '#infrastructure/context';
 import { createDatabase } from '#infrastructure/database/database';
 import { createPool } from '#infrastructure/database/pool';
-import { isPermanentRefusal } from '#infrastructure/mailer/smtp-refusal';
+import { isPermanentRejection } from '#infrastructure/mailer/smtp-rejection';
 
 import type { JobHandler, WorkerGroup } from './job';
 import { createJobLogger } from './job-logger';
@@ -33,8 +33,8 @@ export function createJobRunnerOptions(
       try {
         await handler.handleJob(services, payload);
       } catch (error) {
-        if (!isPermanentRefusal(error)) throw error;
-        services.logger.warn({ job: handler.job.name }, 'job ended by a permanent SMTP refusal');
+        if (!isPermanentRejection(error)) throw error;
+        services.logger.warn({ job: handler.job.name }, 'job ended by a permanent SMTP rejection');
       } finally {
         runningJobIds.delete(job.id);
       }

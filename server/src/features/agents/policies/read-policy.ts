@@ -18,9 +18,9 @@ export const readPolicyJob = defineJob({
 
 /** Extracts the text of a new policy, and stores its passages and the rules derived from them. */
 export async function readPolicy(context: ServiceContext, { policyId }: { policyId: string }): Promise<void> {
-  const isUnread = sql`id = ${policyId} AND status = 'reading'`;
+  const unreadCondition = sql`id = ${policyId} AND status = 'reading'`;
   const policy = await context.database.queryOptionalRow<{ workspaceId: string; attachmentId: string }>(
-    sql`SELECT workspace_id, attachment_id FROM policies WHERE ${isUnread}`,
+    sql`SELECT workspace_id, attachment_id FROM policies WHERE ${unreadCondition}`,
   );
   if (!policy) return;
   const result = await parsePolicyText(context.fileProcessor, await getAttachmentText(context, policy.attachmentId));
@@ -30,7 +30,9 @@ export async function readPolicy(context: ServiceContext, { policyId }: { policy
       : sql`status = 'ready', is_truncated = ${result.isTruncated}`;
 
   await context.database.runTransaction(async (transaction) => {
-    const rowCount = await transaction.executeStatement(sql`UPDATE policies SET ${assignments} WHERE ${isUnread}`);
+    const rowCount = await transaction.executeStatement(
+      sql`UPDATE policies SET ${assignments} WHERE ${unreadCondition}`,
+    );
     if (rowCount === 0) return;
     if (result.status === 'ready') await insertContent(transaction, policyId, result);
     await publishToStaff(context, transaction, policy.workspaceId, { recordType: 'policy', recordId: policyId });

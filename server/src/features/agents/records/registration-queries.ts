@@ -1,7 +1,7 @@
 import type { DocumentKind } from '@paraph/api-schema';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { isDocumentVisible } from '#features/documents/document-access';
+import { matchVisibleDocument } from '#features/documents/document-access';
 import type { CurrentMember } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 
@@ -44,7 +44,7 @@ export function findRegistration(
   sourceKey: string,
 ): Promise<{ documentId: string; isVisible: boolean } | undefined> {
   return database.queryOptionalRow(sql`
-    SELECT document_id, ${isDocumentVisible(member.id, sql`registrations.document_id`)} AS is_visible
+    SELECT document_id, ${matchVisibleDocument(member.id, sql`registrations.document_id`)} AS is_visible
     FROM registrations WHERE workspace_id = ${member.workspaceId} AND source_key = ${sourceKey}`);
 }
 
@@ -92,6 +92,6 @@ function queryOwnedDocuments(database: Queryable, member: CurrentMember, candida
     FROM (${candidates}) candidates
     JOIN documents ON documents.id = candidates.document_id
     JOIN members ON members.id = owner_id
-    WHERE members.status = 'active' AND ${isDocumentVisible(member.id, sql`documents.id`)}
+    WHERE members.status = 'active' AND ${matchVisibleDocument(member.id, sql`documents.id`)}
     ORDER BY sort_time DESC`);
 }

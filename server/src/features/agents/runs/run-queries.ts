@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import { selectAttachmentJson } from '#features/attachments/attachment-queries';
 import { createMessageNotFoundError } from '#features/chat/message-queries';
-import { isDocumentVisible } from '#features/documents/document-access';
+import { matchVisibleDocument } from '#features/documents/document-access';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
 
@@ -13,7 +13,7 @@ export function queryVisibleRuns(database: Queryable, viewerId: string, clauses:
     SELECT id, agent, status, requester_id, trigger_message_id, reply_message_id, mail_item_id, text, findings,
       proposal, model_status, created_at, ${selectAttachmentJson(sql`agent_runs.attachment_id`)} AS attachment,
       (SELECT links.document_id FROM agent_run_documents links
-        WHERE agent_run_id = agent_runs.id AND ${isDocumentVisible(viewerId, sql`links.document_id`)}
+        WHERE agent_run_id = agent_runs.id AND ${matchVisibleDocument(viewerId, sql`links.document_id`)}
         LIMIT 1)
     FROM agent_runs
     WHERE EXISTS (SELECT FROM visible_agent_runs WHERE viewer_id = ${viewerId} AND agent_run_id = agent_runs.id OFFSET 0)

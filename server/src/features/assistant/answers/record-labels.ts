@@ -2,7 +2,7 @@ import type { RecordLabel } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { HAS_PARTNER, selectPeerMemberId } from '#features/chat/conversation-queries';
-import { isTaskVisible } from '#features/tasks/task-queries';
+import { matchVisibleTask } from '#features/tasks/task-queries';
 import type { ReadContext } from '#infrastructure/context';
 
 /** Returns the labels of the members, conversations, tasks and mail items among `ids` that the member sees. */
@@ -22,7 +22,7 @@ export async function loadRecordLabels({ database, member }: ReadContext, ids: s
     SELECT 'task', tasks.id, title,
       concat_ws(' · ', coalesce('Due ' || to_char(due_date, 'Dy FMDD Mon'), 'No due date'), assignee.display_name), false
     FROM tasks LEFT JOIN members assignee ON assignee.id = assignee_id AND assignee.id <> ${member.id}
-    WHERE tasks.id = ANY(${ids}) AND ${isTaskVisible(member.id, sql`tasks.id`)}
+    WHERE tasks.id = ANY(${ids}) AND ${matchVisibleTask(member.id, sql`tasks.id`)}
     UNION ALL
     SELECT 'mail', id, coalesce(nullif(sender ->> 'name', ''), sender ->> 'address', 'Unknown sender'),
       concat_ws(' · ', subject, sender ->> 'address'), false

@@ -1,7 +1,7 @@
 import type { Input, InvoiceIdentity, Output, Process } from '@paraph/api-schema';
 import sql, { join } from 'sql-template-tag';
 
-import { isDocumentVisible } from '#features/documents/document-access';
+import { matchVisibleDocument } from '#features/documents/document-access';
 import type { ReadContext } from '#infrastructure/context';
 
 import { buildNumberKey, buildSupplierKey } from './invoice-keys';
@@ -16,7 +16,7 @@ export function findInvoices(
 ): Promise<Process<'finance_invoice'>[]> {
   const conditions = [
     sql`workspace_id = ${member.workspaceId}`,
-    isDocumentVisible(member.id, sql`invoice_keys.document_id`),
+    matchVisibleDocument(member.id, sql`invoice_keys.document_id`),
   ];
   if (supplier) conditions.push(sql`supplier_key = ${buildSupplierKey(supplier)}`);
   if (invoiceNumber) conditions.push(sql`number_key = ${buildNumberKey(invoiceNumber)}`);

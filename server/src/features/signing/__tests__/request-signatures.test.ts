@@ -7,7 +7,7 @@ import { describe, expect, it } from 'vitest';
 
 import { DAY_MS } from '#infrastructure/clock';
 
-import { createApprovedContract, createContractInSigning, fetchText, refuseEmails } from './signing-fixtures';
+import { createApprovedContract, createContractInSigning, fetchText, rejectEmails } from './signing-fixtures';
 import { expireOverdueRequests } from '../requests/expire-requests';
 
 const server = await startTestServer();
@@ -122,7 +122,7 @@ describe('POST /documents/:documentId/signatures', () => {
 describe('invitation delivery', () => {
   it('shows the answer of an SMTP server that refuses the address', async () => {
     const { owner, document, getSignatures } = await createApprovedContract(server);
-    await refuseEmails(server, 550);
+    await rejectEmails(server, 550);
 
     await requestSignatures(owner, document, [createCounterparty()]);
     await server.runJobs();
@@ -139,11 +139,11 @@ describe('invitation delivery', () => {
     'is $expectedStatus at the next job run after one reply $responseCode',
     async ({ responseCode, expectedStatus }) => {
       const { owner, document, getSignatures } = await createApprovedContract(server);
-      const refusal = await refuseEmails(server, responseCode);
+      const rejection = await rejectEmails(server, responseCode);
       await requestSignatures(owner, document, [createCounterparty()]);
       await server.runJobs();
 
-      refusal.mockRestore();
+      rejection.mockRestore();
       await server.runJobs();
 
       expect((await getSignatures()).signatures[0].deliveryStatus).toBe(expectedStatus);

@@ -20,7 +20,7 @@ import {
   createSealedContract,
   createSignedContract,
   getSealedCopyEmails,
-  refuseEmails,
+  rejectEmails,
 } from './signing-fixtures';
 import { loadCertificateAuthority } from '../cryptography/certificate-authority';
 import { sealEnvelope } from '../sealing/seal-envelope';
@@ -205,11 +205,11 @@ describe('delivery of the sealed copy', () => {
   it('makes the document sent only once SMTP accepts it for every counterparty', async () => {
     const signers = [createCounterparty(), createCounterparty()];
     const { owner, documentId, signerEmail, getState } = await createSignedContract(server, { signers });
-    const refusal = await refuseEmails(server, 550, (email) => email.to === signerEmail);
+    const rejection = await rejectEmails(server, 550, (email) => email.to === signerEmail);
     await server.runJobs();
     expect(await getState()).toBe('signed');
 
-    refusal.mockRestore();
+    rejection.mockRestore();
     await owner.api.retrySealedCopy({ documentId });
     await server.runJobs();
 
@@ -235,7 +235,7 @@ describe('delivery of the sealed copy', () => {
 
   it('sends a download link that lasts 90 days when SMTP refuses the size', async () => {
     const { signerEmail } = await createSignedContract(server);
-    await refuseEmails(server, 552, (email) => email.attachments !== undefined);
+    await rejectEmails(server, 552, (email) => email.attachments !== undefined);
     await server.runJobs();
 
     server.clock.advanceTime(90 * DAY_MS);
@@ -258,7 +258,7 @@ describe('POST /documents/:documentId/sealed-copy/deliveries', () => {
   it('replaces an earlier recipient whose address was refused', async () => {
     const { owner, documentId, getState } = await createInternallySignedContract();
     const mistypedRecipient = createCounterparty();
-    await refuseEmails(server, 550, (email) => email.to === mistypedRecipient.email);
+    await rejectEmails(server, 550, (email) => email.to === mistypedRecipient.email);
     await owner.api.sendSealedCopy({ documentId, recipients: [mistypedRecipient] });
     await server.runJobs();
 

@@ -1,7 +1,7 @@
 import type { DocumentDetails, SignerInput } from '@paraph/api-schema';
 import { createWorkspace, type MemberActor } from '@paraph/dev/api-actors';
 import { createApprovedDocument, type DraftOptions } from '@paraph/dev/document-actors';
-import { startRefusingSmtpServer } from '@paraph/dev/mail/refusing-smtp-server';
+import { startRejectingSmtpServer } from '@paraph/dev/mail/rejecting-smtp-server';
 import { buildLoopbackUrl } from '@paraph/dev/network';
 import { createCounterparty, requestSignatures, signWithLink } from '@paraph/dev/signing-actors';
 import type { TestServer } from '@paraph/dev/testing/test-server';
@@ -53,20 +53,20 @@ export function getSealedCopyEmails(server: TestServer, recipient: string): Emai
   return server.mailbox.getEmails(recipient).filter(({ subject }) => subject.startsWith('Signed:'));
 }
 
-/** Sends the e-mails that `isRefused` selects to an SMTP server that answers with `responseCode`. */
-export async function refuseEmails(
+/** Sends the e-mails that `isRejected` selects to an SMTP server that answers with `responseCode`. */
+export async function rejectEmails(
   server: TestServer,
   responseCode: number,
-  isRefused: (email: Email) => boolean = () => true,
+  isRejected: (email: Email) => boolean = () => true,
 ): Promise<MockInstance> {
-  const smtpServer = await startRefusingSmtpServer(responseCode, 'Mailbox unavailable');
+  const smtpServer = await startRejectingSmtpServer(responseCode, 'Mailbox unavailable');
   onTestFinished(() => smtpServer.close());
   const { configuration, mailer } = server.services;
-  const refusingMailer = createSmtpMailer({ ...configuration, SMTP_URL: buildLoopbackUrl(smtpServer.port, 'smtp') });
+  const rejectingMailer = createSmtpMailer({ ...configuration, SMTP_URL: buildLoopbackUrl(smtpServer.port, 'smtp') });
   return vi
     .spyOn(mailer, 'sendEmail')
     .mockImplementation(async (email) =>
-      isRefused(email) ? refusingMailer.sendEmail(email) : server.mailbox.addEmail(email),
+      isRejected(email) ? rejectingMailer.sendEmail(email) : server.mailbox.addEmail(email),
     );
 }
 

@@ -17,7 +17,7 @@ afterAll(() => s3Server.stop());
 const server = await startTestServer({ environment: s3Server.environment });
 const { DATABASE_URL } = server.services.configuration;
 const secondServer = await startTestServer({ environment: { ...s3Server.environment, DATABASE_URL } });
-const refusedServer = await startTestServer({
+const rejectedServer = await startTestServer({
   environment: { ...s3Server.environment, S3_SECRET_ACCESS_KEY: 'wrong' },
 });
 const { fileStorage } = server.services;
@@ -102,7 +102,7 @@ it('serves a range of a file that was uploaded to another server', async () => {
 });
 
 it('answers an upload with 503 when the store refuses the credentials', async () => {
-  const admin = await createWorkspace(refusedServer);
+  const admin = await createWorkspace(rejectedServer);
 
   await expect(uploadFile(admin, 'memo.wav', createWav())).rejects.toMatchObject({ status: 503 });
 });

@@ -30,8 +30,8 @@ export async function answerRequestStatus(
 ): Promise<Answer> {
   // People call anything that they have submitted a request.
   const search = { searchText, kind: kind === 'request' ? null : kind };
-  const isOwnSubmission = sql`documents.owner_id = ${context.member.id} AND documents.cycle_number > 0`;
-  const ownDocuments = await searchDocuments(context, { ...search, condition: isOwnSubmission });
+  const ownSubmissionCondition = sql`documents.owner_id = ${context.member.id} AND documents.cycle_number > 0`;
+  const ownDocuments = await searchDocuments(context, { ...search, condition: ownSubmissionCondition });
   const supportTasks = search.kind ? [] : await listSupportTasks(context, searchText);
   const isAboutOthers = searchText && ownDocuments.length + supportTasks.length === 0;
   const documents = isAboutOthers ? await searchDocuments(context, search) : ownDocuments;

@@ -1,7 +1,7 @@
 import type { Task } from '@paraph/api-schema';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { isTaskVisible, queryTasks } from '#features/tasks/task-queries';
+import { matchVisibleTask, queryTasks } from '#features/tasks/task-queries';
 
 import type { DateRange } from '../../language/request';
 import { type AnswerContext, QUERY_LIMIT } from '../answer';
@@ -9,7 +9,7 @@ import { type AnswerContext, QUERY_LIMIT } from '../answer';
 /** Returns the visible open tasks that meet `condition`, earliest due date first. */
 function queryOpenTasks({ database, member }: AnswerContext, condition: Sql): Promise<Task[]> {
   const clauses = sql`
-    WHERE status = 'open' AND ${condition} AND ${isTaskVisible(member.id, sql`tasks.id`)}
+    WHERE status = 'open' AND ${condition} AND ${matchVisibleTask(member.id, sql`tasks.id`)}
     ORDER BY due_sort_date, created_at, id
     LIMIT ${QUERY_LIMIT}`;
   return queryTasks(database, member.id, clauses);

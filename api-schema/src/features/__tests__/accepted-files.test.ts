@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { type DeclaredFile, getAttachmentKind, getFileErrorMessage } from '../attachments';
+import { type DeclaredFile, getAttachmentKind, getFileErrorMessage } from '../accepted-files';
 
 describe('getFileErrorMessage', () => {
   it.each<DeclaredFile>([
