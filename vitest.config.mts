@@ -9,6 +9,8 @@ const sharedOptions = { isolate: false, restoreMocks: true, unstubEnvs: true, te
 
 export default defineConfig({
   test: {
+    // Each worker's server opens up to 16 of PostgreSQL's 100 connections.
+    maxWorkers: 4,
     projects: [
       {
         resolve: { alias },

@@ -28,6 +28,13 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   return buildDatabaseUrl(databaseName).href;
 }
 
+/** New connections commit without waiting for the disk. Only a crash of PostgreSQL can tell the difference. */
+export async function disableSynchronousCommit(databaseUrl: string): Promise<void> {
+  await runAdminQuery(
+    `ALTER DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} SET synchronous_commit = off`,
+  );
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`);
 }

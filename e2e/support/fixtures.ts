@@ -1,6 +1,8 @@
 import type { UserActor } from '@paraph/dev/api-actors';
 import { type DevStack, startDevStack } from '@paraph/dev/dev-stack';
-import { createTemporaryData, deleteData, type ServerData } from '@paraph/dev/server-data';
+import { dropDatabase } from '@paraph/dev/postgres';
+import { deleteData, type ServerData } from '@paraph/dev/server-data';
+import { createMigratedDatabase, createTestData } from '@paraph/dev/testing/test-data';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { createPhonePage } from './phone';
@@ -15,15 +17,24 @@ interface Fixtures {
 }
 
 interface WorkerFixtures {
-  /** What the data of each `stack` is copied from. Without it, a stack starts empty. */
-  templateData: ServerData | undefined;
+  /** What the data of each `stack` is copied from; by default a migrated database without rows. */
+  templateData: Partial<ServerData>;
 }
 
 export const test = baseTest.extend<Fixtures, WorkerFixtures>({
-  templateData: [undefined, { scope: 'worker' }],
+  templateData: [
+    // Playwright reads a fixture's dependencies from this pattern, even when there is none.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const databaseUrl = await createMigratedDatabase();
+      await provide({ databaseUrl });
+      await dropDatabase(databaseUrl);
+    },
+    { scope: 'worker' },
+  ],
 
   async stack({ templateData }, provide) {
-    const data = await createTemporaryData(templateData);
+    const data = await createTestData(templateData);
     try {
       const stack = await startDevStack(data);
       await provide(stack);

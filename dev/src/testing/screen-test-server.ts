@@ -6,11 +6,12 @@ import path from 'node:path';
 import { startDevStack } from '../dev-stack';
 import { extractCode } from '../mailbox';
 import { runQuery } from '../postgres';
-import { createTemporaryData, deleteData } from '../server-data';
+import { deleteData } from '../server-data';
+import { createTestData } from './test-data';
 
 const RATE_LIMIT_RESET_INTERVAL_MS = 5000;
 
-const data = await createTemporaryData();
+const data = await createTestData();
 const codeDirectory = path.join(data.storageDirectory, 'codes');
 mkdirSync(codeDirectory);
 

@@ -10,9 +10,10 @@ import { afterAll, afterEach, inject, vi } from 'vitest';
 import type { ServerHandle } from '../api-actors';
 import { createFakeNetwork, type FakeNetwork } from '../fake-network';
 import { Mailbox } from '../mailbox';
-import { createTemporaryData, deleteData } from '../server-data';
+import { deleteData } from '../server-data';
 import { createDevDependencies } from '../server-dependencies';
 import { TestClock } from './test-clock';
+import { createTestData } from './test-data';
 
 const JOB_RESULT_TIMEOUT_MS = 30_000;
 
@@ -32,7 +33,7 @@ export interface TestServerOptions {
 
 /** Starts a server with its own database for one test file. Await it at the top level of the file. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const data = await createTemporaryData({ databaseUrl: inject('templateDatabaseUrl') });
+  const data = await createTestData({ databaseUrl: inject('templateDatabaseUrl') });
   const clock = new TestClock();
   const mailbox = new Mailbox();
   const network = await createFakeNetwork();

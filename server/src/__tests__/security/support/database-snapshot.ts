@@ -11,31 +11,40 @@ export function listTables(database: Database): Promise<{ name: string; columns:
     GROUP BY table_name`);
 }
 
-/** Copies every table, and returns the function that restores the copies and drops the queued jobs. */
+/** Copies every table, and returns the function that restores the rows that differ and drops the queued jobs. */
 export async function createDatabaseSnapshot(database: Database): Promise<() => Promise<void>> {
   const tables = await listTables(database);
-  const copies = tables.map(({ name }) => `CREATE TABLE snapshot.${name} AS TABLE ${name};`);
-  const deletions = tables.map(({ name }) => `delete_${name} AS (DELETE FROM ${name})`);
-  const insertions = tables.map(
-    ({ name, columns }) => `insert_${name} AS (
-      INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM snapshot.${name})`,
+  const copies = tables.map(
+    ({ name }) => `CREATE TABLE snapshot.${name} AS SELECT *, ${name}.*::text AS row_text FROM ${name};`,
   );
+  const deletions = tables.map(
+    ({ name }) => `DELETE FROM ${name} WHERE ${name}.*::text NOT IN (SELECT row_text FROM snapshot.${name});`,
+  );
+  const insertions = tables.map(
+    ({ name, columns }) => `
+      INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE
+      SELECT ${columns} FROM snapshot.${name} WHERE row_text NOT IN (SELECT ${name}.*::text FROM ${name});`,
+  );
+  // Only the procedure defers these foreign keys, so that its tables need no order. The server's checks stay immediate.
+  const foreignKeyChanges = await database.queryColumn<string>(sql`
+    SELECT format('ALTER TABLE %s ALTER CONSTRAINT %I DEFERRABLE;', conrelid::regclass, conname)
+    FROM pg_constraint WHERE contype = 'f' AND NOT condeferrable AND connamespace = 'public'::regnamespace`);
   const triggerTables = await database.queryColumn<string>(sql`
     SELECT DISTINCT tgrelid::regclass::text FROM pg_trigger WHERE NOT tgisinternal`);
   const setTriggers = (state: 'DISABLE' | 'ENABLE') =>
     triggerTables.map((name) => `ALTER TABLE ${name} ${state} TRIGGER USER;`).join('');
 
-  // Foreign keys are checked at the end of a statement, so the tables within one need no order.
   await database.executeStatement(
     raw(`DO $setup$ BEGIN
       CREATE SCHEMA snapshot;
       ${copies.join('')}
+      ${foreignKeyChanges.join('')}
       CREATE PROCEDURE snapshot.restore_tables() LANGUAGE plpgsql AS $$ BEGIN
-        SET LOCAL synchronous_commit = off;
         PERFORM graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs;
         ${setTriggers('DISABLE')}
-        WITH ${deletions.join()} SELECT true INTO found;
-        WITH ${insertions.join()} SELECT true INTO found;
+        SET CONSTRAINTS ALL DEFERRED;
+        ${deletions.join('')}
+        ${insertions.join('')}
         SET CONSTRAINTS ALL IMMEDIATE;
         ${setTriggers('ENABLE')}
       END $$;
