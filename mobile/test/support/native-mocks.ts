@@ -9,6 +9,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
+// The test renderer creates no native view, so React Native finds no handle for a sheet's mounted scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: (component: unknown) => (component ? 1 : null),
+}));
+
 // The test renderer lays nothing out, so FlashList is given a 400×900 viewport with rows 60 high.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -10,6 +10,8 @@ import { useToastStore } from '@/stores/toast-store';
 globalThis.fetch = (url, options) =>
   globalThis.nodeFetch(url, { ...options, headers: { ...options?.headers, Connection: 'close' } });
 configure({ asyncUtilTimeout: 20_000 });
+// React captures a stack trace for each element, and Jest has raised this limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 beforeEach(async () => {
   // Responses and socket events from the real server arrive outside act().
