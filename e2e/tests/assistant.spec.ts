@@ -8,13 +8,10 @@ import { requestAnswer, waitForAnswer } from '../support/assistant';
 import { expect, test } from '../support/fixtures';
 import { tapButton } from '../support/forms';
 
-test('sends an edited chat draft and a mail draft, each only after its tap', async ({ stack, openPhone }) => {
+test('sends an edited chat draft only after its tap', async ({ stack, openPhone }) => {
   const { employee, colleague } = await createWorkTeam(stack);
   const { id: conversationId } = await colleague.api.openDirectConversation({ memberId: employee.id });
   const listMessages = async () => (await colleague.api.listMessages({ conversationId })).messages;
-  const mail = { from: 'Jonas Brandt <jonas@brandt.example>', subject: 'Delivery date', text: 'Is Monday possible?' };
-  await stack.mailProvider.addAccount(employee.email, [mail]);
-  await connectMailbox(employee);
   const page = await openPhone(employee, '/assistant');
 
   await requestAnswer(page, 'Tell Tomas we’ll pay on Monday');
@@ -25,6 +22,14 @@ test('sends an edited chat draft and a mail draft, each only after its tap', asy
   await tapButton(page, 'Send drafted reply');
   await expect(page.getByText('Message sent')).toBeVisible();
   expect(await listMessages()).toMatchObject([{ authorId: employee.id, text: 'We’ll pay on Tuesday.' }]);
+});
+
+test('sends a mail draft only after its tap', async ({ stack, openPhone }) => {
+  const { employee } = await createWorkTeam(stack);
+  const mail = { from: 'Jonas Brandt <jonas@brandt.example>', subject: 'Delivery date', text: 'Is Monday possible?' };
+  await stack.mailProvider.addAccount(employee.email, [mail]);
+  await connectMailbox(employee);
+  const page = await openPhone(employee, '/assistant');
 
   await requestAnswer(page, 'E-mail Jonas that Monday suits us');
   await page.getByText('To jonas@brandt.example').waitFor();
@@ -34,8 +39,8 @@ test('sends an edited chat draft and a mail draft, each only after its tap', asy
   expect(stack.mailbox.getEmails('jonas@brandt.example')).toMatchObject([{ subject: 'Re: Delivery date' }]);
 });
 
-test('creates a task, completes it and requests leave from cards', async ({ stack, openPhone }) => {
-  const { employee, manager } = await createWorkTeam(stack);
+test('completes a task that it has created, from cards', async ({ stack, openPhone }) => {
+  const { employee } = await createWorkTeam(stack);
   const page = await openPhone(employee, '/assistant');
 
   await requestAnswer(page, 'Remind me to call the landlord tomorrow');
@@ -46,6 +51,11 @@ test('creates a task, completes it and requests leave from cards', async ({ stac
   await tapButton(page, 'Complete task');
   await expect(page.getByText('Task completed')).toBeVisible();
   expect((await employee.api.listTasks({ status: 'done' })).items).toMatchObject([{ title: 'Call the landlord' }]);
+});
+
+test('requests leave from a card', async ({ stack, openPhone }) => {
+  const { employee, manager } = await createWorkTeam(stack);
+  const page = await openPhone(employee, '/assistant');
 
   await requestAnswer(page, 'I’m off from 4 to 8 February 2030');
   await tapButton(page, 'Review and send');

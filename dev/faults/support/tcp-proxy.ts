@@ -27,15 +27,15 @@ export async function startTcpProxy(targetPort: number): Promise<TcpProxy> {
     clientSocket.pipe(targetSocket).pipe(clientSocket);
   }
 
-  const listen = (port?: number) => startListener(createServer({ noDelay: true }, forwardConnection), port);
-  let listener = await listen();
+  const startProxyListener = (port?: number) => startListener(createServer({ noDelay: true }, forwardConnection), port);
+  let listener = await startProxyListener();
 
   return {
     port: listener.port,
     dropResponses: () => targetSockets.forEach((socket) => socket.unpipe().resume()),
     stop: () => listener.close(),
     async start() {
-      listener = await listen(listener.port);
+      listener = await startProxyListener(listener.port);
     },
   };
 }

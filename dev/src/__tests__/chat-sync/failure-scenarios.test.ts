@@ -97,12 +97,18 @@ it('delivers a file that was attached offline before a restart', async () => {
   expect(messages).toMatchObject([{ attachments: [{ fileName: 'Contract.pdf' }] }]);
 });
 
-it('shows why a file was refused and delivers the text queued after it', async () => {
+it('shows why a file was refused', async () => {
+  await device.enqueueMessage('', [createLocalFile({ fileName: 'Page.html', mimeType: 'text/html' })]);
+  await device.forwardAllRequests();
+
+  expect(device.getState().outbox).toMatchObject([{ errorMessage: expect.stringContaining('PDF') }]);
+});
+
+it('delivers the text queued after a refused file', async () => {
   await device.enqueueMessage('', [createLocalFile({ fileName: 'Page.html', mimeType: 'text/html' })]);
   await device.enqueueMessage('After the file');
   await device.forwardAllRequests();
 
-  expect(device.getState().outbox).toMatchObject([{ errorMessage: expect.stringContaining('PDF') }]);
   expect(await listServerTexts()).toEqual(['After the file']);
 });
 

@@ -142,8 +142,8 @@ const EMAIL_CASES: Record<string, Case> = {
 /** `removed` and `invited` get a socket too, as if its disconnect had been lost. */
 async function listSocketRecipients(runAction: Case[1], hasEvent: (socket: TestSocket) => boolean): Promise<string> {
   await database.executeStatement(sql`UPDATE members SET status = 'active', invitation_expires_at = NULL`);
-  const connect = async ([name, member]: [string, MemberActor]) => ({ name, ...(await connectSocket(member)) });
-  const sockets = await Promise.all(Object.entries(members).map(connect));
+  const connectMember = async ([name, member]: [string, MemberActor]) => ({ name, ...(await connectSocket(member)) });
+  const sockets = await Promise.all(Object.entries(members).map(connectMember));
   await fixture.restoreDatabase();
 
   await runAction();

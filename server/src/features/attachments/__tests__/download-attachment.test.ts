@@ -20,13 +20,20 @@ it('returns the uploaded bytes', async () => {
   expect(Buffer.from(await response.arrayBuffer())).toEqual(content);
 });
 
-it('sends the real name, and headers that stop a browser from running or sharing the file', async () => {
+it('sends the type, size and real name of the file', async () => {
   const response = await downloadAttachment();
 
   expect(Object.fromEntries(response.headers)).toMatchObject({
     'content-type': 'application/pdf',
     'content-length': '2000',
     'content-disposition': expect.stringMatching(/^attachment;.*UTF-8''%D0%94%D0%BE.*%E2%84%961\.pdf$/),
+  });
+});
+
+it('sends headers that stop a browser from running or sharing the file', async () => {
+  const response = await downloadAttachment();
+
+  expect(Object.fromEntries(response.headers)).toMatchObject({
     'x-content-type-options': 'nosniff',
     'cache-control': 'private, no-cache',
   });

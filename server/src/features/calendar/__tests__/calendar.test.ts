@@ -158,13 +158,21 @@ describe('syncing', () => {
     expect(await listEvents(owner)).toMatchObject([{ id: event?.id, start: '2027-03-12T09:00:00.000Z' }]);
   });
 
-  it('keeps the events and gives the reason when a sync fails', async () => {
+  it('gives the reason when a sync fails', async () => {
     const { owner, address } = await createCalendar(REVIEW);
     calendarServer.deleteFile(address);
 
     await refreshCalendars(owner);
 
     expect((await listConnections(owner))[0]?.failureMessage).toContain('no longer shared');
+  });
+
+  it('keeps the events when a sync fails', async () => {
+    const { owner, address } = await createCalendar(REVIEW);
+    calendarServer.deleteFile(address);
+
+    await refreshCalendars(owner);
+
     expect(await listEvents(owner)).toHaveLength(1);
   });
 

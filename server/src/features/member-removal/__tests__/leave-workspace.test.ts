@@ -7,13 +7,20 @@ import { expect, it } from 'vitest';
 
 const server = await startTestServer();
 
-it('ends the membership and closes its socket', async () => {
+it('ends the membership', async () => {
+  const partner = await addMember(server, await createWorkspace(server), { role: 'partner' });
+
+  await partner.api.leaveWorkspace({});
+
+  expect((await partner.api.getAccount({})).memberships).toEqual([]);
+});
+
+it('closes the socket of the membership', async () => {
   const partner = await addMember(server, await createWorkspace(server), { role: 'partner' });
   const { socket } = await connectSocket(partner);
 
   await partner.api.leaveWorkspace({});
 
-  expect((await partner.api.getAccount({})).memberships).toEqual([]);
   await expect.poll(() => socket.connected).toBe(false);
 });
 

@@ -39,11 +39,16 @@ describe('leave started in a group chat', () => {
     expect((await colleague.api.search({ query })).items).toEqual([]);
   });
 
-  it('returns 404 for its form and its file to another member', async () => {
-    const { id: documentId, versions } = await getProcessDocument(employee, process);
-    const attachmentId = String(versions[0]?.attachment.id);
+  it('returns 404 for its form to another member', async () => {
+    const { id: documentId } = await getProcessDocument(employee, process);
 
     await expect(colleague.api.getDocumentProcess({ documentId })).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('returns 404 for its file to another member', async () => {
+    const { versions } = await getProcessDocument(employee, process);
+    const attachmentId = String(versions[0]?.attachment.id);
+
     await expect(colleague.api.getAttachment({ attachmentId })).rejects.toMatchObject({ status: 404 });
   });
 

@@ -67,10 +67,15 @@ describe('a sentence', () => {
     expect(derivePolicy([text]).rules[0]?.severity).toBe(expected);
   });
 
-  it('with a scope gives a low rule and stays among the unchecked passages', () => {
+  it('with a scope gives a low rule', () => {
     const policy = derivePolicy(['Contracts above €50,000 must include a liability cap.']);
 
     expect(policy.rules).toMatchObject([{ condition: { type: 'required' }, severity: 'low' }]);
+  });
+
+  it('with a scope stays among the unchecked passages', () => {
+    const policy = derivePolicy(['Contracts above €50,000 must include a liability cap.']);
+
     expect(getUncheckedPassages(policy)).toHaveLength(1);
   });
 });
