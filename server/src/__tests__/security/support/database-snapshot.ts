@@ -40,6 +40,8 @@ export async function createDatabaseSnapshot(database: Database): Promise<() => 
       ${copies.join('')}
       ${foreignKeyChanges.join('')}
       CREATE PROCEDURE snapshot.restore_tables() LANGUAGE plpgsql AS $$ BEGIN
+        -- The rate limiter writes its batched counts on a timer, also during a restore.
+        LOCK TABLE rate_limits IN EXCLUSIVE MODE;
         PERFORM graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs;
         ${setTriggers('DISABLE')}
         SET CONSTRAINTS ALL DEFERRED;
