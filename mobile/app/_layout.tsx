@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -7,15 +6,18 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { NavigationTheme } from '@/components/app/navigation-theme';
 import { PendingLinkHandler } from '@/components/navigation/pending-link-handler';
+import { SheetProvider } from '@/components/ui/sheet-stack';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useSessionState } from '@/hooks/use-app-services';
 import { useNotificationCenter } from '@/hooks/use-notification-center';
+import { useStackAnimation } from '@/hooks/use-stack-animation';
 import { getCurrentMembership } from '@/lib/session/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/crash-screen';
 
 export default function RootLayout(): ReactNode {
   const sessionState = useSessionState();
+  const animation = useStackAnimation();
   useNotificationCenter();
   if (sessionState.status === 'restoring') return null;
 
@@ -24,8 +26,8 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <NavigationTheme>
-          <BottomSheetModalProvider>
-            <Stack screenOptions={{ headerShown: false }}>
+          <SheetProvider>
+            <Stack screenOptions={{ headerShown: false, animation }}>
               <Stack.Protected guard={getCurrentMembership(sessionState) !== undefined}>
                 <Stack.Screen name="(workspace)" />
               </Stack.Protected>
@@ -43,7 +45,7 @@ export default function RootLayout(): ReactNode {
                 <Stack.Screen name="sign-in/company" />
               </Stack.Protected>
             </Stack>
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </NavigationTheme>
       </KeyboardProvider>
       <PendingLinkHandler />

@@ -1,10 +1,11 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { WorkspaceProvider } from '@/components/app/workspace-provider';
 import { NotificationListener } from '@/components/notifications/notification-listener';
+import { SheetProvider } from '@/components/ui/sheet-stack';
 import { useSessionState } from '@/hooks/use-app-services';
+import { useStackAnimation } from '@/hooks/use-stack-animation';
 import { getCurrentMembership } from '@/lib/session/session';
 
 /** A screen that is opened by a link has the tabs beneath it. */
@@ -26,11 +27,12 @@ export default function WorkspaceLayout(): ReactNode {
 }
 
 function WorkspaceStack(): ReactNode {
+  const animation = useStackAnimation();
   // A sheet's content is rendered by the nearest provider, so this one gives it the workspace's contexts.
   return (
-    <BottomSheetModalProvider>
-      <Stack screenOptions={SCREEN_OPTIONS} />
+    <SheetProvider>
+      <Stack screenOptions={{ ...SCREEN_OPTIONS, animation }} />
       <NotificationListener />
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }

@@ -12,7 +12,7 @@ import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { useAuthorName } from '@/hooks/use-author-name';
 import { useConversationTitle } from '@/hooks/use-conversation-title';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { summarizeText } from '@/lib/chats/message-summary';
+import { formatTextPreview } from '@/lib/chats/message-preview';
 import { DOCUMENT_KIND_LABELS, DOCUMENT_STATE_LABELS } from '@/lib/documents/document-labels';
 import { formatAge, formatListTime } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
@@ -63,7 +63,7 @@ function MessageExcerptRow({ message }: { message: MessageExcerpt }): ReactNode 
       </View>
       {text ? (
         <Text variant="secondary" numberOfLines={3}>
-          {summarizeText(text)}
+          {formatTextPreview(text)}
         </Text>
       ) : null}
       {fileNames.length > 0 && (

@@ -1,15 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConnectionHint } from '@/components/ui/notice';
 import { ScreenFooter } from '@/components/ui/screen';
-import { Sheet } from '@/components/ui/sheet';
 import { useOwnSignatureRequest } from '@/hooks/use-own-signature-request';
 import { useIsOnline } from '@/stores/connection-store';
 
 import { DeclineSheet } from './decline-sheet';
-import { SignForm } from './sign-form';
+import { SignSheet } from './sign-sheet';
 
 /** Sign and Decline for the version that the screen shows. */
 export function SignerFooter({ documentId, versionNumber }: { documentId: string; versionNumber: number }): ReactNode {
@@ -39,16 +38,11 @@ export function SignerFooter({ documentId, versionNumber }: { documentId: string
         </View>
         <ConnectionHint />
       </ScreenFooter>
-      <Sheet isOpen={openSheet === 'sign'} onClose={closeSheet} title={`Sign version ${versionNumber}`}>
-        {signature && <SignForm key={signature.id} signature={signature} onSuccess={closeSheet} />}
-      </Sheet>
       {signature && (
-        <DeclineSheet
-          key={signature.id}
-          signatureId={signature.id}
-          isOpen={openSheet === 'decline'}
-          onClose={closeSheet}
-        />
+        <Fragment key={signature.id}>
+          <SignSheet signature={signature} isOpen={openSheet === 'sign'} onClose={closeSheet} />
+          <DeclineSheet signatureId={signature.id} isOpen={openSheet === 'decline'} onClose={closeSheet} />
+        </Fragment>
       )}
     </>
   );

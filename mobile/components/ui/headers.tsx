@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { usePreviousScreenName } from '@/hooks/use-previous-screen-name';
+
 import { Icon } from './icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from './text';
 
@@ -15,10 +17,12 @@ export function navigateBack(): void {
 }
 
 export function BackButton({ hasLabel = true }: { hasLabel?: boolean }): ReactNode {
+  const previousScreenName = usePreviousScreenName();
   return (
     <Pressable
       role="button"
       aria-label="Back"
+      accessibilityHint={`Returns to ${previousScreenName}`}
       onPress={navigateBack}
       className="min-h-11 min-w-11 flex-row items-center pl-1.5 active:opacity-60"
     >

@@ -5,13 +5,14 @@ import {
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useId, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, SCREEN_MARGIN } from '@/constants/theme';
 
 import { IsInSheetContext } from './sheet-context';
+import { SheetLayer, useSheetStackEntry } from './sheet-stack';
 
 export interface SheetStateProps {
   isOpen: boolean;
@@ -29,7 +30,7 @@ interface SheetModalProps extends SheetStateProps {
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
-/** Drives the imperative `BottomSheetModal` from `isOpen`, and closes it on Android's back button. */
+/** Drives the imperative `BottomSheetModal` from `isOpen`, and closes it on Android's back button and VoiceOver's escape. */
 export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: SheetModalProps): ReactNode {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -37,6 +38,21 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
   const isPresentedRef = useRef(false);
   // A sheet is drawn above the whole stack, so it would cover a screen that a notification or a link opens.
   const isVisible = useIsFocused() && isOpen;
+  const sheetId = useId();
+  useSheetStackEntry(sheetId, isVisible);
+  // A new containerComponent would remount the sheet, so it reads onClose through a ref.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
+  const renderContainer = useCallback(
+    (props: PropsWithChildren) => (
+      <SheetLayer sheetId={sheetId} onAccessibilityEscape={() => onCloseRef.current()}>
+        {props.children}
+      </SheetLayer>
+    ),
+    [sheetId],
+  );
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -45,7 +61,7 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
     modal.present();
     isPresentedRef.current = true;
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal.dismiss();
+      onCloseRef.current();
       return true;
     });
     return () => {
@@ -77,6 +93,7 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       animationConfigs={ANIMATION_CONFIG}
+      containerComponent={renderContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

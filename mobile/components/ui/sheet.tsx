@@ -34,11 +34,7 @@ export function Sheet({ isOpen, onClose, title, description, isEndAnchored, chil
         keyboardShouldPersistTaps="handled"
         bounces={false}
       >
-        <View
-          onAccessibilityEscape={onClose}
-          className="gap-3 px-5 pt-2"
-          style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
-        >
+        <View className="gap-3 px-5 pt-2" style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}>
           {title ? (
             <View className="gap-1">
               <Text role="heading" variant="heading">

@@ -9,10 +9,14 @@ import {
   returnPendingStep,
 } from '@paraph/dev/document-actors';
 import { createDocx } from '@paraph/dev/fixtures/office';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { State } from 'react-native-gesture-handler';
 
 import { createFakeDeviceServices } from '../../../dev/device-fakes/fake-device-services';
 import { createLocalFile } from '../../../dev/device-fakes/fake-files';
+import { fireGesture } from '../support/gestures';
+import { showKeyboardInSheet } from '../support/keyboard';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { server } from '../support/server';
 
@@ -74,7 +78,65 @@ describe('Approvals', () => {
   });
 });
 
+describe('swipe on an approval', () => {
+  beforeEach(async () => {
+    await createDocumentInApproval(team.owner, [team.firstApprover]);
+    await renderApp(team.firstApprover, '/approvals');
+  });
+
+  it('approves after 128 points', async () => {
+    await fireGesture('decision-swipe', [{ state: State.END, translationX: 128 }]);
+
+    expect(await screen.findByText('Your approval is recorded')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { swipeName: 'a short fling', event: { state: State.END, translationX: 40, velocityX: 4000 } },
+    { swipeName: 'a cancelled swipe', event: { state: State.CANCELLED, translationX: 200 } },
+  ])('does not approve on $swipeName', async ({ event }) => {
+    await fireGesture('decision-swipe', [event]);
+
+    // The server refuses this return if an approval has preceded it.
+    await fireGesture('decision-swipe', [{ state: State.END, translationX: -60 }]);
+    await fillField('Comment', 'Cap the liability.');
+    await pressControl('Return to owner');
+
+    await screen.findByText('Nothing to approve');
+    const { items } = await team.firstApprover.api.listDocuments({ scope: 'decided' });
+    expect(items).toMatchObject([{ viewerDecision: 'returned' }]);
+  });
+});
+
+describe('Return sheet', () => {
+  beforeEach(async () => {
+    await createDocumentInApproval(team.owner, [team.firstApprover]);
+    await renderApp(team.firstApprover, '/approvals');
+    await pressControl('Return');
+    await screen.findByLabelText('Comment');
+  });
+
+  it('closes when a link opens another screen', async () => {
+    act(() => router.push('/notifications'));
+
+    await screen.findByRole('button', { name: 'Back' });
+    expect(screen.queryByLabelText('Comment')).toBeNull();
+  });
+
+  it('keeps the comment above the keyboard', () => {
+    expect(showKeyboardInSheet(screen.getByLabelText('Comment'))).toHaveBeenCalled();
+  });
+});
+
 describe('Document', () => {
+  it('tells a screen reader where Back leads', async () => {
+    await createDocumentInApproval(team.owner, [team.firstApprover]);
+    await renderApp(team.firstApprover, '/approvals');
+
+    await pressControl(/Supply agreement/);
+
+    expect(await screen.findByHintText('Returns to Approvals')).toHaveAccessibleName('Back');
+  });
+
   it('is rejected from the menu', async () => {
     const document = await createDocumentInApproval(team.owner, [team.firstApprover]);
     await renderApp(team.firstApprover, `/documents/${document.id}`);

@@ -1,6 +1,7 @@
 import { addMember, createWorkspace, signInUser } from '@paraph/dev/api-actors';
 import { enableSignOn, linkIdentity } from '@paraph/dev/sign-on-actors';
 import { createTask } from '@paraph/dev/work-actors';
+import NetInfo from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp } from '../support/render-app';
@@ -126,4 +127,10 @@ describe('Audit log', () => {
 
     expect(await screen.findByText('No changes yet')).toBeOnTheScreen();
   });
+});
+
+it('keeps NetInfo from polling its public reachability server', () => {
+  const configuration = jest.mocked(NetInfo.configure).mock.lastCall?.[0];
+
+  expect(configuration?.reachabilityShouldRun?.()).toBe(false);
 });

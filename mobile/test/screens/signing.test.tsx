@@ -1,18 +1,14 @@
 import { addMember, createWorkspace } from '@paraph/dev/api-actors';
 import { createApprovedDocument } from '@paraph/dev/document-actors';
 import { createCounterparty, requestSignatures, signInApp } from '@paraph/dev/signing-actors';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useConnectionStore } from '@/stores/connection-store';
 
+import { fireGesture } from '../support/gestures';
+import { showKeyboardInSheet } from '../support/keyboard';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { server } from '../support/server';
-
-// The app loads the library's source, so the utilities must read the handler registry of that copy.
-jest.mock('react-native-gesture-handler/jest-utils', () =>
-  jest.requireActual('react-native-gesture-handler/src/jestUtils'),
-);
 
 async function createContract() {
   const owner = await createWorkspace(server);
@@ -29,6 +25,13 @@ async function createPartnerRequest() {
 async function renderPartnerDocument() {
   const { partner, documentPath } = await createPartnerRequest();
   await renderApp(partner, documentPath);
+}
+
+function drawSignature() {
+  return fireGesture(
+    'signature-pad',
+    [100, 200, 300, 400].map((x) => ({ x, y: 100 })),
+  );
 }
 
 describe('To sign', () => {
@@ -54,12 +57,21 @@ describe('Sign', () => {
     await pressControl('Sign');
     await pressControl(/^I agree/, 'checkbox');
 
-    const touches = [100, 200, 300, 400].map((x) => ({ x, y: 100 }));
-    const drawGesture = await waitFor(() => getByGestureTestId('signature-pad'));
-    act(() => fireGestureHandler(drawGesture, touches));
+    await drawSignature();
     await pressControl('Sign document');
 
     expect(await screen.findByText('You signed version 1')).toBeOnTheScreen();
+  });
+
+  it('keeps the drawing when the sheet is closed and opened again', async () => {
+    await renderPartnerDocument();
+    await pressControl('Sign');
+    await drawSignature();
+
+    fireEvent(screen.getByText('Sign version 1'), 'accessibilityEscape');
+    await pressControl('Sign');
+
+    expect(await screen.findByRole('button', { name: 'Clear' })).toBeOnTheScreen();
   });
 
   it('refuses an empty pad', async () => {
@@ -89,6 +101,15 @@ describe('Sign', () => {
 
     expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
     expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  });
+
+  it('keeps the reason for declining above the keyboard', async () => {
+    await renderPartnerDocument();
+    await pressControl('Decline');
+
+    const scrollToEnd = showKeyboardInSheet(await screen.findByLabelText('Reason (optional)'));
+
+    expect(scrollToEnd).toHaveBeenCalled();
   });
 
   it('declines with a reason', async () => {

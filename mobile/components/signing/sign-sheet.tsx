@@ -7,6 +7,8 @@ import { playSuccessHaptic } from '@/components/ui/haptics';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import type { SheetStateProps } from '@/components/ui/sheet-modal';
 import { useApiMutation } from '@/hooks/use-api';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { joinDetails } from '@/lib/format/text';
@@ -15,7 +17,8 @@ import { showToast } from '@/stores/toast-store';
 import { ConsentField } from './consent-field';
 import { SignatureMarkField } from './signature-mark-field';
 
-export function SignForm({ signature, onSuccess }: { signature: Signature; onSuccess: () => void }): ReactNode {
+/** The form outlives the sheet, so the drawing is still there when the sheet is opened again. */
+export function SignSheet({ signature, isOpen, onClose }: SheetStateProps & { signature: Signature }): ReactNode {
   const signDocument = useApiMutation('signDocument');
   const form = useValidatedForm({
     schema: endpoints.signDocument.input,
@@ -24,7 +27,7 @@ export function SignForm({ signature, onSuccess }: { signature: Signature; onSuc
       await signDocument(values);
       playSuccessHaptic();
       showToast(`You signed version ${signature.versionNumber}`);
-      onSuccess();
+      onClose();
     },
   });
   const mark = useController({ control: form.control, name: 'mark' });
@@ -33,7 +36,7 @@ export function SignForm({ signature, onSuccess }: { signature: Signature; onSuc
   const markError = mark.fieldState.invalid ? signatureMarkSchema.safeParse(mark.field.value).error : undefined;
 
   return (
-    <>
+    <Sheet isOpen={isOpen} onClose={onClose} title={`Sign version ${signature.versionNumber}`}>
       <RowGroup>
         <Row title="Signing as" value={joinDetails(signature.signerName, getCountryName(signature.signerCountry))} />
         <Row title="File fingerprint" value={formatFingerprint(signature.fileSha256)} />
@@ -42,6 +45,6 @@ export function SignForm({ signature, onSuccess }: { signature: Signature; onSuc
       <ConsentField isChecked={Boolean(consent.field.value)} onChange={consent.field.onChange} />
       <Notice tone="danger" message={markError?.issues[0]?.message ?? consent.fieldState.error?.message} />
       <SubmitButton form={form} label="Sign document" icon="draw" />
-    </>
+    </Sheet>
   );
 }

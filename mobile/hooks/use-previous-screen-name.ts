@@ -1,0 +1,14 @@
+import { useRoute } from 'expo-router';
+import { getFocusedRouteNameFromRoute, useNavigationState } from 'expo-router/react-navigation';
+
+import { getScreenName } from '@/lib/navigation/screen-names';
+
+/** The name of the screen beneath this one in its stack. */
+export function usePreviousScreenName(): string {
+  const { key } = useRoute();
+  return useNavigationState(({ routes }) => {
+    const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
+    if (!previousRoute) return getScreenName('(tabs)');
+    return getScreenName(getFocusedRouteNameFromRoute(previousRoute) ?? previousRoute.name);
+  });
+}
