@@ -31,7 +31,7 @@ export function ApprovalCard({ document, ...handlers }: DecisionHandlers & { doc
             </Text>
             <View className="max-w-full flex-row flex-wrap gap-2">
               {document.currentVersion > 1 && <Badge label={`Version ${document.currentVersion}`} />}
-              <ProcessBadge document={document} />
+              <ProcessBadge documentId={document.id} />
               <RiskBadge documentId={document.id} />
             </View>
           </View>

@@ -62,7 +62,7 @@ function PendingDocumentRow({ document }: { document: DocumentSummary }): ReactN
       </View>
       <View className="items-end gap-1">
         <RiskBadge documentId={document.id} />
-        <ProcessBadge document={document} />
+        <ProcessBadge documentId={document.id} />
       </View>
     </Pressable>
   );

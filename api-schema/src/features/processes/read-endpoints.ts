@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { invoiceIdentitySchema, leavePeriodSchema } from './forms';
 import { processSchema } from './process';
 import { defineEndpoint } from '../../core/endpoint';
-import { calendarDateSchema } from '../../core/fields';
+import { calendarDateSchema, emptySchema } from '../../core/fields';
 import { documentIdSchema } from '../documents';
 
 const holidaySchema = z.object({ date: calendarDateSchema, name: z.string() });
@@ -17,6 +17,15 @@ export const processReadEndpoints = {
     access: 'staff',
     input: documentIdSchema,
     output: z.object({ process: processSchema.nullable() }),
+    recordTypes: ['process', 'document'],
+  }),
+  listApprovalProcesses: defineEndpoint({
+    method: 'GET',
+    path: '/approval-processes',
+    summary: 'List the leave and invoice processes whose documents wait for the caller',
+    access: 'staff',
+    input: emptySchema,
+    output: z.object({ items: z.array(processSchema) }),
     recordTypes: ['process', 'document'],
   }),
   previewLeavePeriod: defineEndpoint({

@@ -8,7 +8,7 @@ import { correctInvoiceProcess, startInvoiceProcess } from './invoices/submit-in
 import { previewLeavePeriod } from './leave/leave-queries';
 import { correctLeaveProcess, startLeaveProcess } from './leave/submit-leave';
 import { listMessageLinks } from './list-message-links';
-import { getDocumentProcess } from './process-queries';
+import { getDocumentProcess, listApprovalProcesses } from './process-queries';
 import { startApprovalProcess } from './start-approval-process';
 import { startSupportProcess } from './start-support-process';
 
@@ -16,6 +16,7 @@ export const processesFeature: Feature = {
   routes: [
     defineRoute(endpoints.listMessageLinks, listMessageLinks),
     defineRoute(endpoints.getDocumentProcess, getDocumentProcess),
+    defineRoute(endpoints.listApprovalProcesses, listApprovalProcesses),
     defineRoute(endpoints.previewLeavePeriod, previewLeavePeriod),
     defineRoute(endpoints.listDuplicateInvoices, listDuplicateInvoices),
     defineRoute(endpoints.startLeaveProcess, startLeaveProcess),

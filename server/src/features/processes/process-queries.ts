@@ -46,3 +46,15 @@ export async function getDocumentProcess(
   await assertDocumentVisible(database, member.id, documentId);
   return { process: (await findDocumentProcess(database, member.id, documentId)) ?? null };
 }
+
+export async function listApprovalProcesses({
+  database,
+  member,
+}: MemberContext): Promise<Output<'listApprovalProcesses'>> {
+  return {
+    items: await database.queryRows(sql`
+      ${selectProcesses(member.id)}
+      WHERE type IN ('hr_leave', 'finance_invoice') AND document_id = ANY (ARRAY(
+        SELECT document_id FROM approval_steps WHERE approver_id = ${member.id} AND status = 'pending'))`),
+  };
+}

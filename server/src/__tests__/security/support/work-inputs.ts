@@ -94,6 +94,7 @@ export function buildTaskInputs(fixture: Fixture) {
     cancelTask: { taskId },
     reopenTask: { taskId: fixture.doneTask.id },
     listMessageLinks: { conversationId: fixture.sharedChat.id },
+    listApprovalProcesses: {},
     getDocumentProcess: { documentId: fixture.leave.id },
     previewLeavePeriod: LEAVE_FORM,
     listDuplicateInvoices: { supplier: INVOICE_FORM.supplier, invoiceNumber: INVOICE_FORM.invoiceNumber },

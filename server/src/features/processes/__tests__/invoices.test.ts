@@ -70,6 +70,15 @@ describe('GET /documents/:documentId/process', () => {
   });
 });
 
+describe('GET /approval-processes', () => {
+  it('lists an invoice for its pending approver only', async () => {
+    const { id } = await startInvoice(employee);
+
+    expect((await manager.api.listApprovalProcesses({})).items).toContainEqual(expect.objectContaining({ id }));
+    expect((await colleague.api.listApprovalProcesses({})).items).toEqual([]);
+  });
+});
+
 describe('GET /processes/invoice/duplicates', () => {
   it('matches a supplier and a number that were typed differently', async () => {
     const { id } = await startInvoice(employee, { supplier: 'Müller Stahl G.m.b.H.', invoiceNumber: 'RE 2027/17' });
