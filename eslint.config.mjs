@@ -20,10 +20,10 @@ const SERVER_FEATURE_LAYERS = [
 
 /** The code that decides what an agent or the assistant answers. Paths are relative to server/src. */
 const AGENT_LOGIC = [
-  'features/agents/{finance,hr,legal,records}/**',
+  'features/agents/{dates,finance,hr,legal,records}/**',
   'features/assistant/{answers,language}/**',
-  'features/agents/{agent,create-finding,model-fallback,named-colleagues,redact-error}.ts',
-  'features/agents/{date-order,fold-words,select-attachment}.ts',
+  'features/agents/{agent,create-finding,model-fallback,named-colleagues}.ts',
+  'features/agents/{fold-words,select-attachment}.ts',
 ];
 
 /** What AGENT_LOGIC may import besides itself. None of these approves, signs, sends or changes a record. */
@@ -38,7 +38,7 @@ const READ_ONLY_MODULES = [
   'features/signing/list-signature-tasks.ts',
   'features/tasks/{list-tasks,task-queries}.ts',
   'features/workspaces/member-queries.ts',
-  'infrastructure/{clock,context,language-model,package-files,database/database}.ts',
+  'infrastructure/{clock,context,language-model,package-files,serialize-error,database/database}.ts',
   'infrastructure/{file-processing,full-text}/**',
 ];
 

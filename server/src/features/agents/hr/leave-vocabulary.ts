@@ -33,46 +33,10 @@ export const DATE_ROLE_PATTERNS = [
 /** After a date, these words start an end that may not be a date: "2 Dec until Christmas". */
 export const PERIOD_END_PATTERN = /^ (until|till|through|thru|to (the )?(new year|christmas|easter|beginning|middle))/;
 
-export const MONTH_NAMES = [
-  'jan(?:uary)?',
-  'feb(?:ruary)?',
-  'mar(?:ch)?',
-  'apr(?:il)?',
-  'may',
-  'june?',
-  'july?',
-  'aug(?:ust)?',
-  'sep(?:t|tember)?',
-  'oct(?:ober)?',
-  'nov(?:ember)?',
-  'dec(?:ember)?',
-];
-
-/** "sat" and "sun" are ordinary words. */
-export const WEEKDAY_NAMES = [
-  'mon(?:day)?',
-  'tue(?:s|sday)?',
-  'wed(?:s|nesday)?',
-  'thu(?:r|rs|rsday)?',
-  'fri(?:day)?',
-  'saturday',
-  'sunday',
-];
-
-export const NUMBER_WORDS = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
-  sixteen seventeen eighteen nineteen twenty twenty-one twenty-two twenty-three twenty-four twenty-five twenty-six
-  twenty-seven twenty-eight twenty-nine thirty thirty-one`.split(/\s+/);
-
-export const ORDINAL_WORDS =
-  `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth
-  fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth twenty-first twenty-second twenty-third
-  twenty-fourth twenty-fifth twenty-sixth twenty-seventh twenty-eighth twenty-ninth thirtieth thirty-first`.split(
-    /\s+/,
-  );
-
 export const DURATION_REWRITES: [RegExp, string][] = [
   [/\b(a )?fortnight\b/g, '2 weeks'],
   [/\b(a )?couple( of)? (?=days|weeks|months)/g, '2 '],
   [/\bhalf a year\b/g, '6 months'],
   [/\ba (whole |full )?(?=(day|week|month|year)\b)/g, '1 '],
+  [/\bthe next(?= \d+ )/g, 'tomorrow'],
 ];

@@ -2,13 +2,15 @@ import type { LeaveType } from '@paraph/api-schema';
 import { DateTime } from 'luxon';
 
 import { findDates, type FoundDate } from './find-dates';
-import { DURATION_REWRITES, LEAVE_TYPE_PATTERNS, NUMBER_WORDS, ORDINAL_WORDS } from './leave-vocabulary';
-import type { DateReference } from './resolve-day';
+import { DURATION_REWRITES, LEAVE_TYPE_PATTERNS } from './leave-vocabulary';
+import type { DateLocale } from '../dates/date-locale';
+import { NUMBER_WORDS, ORDINAL_WORDS } from '../dates/date-vocabulary';
+import type { DateReference } from '../dates/resolve-day';
+import { getPreviousWorkday } from '../dates/weeks';
 
 const DURATION_PATTERN =
   /(?<!\bin |[\d/.])\b(?<count>[1-9]\d{0,2})[ -](?<qualifier>(?:working|work|business|calendar|vacation|sick|pto) )?(?<unit>day|week|month|year)s?\b(?![ -](?:old|ago|left))/;
 const SPACED_NUMBER_PATTERN = new RegExp(`(twenty|thirty) (?=${[...NUMBER_WORDS, ...ORDINAL_WORDS].join('|')})`, 'g');
-const FRIDAY = 5;
 /** Bounds the time that the patterns take on the event loop. */
 const MAX_TEXT_LENGTH = 2000;
 
@@ -36,8 +38,8 @@ interface PeriodDraft extends Pick<ParsedLeave, 'problem'> {
 }
 
 /** `texts` are a request and its follow-ups, oldest first. `today` is `YYYY-MM-DD` in the requester's time zone. */
-export function parseLeaveRequest(texts: string[], today: string, { isMonthFirst = false } = {}): ParsedLeave {
-  const reference = { today: DateTime.fromISO(today, { zone: 'utc' }), isMonthFirst };
+export function parseLeaveRequest(texts: string[], today: string, locale: DateLocale): ParsedLeave {
+  const reference = { ...locale, today: DateTime.fromISO(today, { zone: 'utc' }), isWorkWeek: true };
   let leaveType: LeaveType | undefined;
   let draft: PeriodDraft = {};
   for (const text of texts.map(normalizeText)) {
@@ -54,7 +56,10 @@ export function parseLeaveRequest(texts: string[], today: string, { isMonthFirst
   if (draft.lastDay) return { ...request, lastDay: formatDay(draft.lastDay) };
   if (!duration) return draft.firstDay ? request : { ...request, lastDay: request.firstDay };
   if (duration.unit === 'working_day') return { ...request, workingDayCount: duration.count };
-  return { ...request, lastDay: formatDay(getPreviousWeekday(firstDay.plus({ [duration.unit]: duration.count }))) };
+  return {
+    ...request,
+    lastDay: formatDay(getPreviousWorkday(firstDay.plus({ [duration.unit]: duration.count }), locale)),
+  };
 }
 
 function normalizeText(text: string): string {
@@ -76,12 +81,12 @@ function updateDraft(draft: PeriodDraft, text: string, reference: DateReference)
   const [date, ...laterDates] = findDates(text, reference);
   if (!date) return duration ? { firstDay: draft.firstDay, duration } : draft;
   if ([date, ...laterDates].some(({ firstDay }) => !firstDay.isValid)) return { problem: 'invalid_date' };
-  if (laterDates.length > 0) return joinDates(date, laterDates);
+  if (laterDates.length > 0) return joinDates(date, laterDates, reference);
 
   const isAwaitingLastDay = Boolean(draft.firstDay && !draft.lastDay && !draft.duration);
   if (isPeriodEnd(date) || (isAwaitingLastDay && !date.role && !duration)) {
     const [endDate = date] = findDates(text, { ...reference, earliestDay: draft.firstDay });
-    return { firstDay: draft.firstDay, lastDay: getPeriodEnd(endDate) };
+    return { firstDay: draft.firstDay, lastDay: getPeriodEnd(endDate, reference) };
   }
   return startPeriod(date, duration ?? (draft.firstDay && !date.role ? undefined : draft.duration), reference.today);
 }
@@ -101,12 +106,12 @@ function startPeriod(
 }
 
 /** A later date extends the period if it ends it ("to Friday") or directly follows it ("and Tuesday"). */
-function joinDates({ firstDay, lastDay }: FoundDate, laterDates: FoundDate[]): PeriodDraft {
+function joinDates({ firstDay, lastDay }: FoundDate, laterDates: FoundDate[], locale: DateLocale): PeriodDraft {
   const period = { firstDay, lastDay };
   for (const date of laterDates) {
-    const isAdjacent = date.firstDay >= firstDay && getPreviousWeekday(date.firstDay) <= period.lastDay;
+    const isAdjacent = date.firstDay >= firstDay && getPreviousWorkday(date.firstDay, locale) <= period.lastDay;
     if (!isPeriodEnd(date) && !isAdjacent) return { ...period, problem: 'separate_periods' };
-    period.lastDay = getPeriodEnd(date);
+    period.lastDay = getPeriodEnd(date, locale);
   }
   return period;
 }
@@ -121,13 +126,8 @@ function isPeriodEnd({ role }: FoundDate): boolean {
   return role === 'last' || role === 'return';
 }
 
-function getPeriodEnd({ firstDay, lastDay, role }: FoundDate): DateTime {
-  return role === 'return' ? getPreviousWeekday(firstDay) : lastDay;
-}
-
-function getPreviousWeekday(day: DateTime): DateTime {
-  const previousDay = day.minus({ days: 1 });
-  return previousDay.minus({ days: Math.max(previousDay.weekday - FRIDAY, 0) });
+function getPeriodEnd({ firstDay, lastDay, role }: FoundDate, locale: DateLocale): DateTime {
+  return role === 'return' ? getPreviousWorkday(firstDay, locale) : lastDay;
 }
 
 function formatDay(day: DateTime): string {

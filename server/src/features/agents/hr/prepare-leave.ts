@@ -16,7 +16,7 @@ import { buildLeaveAnswer } from './leave-answer';
 import { type ParsedLeave, parseLeaveRequest } from './parse-leave-request';
 import type { AgentAnswer } from '../agent';
 import type { AgentContext } from '../agent-context';
-import { isMonthFirstCountry } from '../date-order';
+import { getDateLocale } from '../dates/date-locale';
 import { runModelOrFallBack } from '../model-fallback';
 
 /** Longer than any run of weekends and public holidays. */
@@ -36,7 +36,7 @@ export async function prepareLeave(
 ): Promise<AgentAnswer & { proposal?: LeaveProposal }> {
   const country = await getWorkspaceCountry(context.database, context.member.workspaceId);
   const today = getCalendarDate(context.clock.getCurrentTime(), timeZone);
-  const parsedLeave = parseLeaveRequest(texts, today, { isMonthFirst: isMonthFirstCountry(country) });
+  const parsedLeave = parseLeaveRequest(texts, today, getDateLocale(country));
   const { result: leave, modelStatus } =
     parsedLeave.firstDay || parsedLeave.problem
       ? { result: parsedLeave, modelStatus: undefined }

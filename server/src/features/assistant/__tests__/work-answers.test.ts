@@ -1,4 +1,4 @@
-import { createWorkspace } from '@paraph/dev/api-actors';
+import { addMember, createWorkspace } from '@paraph/dev/api-actors';
 import { getAnswer, getItemTitles } from '@paraph/dev/assistant-actors';
 import { startCalendarServer } from '@paraph/dev/calendar/calendar-server';
 import { buildCalendar } from '@paraph/dev/calendar/icalendar';
@@ -10,7 +10,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { startMailTestServer } from '#features/mail/__tests__/mail-test-server';
 
-const { server, createMailOwner } = await startMailTestServer();
+const { server, provider, createMailOwner } = await startMailTestServer();
 const calendarServer = await startCalendarServer(server.network);
 afterAll(calendarServer.close);
 
@@ -87,6 +87,22 @@ describe('list_tasks', () => {
 });
 
 describe('list_mail', () => {
+  it('lists only the mail of the member’s manager for "my manager"', async () => {
+    const { owner } = await createMailOwner({ subject: 'Delivery date' });
+    const manager = await addMember(server, owner, { role: 'manager' });
+    await owner.api.updateMember({ memberId: owner.id, managerId: manager.id });
+    await provider.deliverMail(owner.email, { from: manager.email, subject: 'Budget', text: 'Hello' });
+    await owner.api.refreshMailbox({});
+
+    expect(getItemTitles(await getAnswer(owner, 'Any mail from my manager?'))).toEqual(['Budget']);
+  });
+
+  it.each(['my manager', 'my team'])('asks for a name when "%s" identifies nobody', async (name) => {
+    const { owner } = await createMailOwner({ subject: 'Delivery date' });
+
+    expect((await getAnswer(owner, `Any mail from ${name}?`)).text).toContain('Who do you mean?');
+  });
+
   it('matches a name against the sender and not the body', async () => {
     const { owner } = await createMailOwner(
       { subject: 'Delivery date' },

@@ -1,7 +1,7 @@
 import { calendarDateSchema } from '@paraph/api-schema';
 import { z } from 'zod';
 
-import { isMonthFirstCountry } from '#features/agents/date-order';
+import { getDateLocale } from '#features/agents/dates/date-locale';
 import { getWorkspaceCountry } from '#features/processes/working-days';
 
 import { type AnswerContext, getResultAt, type SelectedRequest, type StoredAnswer } from './answer';
@@ -45,11 +45,11 @@ export async function interpretMessage(context: InterpretationContext, dialogue:
     },
     outputSchema: modelOutputSchema,
   });
-  const isMonthFirst = isMonthFirstCountry(await getWorkspaceCountry(context.database, context.member.workspaceId));
+  const locale = getDateLocale(await getWorkspaceCountry(context.database, context.member.workspaceId));
   const parseContext = {
     now: context.clock.getCurrentTime(),
     timeZone: context.timeZone,
-    isMonthFirst,
+    locale,
     previousRequest,
   };
   const requests = modelOutput?.requests ?? parseRequests(text, parseContext);

@@ -13,6 +13,7 @@ import {
 } from './answer';
 import { matchTerms } from './search-terms';
 import { joinText } from './wording';
+import { OWN_MANAGER_NAME } from '../language/slots/person-name';
 
 export interface NamedRecord extends RecordReference {
   name: string;
@@ -28,13 +29,24 @@ export interface NameResolution {
 type MemberScope = 'staff' | 'contacts';
 
 const SELF_PATTERN = /^(i|me|my|mine|myself)$/i;
+/** A model returns the name as typed. */
+const MANAGER_PATTERN = new RegExp(`^(${OWN_MANAGER_NAME}|my (manager|boss))$`, 'i');
+const TEAM_PATTERN = /^(the|my|our) (team|colleagues?)$/i;
 
-async function findMembers(
-  { database, member }: AnswerContext,
-  name: string,
-  scope: MemberScope,
-): Promise<NamedRecord[]> {
+function findManager({ database, member }: AnswerContext): Promise<{ id: string; email: string } | undefined> {
+  return database.queryOptionalRow(sql`
+    SELECT manager.id, users.email
+    FROM members JOIN members manager ON manager.id = members.manager_id JOIN users ON users.id = manager.user_id
+    WHERE members.id = ${member.id}`);
+}
+
+async function findMembers(context: AnswerContext, name: string, scope: MemberScope): Promise<NamedRecord[]> {
+  const { database, member } = context;
   if (SELF_PATTERN.test(name)) return scope === 'staff' ? [{ type: 'member', id: member.id, name }] : [];
+  if (MANAGER_PATTERN.test(name)) {
+    const manager = await findManager(context);
+    return manager ? [{ type: 'member', id: manager.id, name }] : [];
+  }
   const query = parseSearchQuery(name);
   if (!query) return [];
   const email = name.toLowerCase();
@@ -89,6 +101,18 @@ export async function resolveColleague(
   missingField: MissingField,
 ): Promise<NameResolution> {
   return name ? resolveName(context, name, await findMembers(context, name, 'staff'), missingField) : {};
+}
+
+/** Returns the text by which to find `name` among senders and attendees, or a question if it identifies nobody. */
+export async function resolveContact(
+  context: AnswerContext,
+  name: string | null,
+): Promise<{ contactText: string | null; question?: Answer }> {
+  const askForName = (text: string) => ({ contactText: null, question: { text, missingField: 'personName' } as const });
+  if (name && TEAM_PATTERN.test(name)) return askForName('I can look for one person at a time. Who do you mean?');
+  if (!name || !MANAGER_PATTERN.test(name)) return { contactText: name };
+  const manager = await findManager(context);
+  return manager ? { contactText: manager.email } : askForName('No manager is set for you. Who do you mean?');
 }
 
 function hasWholeWords(text: string, name: string): boolean {

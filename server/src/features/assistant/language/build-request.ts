@@ -1,4 +1,4 @@
-import type { DateTime } from 'luxon';
+import type { DateReference } from '#features/agents/dates/resolve-day';
 
 import { LEAVE, RESULT_REFERENCE } from './fragments/records';
 import { DONE } from './intents/complete-task';
@@ -19,27 +19,27 @@ const TASK_REFERENCE = compilePattern(
 const TOPIC_MATCHERS = TOPIC_PHRASES.map(([topic, source]) => ({ topic, pattern: compilePattern(source) }));
 
 /** Fills the fields of `intent` from `clause`. */
-export function buildRequest(intent: Intent, clause: Token[], today: DateTime): AssistantRequest {
+export function buildRequest(intent: Intent, clause: Token[], reference: DateReference): AssistantRequest {
   const tokens = removeClosingCourtesy(removeOpeningCourtesy(clause));
   switch (intent) {
     case 'draft_reply':
       // A closing "thanks" or "please" is part of the dictated text.
       return parseReplyRequest(removeOpeningCourtesy(clause));
     case 'create_task':
-      return parseTaskRequest(tokens, today);
+      return parseTaskRequest(tokens, reference);
     case 'complete_task':
       return hasMatch(tokens, TASK_REFERENCE)
         ? { intent, searchText: null, resultPosition: parseResultPosition(tokens) }
-        : { intent, searchText: parseFilters(tokens, intent, today).searchText, resultPosition: null };
+        : { intent, searchText: parseFilters(tokens, intent, reference).searchText, resultPosition: null };
     case 'request_leave':
       return { intent, text: joinSource(tokens) };
     case 'get_request_status': {
       if (hasMatch(tokens, LEAVE_PATTERN)) return { intent, searchText: null, documentKind: 'leave' };
-      const { searchText, documentKind } = parseFilters(tokens, intent, today);
+      const { searchText, documentKind } = parseFilters(tokens, intent, reference);
       return { intent, searchText, documentKind };
     }
     case 'summarize_chat': {
-      const { searchText, dateRange } = parseFilters(tokens, intent, today);
+      const { searchText, dateRange } = parseFilters(tokens, intent, reference);
       return { intent, conversationName: searchText, dateRange };
     }
     case 'open_result':
@@ -48,6 +48,6 @@ export function buildRequest(intent: Intent, clause: Token[], today: DateTime): 
       return { intent, topic: TOPIC_MATCHERS.find(({ pattern }) => hasMatch(tokens, pattern))?.topic ?? 'other' };
     default:
       // The schema drops the filters for which `intent` has no field.
-      return assistantRequestSchema.parse({ intent, ...parseFilters(tokens, intent, today) });
+      return assistantRequestSchema.parse({ intent, ...parseFilters(tokens, intent, reference) });
   }
 }

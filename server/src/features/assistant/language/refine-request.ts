@@ -1,4 +1,4 @@
-import type { DateTime } from 'luxon';
+import type { DateReference } from '#features/agents/dates/resolve-day';
 
 import { classifyIntent } from './classify-intent';
 import { DOCUMENT_KIND_PHRASES, DOCUMENT_STATE_PHRASES } from './fragments/documents';
@@ -21,8 +21,8 @@ const FILTER_WORD = compilePattern(
   ),
 );
 
-function removeFilterWords(tokens: Token[], today: DateTime): Token[] {
-  const withoutDate = extractDateRange(tokens, { today, direction: 'future' }).remainder;
+function removeFilterWords(tokens: Token[], reference: DateReference): Token[] {
+  const withoutDate = extractDateRange(tokens, { ...reference, direction: 'future' }).remainder;
   return removeAllMatches(extractNameAfter(withoutDate, NAME_PREPOSITION).remainder, FILTER_WORD);
 }
 
@@ -37,17 +37,17 @@ function parseBareName(tokens: Token[]): object {
 export function refineRequest(
   previousRequest: AssistantRequest,
   clause: Token[],
-  today: DateTime,
+  reference: DateReference,
 ): AssistantRequest | null {
   const opening = matchTokens(clause, FOLLOW_UP_OPENING);
   // "Contracts from Mira" starts a new search, whereas "only contracts from Mira" narrows the previous one.
   if (!opening && classifyIntent(clause) === 'find_document') return null;
 
   const tokens = opening?.after ?? clause;
-  const hasOnlyFilters = removeFilterWords(tokens, today).length === 0;
+  const hasOnlyFilters = removeFilterWords(tokens, reference).length === 0;
   if (!hasOnlyFilters && !opening) return null;
 
-  const filters = hasOnlyFilters ? parseFilters(tokens, previousRequest.intent, today) : parseBareName(tokens);
+  const filters = hasOnlyFilters ? parseFilters(tokens, previousRequest.intent, reference) : parseBareName(tokens);
   const changes = Object.entries(filters).filter(
     ([fieldName, value]) => value && fieldName !== 'searchText' && hasField(previousRequest.intent, fieldName),
   );

@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
+import { getDateLocale } from '../../dates/date-locale';
 import { parseLeaveRequest } from '../parse-leave-request';
 
 /** A Wednesday. */
 const TODAY = '2027-01-13';
+const LOCALE = getDateLocale('NL');
 
 describe('parseLeaveRequest', () => {
   it.each([
@@ -55,7 +57,7 @@ describe('parseLeaveRequest', () => {
     ['my 3 year old is sick, off tomorrow', '2027-01-14', '2027-01-14'],
     ['off on 5 March for my 30th birthday', '2027-03-05', '2027-03-05'],
   ])('reads "%s" as %s to %s', (text, firstDay, lastDay) => {
-    expect(parseLeaveRequest([text], TODAY)).toMatchObject({ firstDay, lastDay, problem: undefined });
+    expect(parseLeaveRequest([text], TODAY, LOCALE)).toMatchObject({ firstDay, lastDay, problem: undefined });
   });
 
   it.each([
@@ -66,34 +68,34 @@ describe('parseLeaveRequest', () => {
     ['I have jury duty', 'other'],
     ['ill be off on Friday', undefined],
   ])('reads the type of "%s" as %s', (text, leaveType) => {
-    expect(parseLeaveRequest([text], TODAY).leaveType).toBe(leaveType);
+    expect(parseLeaveRequest([text], TODAY, LOCALE).leaveType).toBe(leaveType);
   });
 
   it('leaves the end of a number of days to the working-day calendar', () => {
-    expect(parseLeaveRequest(['three days from 24 March'], TODAY)).toEqual({
+    expect(parseLeaveRequest(['three days from 24 March'], TODAY, LOCALE)).toEqual({
       firstDay: '2027-03-24',
       workingDayCount: 3,
     });
   });
 
   it('reads the month first with isMonthFirst', () => {
-    expect(parseLeaveRequest(['3/2'], TODAY, { isMonthFirst: true }).firstDay).toBe('2027-03-02');
+    expect(parseLeaveRequest(['3/2'], TODAY, getDateLocale('US')).firstDay).toBe('2027-03-02');
   });
 
   it.each(['I need some time off', 'two weeks in August', 'two days next week'])('guesses no day for "%s"', (text) => {
-    expect(parseLeaveRequest([text], TODAY)).toEqual({});
+    expect(parseLeaveRequest([text], TODAY, LOCALE)).toEqual({});
   });
 
   it.each(['from 3 Feb', '3 Feb until Easter'])('guesses no last day for "%s"', (text) => {
-    expect(parseLeaveRequest([text], TODAY)).toEqual({ firstDay: '2027-02-03' });
+    expect(parseLeaveRequest([text], TODAY, LOCALE)).toEqual({ firstDay: '2027-02-03' });
   });
 
   it.each(['30 Feb', '27 to 30 Feb', '3 Feb to 31 April'])('reports the invalid date in "%s"', (text) => {
-    expect(parseLeaveRequest([text], TODAY)).toEqual({ problem: 'invalid_date' });
+    expect(parseLeaveRequest([text], TODAY, LOCALE)).toEqual({ problem: 'invalid_date' });
   });
 
   it('returns the first of two separate periods', () => {
-    expect(parseLeaveRequest(['1 to 3 Feb and 10 to 12 March'], TODAY)).toEqual({
+    expect(parseLeaveRequest(['1 to 3 Feb and 10 to 12 March'], TODAY, LOCALE)).toEqual({
       firstDay: '2027-02-01',
       lastDay: '2027-02-03',
       problem: 'separate_periods',
@@ -109,6 +111,18 @@ describe('parseLeaveRequest', () => {
     ['3 to 14 Feb', 'make it 8 to 12 March', '2027-03-08', '2027-03-12'],
     ['3 to 14 Feb', 'it’s unpaid', '2027-02-03', '2027-02-14'],
   ])('reads "%s" followed by "%s" as %s to %s', (text, followUp, firstDay, lastDay) => {
-    expect(parseLeaveRequest([text, followUp], TODAY)).toMatchObject({ firstDay, lastDay });
+    expect(parseLeaveRequest([text, followUp], TODAY, LOCALE)).toMatchObject({ firstDay, lastDay });
+  });
+});
+
+describe('parseLeaveRequest where the weekend is Friday and Saturday', () => {
+  it.each([
+    ['next week', '2027-01-17', '2027-01-21'],
+    ['the rest of the week', '2027-01-13', '2027-01-14'],
+    ['from tomorrow, back on Sunday', '2027-01-14', '2027-01-14'],
+    ['two weeks from 17 Jan', '2027-01-17', '2027-01-28'],
+    ['Thursday and Sunday', '2027-01-14', '2027-01-17'],
+  ])('reads "%s"', (text, firstDay, lastDay) => {
+    expect(parseLeaveRequest([text], TODAY, getDateLocale('SA'))).toEqual({ firstDay, lastDay });
   });
 });

@@ -6,6 +6,7 @@ import { listCalendarEvents, listEventDetails } from '#features/calendar/event-q
 import type { DateRange, RequestOf } from '../../language/request';
 import { type Answer, type AnswerContext, createReferences, QUERY_LIMIT } from '../answer';
 import { addDays, describeDateRange, describeDay, formatTime } from '../dates';
+import { resolveContact } from '../names';
 import { hasAllTerms } from '../search-terms';
 import { buildSentence, describeTruncation, joinText, spellCount } from '../wording';
 
@@ -21,9 +22,15 @@ export async function answerListEvents(context: AnswerContext, request: EventReq
     return { text: 'Connect a calendar, and I can tell you about your meetings.', missingConnection: 'calendar' };
   }
 
+  const { contactText, question } = await resolveContact(context, personName);
+  if (question) return question;
+
   const isSearch = !dateRange && Boolean(searchText || personName || isNextOnly);
   const range = dateRange ?? { startDate: today, endDate: addDays(today, isSearch ? SEARCH_DAY_COUNT : 0) };
-  const matches = await filterEvents(context, await listEvents(context, range), request);
+  const matches = await filterEvents(context, await listEvents(context, range), {
+    ...request,
+    personName: contactText,
+  });
   const isUnderWay = range.startDate < today && today <= range.endDate;
   const events = (isSearch || isNextOnly || isUnderWay ? filterUnfinishedEvents(context, matches) : matches).slice(
     0,

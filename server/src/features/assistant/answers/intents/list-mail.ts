@@ -3,6 +3,7 @@ import { getMailbox } from '#features/mail/mailbox-queries';
 import type { RequestOf } from '../../language/request';
 import { type Answer, type AnswerContext, createReferences } from '../answer';
 import { describeDateRange } from '../dates';
+import { resolveContact } from '../names';
 import { searchMail } from '../queries/mail';
 import { buildSentence, describeTruncation, joinText, spellCount } from '../wording';
 
@@ -11,7 +12,10 @@ export async function answerListMail(context: AnswerContext, request: RequestOf<
   const { mailbox } = await getMailbox(context);
   if (!mailbox) return { text: 'Connect a mailbox, and I can look through your mail.', missingConnection: 'mailbox' };
 
-  const mailItems = await searchMail(context, request);
+  const { contactText, question } = await resolveContact(context, personName);
+  if (question) return question;
+
+  const mailItems = await searchMail(context, { ...request, personName: contactText });
   const summary = buildSentence(
     `You have ${spellCount(mailItems.length, isUnreadOnly ? 'unread e-mail' : 'e-mail')}`,
     personName && `from ${personName}`,

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { getDateLocale } from '#features/agents/dates/date-locale';
+
 import { parseMessage } from './parse-message';
 
 describe('dateRange on Wednesday 2027-01-13', () => {
@@ -21,6 +23,13 @@ describe('dateRange on Wednesday 2027-01-13', () => {
     ['meetings on 2/25', '2027-02-25', '2027-02-25'],
     ['tasks due by Friday', '2027-01-13', '2027-01-15'],
     ['mail from Friday', '2027-01-08', '2027-01-08'],
+    ['mail from the weekend', '2027-01-09', '2027-01-10'],
+    ['any e-mails over the weekend', '2027-01-09', '2027-01-10'],
+    ['meetings from the weekend', '2027-01-09', '2027-01-10'],
+    ['mail from the last week', '2027-01-06', '2027-01-13'],
+    ['mail from week 52', '2026-12-21', '2026-12-27'],
+    ['meetings Feb 3 to 14', '2027-02-03', '2027-02-14'],
+    ['meetings in January', '2027-01-01', '2027-01-31'],
     ['mail since Monday', '2027-01-11', '2027-01-13'],
     ['mail from two days ago', '2027-01-11', '2027-01-11'],
     ['invoices from last month', '2026-12-01', '2026-12-31'],
@@ -31,10 +40,16 @@ describe('dateRange on Wednesday 2027-01-13', () => {
     expect(parseMessage(message)).toMatchObject([{ dateRange: { startDate, endDate } }]);
   });
 
-  it('reads the month first when isMonthFirst is true', () => {
-    const requests = parseMessage('meetings on 3/2', { isMonthFirst: true });
+  it('reads the month first in the United States', () => {
+    const requests = parseMessage('meetings on 3/2', { locale: getDateLocale('US') });
 
     expect(requests).toMatchObject([{ dateRange: { startDate: '2027-03-02' } }]);
+  });
+
+  it('uses the weekend of the country', () => {
+    const requests = parseMessage('meetings this weekend', { locale: getDateLocale('SA') });
+
+    expect(requests).toMatchObject([{ dateRange: { startDate: '2027-01-15', endDate: '2027-01-16' } }]);
   });
 
   it('skips a month that lacks the day', () => {
@@ -69,5 +84,18 @@ describe('a date that does not exist', () => {
     ['tell Mira that 31 Feb is a typo', 'draft_reply'],
   ])('is not reported for "%s"', (message, intent) => {
     expect(parseMessage(message)).toMatchObject([{ intent }]);
+  });
+});
+
+describe('a number in a reminder', () => {
+  it.each([
+    ['remind me to buy 1/2 kg of coffee', 'Buy 1/2 kg of coffee', null],
+    ['remind me to order 3/4 pallet', 'Order 3/4 pallet', null],
+    ['remind me to shorten it by 1/2 inch', 'Shorten it by 1/2 inch', null],
+    ['remind me to check the 3rd invoice', 'Check the 3rd invoice', null],
+    ['remind me to buy 1/2 kg of coffee tomorrow', 'Buy 1/2 kg of coffee', '2027-01-14'],
+    ['remind me on 1/2 to buy coffee', 'Buy coffee', '2027-02-01'],
+  ])('is read in "%s"', (message, title, dueDate) => {
+    expect(parseMessage(message)).toMatchObject([{ title, dueDate }]);
   });
 });

@@ -1,10 +1,12 @@
+import { getDateLocale } from '#features/agents/dates/date-locale';
+
 import { type ParseContext, parseRequests } from '../parse-requests';
 
 /** Wednesday, 13 January 2027. */
 const DEFAULT_CONTEXT: ParseContext = {
   now: new Date('2027-01-13T09:00:00Z'),
   timeZone: 'Europe/Berlin',
-  isMonthFirst: false,
+  locale: getDateLocale('DE'),
   previousRequest: null,
 };
 

@@ -1,25 +1,23 @@
+import { ANY_MONTH, ANY_WEEKDAY, TODAY } from '#features/agents/dates/date-vocabulary';
+
 import { buildAlternation } from '../text/pattern';
 
-const WEEKDAY = buildAlternation(
-  'monday|tuesday|wednesday|thursday|friday|saturday|sunday|mon|tues?|wed|thu|thurs|fri',
-);
-export const MONTH = buildAlternation(
-  'january|february|march|april|may|june|july|august|september|october|november|december',
-  'jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec',
-);
-export const YEAR = '20\\d\\d';
+// These only recognize that a clause has a date, as evidence for its intent. slots/date-range.ts reads the date.
+const YEAR = '20\\d\\d';
 const DAY_OF_MONTH = buildAlternation('0?[1-9]|[12]\\d|3[01]');
-export const ORDINAL_DAY = `${DAY_OF_MONTH}(?:st|nd|rd|th)`;
-export const DAY_NUMBER = buildAlternation(ORDINAL_DAY, DAY_OF_MONTH);
+const ORDINAL_DAY = `${DAY_OF_MONTH}(?:st|nd|rd|th)`;
+const DAY_NUMBER = buildAlternation(ORDINAL_DAY, DAY_OF_MONTH);
 
 export const CALENDAR_DATE = buildAlternation(
-  `${MONTH} (the )?${DAY_NUMBER}( ${YEAR})?`,
-  `${DAY_NUMBER} (of )?${MONTH}( ${YEAR})?`,
+  `${ANY_MONTH} (the )?${DAY_NUMBER}( ${YEAR})?`,
+  `${DAY_NUMBER} (of )?${ANY_MONTH}( ${YEAR})?`,
   `${YEAR}-\\d\\d-\\d\\d`,
-  `\\d\\d?/\\d\\d?(/${YEAR})?`,
+  `\\d\\d?[/.]\\d\\d?([/.]${YEAR})?`,
 );
-export const TODAY = buildAlternation('today|tonight|this (morning|afternoon|evening)');
-export const NAMED_DAY = buildAlternation(`(${WEEKDAY} )?(the )?${CALENDAR_DATE}`, `((this|next|last) )?${WEEKDAY}`);
+export const NAMED_DAY = buildAlternation(
+  `(${ANY_WEEKDAY} )?(the )?${CALENDAR_DATE}`,
+  `((this|next|last) )?${ANY_WEEKDAY}`,
+);
 export const ANY_DATE = buildAlternation(
   TODAY,
   NAMED_DAY,

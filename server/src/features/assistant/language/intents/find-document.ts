@@ -1,5 +1,7 @@
+import { ANY_MONTH } from '#features/agents/dates/date-vocabulary';
+
 import type { IntentDefinition } from './intent-definition';
-import { ANY_DATE, MONTH } from '../fragments/dates';
+import { ANY_DATE } from '../fragments/dates';
 import { ANY_DOCUMENT, DOCUMENT, GENERIC_DOCUMENT, POSSIBLE_DOCUMENT, RETURNED } from '../fragments/documents';
 import {
   ANYONE,
@@ -42,7 +44,7 @@ export const findDocument: IntentDefinition = {
   subjects: [
     DOCUMENT,
     `${LOOKUP} ... ${POSSIBLE_DOCUMENT}`,
-    `${NOT_A_QUESTION}(${WORD} ){0,5}?${POSSIBLE_DOCUMENT}(?=$| (from|for|to|with|by|of|on|about|that|we|i|${MONTH}|\\w*\\d+)\\b)`,
+    `${NOT_A_QUESTION}(${WORD} ){0,5}?${POSSIBLE_DOCUMENT}(?=$| (from|for|to|with|by|of|on|about|that|we|i|${ANY_MONTH}|\\w*\\d+)\\b)`,
     `(our|which) ${FEW_WORDS}${POSSIBLE_DOCUMENT}`,
     `${POSSIBLE_DOCUMENT} ${FEW_WORDS}(${STORED}|sent|wrote|called|named|titled)`,
   ],

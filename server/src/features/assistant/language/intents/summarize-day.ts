@@ -1,5 +1,7 @@
+import { TODAY } from '#features/agents/dates/date-vocabulary';
+
 import type { IntentDefinition } from './intent-definition';
-import { CALENDAR_DATE, TODAY } from '../fragments/dates';
+import { CALENDAR_DATE } from '../fragments/dates';
 import { ANY_DOCUMENT } from '../fragments/documents';
 import { ANYTHING, CATCH_UP, FEW_WORDS, OBLIGATION, SEARCH_VERB, SHOW_VERB, SUMMARY } from '../fragments/grammar';
 import { CALENDAR, MAIL, MEETING, TASK, TASK_LIST } from '../fragments/records';

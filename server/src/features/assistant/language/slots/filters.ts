@@ -1,5 +1,6 @@
 import type { DocumentKind, DocumentState } from '@paraph/api-schema';
-import type { DateTime } from 'luxon';
+
+import type { DateReference } from '#features/agents/dates/resolve-day';
 
 import { extractDateRange } from './date-range';
 import { extractAuthorName, extractDescriptionAfter, extractNameAfter } from './person-name';
@@ -27,7 +28,7 @@ const SUBJECT_ONLY_INTENTS: Intent[] = ['list_events', 'list_mail'];
 const SUBJECT_MARKER = compilePattern(
   '(?<!^|(me|what|how) )about|regarding|concerning|mentioning|subject|called|named|titled|^(when|what time|where) is',
 );
-const PAST_TENSE = compilePattern('since|happened|missed|(did|was|were) (?!i (add|put|set))[^ ]+');
+const PAST_TENSE = compilePattern('since|from the weekend|happened|missed|(did|was|were) (?!i (add|put|set))[^ ]+');
 const SENDER_PREPOSITION = compilePattern('from|(owned |created |submitted )?by');
 const ATTENDEE_PREPOSITION = compilePattern('with|(?<=i )(meet|meeting|seeing)');
 const ASSIGNEE_PREPOSITION = compilePattern(
@@ -87,7 +88,7 @@ function parseSearchText(tokens: Token[], intent: Intent): string | null {
 }
 
 /** Words of a filter for which `intent` has no field stay in `searchText`, as "invoice" does in a search of mail. */
-export function parseFilters(tokens: Token[], intent: Intent, today: DateTime): Filters {
+export function parseFilters(tokens: Token[], intent: Intent, reference: DateReference): Filters {
   const direction = FORWARD_LOOKING_INTENTS.includes(intent) && !hasMatch(tokens, PAST_TENSE) ? 'future' : 'past';
   const impliedPersonName = intent === 'find_document' && hasMatch(tokens, RETURNED_TO_USER) ? 'me' : null;
   let remainder = tokens;
@@ -100,7 +101,7 @@ export function parseFilters(tokens: Token[], intent: Intent, today: DateTime): 
   }
 
   return {
-    dateRange: extractField('dateRange', (rest) => extractDateRange(rest, { today, direction })),
+    dateRange: extractField('dateRange', (rest) => extractDateRange(rest, { ...reference, direction })),
     documentState: extractField('documentState', extractDocumentState),
     personName: extractField('personName', (rest) => extractPersonName(rest, intent)) ?? impliedPersonName,
     documentKind: extractField('documentKind', extractDocumentKind),

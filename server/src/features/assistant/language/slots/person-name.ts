@@ -4,12 +4,16 @@ import { STOP_WORD } from '../fragments/stop-words';
 import { buildAlternation, compilePattern } from '../text/pattern';
 import { type Extraction, formatSlotText, hasMatch, matchTokens, type Token } from '../text/tokens';
 
+/** The name that a request holds for the manager of the user, however they put it. */
+export const OWN_MANAGER_NAME = 'your manager';
+
 const MAX_NAME_WORDS = 3;
 const NOT_A_NAME = compilePattern(`^${buildAlternation(STOP_WORD, ANY_DOCUMENT, CHAT, MAIL, MEETING, TASK)}$`);
 const POSSESSIVE_ENDING = /['’]s\b/;
 const AUTHOR_VERB = compilePattern('^(sent|send|shared|uploaded|submitted|wrote|emailed|reply|replied|email me)');
-/** Times, and relations to the user, are in no name or address. */
-const NOT_A_DESCRIPTION = buildAlternation('other day|morning|afternoon|evening|night|team|boss|manager|colleagues?');
+/** Times are in no name or address. */
+const NOT_A_DESCRIPTION = buildAlternation('other day|morning|afternoon|evening|night');
+const OWN_MANAGER = compilePattern('^((my|our) (line )?(manager|supervisor|boss)|the boss)');
 const DESCRIPTION_START = compilePattern(`^(the|my|our)(?! ${NOT_A_DESCRIPTION}\\b)`);
 /** Punctuation after a word ends a name. */
 const UNPUNCTUATED_ENDING = /[\p{L}\p{N}] $/u;
@@ -20,6 +24,9 @@ function isNameWord(token: Token): boolean {
 
 /** Extracts the name that `tokens` start with. Only capitalized words continue it, and punctuation ends it. */
 export function extractLeadingName(tokens: Token[]): Extraction<string> {
+  const manager = matchTokens(tokens, OWN_MANAGER);
+  if (manager) return { value: OWN_MANAGER_NAME, remainder: manager.after };
+
   const nameTokens: Token[] = [];
   for (const token of tokens.slice(0, MAX_NAME_WORDS)) {
     if (!isNameWord(token) || (nameTokens.length > 0 && !/^\p{Lu}[\p{Ll}'’]/u.test(token.source))) break;

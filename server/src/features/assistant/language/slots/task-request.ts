@@ -1,4 +1,4 @@
-import type { DateTime } from 'luxon';
+import type { DateReference } from '#features/agents/dates/resolve-day';
 
 import { extractDateRange } from './date-range';
 import { extractLeadingName, extractNameAfter } from './person-name';
@@ -36,9 +36,12 @@ const TITLE_CONNECTOR = compilePattern('^((that )?i (need|have) to|to|that|about
 const VAGUE_TITLE = compilePattern('^((do )?(something|this|that|it))? ?(later)?$');
 
 /** In "prepare Monday's meeting by Friday", the date after "by" is the due date. */
-function extractDueDate(tokens: Token[], today: DateTime): Extraction<DateRange> {
+function extractDueDate(tokens: Token[], reference: DateReference): Extraction<DateRange> {
   const match = matchTokens(tokens, DEADLINE);
-  const { value, remainder } = extractDateRange(match?.groups.deadline ?? tokens, { today, direction: 'future' });
+  const { value, remainder } = extractDateRange(match?.groups.deadline ?? tokens, {
+    ...reference,
+    direction: 'future',
+  });
   return { value, remainder: [...(match?.before ?? []), ...remainder] };
 }
 
@@ -49,8 +52,8 @@ function extractAssigneeName(tokens: Token[]): Extraction<string> {
   return extractNameAfter(content, ASSIGNEE_PREPOSITION);
 }
 
-export function parseTaskRequest(tokens: Token[], today: DateTime): RequestOf<'create_task'> {
-  const dueDate = extractDueDate(tokens, today);
+export function parseTaskRequest(tokens: Token[], reference: DateReference): RequestOf<'create_task'> {
+  const dueDate = extractDueDate(tokens, reference);
   const assigneeName = extractAssigneeName(dueDate.remainder);
   const titleTokens = removeMatch(assigneeName.remainder, TITLE_CONNECTOR);
   const title = hasMatch(titleTokens, VAGUE_TITLE) ? null : formatSlotText(titleTokens);

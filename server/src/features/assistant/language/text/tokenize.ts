@@ -4,7 +4,6 @@ import { WORD_VARIANTS } from './vocabulary';
 
 const EMAIL_ADDRESS = /[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)*/;
 const NUMERIC_DATE = /\d{4}-\d\d-\d\d|\d\d?\/\d\d?(?:\/\d{4})?\b|\d\d?\.\d\d?\.20\d\d\b/;
-const DATE_PARTS = /^(\d\d?)[./](\d\d?)(?:[./](\d{4}))?$/;
 const PLAIN_WORD = /[\p{L}\p{M}\p{N}&]+(?:['’‘`´]\p{L}+)*/u;
 const TYPED_WORD = new RegExp(`${EMAIL_ADDRESS.source}|${NUMERIC_DATE.source}|${PLAIN_WORD.source}`, 'gu');
 
@@ -35,14 +34,7 @@ function normalizeWord(typedWord: string, wordIndex: number): string[] {
   return isProperName || wordIndex >= MAX_ANALYZED_WORDS ? words : words.map(correctSpelling);
 }
 
-/** Rewrites a numeric date as month/day/year. A number above 12 is later read as the day in either position. */
-function normalizeDate(word: string, isMonthFirst: boolean): string {
-  const [, first, second, year] = DATE_PARTS.exec(word) ?? [];
-  if (!first) return word;
-  return (isMonthFirst ? [first, second, year] : [second, first, year]).filter(Boolean).join('/');
-}
-
-export function tokenizeMessage(message: string, isMonthFirst: boolean): Token[] {
+export function tokenizeMessage(message: string): Token[] {
   const matches = [...message.matchAll(TYPED_WORD)];
   // An opening quote, bracket or currency sign belongs to the word after it.
   const startIndexes = matches.map(({ index }) =>
@@ -51,7 +43,7 @@ export function tokenizeMessage(message: string, isMonthFirst: boolean): Token[]
   return matches.flatMap(([typedWord], matchIndex) => {
     const source = message.slice(startIndexes[matchIndex], startIndexes[matchIndex + 1]);
     return normalizeWord(typedWord, matchIndex).map((word, wordIndex) => ({
-      word: normalizeDate(word, isMonthFirst),
+      word,
       source: wordIndex === 0 ? source : '',
     }));
   });

@@ -39,7 +39,7 @@ export function formatSlotText(tokens: Token[]): string | null {
   return joinSource(tokens).replace(/^[\s"'“‘@#:,–—-]+|[\s"'”’.,;:!?–—-]+$/g, '') || null;
 }
 
-function countWords(text: string): number {
+export function countWords(text: string): number {
   return text.split(' ').filter(Boolean).length;
 }
 

@@ -1,21 +1,25 @@
 import { DateTime } from 'luxon';
 
-import { MONTH_NAMES, WEEKDAY_NAMES } from './leave-vocabulary';
+import {
+  ANY_MONTH,
+  ANY_WEEKDAY,
+  COUNT,
+  findNameNumber,
+  MONTH_NAMES,
+  parseCount,
+  RELATION_OFFSETS,
+  TODAY,
+  UNIT,
+  WEEKDAY_NAMES,
+} from './date-vocabulary';
+import { compileDatePatterns, type DateParts, type DaySpan } from './match-dates';
 import { type DateReference, resolveDate, resolveDayOfMonth, resolveWeekday } from './resolve-day';
+import { getWeek } from './weeks';
 
-export type DateParts = Partial<Record<'day' | 'month' | 'year' | 'weekday' | 'week' | 'count' | 'unit', string>>;
-
-/** One day, or the first and the last day of a week or a month. */
-type DaySpan = [firstDay: DateTime, lastDay?: DateTime];
-
-export type SpanResolver = (parts: DateParts, reference: DateReference) => DaySpan;
-
-const WEEK_OFFSETS: Record<string, number> = { last: -1, next: 1 };
-
-const ANY_MONTH = `(?:${MONTH_NAMES.join('|')})`;
-const ANY_WEEKDAY = `(?:${WEEKDAY_NAMES.join('|')})`;
 const ORDINAL_SUFFIX = '(?:st|nd|rd|th)';
-const NOT_A_QUANTITY = String.raw`(?!:\d|[ -]?(?:am|pm|(?:working |business |calendar )?days?|weeks?|months?|time|half)\b)`;
+const TIME_UNIT = '(?:working |business |calendar )?days?|hours?|weeks?|months?|am|pm';
+const MEASURE = 'kg|kilos?|g|grams?|lbs?|pounds?|oz|ml|l|lit(?:re|er)s?|cups?|mm|cm|m|km|miles?|inch(?:es)?|percent';
+const NOT_A_QUANTITY = String.raw`(?!:\d|[ -]?(?:${TIME_UNIT}|${MEASURE}|time|half|one|floor|quarter)\b)`;
 const DAY_PREFIX = `(?:${ANY_WEEKDAY},? )?(?:the )?`;
 const ANY_DAY = String.raw`${DAY_PREFIX}\d{1,2}${ORDINAL_SUFFIX}?`;
 const SEPARATOR = String.raw`\.?(?: ?- ?|, | (?:to|until|till|through|thru|and|&) )`;
@@ -26,8 +30,8 @@ const YEAR = String.raw`(?:,? (?<year>20\d\d))?`;
 const WEEKDAY = `(?<weekday>${ANY_WEEKDAY})`;
 const WEEK = '(?<week>this|next|last)';
 
-/** An earlier pattern takes its text away from the later ones. */
-const PATTERN_SOURCES: [source: string, resolveSpan: SpanResolver][] = [
+/** The phrases that name exact days. */
+export const DAY_PATTERNS = compileDatePatterns([
   // 2027-02-03, 3/2/2027, 3.2.27, 3/2, 3.2.
   [String.raw`(?<year>20\d\d)-(?<month>\d\d)-(?<day>\d\d)`, resolveCalendarDate],
   [String.raw`${DAY_PREFIX}(?<day>\d{1,2})[./-](?<month>\d{1,2})[./-](?<year>20\d\d)`, resolveNumericDate],
@@ -62,43 +66,36 @@ const PATTERN_SOURCES: [source: string, resolveSpan: SpanResolver][] = [
   [`next ${WEEKDAY}`, (parts, reference) => resolveWeekdayOfWeek({ ...parts, week: 'next' }, reference)],
   [
     `last ${WEEKDAY}`,
-    (parts, { today, isMonthFirst }) =>
-      resolveBareWeekday(parts, { today, isMonthFirst, latestDay: today.minus({ days: 1 }) }),
+    (parts, reference) =>
+      resolveBareWeekday(parts, {
+        ...reference,
+        earliestDay: undefined,
+        latestDay: reference.today.minus({ days: 1 }),
+      }),
   ],
   [`(?:this )?(?:coming )?${WEEKDAY}`, resolveBareWeekday],
 
   [
     `(?:the )?end of (?:the|${WEEK}) week`,
-    (parts, reference) => resolveWeekdayOfWeek({ ...parts, weekday: 'friday' }, reference),
+    (parts, reference) => [resolveRelativeWeek(parts, { ...reference, isWorkWeek: true })[1]],
   ],
-  ['(?:the )?week after next', (_parts, { today }) => getWorkWeek(today.plus({ weeks: 2 }))],
+  ['(?:the )?week after next', (_parts, reference) => getWeek(reference.today.plus({ weeks: 2 }), reference)],
+  ['(?:the )?rest of (?:the|this) week', resolveRestOfWeek],
   [
-    '(?:the )?rest of (?:the|this) week|(?:this|all) week',
-    (_parts, { today }) => [today, DateTime.max(today, getWorkWeek(today)[1])],
+    '(?:this|all) week',
+    (parts, reference) => (reference.isWorkWeek ? resolveRestOfWeek : resolveRelativeWeek)(parts, reference),
   ],
-  [`${WEEK} week`, ({ week = '' }, { today }) => getWorkWeek(today.plus({ weeks: WEEK_OFFSETS[week] ?? 0 }))],
+  // "The last week" is the seven days up to today.
+  [`(?<!the (?=last))${WEEK} week`, resolveRelativeWeek],
   [String.raw`(?<!\d )week (?<count>[1-4]?\d|5[0-3])`, resolveWeekNumber],
 
   ['(?:the )?day after tomorrow', (_parts, { today }) => [today.plus({ days: 2 })]],
   ['(?:the )?day before yesterday', (_parts, { today }) => [today.minus({ days: 2 })]],
-  ['today|this (?:morning|afternoon)', (_parts, { today }) => [today]],
-  [String.raw`tomm?orr?ow|tmrw|the next(?= \d+ )`, (_parts, { today }) => [today.plus({ days: 1 })]],
-  ['yesterday', (_parts, { today }) => [today.minus({ days: 1 })]],
-  [
-    String.raw`in (?<count>\d{1,2}) (?<unit>day|week)s?`,
-    ({ count, unit = 'day' }, { today }) => [today.plus({ [unit]: Number(count) })],
-  ],
-];
-
-export const DATE_PATTERNS = PATTERN_SOURCES.map(([source, resolveSpan]) => ({
-  pattern: new RegExp(String.raw`\b(?:${source})\b`, 'g'),
-  resolveSpan,
-}));
-
-/** Starts at 1. */
-function findNameNumber(names: string[], name: string): number {
-  return names.findIndex((source) => source.startsWith(name.slice(0, 3))) + 1;
-}
+  [`${TODAY}|eod`, (_parts, { today }) => [today]],
+  ['tomm?orr?ow|tmrw', (_parts, { today }) => [today.plus({ days: 1 })]],
+  ['yesterday|last night', (_parts, { today }) => [today.minus({ days: 1 })]],
+  [`in ${COUNT} ${UNIT}s?`, ({ count, unit = 'day' }, { today }) => [today.plus({ [unit]: parseCount(count) })]],
+]);
 
 function resolveCalendarDate({ year, month = '', day }: DateParts, reference: DateReference): DaySpan {
   const monthNumber = /^\d/.test(month) ? Number(month) : findNameNumber(MONTH_NAMES, month);
@@ -119,14 +116,25 @@ function resolveBareWeekday({ weekday = '' }: DateParts, reference: DateReferenc
   return [resolveWeekday(findNameNumber(WEEKDAY_NAMES, weekday), reference)];
 }
 
-function resolveWeekdayOfWeek({ week = '', weekday = '' }: DateParts, { today }: DateReference): DaySpan {
-  return [
-    today.startOf('week').plus({ weeks: WEEK_OFFSETS[week] ?? 0, days: findNameNumber(WEEKDAY_NAMES, weekday) - 1 }),
-  ];
+function resolveRelativeWeek({ week = '' }: DateParts, reference: DateReference): [DateTime, DateTime] {
+  return getWeek(reference.today.plus({ weeks: RELATION_OFFSETS[week] ?? 0 }), reference);
 }
 
-function resolveEndOfMonth(parts: DateParts, reference: DateReference): DateTime {
-  const [dayInMonth] = parts.month ? resolveCalendarDate({ ...parts, day: '28' }, reference) : [reference.today];
+function resolveRestOfWeek(_parts: DateParts, reference: DateReference): DaySpan {
+  const { today } = reference;
+  return [today, DateTime.max(today, getWeek(today, reference)[1])];
+}
+
+function resolveWeekdayOfWeek(parts: DateParts, reference: DateReference): DaySpan {
+  const [earliestDay] = resolveRelativeWeek(parts, reference);
+  return resolveBareWeekday(parts, { ...reference, earliestDay });
+}
+
+/** The current month counts as both past and future. */
+export function resolveEndOfMonth({ month, year }: DateParts, reference: DateReference): DateTime {
+  const today = reference.direction ? reference.today.startOf('month') : reference.today;
+  const day = reference.direction ? '1' : '28';
+  const [dayInMonth] = month ? resolveCalendarDate({ month, year, day }, { ...reference, today }) : [today];
   return dayInMonth.endOf('month').startOf('day');
 }
 
@@ -135,15 +143,13 @@ function resolveWeekOfMonth(parts: DateParts, reference: DateReference): DaySpan
   const lastDay = resolveEndOfMonth(parts, reference);
   const latestDay = parts.count ? lastDay.set({ day: Number(parts.count) * 7 }) : lastDay;
   const [wednesday] = resolveBareWeekday({ weekday: 'wednesday' }, { ...reference, earliestDay: undefined, latestDay });
-  return getWorkWeek(wednesday);
+  return getWeek(wednesday, reference);
 }
 
-function resolveWeekNumber({ count }: DateParts, { today }: DateReference): DaySpan {
+function resolveWeekNumber({ count }: DateParts, reference: DateReference): DaySpan {
+  const { weekYear, weekNumber: currentNumber } = reference.today;
   const weekNumber = Number(count);
-  return getWorkWeek(today.set({ weekYear: today.weekYear + (weekNumber < today.weekNumber ? 1 : 0), weekNumber }));
-}
-
-function getWorkWeek(dayInWeek: DateTime): [monday: DateTime, friday: DateTime] {
-  const monday = dayInWeek.startOf('week');
-  return [monday, monday.plus({ days: 4 })];
+  const yearOffset =
+    reference.direction === 'past' ? -Number(weekNumber > currentNumber) : Number(weekNumber < currentNumber);
+  return getWeek(reference.today.set({ weekYear: weekYear + yearOffset, weekNumber, weekday: 1 }), reference);
 }

@@ -1,0 +1,16 @@
+import type { CountryCode } from '@paraph/api-schema';
+
+import { getWeekendDays } from '#features/processes/working-days';
+
+const MONTH_FIRST_COUNTRIES: CountryCode[] = ['US', 'PH'];
+
+export interface DateLocale {
+  /** Whether "3/2" means 2 March, and not 3 February. */
+  isMonthFirst: boolean;
+  /** 1 is Monday. */
+  weekendDays: number[];
+}
+
+export function getDateLocale(country: CountryCode): DateLocale {
+  return { isMonthFirst: MONTH_FIRST_COUNTRIES.includes(country), weekendDays: getWeekendDays(country) };
+}
