@@ -9,11 +9,16 @@ const VALUE_FREE_SQLSTATE_PATTERN = /^(08|23|25|28|3D|40|53|55|57|58)/;
 
 /** Describes `error` for the log, without anything that a user or another server sent. */
 export function serializeError(error: unknown): object {
+  const message = error instanceof Error && !canQuoteInput(error) ? error.message : undefined;
+  return { ...serializeErrorWithoutMessage(error), message };
+}
+
+/** For code that handles the text of a message or a document, which any of its errors could quote. */
+export function serializeErrorWithoutMessage(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.constructor.name,
     ...Object.fromEntries(Object.entries(error).filter(([name]) => LOGGED_PROPERTIES.includes(name))),
-    message: canQuoteInput(error) ? undefined : error.message,
     stack: getStackFrames(error),
   };
 }

@@ -1,9 +1,9 @@
 import type { ModelStatus } from '@paraph/api-schema';
 
 import type { LanguageModel } from '#infrastructure/language-model';
+import { serializeErrorWithoutMessage } from '#infrastructure/serialize-error';
 
 import type { AgentContext } from './agent-context';
-import { redactError } from './redact-error';
 
 /** Returns `builtInResult` when there is no model server or `getModelResult` rejects; `modelStatus` says which. */
 export async function runModelOrFallBack<TResult>(
@@ -15,7 +15,7 @@ export async function runModelOrFallBack<TResult>(
   try {
     return { result: await getModelResult(languageModel), modelStatus: 'used' };
   } catch (error) {
-    logger.warn({ error: redactError(error) }, 'language model request failed');
+    logger.warn({ error: serializeErrorWithoutMessage(error) }, 'language model request failed');
     return { result: builtInResult, modelStatus: 'failed' };
   }
 }

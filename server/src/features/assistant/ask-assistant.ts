@@ -8,10 +8,10 @@ import {
 import sql from 'sql-template-tag';
 
 import { createAgentContext } from '#features/agents/agent-context';
-import { redactError } from '#features/agents/redact-error';
 import { getOffsetTime, MINUTE_MS } from '#infrastructure/clock';
 import type { MemberContext } from '#infrastructure/context';
 import type { RateLimit } from '#infrastructure/rate-limiter';
+import { serializeErrorWithoutMessage } from '#infrastructure/serialize-error';
 
 import type { SelectedRequest } from './answers/answer';
 import { type AnsweredMessage, answerMessage, type IncomingMessage } from './answers/answer-message';
@@ -92,7 +92,7 @@ async function runAnswerLogic(context: MemberContext, message: IncomingMessage):
     return await answerMessage(createAgentContext(context, context.member), message);
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    context.logger.error({ error: redactError(error) }, 'assistant request failed');
+    context.logger.error({ error: serializeErrorWithoutMessage(error) }, 'assistant request failed');
     throw new ApiError('internal_error', 'The assistant couldn’t answer this. Try again in a moment.');
   }
 }

@@ -14,6 +14,7 @@ import { z } from 'zod';
 import type { ServiceContext } from '#infrastructure/context';
 import { defineJob } from '#infrastructure/jobs/job';
 import type { RateLimit } from '#infrastructure/rate-limiter';
+import { serializeErrorWithoutMessage } from '#infrastructure/serialize-error';
 
 import { buildMailRequest } from './mail-request';
 import { buildMessageRequest } from './message-request';
@@ -25,7 +26,6 @@ import { runFinanceAgent } from '../finance/finance-agent';
 import { runHrAgent } from '../hr/hr-agent';
 import { runLegalAgent } from '../legal/legal-agent';
 import { runRecordsAgent } from '../records/records-agent';
-import { redactError } from '../redact-error';
 
 const AGENTS: Record<AgentKind, Agent> = {
   legal: runLegalAgent,
@@ -69,9 +69,10 @@ export async function executeAgentRun(context: ServiceContext, { agentRunId }: {
   try {
     await finishRun(context, run, 'done', await getAnswer(context, run));
   } catch (error) {
-    const isRefusal = error instanceof ApiError;
-    if (!isRefusal) context.logger.error({ error: redactError(error), agentRunId }, 'agent run failed');
-    await finishRun(context, run, 'failed', { text: isRefusal ? error.message : UNEXPECTED_FAILURE_TEXT });
+    const isApiError = error instanceof ApiError;
+    if (!isApiError)
+      context.logger.error({ error: serializeErrorWithoutMessage(error), agentRunId }, 'agent run failed');
+    await finishRun(context, run, 'failed', { text: isApiError ? error.message : UNEXPECTED_FAILURE_TEXT });
   }
 }
 
