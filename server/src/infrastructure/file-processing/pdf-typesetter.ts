@@ -1,18 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 
-import { type Color, type EmbeddedFont, measureText, type PDF, type PDFPage } from '@libpdf/core';
+import { type EmbeddedFont, measureText, type PDF, type PDFPage } from '@libpdf/core';
 import subsetFont from 'subset-font';
 
+import { CJK_FONTS, resolveFontPaths } from './font-paths';
+import { drawShapedText, measureShapedText, needsShaping, type TextStyle } from './shaped-text';
 import { wrapLines } from './wrap-lines';
 
-export interface TextStyle {
-  size: number;
-  isBold?: boolean;
-  color?: Color;
-}
+export type { TextStyle };
 
-/** Draws Latin, Greek, Cyrillic and CJK text. A character of another script becomes a box. Lengths are in points. */
+/** A character that no font has, such as an emoji, becomes a box. Lengths are in points. */
 export interface PdfTypesetter {
   /** Draws one line, whose baseline starts at `x` and `y`. */
   drawText(page: PDFPage, text: string, options: TextStyle & { x: number; y: number }): void;
@@ -25,14 +22,7 @@ interface FontRun {
   text: string;
 }
 
-const requirePackage = createRequire(import.meta.url);
-const REGULAR_FONT_PATH = requirePackage.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
-const BOLD_FONT_PATH = requirePackage.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
-const sourceHanSansPaths = requirePackage('@librescore/fonts') as { CN: string; KR: string };
-const FALLBACK_FONTS = [
-  { path: sourceHanSansPaths.CN, characterPattern: /[\p{Script=Han}\u3000-\u30ff\uff00-\uffef]/u },
-  { path: sourceHanSansPaths.KR, characterPattern: /\p{Script=Hangul}/u },
-];
+const PRIMARY_FONT_PATHS = resolveFontPaths('Inter');
 const MISSING_GLYPH = '□';
 
 /**
@@ -40,17 +30,20 @@ const MISSING_GLYPH = '□';
  * those fonts are subset beforehand. Save `pdf` with `subsetFonts: true` to subset the others.
  */
 export async function createPdfTypesetter(pdf: PDF, userText: string): Promise<PdfTypesetter> {
-  const regularFont = pdf.embedFont(await readFile(REGULAR_FONT_PATH));
-  const boldFont = pdf.embedFont(await readFile(BOLD_FONT_PATH));
+  const regularFont = pdf.embedFont(await readFile(PRIMARY_FONT_PATHS.regular));
+  const boldFont = pdf.embedFont(await readFile(PRIMARY_FONT_PATHS.bold));
   const fallbackFonts = await embedFallbackFonts(pdf, userText.normalize());
 
   const getRuns = (text: string, { isBold }: TextStyle): FontRun[] =>
     splitIntoFontRuns(text, isBold ? boldFont : regularFont, fallbackFonts);
   const measureLine = (text: string, style: TextStyle): number =>
-    getRuns(text, style).reduce((width, run) => width + measureText(run.text, run.font, style.size), 0);
+    needsShaping(text)
+      ? measureShapedText(text, style)
+      : getRuns(text, style).reduce((width, run) => width + measureText(run.text, run.font, style.size), 0);
 
   return {
     drawText(page, text, { x, y, ...style }) {
+      if (needsShaping(text)) return drawShapedText(pdf, page, text, { x, y, ...style });
       let runX = x;
       for (const run of getRuns(text, style)) {
         page.drawText(run.text, { x: runX, y, font: run.font, size: style.size, color: style.color });
@@ -64,7 +57,7 @@ export async function createPdfTypesetter(pdf: PDF, userText: string): Promise<P
 
 async function embedFallbackFonts(pdf: PDF, text: string): Promise<EmbeddedFont[]> {
   const fonts: EmbeddedFont[] = [];
-  for (const { path, characterPattern } of FALLBACK_FONTS) {
+  for (const { path, characterPattern } of CJK_FONTS) {
     if (!characterPattern.test(text)) continue;
     fonts.push(pdf.embedFont(await subsetFont(await readFile(path), text, { targetFormat: 'sfnt' })));
   }
