@@ -9,7 +9,7 @@ test('calendar with events', async ({ demo, stack, createPhone }) => {
   const page = await createPhone(demo.members.omar);
   await page.clock.setSystemTime(new Date().setHours(9, 41));
   await page.goto('/calendar');
-  await page.getByText('Budget review').waitFor();
+  await page.getByRole('button', { name: /^Budget review, / }).waitFor();
   await captureScreen(page, 'calendar', 'agenda');
   await enableAirplaneMode(page);
   await captureWithText(page, /^Offline/, 'calendar', 'offline');

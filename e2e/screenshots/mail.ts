@@ -109,5 +109,6 @@ test('replying to a mail', async ({ demo, openPhone }) => {
   await captureSubmissionStates(page, 'mail-reply', 'Send reply', 'sendMailReply');
 
   await tapButton(page, 'Send reply');
-  await captureWithText(page, 'You replied', 'mail-reader', 'replied');
+  await page.getByText('You replied').evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'mail-reader', 'replied');
 });

@@ -70,6 +70,7 @@ test('chips and cards', async ({ demo, openPhone }) => {
   await getMessageRows(page)
     .getByRole('button', { name: /^Annual leave/ })
     .tap();
+  await page.locator('img').waitFor();
   await page.getByText('Substitute', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'document', 'leave');
 });

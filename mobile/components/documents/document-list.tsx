@@ -1,11 +1,9 @@
 import type { DocumentSummary } from '@paraph/api-schema';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { ItemList, type ListQueryState } from '@/components/ui/item-list';
-import { ROW_INSETS } from '@/components/ui/row';
-import { Text } from '@/components/ui/text';
+import { Row, ROW_INSETS } from '@/components/ui/row';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useMember } from '@/hooks/use-members';
 import { formatListTime } from '@/lib/format/dates';
@@ -32,28 +30,18 @@ export function DocumentList({ query, getSubtitle, emptyState }: DocumentListPro
   );
 }
 
-/** The badge shares the second line, which leaves the whole width to the title. */
 function StateRow({ document, subtitle }: { document: DocumentSummary; subtitle?: string }): ReactNode {
   const currentTime = useCurrentTime();
   const owner = useMember(document.ownerId);
   return (
-    <Pressable
-      role="button"
+    <Row
+      leading={<DocumentKindTile kind={document.kind} />}
+      title={document.title}
+      badge={<DocumentStateBadge state={document.state} />}
+      subtitle={subtitle ?? joinDetails(formatMemberName(owner), formatListTime(document.updatedAt, currentTime))}
+      subtitleLineCount={2}
+      hasChevron={false}
       onPress={() => router.push(`/documents/${document.id}`)}
-      className="flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
-    >
-      <DocumentKindTile kind={document.kind} />
-      <View className="flex-1 gap-1">
-        <Text variant="label" numberOfLines={2}>
-          {document.title}
-        </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <DocumentStateBadge state={document.state} />
-          <Text variant="secondary" color="muted" numberOfLines={2} className="max-w-full">
-            {subtitle ?? joinDetails(formatMemberName(owner), formatListTime(document.updatedAt, currentTime))}
-          </Text>
-        </View>
-      </View>
-    </Pressable>
+    />
   );
 }

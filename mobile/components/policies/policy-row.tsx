@@ -15,8 +15,7 @@ export function PolicyRow({ policy }: { policy: PolicySummary }): ReactNode {
       leading={<IconTile icon="policy" tone={active ? 'agent' : 'neutral'} />}
       title={title}
       subtitle={joinDetails(status === 'ready' && formatCount(ruleCount, 'rule'), formatDate(createdAt))}
-      trailing={<StatusBadge policy={policy} />}
-      hasChevron
+      badge={<StatusBadge policy={policy} />}
       onPress={() => router.push(`/settings/policies/${id}`)}
     />
   );

@@ -35,10 +35,10 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
         className="flex-1 flex-row items-center gap-3 py-3 pr-4 active:opacity-60"
       >
         <View className="flex-1">
-          <Text variant="label" color={task.status === 'open' ? 'foreground' : 'muted'} numberOfLines={2}>
+          <Text variant="label" color={task.status === 'open' ? 'foreground' : 'muted'} numberOfLines={3}>
             {task.title}
           </Text>
-          <Text variant="secondary" color="muted" numberOfLines={2}>
+          <Text variant="secondary" color="muted" numberOfLines={3}>
             <Text
               variant="secondary"
               color={isOverdue ? 'danger' : 'muted'}

@@ -37,7 +37,7 @@ export function TrackerTotals({ filter, selection, onSelect }: TrackerTotalsProp
             accessibilityState={{ selected: total === selection }}
             onPress={() => toggleSelection(total)}
             className={clsx(
-              'flex-1 items-center rounded-group py-2.5 active:opacity-60',
+              'shrink grow items-center rounded-group px-1 py-2.5 active:opacity-60',
               total === selection ? 'bg-primary-tint' : 'bg-clear',
             )}
           >

@@ -76,7 +76,9 @@ export function ItemList<TItem extends { id: string }>({
         items.length === 0 ? (
           <ScrollContent onRefresh={query.refetch}>
             {header}
-            {emptyState}
+            <View className="grow" style={{ paddingBottom: bottomClearance }}>
+              {emptyState}
+            </View>
           </ScrollContent>
         ) : (
           <FlatList

@@ -24,20 +24,20 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
   if (!message) return null;
   const { color, tintClassName } = TONES[tone];
   return (
-    <View className={clsx('flex-row items-center gap-2.5 rounded-field pl-3', !action && 'pr-3', tintClassName)}>
-      <Icon name={icon ?? (isError ? 'error-outline' : 'info-outline')} size={20} color={color} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-end">
+    <View className={clsx('flex-row flex-wrap items-center justify-end rounded-field', tintClassName)}>
+      <View className="shrink grow basis-60 flex-row items-center gap-2.5 p-3">
+        <Icon name={icon ?? (isError ? 'error-outline' : 'info-outline')} size={20} color={color} />
         <Text
           role={isError ? 'alert' : undefined}
           aria-live="polite"
           variant="secondary"
           color={color}
-          className={clsx('shrink grow basis-48 py-3', action && 'pr-2')}
+          className="min-w-0 flex-1"
         >
           {message}
         </Text>
-        {action && <Button {...action} variant="plain" isCompact />}
       </View>
+      {action && <Button {...action} variant="plain" isCompact />}
     </View>
   );
 }

@@ -18,6 +18,8 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' |
   subtitleLineCount?: number;
   /** Muted text opposite `title`, or under it when the two do not fit on one line. */
   value?: string;
+  /** Precedes `subtitle`, which leaves the whole width to `title`. */
+  badge?: ReactNode;
   icon?: IconName;
   /** An avatar or an icon tile. */
   leading?: ReactNode;
@@ -36,6 +38,7 @@ export function Row({
   subtitle,
   subtitleLineCount = 4,
   value,
+  badge,
   icon,
   leading,
   trailing,
@@ -70,11 +73,19 @@ export function Row({
             </Text>
           ) : null}
         </View>
-        {subtitle ? (
-          <Text variant="secondary" color="muted" numberOfLines={isTextOnly ? undefined : subtitleLineCount}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <View className={clsx('flex-row flex-wrap items-center gap-x-2 gap-y-0.5', badge && 'pt-1')}>
+          {badge}
+          {subtitle ? (
+            <Text
+              variant="secondary"
+              color="muted"
+              className="max-w-full"
+              numberOfLines={isTextOnly ? undefined : subtitleLineCount}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {isPending ? <Spinner /> : trailing}
       {isChevronVisible && (

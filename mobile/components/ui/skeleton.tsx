@@ -48,10 +48,27 @@ export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode
   );
 }
 
-export function CardsSkeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
+/** For a screen whose title is part of the loaded record. */
+export function DetailsSkeleton(): ReactNode {
   return (
     <Skeleton className="gap-3 px-4">
-      {Array.from({ length: cardCount }, (_value, index) => (
+      <SkeletonBlock className="h-7 w-3/4 rounded-badge" />
+      <Card>
+        {Array.from({ length: 4 }, (_value, index) => (
+          <View key={index} className="h-12 flex-row items-center justify-between px-4">
+            <SkeletonBlock className="h-3.5 w-1/3 rounded-full" />
+            <SkeletonBlock className="h-3 w-1/4 rounded-full" />
+          </View>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
+export function CardsSkeleton(): ReactNode {
+  return (
+    <Skeleton className="gap-3 px-4">
+      {Array.from({ length: 3 }, (_value, index) => (
         <Card key={index} className="pb-4 pt-1">
           <SkeletonRow />
           <SkeletonBlock className="mx-4 mt-2 h-10 rounded-field" />

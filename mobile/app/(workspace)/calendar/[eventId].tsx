@@ -6,7 +6,7 @@ import { JoinButton } from '@/components/calendar/join-button';
 import { StackHeader } from '@/components/ui/headers';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenFooter, ScrollContent } from '@/components/ui/screen';
-import { RowsSkeleton } from '@/components/ui/skeleton';
+import { DetailsSkeleton } from '@/components/ui/skeleton';
 import { useApiQuery } from '@/hooks/use-api';
 import { getTimeZone } from '@/lib/format/time-zone';
 
@@ -16,7 +16,7 @@ export default function EventScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader />
-      <QueryView query={query} skeleton={<RowsSkeleton rowCount={4} />}>
+      <QueryView query={query} skeleton={<DetailsSkeleton />}>
         {(event) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

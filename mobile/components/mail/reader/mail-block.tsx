@@ -66,7 +66,7 @@ function TextBlock({ block, onPressLink }: LinkHandlerProps & { block: MailTextB
         role={isHeading ? 'heading' : undefined}
         variant={isHeading ? 'heading' : 'body'}
         color={color}
-        className="flex-1"
+        className="min-w-0 flex-1"
         onPressLink={onPressLink}
       />
     </View>

@@ -47,13 +47,13 @@ export function MailHeader({ mail }: { mail: MailDetails }): ReactNode {
         </View>
       </Pressable>
       {isExpanded && (
-        <View className="gap-1.5 rounded-field bg-nested p-3">
+        <View className="gap-2 rounded-field bg-nested p-3">
           {details.map(({ label, value }) => (
-            <View key={label} className="flex-row gap-2">
-              <Text variant="secondary" color="muted" className="min-w-10">
+            <View key={label}>
+              <Text variant="caption" color="muted">
                 {label}
               </Text>
-              <Text variant="secondary" selectable className="flex-1">
+              <Text variant="secondary" selectable>
                 {value}
               </Text>
             </View>

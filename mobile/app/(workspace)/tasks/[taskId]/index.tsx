@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { StackHeader } from '@/components/ui/headers';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollContent } from '@/components/ui/screen';
-import { CardsSkeleton } from '@/components/ui/skeleton';
+import { DetailsSkeleton } from '@/components/ui/skeleton';
 import { useTask } from '@/hooks/use-task';
 
 export default function TaskScreen(): ReactNode {
@@ -24,7 +24,7 @@ export default function TaskScreen(): ReactNode {
           )
         }
       />
-      <QueryView query={query} skeleton={<CardsSkeleton cardCount={2} />}>
+      <QueryView query={query} skeleton={<DetailsSkeleton />}>
         {(task) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

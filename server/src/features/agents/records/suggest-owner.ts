@@ -34,7 +34,10 @@ export async function suggestOwner(
     suggestBySender(senderDocuments) ??
     suggestColleague(findByFullName(recipients, documentText), 'Named in the document.') ??
     suggestBySimilarity(recentDocuments, documentText) ??
-    suggestByKind(recentDocuments) ?? { ownerId: member.id, ownerReason: 'Nothing points to a colleague.' }
+    suggestByKind(recentDocuments) ?? {
+      ownerId: member.id,
+      ownerReason: 'No colleague is named in it or owns anything similar.',
+    }
   );
 }
 

@@ -7,6 +7,7 @@ import { UnreadPolicy } from '@/components/policies/unread-policy';
 import { StackHeader } from '@/components/ui/headers';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { DetailsSkeleton } from '@/components/ui/skeleton';
 import { useApiQuery } from '@/hooks/use-api';
 import { useHasAccess } from '@/hooks/use-workspace';
 import { classifyFailure } from '@/lib/errors';
@@ -19,7 +20,7 @@ export default function PolicyScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader actions={canRemove && query.data && <PolicyRemoval policy={query.data} />} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailsSkeleton />}>
         {(policy) =>
           policy.status === 'ready' ? (
             <PolicyContent policy={policy} onRefresh={query.refetch} />

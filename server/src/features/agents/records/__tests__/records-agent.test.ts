@@ -89,7 +89,10 @@ describe('a mention with a file', () => {
 
     const run = await proposeForFile(colleague, chat);
 
-    expect(run.proposal).toMatchObject({ ownerId: colleague.id, ownerReason: 'Nothing points to a colleague.' });
+    expect(run.proposal).toMatchObject({
+      ownerId: colleague.id,
+      ownerReason: 'No colleague is named in it or owns anything similar.',
+    });
   });
 
   it('reports a file that it cannot read', async () => {
