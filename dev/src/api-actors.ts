@@ -3,6 +3,7 @@ import {
   type ApiConnection,
   type Attachment,
   attachmentEndpoints,
+  attachmentSchema,
   buildHttpRequest,
   type CountryCode,
   createApiClient,
@@ -107,5 +108,5 @@ export async function uploadFile(actor: MemberActor, fileName: string, content: 
   body.set('file', new Blob([new Uint8Array(content)]), fileName);
   const response = await fetch(url, { ...options, body });
   if (!response.ok) throw parseErrorResponse(response.status, await response.text());
-  return (await response.json()) as Attachment;
+  return attachmentSchema.parse(await response.json());
 }

@@ -38,6 +38,13 @@ export const attachmentSchema = z.object({
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
+/** The whole record. An `Attachment` inside another record omits these fields, which keeps the phone's cache small. */
+export const attachmentRecordSchema = attachmentSchema.extend({
+  workspaceId: idSchema,
+  /** The file's key in the server's storage. It grants no access. */
+  objectKey: z.string(),
+});
+
 const attachmentIdSchema = z.object({ attachmentId: idSchema });
 
 export const attachmentEndpoints = {
@@ -48,7 +55,7 @@ export const attachmentEndpoints = {
     access: 'member',
     transfer: 'upload',
     input: emptySchema,
-    output: attachmentSchema,
+    output: attachmentRecordSchema,
     recordTypes: [],
   }),
   downloadAttachment: defineEndpoint({
@@ -80,7 +87,7 @@ export const attachmentMetadataEndpoints = {
     summary: 'Get the name, type and size of a file',
     access: 'member',
     input: attachmentIdSchema,
-    output: attachmentSchema,
+    output: attachmentRecordSchema,
     recordTypes: [],
   }),
   getOfficeText: defineEndpoint({

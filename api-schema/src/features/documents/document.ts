@@ -82,7 +82,9 @@ export type ApprovalStep = z.infer<typeof approvalStepSchema>;
 
 export const documentVersionSchema = z.object({
   id: idSchema,
+  documentId: idSchema,
   number: z.int(),
+  attachmentId: idSchema,
   attachment: attachmentSchema,
   sha256: z.string(),
   comment: z.string().nullable(),
@@ -114,8 +116,11 @@ export const documentSummarySchema = z.object({
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;
 
 export const documentSchema = documentSummarySchema.extend({
+  workspaceId: idSchema,
+  /** That of `discussion`. */
+  conversationId: idSchema.nullable(),
   /** The steps of the latest approval cycle. */
-  steps: z.array(approvalStepSchema),
+  steps: z.array(approvalStepSchema.extend({ documentId: idSchema })),
   /** Newest first. */
   versions: z.array(documentVersionSchema),
   /** Null unless the caller is in the conversation. Without `rootMessageId`, the discussion is a whole group. */

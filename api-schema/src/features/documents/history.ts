@@ -5,6 +5,7 @@ import { idSchema, timestampSchema } from '../../core/fields';
 
 export const historyEventSchema = z.object({
   id: idSchema,
+  documentId: idSchema,
   /** Starts at 1 for each document. */
   sequenceNumber: z.int(),
   actorKind: z.enum(['member', 'link_signer', 'system']),

@@ -12,6 +12,7 @@ export type ProcessState = z.infer<typeof processStateSchema>;
 
 const baseProcessSchema = z.object({
   id: idSchema,
+  workspaceId: idSchema,
   state: processStateSchema,
   /** The current title of the document or task. */
   title: z.string(),

@@ -29,6 +29,7 @@ export const assigneeIdSchema = z.uuid('Choose who does this.').toLowerCase();
 
 export const taskSchema = z.object({
   id: idSchema,
+  workspaceId: idSchema,
   kind: taskKindSchema,
   title: z.string(),
   description: z.string(),

@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { Queryable } from '#infrastructure/database/database';
 
-/** An `Attachment` with the columns that stay on the server. */
+/** An `Attachment` with the columns of its storage. */
 export interface StoredAttachment extends Attachment {
   workspaceId: string;
   objectKey: string;

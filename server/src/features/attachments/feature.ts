@@ -1,4 +1,4 @@
-import { attachmentEndpoints, attachmentMetadataEndpoints, attachmentSchema } from '@paraph/api-schema';
+import { attachmentEndpoints, attachmentMetadataEndpoints, attachmentRecordSchema } from '@paraph/api-schema';
 
 import type { Feature } from '#infrastructure/feature';
 import { defineRawRoute, defineRoute } from '#infrastructure/http/route';
@@ -23,7 +23,7 @@ export const attachmentsFeature: Feature = {
       await sendThumbnail(context, exchange, attachment);
     }),
     defineRoute(attachmentMetadataEndpoints.getAttachment, async (context, { attachmentId }) =>
-      attachmentSchema.parse(await requireReadableAttachment(context.database, context.member.id, attachmentId)),
+      attachmentRecordSchema.parse(await requireReadableAttachment(context.database, context.member.id, attachmentId)),
     ),
     defineRoute(attachmentMetadataEndpoints.getOfficeText, getOfficeText),
   ],

@@ -1,6 +1,6 @@
 import { addAbortSignal, type Readable } from 'node:stream';
 
-import { ApiError, attachmentSchema, FILE_REJECTION_MESSAGES, MAX_ATTACHMENT_BYTES } from '@paraph/api-schema';
+import { ApiError, attachmentRecordSchema, FILE_REJECTION_MESSAGES, MAX_ATTACHMENT_BYTES } from '@paraph/api-schema';
 import multer, { MulterError, type StorageEngine } from 'multer';
 import { z } from 'zod';
 
@@ -20,7 +20,7 @@ export async function uploadAttachment(context: MemberContext, _input: object, e
   await context.rateLimiter.consumeAttempt(UPLOADS_PER_MEMBER, context.member.id);
   const owner = { workspaceId: context.member.workspaceId, uploadedBy: context.member.id };
   const attachment = await createAttachment(context, owner, (objectKey) => receiveFile(context, exchange, objectKey));
-  exchange.response.json(attachmentSchema.parse(attachment));
+  exchange.response.json(attachmentRecordSchema.parse(attachment));
 }
 
 /** Streams the multipart field `file` to `objectKey`. It settles only after the write has ended, also on failure. */

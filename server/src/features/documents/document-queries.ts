@@ -37,13 +37,20 @@ export async function loadDocumentDetails(
   );
   const snapshot = await loadSnapshot(database, documentId);
   const versions = await database.queryRows<DocumentVersion>(sql`
-    SELECT id, number, ${selectAttachmentJson(sql`document_versions.attachment_id`)} AS attachment, sha256, comment,
-      created_by, created_at
+    SELECT id, document_id, number, attachment_id, sha256, comment, created_by, created_at,
+      ${selectAttachmentJson(sql`document_versions.attachment_id`)} AS attachment
     FROM document_versions WHERE document_id = ${documentId}
     ORDER BY number DESC`);
   const discussion = await loadDiscussion(database, viewerId, documentId);
-  const allowedActions = getAllowedActions(snapshot, viewerId);
-  return { ...summary, steps: snapshot.steps, versions, discussion, allowedActions };
+  return {
+    ...summary,
+    workspaceId: snapshot.workspaceId,
+    conversationId: discussion?.conversationId ?? null,
+    steps: snapshot.steps.map((step) => ({ ...step, documentId })),
+    versions,
+    discussion,
+    allowedActions: getAllowedActions(snapshot, viewerId),
+  };
 }
 
 async function loadDiscussion(

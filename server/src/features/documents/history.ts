@@ -34,8 +34,8 @@ export async function listHistoryEvents(
   await assertDocumentVisible(database, member.id, documentId);
   const lastSequenceNumber = decodeCursor(z.int32().positive(), cursor);
   const rows = await database.queryRows<HistoryEvent>(sql`
-    SELECT id, sequence_number, actor_kind, actor_id, actor_name, action, target_member_id, comment, detail,
-      version_number, from_state, to_state, at
+    SELECT id, document_id, sequence_number, actor_kind, actor_id, actor_name, action, target_member_id, comment,
+      detail, version_number, from_state, to_state, at
     FROM history_events
     WHERE document_id = ${documentId} ${lastSequenceNumber ? sql`AND sequence_number < ${lastSequenceNumber}` : empty}
     ORDER BY sequence_number DESC

@@ -17,7 +17,7 @@ const CURRENT_FORM_DATA = sql`
 export function selectProcesses(viewerId: string): Sql {
   // The successor of a removed member may correct their invoice, but not their leave.
   return sql`
-    SELECT id, type, state, title, ${CURRENT_FORM_DATA} AS form_data,
+    SELECT id, workspace_id, type, state, title, ${CURRENT_FORM_DATA} AS form_data,
       document_id, task_id, conversation_id, source_message_id, started_by,
       holder_id, created_at,
       state = 'open' AND holder_id = ${viewerId}

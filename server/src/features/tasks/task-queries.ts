@@ -20,8 +20,8 @@ export function getVisibleTaskSet(viewerId: string): IdSet {
 /** `clauses` follow `FROM tasks`, and include a WHERE clause that checks access. */
 export async function queryTasks(database: Queryable, viewerId: string, clauses: Sql): Promise<Task[]> {
   const rows = await database.queryRows<Omit<Task, 'allowedActions'> & TaskAccess>(sql`
-    SELECT id, kind, title, description, assignee_id, creator_id, due_date, status, priority, source_message_id,
-      source_excerpt, created_at, status_changed_at,
+    SELECT id, workspace_id, kind, title, description, assignee_id, creator_id, due_date, status, priority,
+      source_message_id, source_excerpt, created_at, status_changed_at,
       (SELECT members.status = 'removed' FROM members WHERE members.id = tasks.creator_id) AS is_creator_removed,
       (SELECT coalesce(json_agg(${ATTACHMENT_JSON} ORDER BY position), '[]')
         FROM task_attachments JOIN attachments ON attachments.id = attachment_id

@@ -34,7 +34,9 @@ export type PolicyRule = z.infer<typeof policyRuleSchema>;
 
 export const policySummarySchema = z.object({
   id: idSchema,
+  workspaceId: idSchema,
   title: z.string(),
+  attachmentId: idSchema,
   attachment: attachmentSchema,
   active: z.boolean(),
   status: z.enum(['reading', 'ready', 'unreadable']),

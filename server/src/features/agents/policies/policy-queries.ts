@@ -32,7 +32,7 @@ export async function addPolicyContent(database: Queryable, summary: PolicySumma
 
 function selectPolicySummaries(viewerId: string): Sql {
   return sql`
-    SELECT id, title, active, status, unreadable_cause, is_truncated, created_at,
+    SELECT id, workspace_id, title, attachment_id, active, status, unreadable_cause, is_truncated, created_at,
       ${selectAttachmentJson(sql`visible_policies.attachment_id`)} AS attachment,
       (SELECT count(*) FROM policy_rules WHERE policy_id = visible_policies.id) AS rule_count
     FROM visible_policies WHERE viewer_id = ${viewerId}`;
