@@ -35,8 +35,11 @@ export function ResultRow({ item }: { item: AssistantItem }): ReactNode {
 function DocumentResultRow({ document }: { document: DocumentSummary }): ReactNode {
   const { amount, kind, state, pendingStep } = document;
   const currentTime = useCurrentTime();
+  const ownerName = useAuthorName(document.ownerId);
+  // The title of a leave request names only its dates.
+  const kindText = kind === 'leave' ? ownerName : DOCUMENT_KIND_LABELS[kind];
   const subtitle = joinDetails(
-    amount ? formatMoney(amount) : DOCUMENT_KIND_LABELS[kind],
+    amount ? formatMoney(amount) : kindText,
     DOCUMENT_STATE_LABELS[state],
     pendingStep && formatAge(pendingStep.pendingSince, currentTime),
   );

@@ -14,11 +14,13 @@ export function TrackerRow({ item, onPress }: { item: TrackerItem; onPress: (ite
   const { type, ageDays, isStale } = item;
   const ownerName = useAuthorName(item.ownerId);
   const holderText = describeHolders(item, useCurrentMember().id);
+  // The title of a leave request names only its dates.
+  const openText = holderText && joinDetails(type === 'leave' && ownerName, holderText);
   return (
     <Row
       leading={type === 'support' ? <ProcessTypeTile type={type} /> : <DocumentKindTile kind={type} />}
       title={item.title}
-      subtitle={holderText || joinDetails(TRACKER_TYPE_LABELS[type], ownerName)}
+      subtitle={openText || joinDetails(TRACKER_TYPE_LABELS[type], ownerName)}
       trailing={
         <Badge label={ageDays === 0 ? 'Today' : formatCount(ageDays, 'day')} tone={isStale ? 'danger' : 'neutral'} />
       }

@@ -2,6 +2,7 @@ import type { DateReference } from '#features/agents/dates/resolve-day';
 
 import { LEAVE, RESULT_REFERENCE } from './fragments/records';
 import { DONE } from './intents/complete-task';
+import { WHO_IS_ON_LEAVE } from './intents/find-document';
 import { TOPIC_PHRASES } from './intents/unsupported';
 import { type AssistantRequest, assistantRequestSchema, type Intent } from './request';
 import { parseFilters } from './slots/filters';
@@ -13,6 +14,7 @@ import { compilePattern } from './text/pattern';
 import { hasMatch, joinSource, type Token } from './text/tokens';
 
 const LEAVE_PATTERN = compilePattern(LEAVE);
+const WHO_IS_ON_LEAVE_PATTERN = compilePattern(WHO_IS_ON_LEAVE);
 const TASK_REFERENCE = compilePattern(
   `^((i (have )?)?[^ ]+ (off |with )?)?${RESULT_REFERENCE}( off)?( (is |as )?${DONE})?$`,
 );
@@ -21,6 +23,10 @@ const TOPIC_MATCHERS = TOPIC_PHRASES.map(([topic, source]) => ({ topic, pattern:
 /** Fills the fields of `intent` from `clause`. */
 export function buildRequest(intent: Intent, clause: Token[], reference: DateReference): AssistantRequest {
   const tokens = removeClosingCourtesy(removeOpeningCourtesy(clause));
+  if (intent === 'find_document' && hasMatch(tokens, WHO_IS_ON_LEAVE_PATTERN)) {
+    // `dateRange` selects by the day of creation, which says nothing about the days of the leave.
+    return { intent, documentKind: 'leave', documentState: null, personName: null, searchText: null, dateRange: null };
+  }
   switch (intent) {
     case 'draft_reply':
       // A closing "thanks" or "please" is part of the dictated text.

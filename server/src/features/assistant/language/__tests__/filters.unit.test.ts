@@ -28,6 +28,7 @@ describe('filters', () => {
     ['summarize the Office move chat', { conversationName: 'Office move' }],
     ['catch me up on my conversation with Mira', { conversationName: 'Mira' }],
     ['status of the Halden contract', { documentKind: 'contract', searchText: 'Halden' }],
+    ['who is on leave in February?', { intent: 'find_document', documentKind: 'leave', dateRange: null }],
     ['was my leave granted', { documentKind: 'leave', searchText: null }],
   ])('reads "%s"', (message, expectedFields) => {
     expect(parseMessage(message)).toMatchObject([expectedFields]);

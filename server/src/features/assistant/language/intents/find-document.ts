@@ -30,9 +30,12 @@ const LOOKUP = buildAlternation(
 const STORED = buildAlternation('saved?|stored?|filed?|put|keep|kept|upload(ed)?|shared?|scanned|attached|signed');
 const NOT_A_QUESTION = `^(?!(${QUESTION_WORD}|${AUXILIARY}|i|you|tell|order|plan|report|record|return) )`;
 
+export const WHO_IS_ON_LEAVE = `^who (is|will be|has) ${FEW_WORDS}${LEAVE}`;
+
 export const findDocument: IntentDefinition = {
   intent: 'find_document',
   frames: [
+    WHO_IS_ON_LEAVE,
     `^${SEARCH_VERB} (me )?(the|that) (?!.* (me|my)\\b)${DOCUMENT}`,
     `^((${AUXILIARY}|${SHOW_VERB}|me|there|what|which|any) )*(${ANYTHING}|${DOCUMENT}) ((${AUXILIARY}|that|got|get|been) )*${RETURNED}`,
   ],
