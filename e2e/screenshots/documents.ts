@@ -72,7 +72,7 @@ test('document screens while loading and after a failure', async ({ demo: { memb
   const uncachedPage = await createPhone(members.omar);
   await captureLoadStates(uncachedPage, 'approvals', '/approvals', 'listDocuments');
   await captureLoadStates(uncachedPage, 'documents', '/documents', 'listDocuments');
-  await captureLoadStates(uncachedPage, 'document', documentPath, 'getDocument');
+  await captureLoadStates(await createPhone(members.omar), 'document', documentPath, 'getDocument');
   await captureLoadStates(
     uncachedPage,
     'document-changes',

@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/notice';
 import { ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useApiQuery } from '@/hooks/use-api';
+import { classifyFailure } from '@/lib/errors';
 
 import { SealedCopyGroup } from './sealed-copy-group';
 import { SenderActions } from './sender-actions';
@@ -18,6 +19,8 @@ interface SignaturesSectionProps {
 export function SignaturesSection({ document }: SignaturesSectionProps): ReactNode {
   const { data, error, refetch } = useApiQuery('getDocumentSignatures', { documentId: document.id });
   if (!data) {
+    // The offline banner already says that only saved data is shown.
+    if (classifyFailure(error) === 'offline') return null;
     const action = { label: 'Retry', onPress: refetch };
     return error && <Notice tone="warning" message="Couldn’t load the signatures." action={action} />;
   }

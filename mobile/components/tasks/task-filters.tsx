@@ -18,6 +18,8 @@ export interface TaskFilter {
   status: TaskStatus;
 }
 
+export const DEFAULT_TASK_FILTER: TaskFilter = { scope: 'assigned_to_me', status: 'open' };
+
 export function TaskFilters({
   filter,
   onChange,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { InboxContent } from '@/components/inbox/inbox-content';
 import { InboxSkeleton } from '@/components/inbox/inbox-skeleton';
+import { OfflinePreloader } from '@/components/inbox/offline-preloader';
 import { QuickActions } from '@/components/inbox/quick-actions';
 import { SetupGuide } from '@/components/inbox/setup-guide';
 import { WorkspaceSwitcher } from '@/components/inbox/workspace-switcher';
@@ -40,6 +41,7 @@ export default function InboxScreen(): ReactNode {
           </ScrollContent>
         )}
       </QueryView>
+      {query.data && <OfflinePreloader inbox={query.data} />}
     </Screen>
   );
 }

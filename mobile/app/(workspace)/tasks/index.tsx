@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { AccessGuard } from '@/components/navigation/access-guard';
-import { type TaskFilter, TaskFilters } from '@/components/tasks/task-filters';
+import { DEFAULT_TASK_FILTER, TaskFilters } from '@/components/tasks/task-filters';
 import { TaskList } from '@/components/tasks/task-list';
 import { FloatingButton } from '@/components/ui/floating-button';
 import { StackHeader } from '@/components/ui/headers';
@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 
 export default function TasksScreen(): ReactNode {
-  const [filter, setFilter] = useState<TaskFilter>({ scope: 'assigned_to_me', status: 'open' });
+  const [filter, setFilter] = useState(DEFAULT_TASK_FILTER);
   // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
   const newKind = filter.scope === 'assigned_by_me' ? 'assignment' : 'task';
