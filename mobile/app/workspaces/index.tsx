@@ -17,7 +17,7 @@ export default function WorkspacePickerScreen(): ReactNode {
   useEffect(() => session.refreshAccountInBackground(), [session]);
   if (sessionState.status !== 'signedIn') return null;
 
-  const { account, workspaceId } = sessionState;
+  const { account, workspaceId, endedWorkspaceName } = sessionState;
   const Header = workspaceId ? StackHeader : TabHeader;
   const isEmpty = account.memberships.length + account.invitations.length === 0;
   const refreshAccount = (): Promise<void> => session.refreshAccount();
@@ -25,6 +25,7 @@ export default function WorkspacePickerScreen(): ReactNode {
     <Screen>
       <Header title="Workspaces" subtitle={`Signed in as ${account.email}`} />
       <ScrollContent onRefresh={refreshAccount}>
+        {endedWorkspaceName && <Notice message={`You’re no longer a member of ${endedWorkspaceName}.`} />}
         {isEmpty ? (
           <NoWorkspaceMessage account={account} onRefresh={refreshAccount} />
         ) : (

@@ -7,7 +7,7 @@ import { COUNTRY_OPTIONS } from '@/components/ui/country-options';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormSelectField } from '@/components/ui/select-field';
 import { FormTextField } from '@/components/ui/text-field';
-import { useAccountApi, useAppServices } from '@/hooks/use-app-services';
+import { useAccount, useAccountApi, useAppServices } from '@/hooks/use-app-services';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { useNavigateHome } from '@/hooks/use-navigate-home';
 import { useValidatedForm } from '@/hooks/use-validated-form';
@@ -17,9 +17,10 @@ export default function NewWorkspaceScreen(): ReactNode {
   const api = useAccountApi();
   const navigateHome = useNavigateHome();
   const idempotencyKey = useIdempotencyKey();
+  const displayName = useAccount()?.memberships[0]?.member.displayName ?? '';
   const form = useValidatedForm({
     schema: endpoints.createWorkspace.input,
-    defaultValues: { name: '', country: countryCodeSchema.safeParse(getLocales()[0].regionCode).data, displayName: '' },
+    defaultValues: { name: '', country: countryCodeSchema.safeParse(getLocales()[0].regionCode).data, displayName },
     async onSubmit(values) {
       const workspace = await api.createWorkspace({ ...values, idempotencyKey });
       await session.refreshAccount(workspace.id);

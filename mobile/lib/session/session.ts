@@ -16,7 +16,14 @@ export interface AppLink {
 export type SessionState =
   | { status: 'restoring' }
   | { status: 'signedOut'; hasExpired: boolean }
-  | { status: 'signedIn'; token: string; account: Account; workspaceId: string | null };
+  | {
+      status: 'signedIn';
+      token: string;
+      account: Account;
+      workspaceId: string | null;
+      /** Set when the membership of the open workspace has ended, until another workspace is opened. */
+      endedWorkspaceName?: string;
+    };
 
 export interface SessionDependencies {
   createApi(token: string): Pick<ApiClient, 'getAccount' | 'signOut' | 'deleteAccount'>;
@@ -152,7 +159,8 @@ export class Session {
   private async applyAccount(token: string, account: Account, requestedWorkspaceId?: string | null): Promise<void> {
     const { storage } = this.dependencies;
     const workspaceId = findMembership(account, requestedWorkspaceId)?.workspace.id ?? null;
-    this.setState({ status: 'signedIn', token, account, workspaceId });
+    const endedWorkspaceName = workspaceId ? undefined : findEndedWorkspaceName(this.store.getState(), account);
+    this.setState({ status: 'signedIn', token, account, workspaceId, endedWorkspaceName });
 
     await this.eraseEndedScopes(account);
     await storage.writeValue(getAccountKey(account.userId), account);
@@ -187,6 +195,12 @@ export class Session {
 
 export function findMembership(account: Account, workspaceId?: string | null): Membership | undefined {
   return account.memberships.find(({ workspace }) => workspace.id === workspaceId);
+}
+
+function findEndedWorkspaceName(previousState: SessionState, account: Account): string | undefined {
+  if (previousState.status !== 'signedIn') return undefined;
+  const workspace = getCurrentMembership(previousState)?.workspace;
+  return workspace && !findMembership(account, workspace.id) ? workspace.name : previousState.endedWorkspaceName;
 }
 
 function getAccountKey(userId: string): string {
