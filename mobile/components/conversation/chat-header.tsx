@@ -7,6 +7,7 @@ import { BackButton } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { useTypingStatus } from '@/hooks/use-chat';
+import { useHasAccess } from '@/hooks/use-workspace';
 import type { ChatAddress } from '@/lib/chat/chat-address';
 
 /** The bar alone is shown while the conversation loads or is unavailable. */
@@ -42,6 +43,7 @@ export function ChatHeader({
   onTitlePress,
 }: ChatHeaderProps): ReactNode {
   const typingStatus = useTypingStatus(address);
+  const isStaff = useHasAccess('staff');
   const { conversationId } = address;
   return (
     <>
@@ -57,7 +59,7 @@ export function ChatHeader({
             {title}
           </Text>
           <View className="flex-row items-center gap-1.5">
-            {hasPartner && <Badge label="Partner" tone="warning" />}
+            {hasPartner && isStaff && <Badge label="Partner" tone="warning" />}
             <Text
               variant="caption"
               color={typingStatus ? 'primary' : 'muted'}

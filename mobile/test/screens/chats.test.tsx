@@ -14,6 +14,15 @@ describe('Chats', () => {
     expect(await screen.findByText('No chats yet — start one')).toHaveStyle({ fontSize: 20 });
   });
 
+  it('shows a partner no Partner badge beside the name of a staff member', async () => {
+    const { colleague: partner, chatPath } = await createChat('partner');
+
+    await renderApp(partner, chatPath);
+
+    await screen.findByText(/You’re a guest of/);
+    expect(screen.queryByText('Partner')).not.toBeOnTheScreen();
+  });
+
   it('shows unread and mention badges when a message arrives', async () => {
     const { user, colleague, group } = await createChat();
     await renderApp(user, '/chats');
