@@ -66,6 +66,10 @@ export const memberEndpoints = {
         .array(emailSchema)
         .min(1, 'Enter at least one e-mail address.')
         .max(MAX_INVITATIONS_PER_REQUEST, `Invite up to ${MAX_INVITATIONS_PER_REQUEST} people at a time.`),
+      displayNames: z
+        .record(z.string(), displayNameSchema)
+        .optional()
+        .describe('By lower-case address. Without one, the name is derived from the address.'),
       role: roleSchema,
     }),
     output: z.object({ members: z.array(memberSchema), skippedEmails: z.array(z.string()) }),

@@ -34,7 +34,7 @@ const SOURCES: { source: FileSource; title: string; subtitle: string; icon: Icon
   { source: 'camera', title: 'Camera', subtitle: 'Take a photo now', icon: 'photo-camera', tone: 'success' },
 ];
 
-interface AttachSheetProps extends SheetStateProps, PickOptions {
+interface AttachSheetProps extends SheetStateProps, Pick<PickOptions, 'maxFileCount'> {
   /** Receives only files within the limits; the sheet explains the others. */
   onPick: (files: LocalFile[]) => void;
   /** Further actions, under the file sources. */
@@ -56,7 +56,6 @@ function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 
   const isFull = pickOptions.maxFileCount < 1;
   const [errorMessages, setErrorMessages] = useState(isFull ? [FILE_COUNT_ERROR_MESSAGE] : []);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const acceptsPhotos = pickOptions.mimeTypes?.includes('image/jpeg') ?? true;
 
   async function pickFiles(source: FileSource): Promise<void> {
     const result = await filePicker.pickFiles(source, pickOptions);
@@ -90,7 +89,7 @@ function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 
         />
       )}
       <RowGroup separatorInset={ROW_INSETS.tile}>
-        {acceptsPhotos && recovered.photos.length > 0 && (
+        {recovered.photos.length > 0 && (
           <Row
             title={recovered.photos.length === 1 ? 'Recovered photo' : 'Recovered photos'}
             subtitle="From before Paraph restarted"
@@ -99,17 +98,15 @@ function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 
             onPress={attachRecoveredPhotos}
           />
         )}
-        {SOURCES.filter(({ source }) => acceptsPhotos || source === 'documents').map(
-          ({ source, icon, tone, ...texts }) => (
-            <Row
-              key={source}
-              {...texts}
-              leading={<IconTile icon={icon} tone={tone} />}
-              isDisabled={isFull}
-              onPress={() => pickFiles(source)}
-            />
-          ),
-        )}
+        {SOURCES.map(({ source, icon, tone, ...texts }) => (
+          <Row
+            key={source}
+            {...texts}
+            leading={<IconTile icon={icon} tone={tone} />}
+            isDisabled={isFull}
+            onPress={() => pickFiles(source)}
+          />
+        ))}
       </RowGroup>
     </>
   );

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { Field, type FieldProps, getFieldFrameClassName } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { ButtonField } from '@/components/ui/select-field';
+import { useDeviceServices } from '@/hooks/use-app-services';
 import { useFileUpload } from '@/hooks/use-file-upload';
+import { selectFiles } from '@/lib/attachments/file-selection';
 
 import { AttachSheet } from './attach-sheet';
 import { FileSummary } from './file-summary';
@@ -16,12 +18,15 @@ interface FileFieldProps extends FieldProps {
   onChange: (attachment: Attachment | null) => void;
   /** Lets a form disable its submit button during the upload. */
   onUploadingChange?: (isUploading: boolean) => void;
+  /** Opens the document picker for these types at once, without offering photos. */
   mimeTypes?: string[];
 }
 
 /** A form field that picks one file and uploads it at once. */
 export function FileField({ value, onChange, onUploadingChange, mimeTypes, ...fieldProps }: FileFieldProps): ReactNode {
+  const { filePicker } = useDeviceServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [pickErrorMessage, setPickErrorMessage] = useState<string>();
   const { upload, startUpload, cancelUpload } = useFileUpload(onChange);
   const isUploading = upload.status === 'uploading';
   const file = upload.status === 'idle' ? value : upload.file;
@@ -29,6 +34,15 @@ export function FileField({ value, onChange, onUploadingChange, mimeTypes, ...fi
 
   const reportUploading = useEffectEvent((isActive: boolean) => onUploadingChange?.(isActive));
   useEffect(() => reportUploading(isUploading), [isUploading]);
+
+  async function pickDocument(): Promise<void> {
+    const pickOptions = { maxFileCount: 1, mimeTypes };
+    const result = await filePicker.pickFiles('documents', pickOptions);
+    if (result.status !== 'picked') return;
+    const { acceptedFiles, errorMessages } = selectFiles(result.files, pickOptions);
+    setPickErrorMessage(errorMessages[0]);
+    if (acceptedFiles[0]) startUpload(acceptedFiles[0]);
+  }
 
   function removeFile(): void {
     cancelUpload();
@@ -59,17 +73,17 @@ export function FileField({ value, onChange, onUploadingChange, mimeTypes, ...fi
       ) : (
         <ButtonField
           {...fieldProps}
+          errorMessage={pickErrorMessage ?? errorMessage}
           valueText={undefined}
           placeholder="Choose a file"
           icon="attach-file"
-          onPress={() => setIsSheetOpen(true)}
+          onPress={mimeTypes ? pickDocument : () => setIsSheetOpen(true)}
         />
       )}
       <AttachSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         maxFileCount={1}
-        mimeTypes={mimeTypes}
         onPick={([pickedFile]) => pickedFile && startUpload(pickedFile)}
       />
     </>

@@ -71,6 +71,7 @@ function useSetupSteps(): SetupStep[] {
   const policies = useApiQuery('listPolicies', {}).data?.items;
   const mailbox = useApiQuery('getMailbox', {}).data?.mailbox;
   if (policies === undefined || mailbox === undefined) return [];
+  const hasPolicy = policies.length > 0;
 
   return [
     {
@@ -84,14 +85,14 @@ function useSetupSteps(): SetupStep[] {
       title: 'Upload a policy',
       subtitle: 'The legal agent checks contracts against it',
       icon: 'gavel',
-      href: '/settings/policies',
-      isDone: policies.length > 0,
+      href: hasPolicy ? '/settings/policies' : '/settings/policies/new',
+      isDone: hasPolicy,
     },
     {
       title: 'Connect your mail',
       subtitle: 'Register letters and invoices with a tap',
       icon: 'mail',
-      href: '/settings/mailbox',
+      href: mailbox ? '/settings/mailbox' : '/settings/mailbox/connect',
       isDone: mailbox !== null,
     },
   ];

@@ -27,9 +27,9 @@ export function MemberRemoval({ member }: { member: Member }): ReactNode {
   const removeMember = useApiMutation('removeMember');
   const form = useValidatedForm({
     schema: removalFormSchema,
-    defaultValues: {},
+    defaultValues: { successorId: successorOptions.find(({ value }) => value === member.managerId)?.value },
     async onSubmit({ successorId }) {
-      await removeMember({ memberId: member.id, successorId });
+      await removeMember({ memberId: member.id, successorId: needsSuccessor ? successorId : undefined });
       showToast(`${member.displayName} was removed`);
       navigateBack();
     },

@@ -1,6 +1,9 @@
 import { type DocumentKind, type Message, removeUnstorableCharacters } from '@paraph/api-schema';
 
+import { capitalizeText } from '@/lib/format/text';
+
 const MAX_SUGGESTED_TITLE_LENGTH = 80;
+const SLUG_PATTERN = /^[a-z\d]+(-[a-z\d]+)+$/;
 
 /** The first match wins, so that "Invoice for the supply agreement" is an invoice. */
 const KIND_PATTERNS: [DocumentKind, RegExp][] = [
@@ -17,7 +20,11 @@ export interface SuggestedFields {
 }
 
 export function suggestFieldsForFile(fileName: string): SuggestedFields {
-  return suggestFields(fileName.replace(/\.\w+$/, '').replaceAll('_', ' '));
+  const baseName = fileName.replace(/\.\w+$/, '').replaceAll('_', ' ');
+  if (!SLUG_PATTERN.test(baseName)) return suggestFields(baseName);
+  // A hyphen between digits belongs to a date or a number.
+  const words = baseName.replace(/([a-z])-/g, '$1 ').replace(/-([a-z])/g, ' $1');
+  return suggestFields(capitalizeText(words));
 }
 
 export function suggestFieldsForMessage({

@@ -1,4 +1,4 @@
-import { emailSchema } from '@paraph/api-schema';
+import { displayNameSchema, emailSchema } from '@paraph/api-schema';
 
 export interface EmailList {
   emails: string[];
@@ -7,13 +7,11 @@ export interface EmailList {
 }
 
 /** `Last, First <address>` or `"Name" <address>`, from the end of the previous entry. */
-const NAMED_ADDRESS_PATTERN = /(^|[,;\n>])(?:\s*"[^"]*"\s*|[^@;\n<>]*)(?=<[^<>]*>)/g;
+const NAMED_ADDRESS_PATTERN = /(^|[,;\n>])(\s*"[^"]*"\s*|[^@;\n<>]*)(?=<([^<>]*)>)/g;
 
 /** Reads addresses as people paste them: from a mail header, a spreadsheet, or with any mix of separators. */
 export function parseEmailList(text: string): EmailList {
-  const entries = text
-    .normalize('NFKC')
-    .replace(/[\u200B-\u200F\u202A-\u202E]|mailto:/gi, '')
+  const entries = normalizeText(text)
     .replace(NAMED_ADDRESS_PATTERN, '$1,')
     .split(/[,;\n]/)
     .map((entry) => entry.trim())
@@ -27,6 +25,21 @@ export function parseEmailList(text: string): EmailList {
     else invalidEntries.push(candidate);
   }
   return { emails: [...emails], invalidEntries };
+}
+
+/** Maps the address of each `Name <address>` to its name. */
+export function parseDisplayNames(text: string): Record<string, string> {
+  const displayNames: Record<string, string> = {};
+  for (const [, , name = '', address] of normalizeText(text).matchAll(NAMED_ADDRESS_PATTERN)) {
+    const email = emailSchema.safeParse(address).data;
+    const displayName = displayNameSchema.safeParse(name.replace(/^[\s,"']+|[\s"']+$/g, '')).data;
+    if (email && displayName) displayNames[email] = displayName;
+  }
+  return displayNames;
+}
+
+function normalizeText(text: string): string {
+  return text.normalize('NFKC').replace(/[\u200B-\u200F\u202A-\u202E]|mailto:/gi, '');
 }
 
 /** Tokens without "@" beside an address are its owner's name. An entry with no "@" at all is kept, to be reported. */

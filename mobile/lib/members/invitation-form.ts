@@ -1,23 +1,24 @@
-import { endpoints, type Output } from '@paraph/api-schema';
+import { endpoints, type Output, type RequestInput, roleSchema } from '@paraph/api-schema';
 import { z } from 'zod';
 
 import { formatCount } from '@/lib/format/text';
 
-import { parseEmailList } from './email-list';
+import { parseDisplayNames, parseEmailList } from './email-list';
 
-const { emails: emailsSchema, role: roleSchema } = endpoints.inviteMembers.input.shape;
-
-export const invitationFormSchema = z.object({
-  emails: z
-    .string()
-    .transform((text, context) => {
-      const { emails, invalidEntries } = parseEmailList(text);
-      if (invalidEntries[0]) context.addIssue(`“${invalidEntries[0]}” is not an e-mail address.`);
-      return emails;
-    })
-    .pipe(emailsSchema),
-  role: roleSchema,
-});
+export const invitationFormSchema = z
+  .object({ emails: z.string(), role: roleSchema })
+  .transform(({ emails: text, role }, context): RequestInput<'inviteMembers'> => {
+    const { emails, invalidEntries } = parseEmailList(text);
+    if (invalidEntries[0]) {
+      context.addIssue({
+        code: 'custom',
+        path: ['emails'],
+        message: `“${invalidEntries[0]}” is not an e-mail address.`,
+      });
+    }
+    return { emails, displayNames: parseDisplayNames(text), role };
+  })
+  .pipe(endpoints.inviteMembers.input);
 
 export function describeInvitationResult({ members, skippedEmails }: Output<'inviteMembers'>): string {
   if (members.length === 0) return 'Everyone on the list is already invited or a member';

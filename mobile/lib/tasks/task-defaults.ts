@@ -11,9 +11,16 @@ import {
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { z } from 'zod';
 
-import { getCalendarDate } from '@/lib/format/calendar-dates';
+import { addCalendarDays, getCalendarDate } from '@/lib/format/calendar-dates';
 
 const MAX_SUGGESTED_TITLE_LENGTH = 120;
+/** In the order of `Date.getDay`. */
+const WEEKDAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+/** "By Friday next week" and "by Friday 22 Jan" name a later day, so they do not match. */
+const DEADLINE_PATTERN = new RegExp(
+  `\\b(?:by|due|due on) (today|tomorrow|${WEEKDAY_NAMES.join('|')})\\b(?!,? (?:next|week|the \\d|\\d{1,2}(?:st|nd|rd|th)?\\b(?!:)))`,
+  'i',
+);
 
 /** The parameters of `/tasks/new`. One that is not valid is ignored. */
 export const newTaskParamsSchema = z.object({
@@ -38,6 +45,24 @@ export function buildTaskDefaults(params: NewTaskParams, currentMemberId: string
 export function suggestTaskTitle(message: Pick<Message, 'text' | 'attachments' | 'voiceDurationSec'>): string {
   const [firstLine = ''] = summarizeMessage(message).split('\n');
   return truncateText(firstLine.trim(), MAX_SUGGESTED_TITLE_LENGTH);
+}
+
+/** The day of "by Friday" or "due tomorrow", counted from the day of the message. A day before `today` gives none. */
+export function suggestDueDate(
+  { text, createdAt }: Pick<Message, 'text' | 'createdAt'>,
+  today: string,
+): string | undefined {
+  const dayName = DEADLINE_PATTERN.exec(text)?.[1]?.toLowerCase();
+  if (!dayName) return undefined;
+  const sentAt = new Date(createdAt);
+  const dueDate = addCalendarDays(getCalendarDate(sentAt), countDaysUntil(dayName, sentAt));
+  return dueDate >= today ? dueDate : undefined;
+}
+
+function countDaysUntil(dayName: string, fromTime: Date): number {
+  if (dayName === 'today') return 0;
+  if (dayName === 'tomorrow') return 1;
+  return (WEEKDAY_NAMES.indexOf(dayName) - fromTime.getDay() + 7) % 7;
 }
 
 /** The first colleague whom the message mentions. An assignment falls back to its author, then to `peerMemberId`. */

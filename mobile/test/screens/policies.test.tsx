@@ -32,11 +32,20 @@ describe('Policies', () => {
 
     await pressControl('Upload a policy');
     await pressControl('PDF: Choose a file');
-    await pressControl(/A file of up to/);
     await screen.findByLabelText(`Remove ${fileName}`);
     await pressControl('Add policy');
 
     expect(await screen.findByText('At least 30 days')).toHaveStyle({ fontSize: 15 });
+  });
+
+  it('refuses a file that is not a PDF', async () => {
+    const { deviceServices } = await renderApp(team.admin, '/settings/policies/new');
+    const file = createLocalFile({ fileName: 'Policy.png', mimeType: 'image/png' });
+    deviceServices.filePicker.results.push({ status: 'picked', files: [file] });
+
+    await pressControl('PDF: Choose a file');
+
+    expect(await screen.findByText('“Policy.png” wasn’t added. Only PDF files can be used here.')).toBeOnTheScreen();
   });
 
   it('shows a corrected rule', async () => {

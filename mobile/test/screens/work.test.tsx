@@ -1,14 +1,17 @@
 import { sendMessage } from '@paraph/dev/chat-actors';
-import { returnPendingStep, uploadDocumentFile } from '@paraph/dev/document-actors';
+import { createDraft, returnPendingStep, uploadDocumentFile } from '@paraph/dev/document-actors';
 import {
   createAssignment,
   createTask,
   createWorkTeam,
   getProcessDocument,
   startInvoice,
+  startLeave,
   startSupport,
 } from '@paraph/dev/work-actors';
 import { screen } from '@testing-library/react-native';
+
+import { addCalendarDays, formatCalendarDate, getCalendarDate } from '@/lib/format/calendar-dates';
 
 import { openMessageMenu } from '../support/conversation';
 import { fillField, pressControl, renderApp } from '../support/render-app';
@@ -36,6 +39,16 @@ describe('tasks', () => {
     await pressControl('Undo');
 
     expect(await screen.findByText('Renew cargo insurance')).toBeOnTheScreen();
+  });
+
+  it('takes the due date from the message', async () => {
+    const { employee, chat } = await createWorkTeam(server);
+    const message = await sendMessage(employee, chat, 'Order six pallets by tomorrow');
+
+    await renderApp(employee, `/tasks/new?messageId=${message.id}`);
+
+    const tomorrow = addCalendarDays(getCalendarDate(new Date(message.createdAt)), 1);
+    expect(await screen.findByLabelText(`Due date (optional): ${formatCalendarDate(tomorrow)}`)).toBeOnTheScreen();
   });
 
   it('creates a task from its route parameters', async () => {
@@ -137,6 +150,15 @@ describe('Work Tracker', () => {
     expect(await screen.findByText('Reminder sent to Mira Kovač')).toBeOnTheScreen();
   });
 
+  it('says whose leave a row is', async () => {
+    const { manager, employee } = await createWorkTeam(server);
+    await startLeave(employee);
+
+    await renderApp(manager, '/tracker');
+
+    expect(await screen.findByText(/^Mira Kovač · With you/)).toBeOnTheScreen();
+  });
+
   it('explains the refusal to an employee', async () => {
     const { employee } = await createWorkTeam(server);
 
@@ -144,4 +166,16 @@ describe('Work Tracker', () => {
 
     expect(await screen.findByText('Not available')).toBeOnTheScreen();
   });
+});
+
+it('adds the manager as the first approver with one tap', async () => {
+  const { manager, employee } = await createWorkTeam(server);
+  const { id: documentId } = await createDraft(employee);
+  await renderApp(employee, `/documents/${documentId}/submit`);
+
+  await pressControl(/^Add Priya Nair/);
+  await pressControl('Start approval');
+
+  await screen.findByText('Submitted for approval');
+  expect((await employee.api.getDocument({ documentId })).pendingStep?.approverId).toBe(manager.id);
 });

@@ -8,10 +8,13 @@ import { QueryScreen } from '@/components/ui/query-screen';
 import { useApiQuery } from '@/hooks/use-api';
 import { useColleagueOptions } from '@/hooks/use-colleague-options';
 import { useConversation } from '@/hooks/use-conversation';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { getCalendarDate } from '@/lib/format/calendar-dates';
 import {
   type NewTaskParams,
   newTaskParamsSchema,
   suggestAssigneeId,
+  suggestDueDate,
   suggestTaskTitle,
 } from '@/lib/tasks/task-defaults';
 
@@ -36,7 +39,9 @@ export default function NewTaskScreen(): ReactNode {
 function MessageTaskForm({ params, message }: { params: NewTaskParams; message: Message }): ReactNode {
   const peerMemberId = useConversation(message.conversationId).data?.peerMemberId ?? null;
   const colleagueIds = useColleagueOptions().map(({ value }) => value);
+  const today = getCalendarDate(useCurrentTime());
   const title = params.title ?? suggestTaskTitle(message);
   const assigneeId = params.assigneeId ?? suggestAssigneeId(params.kind, message, peerMemberId, colleagueIds);
-  return <NewTaskForm params={{ ...params, title, assigneeId }} message={message} />;
+  const dueDate = params.dueDate ?? suggestDueDate(message, today);
+  return <NewTaskForm params={{ ...params, title, assigneeId, dueDate }} message={message} />;
 }

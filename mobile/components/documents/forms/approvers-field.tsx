@@ -15,6 +15,7 @@ import type { FormFieldProps } from '@/components/ui/text-field';
 import { useApiQuery } from '@/hooks/use-api';
 import { useColleagueOptions } from '@/hooks/use-colleague-options';
 import { useMemberDirectory } from '@/hooks/use-members';
+import { useCurrentMember } from '@/hooks/use-workspace';
 import { getErrorMessage } from '@/lib/errors';
 import { formatMemberName } from '@/lib/members/member-directory';
 
@@ -73,6 +74,8 @@ function ApproverList({ route, approverIds, onChange }: ApproverListProps): Reac
   const addedIds = approverIds.filter((approverId) => !templateApproverIds.includes(approverId));
   const allIds = [...templateApproverIds, ...addedIds];
   const options = useColleagueOptions(allIds);
+  const managerId = directory.get(useCurrentMember().id)?.managerId;
+  const suggestedManager = allIds.length === 0 && options.find(({ value }) => value === managerId);
 
   function removeApprover(approverId: string): string[] {
     return addedIds.filter((addedId) => addedId !== approverId);
@@ -118,6 +121,15 @@ function ApproverList({ route, approverIds, onChange }: ApproverListProps): Reac
     <>
       <RowGroup separatorInset={STEP_ROW_INSET}>
         {allIds.map(renderRow)}
+        {suggestedManager && (
+          <Row
+            icon="add"
+            color="primary"
+            title={`Add ${suggestedManager.label}`}
+            subtitle="Your manager"
+            onPress={() => onChange([suggestedManager.value])}
+          />
+        )}
         {!isSelfApproval && allIds.length < MAX_APPROVAL_STEPS && (
           <Row icon="add" color="primary" title="Add approver" onPress={() => setIsPickerOpen(true)} />
         )}

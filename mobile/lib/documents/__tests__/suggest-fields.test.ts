@@ -4,6 +4,8 @@ import { suggestFieldsForFile, suggestFieldsForMessage } from '../suggest-fields
 
 it.each([
   ['Supply_agreement_v2.pdf', 'Supply agreement v2', 'contract'],
+  ['halden-supply-agreement-2027-01.pdf', 'Halden supply agreement 2027-01', 'contract'],
+  ['Co-branding NDA.pdf', 'Co-branding NDA', 'contract'],
   ['INV20418.pdf', 'INV20418', 'invoice'],
   ['Invoice for the lease.docx', 'Invoice for the lease', 'invoice'],
   ['Inventory 2.1.xlsx', 'Inventory 2.1', 'other'],

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { parseEmailList } from '../email-list';
+import { parseDisplayNames, parseEmailList } from '../email-list';
 
 describe('parseEmailList', () => {
   it.each([
@@ -19,5 +19,18 @@ describe('parseEmailList', () => {
 
   it('reports the entries that hold no valid address', () => {
     expect(parseEmailList('ana@a.example, ben@b, Carl').invalidEntries).toEqual(['ben@b', 'Carl']);
+  });
+});
+
+describe('parseDisplayNames', () => {
+  it.each([
+    [
+      '"Berg, Ana" <ANA@a.example>, Ben Ito <ben@b.example>',
+      { 'ana@a.example': 'Berg, Ana', 'ben@b.example': 'Ben Ito' },
+    ],
+    ['ana@a.example, Ben Ito <ben@b.example>', { 'ben@b.example': 'Ben Ito' }],
+    ['<ana@a.example>; Ben Ito <ben>', {}],
+  ])('reads %s', (text, expectedNames) => {
+    expect(parseDisplayNames(text)).toEqual(expectedNames);
   });
 });

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildTaskDefaults, newTaskParamsSchema, suggestAssigneeId, suggestTaskTitle } from '../task-defaults';
+import {
+  buildTaskDefaults,
+  newTaskParamsSchema,
+  suggestAssigneeId,
+  suggestDueDate,
+  suggestTaskTitle,
+} from '../task-defaults';
 
 const FRIDAY_NOON = new Date(2027, 0, 8, 12).getTime();
 const COLLEAGUE_IDS = ['author', 'mentioned', 'peer'];
@@ -31,6 +37,26 @@ describe('suggestTaskTitle', () => {
     ['', 10, 'Voice message'],
   ])('names the message %j', (text, voiceDurationSec, expectedTitle) => {
     expect(suggestTaskTitle({ text, voiceDurationSec, attachments: [] })).toBe(expectedTitle);
+  });
+});
+
+describe('suggestDueDate', () => {
+  const createdAt = new Date(FRIDAY_NOON).toISOString();
+
+  it.each([
+    ['Order six pallets by Tuesday.', '2027-01-12'],
+    ['By Friday please', '2027-01-08'],
+    ['The report is due tomorrow', '2027-01-09'],
+    ['by Monday 10:00', '2027-01-11'],
+    ['by Friday next week', undefined],
+    ['by Friday 22 Jan', undefined],
+    ['We met on Monday', undefined],
+  ])('reads %j', (text, expectedDate) => {
+    expect(suggestDueDate({ text, createdAt }, '2027-01-08')).toBe(expectedDate);
+  });
+
+  it('suggests no day that has passed', () => {
+    expect(suggestDueDate({ text: 'by Monday', createdAt }, '2027-01-12')).toBeUndefined();
   });
 });
 

@@ -40,7 +40,7 @@ export async function inviteMembers(
 
     for (const email of new Set(input.emails)) {
       const userId = await upsertUser(transaction, email, clock.getCurrentTime());
-      const displayName = deriveDisplayName(email);
+      const displayName = input.displayNames?.[email] ?? deriveDisplayName(email);
       const invitee = await transaction.queryOptionalRow<{ id: string }>(sql`
         INSERT INTO members (workspace_id, user_id, display_name, search_vector, role, status, invited_by,
           invitation_expires_at, created_at)
