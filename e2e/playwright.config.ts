@@ -10,8 +10,8 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  // Each worker runs a server beside its browser, which already occupies two cores.
-  workers: '50%',
+  // Each worker's server opens up to 22 of PostgreSQL's 100 connections, and `npm test` runs Jest at the same time.
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
 import type { Socket } from 'node:net';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import express, { type Router } from 'express';
 import { createProxyMiddleware, type Options, type RequestHandler } from 'http-proxy-middleware';
@@ -10,7 +10,7 @@ import { type Listener, startListener } from './network';
 
 export const API_PATH_PREFIX = '/api';
 
-const PDF_FONT_DIRECTORY = join(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'), '../standard_fonts');
+const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
 /** The exported preview, or the Metro server that bundles it on demand. */
 export type PreviewSource = { directory: string } | { metroUrl: string };
@@ -29,7 +29,8 @@ export function startGateway(apiUrl: string, preview: PreviewSource, port?: numb
     proxies.push(createProxy({ target: preview.metroUrl, pathFilter: (path) => !isApiPath(path) }));
   }
 
-  app.use('/pdf-fonts', express.static(PDF_FONT_DIRECTORY));
+  app.use('/pdf-fonts', express.static(join(PDFJS_DIRECTORY, 'standard_fonts')));
+  app.use('/pdf-scripts', express.static(join(PDFJS_DIRECTORY, 'legacy/build')));
   for (const proxy of proxies) {
     app.use(proxy);
     server.on('upgrade', (request, socket: Socket, head) => proxy.upgrade(request, socket, head));

@@ -15,6 +15,8 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
+      // Without a GPU, Chromium emulates one, which costs far more than its software compositor.
+      '--disable-gpu',
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',

@@ -1,4 +1,4 @@
-import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
+import type { getDocument as getPdfDocument, PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 
 import type { PdfViewProps } from '@/device/pdf-view';
@@ -35,10 +35,15 @@ export function BrowserPdfView({ uri, initialPage = 1, onPageChange, onError }: 
   return <div ref={containerRef} style={CONTAINER_STYLE} onScroll={(event) => reportPage(event.currentTarget)} />;
 }
 
+/** The gateway serves PDF.js as it is published, which spares Metro 3 MB of source. */
+function importPdfScript<TModule>(fileName: string): Promise<TModule> {
+  return import(/* @metro-ignore */ `/pdf-scripts/${fileName}`);
+}
+
 async function loadDocument(uri: string, signal: AbortSignal): Promise<PDFDocumentProxy> {
-  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const { getDocument } = await importPdfScript<{ getDocument: typeof getPdfDocument }>('pdf.mjs');
   // With the worker module imported, PDF.js parses on the main thread and requests no separate script.
-  await import('pdfjs-dist/legacy/build/pdf.worker.mjs');
+  await importPdfScript('pdf.worker.mjs');
   signal.throwIfAborted();
   // The gateway serves PDF.js's own Times and Helvetica. A system's substitutes can have other glyph widths.
   const loadingTask = getDocument({
