@@ -4,7 +4,7 @@ import type { DateLocale } from './date-locale';
 import type { DateReference } from './resolve-day';
 
 /** A week starts after the weekend: on Monday in most countries, and on Sunday where the weekend starts on Friday. */
-export function getWeekStart(day: DateTime, { weekendDays }: DateLocale): DateTime {
+function getWeekStart(day: DateTime, { weekendDays }: DateLocale): DateTime {
   return day.minus({ days: (day.weekday - Math.max(...weekendDays) + 6) % 7 });
 }
 

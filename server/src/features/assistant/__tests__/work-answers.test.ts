@@ -97,6 +97,12 @@ describe('list_mail', () => {
     expect(getItemTitles(await getAnswer(owner, 'Any mail from my manager?'))).toEqual(['Budget']);
   });
 
+  it('does not address "my manager" to a sender who has that word in their name', async () => {
+    const { owner } = await createMailOwner({ from: 'Your Account Manager <sales@brandt.example>' });
+
+    expect((await getAnswer(owner, 'Email my manager that I am late')).text).toContain('Who is it for?');
+  });
+
   it.each(['my manager', 'my team'])('asks for a name when "%s" identifies nobody', async (name) => {
     const { owner } = await createMailOwner({ subject: 'Delivery date' });
 

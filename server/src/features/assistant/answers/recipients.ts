@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 import { type Answer, type AnswerContext, getResultAt, MAX_CHOICES, type RecordReference } from './answer';
-import { findChatTargets, type NamedRecord, resolveName } from './names';
+import { findChatTargets, type NamedRecord, resolveContact, resolveName } from './names';
 import { searchDocuments } from './queries/documents';
 import { getSenderText, searchMail } from './queries/mail';
 import { findMessage, listActiveChats } from './queries/messages';
@@ -59,9 +59,14 @@ async function findCandidates(
 
 /** Returns the latest mail item of each address that matches `name`. */
 async function findSenders(context: AnswerContext, name: string): Promise<NamedRecord[]> {
-  const mailItems = await searchMail(context, { personName: name });
+  const { contactText } = await resolveContact(context, name);
+  const mailItems = contactText ? await searchMail(context, { personName: contactText }) : [];
   const latestByAddress = new Map(mailItems.toReversed().map((item) => [item.from?.address.toLowerCase(), item]));
-  return [...latestByAddress.values()].map((item) => ({ type: 'mail', id: item.id, name: getSenderText(item) }));
+  return [...latestByAddress.values()].map((item) => ({
+    type: 'mail',
+    id: item.id,
+    name: contactText === name ? getSenderText(item) : name,
+  }));
 }
 
 /** A reply to a mail goes to its sender, to a message into its thread, and to a document to its owner. */

@@ -1,4 +1,4 @@
-import { extractLeadingName } from './person-name';
+import { extractLeadingName, OWN_MANAGER_NAME } from './person-name';
 import { composeReplyText } from './reply-text';
 import { parseResultPosition } from './result-position';
 import { WORD } from '../fragments/grammar';
@@ -29,8 +29,9 @@ const CHAT_CHANNEL = compilePattern('chat|dm|ping|text|group|channel|^message');
 
 function extractRecipientName(tokens: Token[]): Extraction<string> {
   if (hasMatch(tokens, CHANNEL_PHRASE)) return { value: null, remainder: tokens };
+  const leadingName = extractLeadingName(tokens);
   const roleMatch = matchTokens(tokens, ROLE_NAME);
-  if (!roleMatch) return extractLeadingName(tokens);
+  if (!roleMatch || leadingName.value === OWN_MANAGER_NAME) return leadingName;
   const match = matchTokens(tokens, GROUP_NAME) ?? roleMatch;
   return { value: formatSlotText(match.groups.name ?? []), remainder: match.after };
 }
