@@ -2,8 +2,6 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './support/chromium';
 
-const screenshotProject = { testDir: 'screenshots', testMatch: '*.ts' };
-
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
   outputDir: 'test-results',
@@ -26,11 +24,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
-    { ...screenshotProject, name: 'screenshots', use: { deviceScaleFactor: 2 } },
     {
-      ...screenshotProject,
-      name: 'narrow-screenshots',
-      use: { deviceScaleFactor: 2, viewport: { width: 320, height: 693 } },
+      name: 'screenshots',
+      testDir: 'screenshots',
+      testMatch: '*.ts',
+      timeout: 600_000,
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
   ],
 });

@@ -6,7 +6,6 @@ import { parseArgs } from 'node:util';
 
 import { AXE_REPORT_NAME, LAYOUT_REPORT_NAME } from './support/screenshot-reports';
 
-const SCENARIO_TIMEOUT_MS = 600_000;
 const USAGE =
   'Usage: npm run screenshots -- <directory> [<scenario file name>...] [--grep <title>] [--scale <factor>] [--axe] [--workers <count>]';
 
@@ -37,7 +36,6 @@ const playwrightArguments = [
   'test',
   ...scenarioNames.map((name) => `screenshots/${name}`),
   '--project=screenshots',
-  `--timeout=${SCENARIO_TIMEOUT_MS}`,
   `--grep=${values.grep}`,
   `--workers=${values.workers}`,
 ];

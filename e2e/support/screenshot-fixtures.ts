@@ -24,8 +24,6 @@ const FRAME_COUNTS = { idle: 4, max: 20 };
 
 /** The demo company is seeded once, and each scenario gets a copy that it may change. */
 export const test = phoneTest.extend<{ demo: DemoCompany }>({
-  deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
-
   templateData: [
     async ({ templateData }, provide) => {
       const data = await createTemporaryData(templateData);
