@@ -29,7 +29,7 @@ test('a loading, failed and offline thread', async ({ demo, createPhone }) => {
   const { items } = await demo.members.omar.api.listThreads({});
   const root = items[0]?.root;
   const page = await createPhone(demo.members.omar);
-  await captureQueryStates(page, 'thread', `/chats/${root?.conversationId}/threads/${root?.id}`, 'getThread');
+  await captureQueryStates(page, 'thread', `/chats/${root?.conversationId}/threads/${root?.id}`, 'getConversation');
 });
 
 test('chat screens without access', async ({ demo, createPhone }) => {

@@ -25,7 +25,8 @@ export function AuditEventRow({ event }: { event: AuditEvent }): ReactNode {
   const actor = directory.get(event.actorId);
   const { summary, detail } = describeAuditChange(event.change, directory);
   return (
-    <View accessible className="flex-row gap-3 px-4 py-3">
+    // The list holds no control, so a hardware keyboard can scroll it only by focusing its rows.
+    <View accessible tabIndex={0} className="flex-row gap-3 px-4 py-3">
       <IconTile {...TILES[event.category]} />
       <View className="flex-1 justify-center gap-0.5">
         <Text>

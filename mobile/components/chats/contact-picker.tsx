@@ -45,7 +45,7 @@ export function ContactPicker({ selection, onChange, children, ...listProps }: C
       <ContactList {...listProps} renderContact={renderContact} />
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter>
-          <Text aria-live="polite" variant="secondary" color="muted" numberOfLines={1} className="text-center">
+          <Text aria-live="polite" variant="secondary" color="muted" numberOfLines={2} className="text-center">
             {selection.length > 0 ? `${selection.length} selected: ${selectedNames}` : 'Choose at least one person'}
           </Text>
           {children}

@@ -1,15 +1,17 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { ConnectionHint, Notice } from '@/components/ui/notice';
 import { useApiMutation } from '@/hooks/use-api';
 import { useSignOn } from '@/hooks/use-sign-on';
 import { getErrorMessage } from '@/lib/errors';
+import { useIsOnline } from '@/stores/connection-store';
 
 /** Runs a whole sign-on, which also proves the client secret and the redirect URI, and stays in this session. */
 export function ProviderTest({ name }: { name: string }): ReactNode {
   const requestGrant = useSignOn();
   const testSignOn = useApiMutation('testSignOn');
+  const isOnline = useIsOnline();
   const [result, setResult] = useState<{ successMessage?: string; errorMessage?: string }>({});
 
   async function runTest(): Promise<typeof result> {
@@ -27,7 +29,8 @@ export function ProviderTest({ name }: { name: string }): ReactNode {
 
   return (
     <>
-      <Button label="Test sign-on" variant="tinted" onPress={showTestResult} />
+      <Button label="Test sign-on" variant="tinted" isDisabled={!isOnline} onPress={showTestResult} />
+      <ConnectionHint />
       <Notice tone="success" icon="check-circle" message={result.successMessage} />
       <Notice tone="danger" message={result.errorMessage} />
     </>

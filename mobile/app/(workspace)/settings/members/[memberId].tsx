@@ -36,10 +36,10 @@ function MemberDetails({ member }: { member: Member | undefined }): ReactNode {
     <ScrollContent>
       <View className="items-center gap-1 pb-3">
         <Avatar name={member.displayName} size="hero" />
-        <Text role="heading" variant="title" className="mt-2 text-center">
+        <Text role="heading" variant="title" className="mt-2 max-w-full text-center">
           {member.displayName}
         </Text>
-        <Text color="muted" selectable className="text-center">
+        <Text color="muted" selectable className="max-w-full text-center">
           {member.email}
         </Text>
       </View>
