@@ -63,6 +63,8 @@ export function ZoomableImage({ attachment, uri, onError }: ZoomableImageProps):
         <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
           <Image
             source={{ uri }}
+            // The view around it carries the name.
+            accessibilityLabel=""
             cachePolicy="none"
             // A downscaled image is decoded at the size of the view, and blurs when zoomed.
             allowDownscaling={!canDecodeAtFullSize(attachment)}
