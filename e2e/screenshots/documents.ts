@@ -116,7 +116,6 @@ test('document for an approver', async ({ demo: { members }, openPhone }) => {
 test('document for its owner', async ({ demo: { members }, openPhone }) => {
   const { sofia, pawel } = members;
   const page = await openPhone(sofia, await getDocumentPath(sofia, 'Supplier visit to Porto'));
-  await page.locator('img').waitFor();
   await captureWithText(page, 'frame makers', 'document', 'returned');
   await getButton(page, 'Upload a new version').tap();
   await uploadPdf(page, 'Supplier visit v2.pdf', await createPdf());

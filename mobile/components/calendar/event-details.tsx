@@ -57,6 +57,7 @@ export function EventDetails({ event }: { event: CalendarEventDetails }): ReactN
             leading={<Avatar name={name} />}
             title={name}
             subtitle={email && email !== name ? email : undefined}
+            subtitleLineCount={1}
             trailing={<Badge {...ATTENDEE_BADGES[status]} />}
           />
         ))}

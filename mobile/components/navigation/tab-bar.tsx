@@ -68,7 +68,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
       <View
         className={clsx(
           'h-[30px] w-14 items-center justify-center rounded-[15px]',
-          isActive ? 'bg-primary-fill' : 'bg-tab-bar',
+          isActive ? 'bg-primary-fill' : 'bg-clear',
         )}
       >
         <Icon name={icon} color={color} />

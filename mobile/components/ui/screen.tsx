@@ -51,6 +51,8 @@ export function ScrollContent({ ref, onRefresh, children }: ScrollContentProps):
   return (
     <ScrollView
       ref={ref}
+      // A hardware keyboard could not otherwise scroll content that has no controls.
+      tabIndex={0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       className="flex-1"
