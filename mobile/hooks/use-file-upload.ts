@@ -28,6 +28,12 @@ export function useFileUpload(onUploaded: (attachment: Attachment) => void): Fil
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
+  // The form can be edited during the upload, and an earlier `onUploaded` would write back the values that it saw.
+  const onUploadedRef = useRef(onUploaded);
+  useEffect(() => {
+    onUploadedRef.current = onUploaded;
+  });
+
   function startUpload(file: LocalFile): void {
     abortControllerRef.current?.abort();
     abortControllerRef.current = new AbortController();
@@ -45,7 +51,7 @@ export function useFileUpload(onUploaded: (attachment: Attachment) => void): Fil
       })
       .then((attachment) => {
         updateUpload({ status: 'idle' });
-        if (!signal.aborted) onUploaded(attachment);
+        if (!signal.aborted) onUploadedRef.current(attachment);
       })
       .catch((error: unknown) => updateUpload({ status: 'failed', file, errorMessage: getErrorMessage(error) }));
   }

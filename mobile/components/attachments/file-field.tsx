@@ -6,6 +6,7 @@ import { Field, type FieldProps, getFieldFrameClassName } from '@/components/ui/
 import { IconButton } from '@/components/ui/icon-button';
 import { ButtonField } from '@/components/ui/select-field';
 import { useDeviceServices } from '@/hooks/use-app-services';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { useFileUpload } from '@/hooks/use-file-upload';
 import { selectFiles } from '@/lib/attachments/file-selection';
 
@@ -44,6 +45,8 @@ export function FileField({ value, onChange, onUploadingChange, mimeTypes, ...fi
     if (acceptedFiles[0]) startUpload(acceptedFiles[0]);
   }
 
+  const { runAction: openDocumentPicker } = useAsyncAction(pickDocument);
+
   function removeFile(): void {
     cancelUpload();
     onChange(null);
@@ -77,7 +80,7 @@ export function FileField({ value, onChange, onUploadingChange, mimeTypes, ...fi
           valueText={undefined}
           placeholder="Choose a file"
           icon="attach-file"
-          onPress={mimeTypes ? pickDocument : () => setIsSheetOpen(true)}
+          onPress={mimeTypes ? openDocumentPicker : () => setIsSheetOpen(true)}
         />
       )}
       <AttachSheet

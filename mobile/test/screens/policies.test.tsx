@@ -1,3 +1,4 @@
+import type { Attachment } from '@paraph/api-schema';
 import { askAgent } from '@paraph/dev/agent-actors';
 import { uploadFile } from '@paraph/dev/api-actors';
 import { createDocumentInApproval } from '@paraph/dev/document-actors';
@@ -8,10 +9,10 @@ import {
   type LegalTeam,
   sendContract,
 } from '@paraph/dev/policy-actors';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeDeviceServices } from '../../../dev/device-fakes/fake-device-services';
-import { createLocalFile } from '../../../dev/device-fakes/fake-files';
+import { createAttachment, createLocalFile } from '../../../dev/device-fakes/fake-files';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { server } from '../support/server';
 
@@ -38,6 +39,22 @@ describe('Policies', () => {
     expect(await screen.findByText('At least 30 days')).toHaveStyle({ fontSize: 15 });
   });
 
+  it('keeps a title that was typed during the upload', async () => {
+    const { deviceServices } = await renderApp(team.admin, '/settings/policies/new');
+    deviceServices.filePicker.results.push({ status: 'picked', files: [createLocalFile()] });
+    let finishUpload = () => {};
+    const upload = new Promise<Attachment>((resolve) => (finishUpload = () => resolve(createAttachment())));
+    jest.spyOn(deviceServices.fileTransfer, 'uploadFile').mockReturnValue(upload);
+    await pressControl('PDF: Choose a file');
+    await screen.findByLabelText('Cancel upload');
+
+    await fillField('Title', 'Travel policy');
+    await act(async () => finishUpload());
+
+    await screen.findByLabelText('Remove Contract.pdf');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Travel policy');
+  });
+
   it('refuses a file that is not a PDF', async () => {
     const { deviceServices } = await renderApp(team.admin, '/settings/policies/new');
     const file = createLocalFile({ fileName: 'Policy.png', mimeType: 'image/png' });
@@ -46,6 +63,15 @@ describe('Policies', () => {
     await pressControl('PDF: Choose a file');
 
     expect(await screen.findByText('“Policy.png” wasn’t added. Only PDF files can be used here.')).toBeOnTheScreen();
+  });
+
+  it('reports a failure of the document picker', async () => {
+    const { deviceServices } = await renderApp(team.admin, '/settings/policies/new');
+    jest.spyOn(deviceServices.filePicker, 'pickFiles').mockRejectedValue(new Error('ERR_FAILED_TO_READ_DOCUMENT'));
+
+    await pressControl('PDF: Choose a file');
+
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   });
 
   it('shows a corrected rule', async () => {
