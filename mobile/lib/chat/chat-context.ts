@@ -12,7 +12,8 @@ import type { SyncedConversation } from './timeline';
 
 export interface StagedFile {
   localFile: LocalFile;
-  storedFile: StoredFile;
+  /** Absent while the file is being copied. */
+  storedFile?: StoredFile;
 }
 
 export interface ChatState {

@@ -25,14 +25,15 @@ export class StagedFiles {
     this.restoration = this.restoreRows().catch(ignoreError);
   }
 
-  /** Rejects at the first file that could not be copied; the files before it stay attached. */
+  /**
+   * Attaches the files before it copies them, so that a tap on Send during a long copy includes them. Rejects when a
+   * file could not be copied, and detaches that file.
+   */
   async addFiles(address: ChatAddress, localFiles: LocalFile[]): Promise<void> {
-    const { fileStore, scopeId } = this.context;
     await this.restoration;
-    for (const localFile of localFiles) {
-      const storedFile = await fileStore.saveFile(scopeId, localFile);
-      this.setFiles(address, [...this.getFiles(address), { localFile, storedFile }]);
-    }
+    const newFiles = localFiles.map((localFile) => ({ localFile }));
+    this.setFiles(address, [...this.getFiles(address), ...newFiles]);
+    await Promise.all(newFiles.map((file) => this.copyFile(address, file)));
   }
 
   removeFile(address: ChatAddress, localFile: LocalFile): void {
@@ -65,6 +66,19 @@ export class StagedFiles {
     return this.context.store.getState().stagedFiles[getAddressKey(address)] ?? [];
   }
 
+  private async copyFile(address: ChatAddress, file: StagedFile): Promise<void> {
+    const { fileStore, scopeId } = this.context;
+    const storedFile = await fileStore.saveFile(scopeId, file.localFile).catch((error: unknown) => {
+      this.removeFile(address, file.localFile);
+      throw error;
+    });
+    const copiedFile = { ...file, storedFile };
+    const files = this.getFiles(address).map((candidate) => (candidate === file ? copiedFile : candidate));
+    // The file may have been sent or removed during the copy.
+    if (files.includes(copiedFile)) this.setFiles(address, files);
+    else this.deleteCopies([copiedFile]);
+  }
+
   private setFiles(address: ChatAddress, files: StagedFile[]): void {
     const addressKey = getAddressKey(address);
     setStateEntry(this.context.store, 'stagedFiles', addressKey, files);
@@ -72,13 +86,13 @@ export class StagedFiles {
   }
 
   private deleteCopies(files: StagedFile[]): void {
-    for (const { storedFile } of files) this.context.fileStore.deleteFile(storedFile).catch(ignoreError);
+    for (const storedFile of getCopies(files)) this.context.fileStore.deleteFile(storedFile).catch(ignoreError);
   }
 
   private async writeRow(addressKey: string): Promise<void> {
     const { stopSignal, storage, store } = this.context;
     if (stopSignal.aborted) return;
-    const files = store.getState().stagedFiles[addressKey]?.map(({ storedFile }) => storedFile) ?? [];
+    const files = getCopies(store.getState().stagedFiles[addressKey] ?? []);
     if (files.length > 0) await storage.writeValue(KEY_PREFIX + addressKey, { version: FORMAT_VERSION, files });
     else await storage.deleteValue(KEY_PREFIX + addressKey);
   }
@@ -96,4 +110,8 @@ export class StagedFiles {
       setStateEntry(store, 'stagedFiles', key.slice(KEY_PREFIX.length), files);
     }
   }
+}
+
+function getCopies(files: StagedFile[]): StoredFile[] {
+  return files.flatMap(({ storedFile }) => storedFile ?? []);
 }

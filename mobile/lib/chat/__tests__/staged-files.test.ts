@@ -1,10 +1,11 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { TestDevice } from './test-device';
+import { flushPromises, TestDevice } from './test-device';
 import { createLocalFile } from '../../../../dev/device-fakes/fake-files';
 
 const CONTRACT = createLocalFile({ fileName: 'Contract.pdf' });
 const ANNEX = createLocalFile({ fileName: 'Annex.pdf' });
+const SCAN = createLocalFile({ fileName: 'Scan.pdf' });
 
 let device: TestDevice;
 
@@ -56,4 +57,43 @@ it('attaches the files again when they could not be queued', async () => {
 
   await expect(sending).rejects.toThrow('ENOSPC');
   expect(listFileNames()).toEqual(['Contract.pdf', 'Annex.pdf']);
+});
+
+it('detaches a file that could not be copied', async () => {
+  vi.spyOn(device.fileStore, 'saveFile').mockRejectedValue(new Error('ENOSPC'));
+
+  await expect(device.engine.stagedFiles.addFiles(device.address, [SCAN])).rejects.toThrow('ENOSPC');
+
+  expect(listFileNames()).toEqual(['Contract.pdf', 'Annex.pdf']);
+});
+
+describe('a file that is still being copied', () => {
+  let finishCopy: () => void;
+
+  beforeEach(async () => {
+    const { saveFile } = device.fileStore;
+    const copyDelay = new Promise<void>((resolve) => (finishCopy = resolve));
+    vi.spyOn(device.fileStore, 'saveFile').mockImplementation((scopeId, file) =>
+      copyDelay.then(() => saveFile(scopeId, file)),
+    );
+    void device.engine.stagedFiles.addFiles(device.address, [SCAN]);
+    await flushPromises();
+  });
+
+  it('is sent with the message', async () => {
+    const queueFiles = vi.fn();
+
+    await device.engine.stagedFiles.sendFiles(device.address, queueFiles);
+
+    expect(queueFiles).toHaveBeenCalledWith([CONTRACT, ANNEX, SCAN]);
+  });
+
+  it('leaves no copy after it was sent', async () => {
+    await device.engine.stagedFiles.sendFiles(device.address, vi.fn());
+
+    finishCopy();
+    await flushPromises();
+
+    expect(device.fileStore.files).toEqual([]);
+  });
 });
