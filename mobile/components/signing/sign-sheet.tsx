@@ -1,6 +1,14 @@
-import { endpoints, formatFingerprint, getCountryName, type Signature, signatureMarkSchema } from '@paraph/api-schema';
+import {
+  endpoints,
+  formatFingerprint,
+  getCountryName,
+  type Input,
+  type RequestInput,
+  type Signature,
+  signatureMarkSchema,
+} from '@paraph/api-schema';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 
 import { SubmitButton } from '@/components/ui/form-screen';
 import { playSuccessHaptic } from '@/components/ui/haptics';
@@ -30,10 +38,6 @@ export function SignSheet({ signature, isOpen, onClose }: SheetStateProps & { si
       onClose();
     },
   });
-  const mark = useController({ control: form.control, name: 'mark' });
-  const consent = useController({ control: form.control, name: 'hasConsented' });
-  // The form nests this message under `strokes` or `text`, depending on the type of the mark.
-  const markError = mark.fieldState.invalid ? signatureMarkSchema.safeParse(mark.field.value).error : undefined;
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={`Sign version ${signature.versionNumber}`}>
@@ -41,10 +45,32 @@ export function SignSheet({ signature, isOpen, onClose }: SheetStateProps & { si
         <Row title="Signing as" value={joinDetails(signature.signerName, getCountryName(signature.signerCountry))} />
         <Row title="File fingerprint" value={formatFingerprint(signature.fileSha256)} />
       </RowGroup>
-      <SignatureMarkField mark={mark.field.value} signerName={signature.signerName} onChange={mark.field.onChange} />
-      <ConsentField isChecked={Boolean(consent.field.value)} onChange={consent.field.onChange} />
-      <Notice tone="danger" message={markError?.issues[0]?.message ?? consent.fieldState.error?.message} />
+      <SignatureFields control={form.control} signerName={signature.signerName} />
       <SubmitButton form={form} label="Sign document" icon="draw" />
     </Sheet>
+  );
+}
+
+interface SignatureFieldsProps {
+  control: Control<RequestInput<'signDocument'>, unknown, Input<'signDocument'>>;
+  signerName: string;
+}
+
+/**
+ * Reads the values inside the sheet. Props reach a sheet's content one commit late, and in between a native text input
+ * would restore its previous `value`.
+ */
+function SignatureFields({ control, signerName }: SignatureFieldsProps): ReactNode {
+  const mark = useController({ control, name: 'mark' });
+  const consent = useController({ control, name: 'hasConsented' });
+  // The form nests this message under `strokes` or `text`, depending on the type of the mark.
+  const markError = mark.fieldState.invalid ? signatureMarkSchema.safeParse(mark.field.value).error : undefined;
+
+  return (
+    <>
+      <SignatureMarkField mark={mark.field.value} signerName={signerName} onChange={mark.field.onChange} />
+      <ConsentField isChecked={Boolean(consent.field.value)} onChange={consent.field.onChange} />
+      <Notice tone="danger" message={markError?.issues[0]?.message ?? consent.fieldState.error?.message} />
+    </>
   );
 }

@@ -14,7 +14,10 @@ interface SheetProps extends SheetStateProps {
   description?: string;
   /** Scrolls to the end when the keyboard leaves too little room, so that the last field and its button stay visible. */
   isEndAnchored?: boolean;
-  /** Mounted only while the sheet is visible, so a form inside it starts anew each time. */
+  /**
+   * Mounted only while the sheet is visible, so a form inside it starts anew each time. It receives new props one commit
+   * late, so a text input has to get its `value` from a hook inside it.
+   */
   children: ReactNode;
 }
 
