@@ -19,7 +19,7 @@ const removalFormSchema = endpoints.removeMember.input.pick({ successorId: true 
 
 export function MemberRemoval({ member }: { member: Member }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { data: workload } = useApiQuery('getMemberWorkload', { memberId: member.id });
+  const { data: workload, refetch: refetchWorkload } = useApiQuery('getMemberWorkload', { memberId: member.id });
   const workloadText = workload && describeWorkload(workload);
   // While the workload is unknown the field is offered, because the server may require a successor.
   const needsSuccessor = member.role !== 'partner' && workloadText !== '';
@@ -29,7 +29,12 @@ export function MemberRemoval({ member }: { member: Member }): ReactNode {
     schema: removalFormSchema,
     defaultValues: { successorId: successorOptions.find(({ value }) => value === member.managerId)?.value },
     async onSubmit({ successorId }) {
-      await removeMember({ memberId: member.id, successorId: needsSuccessor ? successorId : undefined });
+      const input = { memberId: member.id, successorId: needsSuccessor ? successorId : undefined };
+      await removeMember(input).catch(async (error: unknown) => {
+        // After work has arrived since the last read, the error belongs to a field that is still hidden.
+        await refetchWorkload();
+        throw error;
+      });
       showToast(`${member.displayName} was removed`);
       navigateBack();
     },

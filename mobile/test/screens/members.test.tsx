@@ -76,6 +76,20 @@ it('asks for a successor when the member has an open task', async () => {
   expect(await screen.findByText('1 open task')).toBeOnTheScreen();
 });
 
+it('asks for a successor when the member got a task while the sheet was open', async () => {
+  const admin = await createWorkspace(server);
+  const member = await addMember(server, admin);
+  await renderApp(admin, `/settings/members/${member.id}`);
+  await pressControl('Remove from workspace');
+  await screen.findByText(/They lose access at once/);
+  await waitFor(() => expect(screen.queryByText('Who takes over their work?')).not.toBeOnTheScreen());
+  await createTask(member);
+
+  await pressControl('Remove');
+
+  expect(await screen.findByText(`Choose who takes over from ${member.displayName}.`)).toBeOnTheScreen();
+});
+
 it('suggests the manager as the successor', async () => {
   const { admin, employee } = await createWorkTeam(server);
   await createTask(employee);
