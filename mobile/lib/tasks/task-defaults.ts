@@ -16,11 +16,13 @@ import { addCalendarDays, getCalendarDate } from '@/lib/format/calendar-dates';
 const MAX_SUGGESTED_TITLE_LENGTH = 120;
 /** In the order of `Date.getDay`. */
 const WEEKDAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
-/** "By Friday next week" and "by Friday 22 Jan" name a later day, so they do not match. */
-const DEADLINE_PATTERN = new RegExp(
-  `\\b(?:by|due|due on) (today|tomorrow|${WEEKDAY_NAMES.join('|')})\\b(?!,? (?:next|week|the \\d|\\d{1,2}(?:st|nd|rd|th)?\\b(?!:)))`,
-  'i',
-);
+const DEADLINE_PATTERN = new RegExp(`\\b(?:by|due|due on) (today|tomorrow|${WEEKDAY_NAMES.join('|')})\\b(.*)`, 'i');
+/** Text after the day's name that can name a later day, as in "by Friday next week" or "by Friday, Jan 22". */
+const LATER_DAY_PATTERNS = [
+  /^[\s,(]+(?:(?:of )?next|week|after next|in \w+ weeks?)\b/i,
+  /^[\s,(]+(?:the )?(?:\d{1,2}(?:st|nd|rd|th)?|\d{4})\b(?!:| ?[ap]m\b)/i,
+  /^[\s,(]+(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? \d/i,
+];
 
 /** The parameters of `/tasks/new`. One that is not valid is ignored. */
 export const newTaskParamsSchema = z.object({
@@ -52,10 +54,10 @@ export function suggestDueDate(
   { text, createdAt }: Pick<Message, 'text' | 'createdAt'>,
   today: string,
 ): string | undefined {
-  const dayName = DEADLINE_PATTERN.exec(text)?.[1]?.toLowerCase();
-  if (!dayName) return undefined;
+  const [, dayName, followingText = ''] = DEADLINE_PATTERN.exec(text) ?? [];
+  if (!dayName || LATER_DAY_PATTERNS.some((pattern) => pattern.test(followingText))) return undefined;
   const sentAt = new Date(createdAt);
-  const dueDate = addCalendarDays(getCalendarDate(sentAt), countDaysUntil(dayName, sentAt));
+  const dueDate = addCalendarDays(getCalendarDate(sentAt), countDaysUntil(dayName.toLowerCase(), sentAt));
   return dueDate >= today ? dueDate : undefined;
 }
 

@@ -48,8 +48,14 @@ describe('suggestDueDate', () => {
     ['By Friday please', '2027-01-08'],
     ['The report is due tomorrow', '2027-01-09'],
     ['by Monday 10:00', '2027-01-11'],
+    ['by Monday 5 pm', '2027-01-11'],
     ['by Friday next week', undefined],
+    ['by Friday of next week', undefined],
+    ['by Friday in two weeks', undefined],
     ['by Friday 22 Jan', undefined],
+    ['by Friday, January 22', undefined],
+    ['by Friday (22 Jan)', undefined],
+    ['by Friday 2027-01-22', undefined],
     ['We met on Monday', undefined],
   ])('reads %j', (text, expectedDate) => {
     expect(suggestDueDate({ text, createdAt }, '2027-01-08')).toBe(expectedDate);
