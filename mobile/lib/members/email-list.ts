@@ -8,6 +8,7 @@ export interface EmailList {
 
 /** `Last, First <address>` or `"Name" <address>`, from the end of the previous entry. */
 const NAMED_ADDRESS_PATTERN = /(^|[,;\n>])(\s*"[^"]*"\s*|[^@;\n<>]*)(?=<([^<>]*)>)/g;
+const HEADER_LABEL_PATTERN = /^\s*(?:from|to|b?cc|reply-to):/gim;
 
 /** Reads addresses as people paste them: from a mail header, a spreadsheet, or with any mix of separators. */
 export function parseEmailList(text: string): EmailList {
@@ -39,7 +40,10 @@ export function parseDisplayNames(text: string): Record<string, string> {
 }
 
 function normalizeText(text: string): string {
-  return text.normalize('NFKC').replace(/[\u200B-\u200F\u202A-\u202E]|mailto:/gi, '');
+  return text
+    .normalize('NFKC')
+    .replace(/[\u200B-\u200F\u202A-\u202E]|mailto:/gi, '')
+    .replace(HEADER_LABEL_PATTERN, ';');
 }
 
 /** Tokens without "@" beside an address are its owner's name. An entry with no "@" at all is kept, to be reported. */

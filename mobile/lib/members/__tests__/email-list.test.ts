@@ -29,6 +29,10 @@ describe('parseDisplayNames', () => {
       { 'ana@a.example': 'Berg, Ana', 'ben@b.example': 'Ben Ito' },
     ],
     ['ana@a.example, Ben Ito <ben@b.example>', { 'ben@b.example': 'Ben Ito' }],
+    [
+      'To: Ana Berg <ana@a.example>\nCc: "Ito, Ben" <ben@b.example>',
+      { 'ana@a.example': 'Ana Berg', 'ben@b.example': 'Ito, Ben' },
+    ],
     ['<ana@a.example>; Ben Ito <ben>', {}],
   ])('reads %s', (text, expectedNames) => {
     expect(parseDisplayNames(text)).toEqual(expectedNames);
