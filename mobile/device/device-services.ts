@@ -30,6 +30,6 @@ export interface DeviceServices {
   shareFile(file: LocalFile): Promise<void>;
   /** "Open in…": offers the apps that can show the file. */
   openFile(file: LocalFile): Promise<void>;
-  /** Opens this app's page in the system settings, where a refused permission can be granted. */
+  /** Opens this app's page in the system settings, where a denied permission can be granted. */
   openSystemSettings(): Promise<void>;
 }

@@ -5,7 +5,7 @@ import { ignoreError } from '@/lib/errors';
 
 import { useApiMutation } from './use-api';
 
-/** Checks for new mail when the list opens. A failed mailbox is left alone, since its password may be refused. */
+/** Checks for new mail when the list opens. A failed mailbox is left alone, since its password may be rejected. */
 export function useInitialMailRefresh({ status }: Mailbox): void {
   const refreshMailbox = useApiMutation('refreshMailbox');
   const startRefresh = useEffectEvent(() => {

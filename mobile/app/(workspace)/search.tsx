@@ -1,4 +1,4 @@
-import type { SearchType } from '@paraph/api-schema';
+import { MAX_SEARCH_QUERY_LENGTH, type SearchType } from '@paraph/api-schema';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ export default function SearchScreen(): ReactNode {
   const types = getSearchTypes({ isStaff, isInConversation: conversationId !== undefined });
   const [filter, setFilter] = useState<SearchType | 'all'>('all');
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedText(searchText);
+  const query = useDebouncedText(searchText, MAX_SEARCH_QUERY_LENGTH);
 
   return (
     <Screen>

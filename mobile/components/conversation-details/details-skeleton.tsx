@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 
-export function DetailsSkeleton(): ReactNode {
+export function ConversationDetailsSkeleton(): ReactNode {
   return (
     <>
       <Skeleton className="items-center gap-3 pb-6">

@@ -7,6 +7,7 @@ import { useDeviceServices } from '@/hooks/use-app-services';
 import { useInbox } from '@/hooks/use-inbox';
 import { usePushPermission } from '@/hooks/use-push-permission';
 import { useCurrentWorkspace, useWorkspaceRuntime } from '@/hooks/use-workspace';
+import { ignoreError } from '@/lib/errors';
 import { getTimeZone } from '@/lib/format/time-zone';
 import { getOpenRecordId, isNotificationTarget } from '@/lib/notifications/notification-routes';
 import { invalidateRecordTypes } from '@/lib/queries/query-client';
@@ -37,15 +38,14 @@ export function NotificationListener(): null {
 
   useEffect(() => {
     // The next connection repeats a request that fails.
-    const reportTimeZone = (): void =>
-      void api.updateReminderTimeZone({ timeZone: getTimeZone() }).catch(() => undefined);
+    const reportTimeZone = (): void => void api.updateReminderTimeZone({ timeZone: getTimeZone() }).catch(ignoreError);
     socket.on('connect', reportTimeZone).on('notification:new', handleNotification);
     return () => void socket.off('connect', reportTimeZone).off('notification:new', handleNotification);
   }, [api, socket]);
 
   useEffect(() => {
     if (!recordId || !unreadCount || AppState.currentState === 'background') return;
-    api.markNotificationsRead({ recordId }).catch(() => undefined);
+    api.markNotificationsRead({ recordId }).catch(ignoreError);
   }, [api, recordId, unreadCount]);
 
   return null;

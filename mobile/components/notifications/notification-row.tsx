@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
 import { useApiMutation } from '@/hooks/use-api';
+import { ignoreError } from '@/lib/errors';
 import { formatTime } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
 
@@ -40,7 +41,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   function openNotification(): void {
     router.push(path as Href);
     // Offline, the record still opens from the cache and the notification stays unread.
-    if (!isRead) markNotificationsRead({ notificationId: id }).catch(() => undefined);
+    if (!isRead) markNotificationsRead({ notificationId: id }).catch(ignoreError);
   }
 
   return (

@@ -22,7 +22,7 @@ export function UnreadPolicy({
   onRefresh: () => Promise<unknown>;
 }): ReactNode {
   const isAdmin = useHasAccess('admin');
-  // A change event that arrives during the first request starts no second one, so the status is also polled.
+  // Polls too, so that a missed `record:changed` cannot leave the screen waiting.
   useApiQuery(
     'getPolicy',
     { policyId: policy.id },

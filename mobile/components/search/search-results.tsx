@@ -1,4 +1,4 @@
-import { MAX_SEARCH_QUERY_LENGTH, type SearchType } from '@paraph/api-schema';
+import type { SearchType } from '@paraph/api-schema';
 import type { ReactNode } from 'react';
 
 import { ItemList } from '@/components/ui/item-list';
@@ -21,9 +21,8 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ query, type, conversationId, onSelectType }: SearchResultsProps): ReactNode {
-  const input = { query: query.slice(0, MAX_SEARCH_QUERY_LENGTH), type, conversationId };
   const limit = type ? PAGE_SIZE : OVERVIEW_RESULT_COUNT + 1;
-  const results = useApiList('search', { ...input, limit }, { isTransient: true });
+  const results = useApiList('search', { query, type, conversationId, limit }, { isTransient: true });
 
   function renderItem({ type: itemType, result }: SearchListItem): ReactNode {
     if (result) return <SearchResultRow result={result} />;

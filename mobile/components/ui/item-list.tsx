@@ -56,8 +56,7 @@ export function ItemList<TItem extends { id: string }>({
     const isFirst = !previousItem || getSectionTitle?.(previousItem) !== sectionTitle;
     const isLast = !nextItem || getSectionTitle?.(nextItem) !== sectionTitle;
     return (
-      // Without the key, a recycled cell would pass its state, such as a pending action, on to another item.
-      <View key={item.id} className={layout === 'cards' || isLast ? 'pb-3' : 'pb-0'}>
+      <View className={layout === 'cards' || isLast ? 'pb-3' : 'pb-0'}>
         {isFirst && sectionTitle ? <SectionHeader title={sectionTitle} /> : null}
         {layout === 'cards' ? (
           renderItem(item)

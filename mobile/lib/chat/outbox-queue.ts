@@ -58,7 +58,7 @@ export class OutboxQueue {
     const updatedEntry = { ...previousEntry, ...changes };
     const outbox = this.getEntries().map((entry) => (entry === previousEntry ? updatedEntry : entry));
     this.context.store.setState({ outbox });
-    // After a failed write, a restart repeats an upload or a refused attempt and loses nothing.
+    // After a failed write, a restart repeats an upload or a rejected attempt and loses nothing.
     writeOutboxEntry(this.context.storage, updatedEntry).catch(ignoreError);
   }
 

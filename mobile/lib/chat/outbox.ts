@@ -6,7 +6,7 @@ import type { ChatContext } from './chat-context';
 import { deliverEntry, isPermanentRejection } from './outbox-delivery';
 import type { OutboxEntry, OutgoingMessage } from './outbox-entry';
 import { OutboxQueue } from './outbox-queue';
-import { type CancelTimer } from './scheduling';
+import type { CancelTimer } from './scheduling';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;

@@ -7,7 +7,7 @@ export interface ConnectionListener {
   onConnected(): void;
   onDisconnected(): void;
   onUnreachable(): void;
-  /** The server refused the handshake: the session or the membership may have ended. */
+  /** The server rejected the handshake: the session or the membership may have ended. */
   onRejected(): void;
 }
 

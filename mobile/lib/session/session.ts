@@ -119,7 +119,7 @@ export class Session {
     await this.eraseUserData(state.account.userId);
   }
 
-  /** `email` is the user's confirmation. Nothing is erased when the server refuses. */
+  /** `email` is the user's confirmation. Nothing is erased when the server rejects the request. */
   async deleteAccount(email: string): Promise<void> {
     const state = this.store.getState();
     if (state.status !== 'signedIn') return;

@@ -12,7 +12,7 @@ import { MessageActions } from './message-actions';
 import { ReactionPicker } from './reaction-picker';
 import { WorkflowActions } from './workflow-actions';
 
-/** The content of the long-press sheet. It swaps pages, because iOS cannot present a modal while another closes. */
+/** The content of the long-press sheet. Its pages replace each other within the one sheet. */
 export function MessageMenu(props: MessageMenuProps): ReactNode {
   const { message, onClose } = props;
   const { deleteMessage } = useMessageActions(message);

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConversationOverview } from '@/components/conversation-details/conversation-overview';
-import { DetailsSkeleton } from '@/components/conversation-details/details-skeleton';
+import { ConversationDetailsSkeleton } from '@/components/conversation-details/details-skeleton';
 import { GroupDetails } from '@/components/conversation-details/group-details';
 import { StackHeader } from '@/components/ui/headers';
 import { QueryView } from '@/components/ui/query-view';
@@ -16,7 +16,7 @@ export default function ConversationDetailsScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader />
-      <QueryView query={query} skeleton={<DetailsSkeleton />}>
+      <QueryView query={query} skeleton={<ConversationDetailsSkeleton />}>
         {(conversation) =>
           conversation.type === 'group' ? (
             <GroupDetails group={conversation} onRefresh={query.refetch} />
