@@ -189,7 +189,10 @@ export const CLAUSE_EXAMPLES: Record<ClauseCategory, { positives: string[]; nega
       'Prices shall be no less favourable than those offered to any other customer.',
       'If the Seller offers another customer a lower price, the Buyer receives that price.',
     ],
-    negatives: ['The Seller shall use its best efforts to serve other customers.'],
+    negatives: [
+      'The Seller shall use its best efforts to serve other customers.',
+      'The right of first refusal applies on terms more favourable than those of any third party.',
+    ],
   },
   audit_rights: {
     positives: [

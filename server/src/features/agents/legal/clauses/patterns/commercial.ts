@@ -109,6 +109,6 @@ export const MOST_FAVORED_NATION: ClausePattern = {
       ],
     },
     { weight: 6, phrases: [/offers?|grants?|sells?|gives?|provides?|enters?/, OTHER_CUSTOMER, BETTER], maxGap: FAR },
-    { weight: -6, phrases: [/first (?:rejection|offer)|best (?:efforts|endeavou?rs)/] },
+    { weight: -6, phrases: [/first (?:refusal|offer)|best (?:efforts|endeavou?rs)/] },
   ],
 };
