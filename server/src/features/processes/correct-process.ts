@@ -2,6 +2,7 @@ import { ApiError, type Money, type Process } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { applyCommand } from '#features/documents/apply-command';
+import { assertDocumentVisible } from '#features/documents/document-access';
 import { lockVisibleDocument } from '#features/documents/lock-document';
 import { appendVersion, hasStoredVersion } from '#features/documents/versions';
 import type { MemberContext } from '#infrastructure/context';
@@ -23,6 +24,7 @@ export async function findCorrectedProcess(
   memberId: string,
   key: Pick<Correction, 'documentId' | 'idempotencyKey'>,
 ): Promise<Process | undefined> {
+  await assertDocumentVisible(database, memberId, key.documentId);
   return (await hasStoredVersion(database, key)) ? findDocumentProcess(database, memberId, key.documentId) : undefined;
 }
 

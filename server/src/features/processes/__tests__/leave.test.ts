@@ -110,6 +110,13 @@ describe('POST /documents/:documentId/leave-corrections', () => {
     expect((await employee.api.getDocument({ documentId })).currentVersion).toBe(2);
   });
 
+  it('returns 404 to a member who cannot see the request and repeats its idempotencyKey', async () => {
+    const input = { ...LEAVE_FORM, documentId: await createReturnedLeave(), idempotencyKey: 'retry' };
+    await employee.api.correctLeaveProcess(input);
+
+    await expect(colleague.api.correctLeaveProcess(input)).rejects.toMatchObject({ status: 404 });
+  });
+
   it('returns 409 while the request is in approval', async () => {
     const { id: documentId } = await getProcessDocument(employee, await startLeave(employee));
 
