@@ -29,6 +29,10 @@ describe('filters', () => {
     ['catch me up on my conversation with Mira', { conversationName: 'Mira' }],
     ['status of the Halden contract', { documentKind: 'contract', searchText: 'Halden' }],
     ['who is on leave in February?', { intent: 'find_document', documentKind: 'leave', dateRange: null }],
+    ['who is on leave in my team?', { intent: 'find_document', documentKind: 'leave' }],
+    ['who has my leave request?', { intent: 'get_request_status', documentKind: 'leave' }],
+    ['who has approved my vacation?', { intent: 'get_request_status', documentKind: 'leave' }],
+    ['who is holding up my holiday?', { intent: 'get_request_status', documentKind: 'leave' }],
     ['was my leave granted', { documentKind: 'leave', searchText: null }],
   ])('reads "%s"', (message, expectedFields) => {
     expect(parseMessage(message)).toMatchObject([expectedFields]);

@@ -30,7 +30,8 @@ const LOOKUP = buildAlternation(
 const STORED = buildAlternation('saved?|stored?|filed?|put|keep|kept|upload(ed)?|shared?|scanned|attached|signed');
 const NOT_A_QUESTION = `^(?!(${QUESTION_WORD}|${AUXILIARY}|i|you|tell|order|plan|report|record|return) )`;
 
-export const WHO_IS_ON_LEAVE = `^who (is|will be|has) ${FEW_WORDS}${LEAVE}`;
+/** "Who has my leave request?" asks for the status of the user's own request. */
+export const WHO_IS_ON_LEAVE = `^who (is|will be|has) (?!.*\\bmy (${LEAVE}|leave|holiday))${FEW_WORDS}${LEAVE}`;
 
 export const findDocument: IntentDefinition = {
   intent: 'find_document',
