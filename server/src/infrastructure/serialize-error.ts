@@ -9,8 +9,13 @@ const VALUE_FREE_SQLSTATE_PATTERN = /^(08|23|25|28|3D|40|53|55|57|58)/;
 
 /** Describes `error` for the log, without anything that a user or another server sent. */
 export function serializeError(error: unknown): object {
-  const message = error instanceof Error && !canQuoteInput(error) ? error.message : undefined;
-  return { ...serializeErrorWithoutMessage(error), message };
+  if (!(error instanceof Error)) return serializeErrorWithoutMessage(error);
+  return {
+    ...serializeErrorWithoutMessage(error),
+    message: canQuoteInput(error) ? undefined : error.message,
+    // An error from a file worker has lost its class, so `canQuoteInput` cannot judge its message.
+    cause: error.cause ? serializeErrorWithoutMessage(error.cause) : undefined,
+  };
 }
 
 /** For code that handles the text of a message or a document, which any of its errors could quote. */
