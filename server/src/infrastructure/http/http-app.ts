@@ -1,4 +1,4 @@
-import { ApiError, type Endpoint, MAX_PAYLOAD_BYTES } from '@paraph/api-schema';
+import { ApiError, type Endpoint, MAX_PAYLOAD_BYTES, systemEndpoints } from '@paraph/api-schema';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
@@ -56,7 +56,8 @@ export function createHttpApp(services: ServiceContext, authenticator: Authentic
 
 function createRequestHandler(services: ServiceContext, authenticator: Authenticator, route: Route): RequestHandler {
   const { endpoint, acceptsSignOnSession } = route;
-  const isRateLimited = endpoint.access === 'public' && !isHealthCheck(endpoint);
+  // A load balancer would take a 429 from the health check for an outage.
+  const isRateLimited = endpoint.access === 'public' && endpoint !== systemEndpoints.getHealth;
   return async (request, response) => {
     response.set('Cache-Control', 'no-store');
     if (isRateLimited) services.rateLimiter.consumeBatchedAttempt(PUBLIC_REQUESTS, request.ip ?? '');
@@ -65,11 +66,6 @@ function createRequestHandler(services: ServiceContext, authenticator: Authentic
     const input = parseInput(endpoint.input, { ...fields, ...request.params });
     await route.handleRequest(context, input, { request, response });
   };
-}
-
-/** The only public endpoints that read JSON. A load balancer would take their 429 for an outage. */
-function isHealthCheck({ method, transfer }: Endpoint): boolean {
-  return method === 'GET' && !transfer;
 }
 
 /** Logs the path pattern and not the URL, which can hold a signing token or a search text. */
