@@ -1,6 +1,7 @@
 import { MAX_INVITATIONS_PER_REQUEST, MAX_MESSAGES_PER_MINUTE } from '@paraph/api-schema';
 import { addMember, createWorkspace, inviteMember, uploadFile } from '@paraph/dev/api-actors';
 import { buildMessageInput, createGroup, sendMessage } from '@paraph/dev/chat-actors';
+import { createDraft } from '@paraph/dev/document-actors';
 import { createCounterparty } from '@paraph/dev/signing-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { connectSocket } from '@paraph/dev/testing/test-socket';
@@ -75,15 +76,17 @@ it('limits the resends of an invitation to 5 an hour', async () => {
 });
 
 it('limits signing e-mails to 500 recipients an hour', async () => {
-  const { api } = await createWorkspace(server);
+  const owner = await createWorkspace(server);
+  const draft = await createDraft(owner);
   const input = {
-    documentId: crypto.randomUUID(),
-    versionNumber: 1,
+    documentId: draft.id,
+    // A request for another version is counted and then rejected, so the test sends no e-mail.
+    versionNumber: draft.currentVersion + 1,
     signers: Array.from({ length: 20 }, () => createCounterparty()),
   };
-  await repeatCall(25, () => api.requestSignatures(input));
+  await repeatCall(25, () => owner.api.requestSignatures(input));
 
-  await expect(api.requestSignatures(input)).rejects.toMatchObject({ status: 429 });
+  await expect(owner.api.requestSignatures(input)).rejects.toMatchObject({ status: 429 });
 });
 
 it('limits public pages to 1,200 a minute, with Retry-After, but not the health check', async () => {
