@@ -1,7 +1,7 @@
 import { ApiError, MAX_MAIL_MEGABYTES } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
-import { createAttachment, writeHashedObject } from '#features/attachments/create-attachment';
+import { storeAttachment } from '#features/attachments/attachment-content';
 import { PendingCalls } from '#features/attachments/pending-calls';
 import { FileOperationError } from '#infrastructure/file-processing/file-operation';
 
@@ -72,10 +72,7 @@ async function cacheMail(context: MailOwnerContext, mailItemId: string, { conten
 async function storeFile(context: MailOwnerContext, { fileName, bytes }: ParsedFile): Promise<string | null> {
   const owner = { workspaceId: context.member.workspaceId, uploadedBy: context.member.id };
   try {
-    const attachment = await createAttachment(context, owner, async (objectKey) => ({
-      ...(await writeHashedObject(context.fileStorage, objectKey, [bytes])),
-      fileName,
-    }));
+    const attachment = await storeAttachment(context, { ...owner, fileName, content: bytes });
     return attachment.id;
   } catch (error) {
     if (error instanceof ApiError) return null;
