@@ -97,6 +97,16 @@ describe('list_mail', () => {
     expect(getItemTitles(await getAnswer(owner, 'Any mail from my manager?'))).toEqual(['Budget']);
   });
 
+  it('omits a sender whose address only starts like the manager’s', async () => {
+    const { owner } = await createMailOwner({ subject: 'Delivery date' });
+    const manager = await addMember(server, owner, { role: 'manager' });
+    await owner.api.updateMember({ memberId: owner.id, managerId: manager.id });
+    await provider.deliverMail(owner.email, { from: manager.email.replace('@', 'iel@'), subject: 'Offer', text: 'Hi' });
+    await owner.api.refreshMailbox({});
+
+    expect(getItemTitles(await getAnswer(owner, 'Any mail from my manager?'))).toEqual([]);
+  });
+
   it('does not address "my manager" to a sender who has that word in their name', async () => {
     const { owner } = await createMailOwner({ from: 'Your Account Manager <sales@brandt.example>' });
 

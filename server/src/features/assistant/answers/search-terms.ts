@@ -1,3 +1,4 @@
+import { emailSchema } from '@paraph/api-schema';
 import sql, { join, type Sql } from 'sql-template-tag';
 
 import { parseSearchQuery } from '#infrastructure/full-text/search-query';
@@ -44,4 +45,13 @@ export function sortByTitleMatch<TRecord extends { title: string }>(records: TRe
 /** The counterpart of `matchTerms` for a record that has no search vector. */
 export function hasAllTerms(text: string, searchText: string | null): boolean {
   return !searchText || getMatchRatio(text, searchText) === 1;
+}
+
+/**
+ * If `contactText` is an e-mail address, whether `addresses` has exactly that address; otherwise true. Terms match as
+ * prefixes, so `hasAllTerms` alone would accept daniel@example.com for dan@example.com.
+ */
+export function matchesAddress(addresses: (string | null | undefined)[], contactText: string | null): boolean {
+  const contactAddress = emailSchema.safeParse(contactText).data;
+  return !contactAddress || addresses.some((address) => address?.toLowerCase() === contactAddress);
 }

@@ -7,7 +7,7 @@ import type { DateRange, RequestOf } from '../../language/request';
 import { type Answer, type AnswerContext, createReferences, QUERY_LIMIT } from '../answer';
 import { addDays, describeDateRange, describeDay, formatTime } from '../dates';
 import { resolveContact } from '../names';
-import { hasAllTerms } from '../search-terms';
+import { hasAllTerms, matchesAddress } from '../search-terms';
 import { buildSentence, describeTruncation, joinText, spellCount } from '../wording';
 
 type EventRequest = RequestOf<'list_events'>;
@@ -80,7 +80,12 @@ async function filterEvents(
   if (!searchText && !personName) return events;
   const eventIds = events.map(({ id }) => id);
   const details = await listEventDetails(context, eventIds, context.timeZone);
-  return details.filter((event) => hasAllTerms(getSearchableText(event), joinText(searchText, personName)));
+  return details.filter((event) => {
+    const addresses = event.attendees.map(({ email }) => email);
+    return (
+      hasAllTerms(getSearchableText(event), joinText(searchText, personName)) && matchesAddress(addresses, personName)
+    );
+  });
 }
 
 function getSearchableText({ title, location, attendees }: CalendarEventDetails): string {

@@ -6,7 +6,7 @@ import { MAIL_ITEM_COLUMNS } from '#features/mail/mail-queries';
 import type { RequestOf } from '../../language/request';
 import { type AnswerContext, QUERY_LIMIT } from '../answer';
 import { matchDateRange } from '../dates';
-import { hasAllTerms, matchTerms } from '../search-terms';
+import { hasAllTerms, matchesAddress, matchTerms } from '../search-terms';
 
 /** The search vector does not tell the sender from the body, so senders are compared among this many matches. */
 const MAX_SENDER_CANDIDATES = 1000;
@@ -24,7 +24,10 @@ export async function searchMail(
       ${isUnreadOnly ? sql`AND NOT is_read` : empty}
     ORDER BY received_at DESC, uid DESC
     LIMIT ${personName ? MAX_SENDER_CANDIDATES : QUERY_LIMIT}`);
-  return candidates.filter((mailItem) => hasAllTerms(getSenderText(mailItem), personName)).slice(0, QUERY_LIMIT);
+  return candidates
+    .filter((mailItem) => hasAllTerms(getSenderText(mailItem), personName))
+    .filter(({ from }) => matchesAddress([from?.address], personName))
+    .slice(0, QUERY_LIMIT);
 }
 
 export function getSenderText({ from }: MailItem): string {
