@@ -71,11 +71,16 @@ describe('GET /documents/:documentId/process', () => {
 });
 
 describe('GET /approval-processes', () => {
-  it('lists an invoice for its pending approver only', async () => {
+  it('lists an invoice for its pending approver', async () => {
     const { id } = await startInvoice(employee);
 
     expect((await manager.api.listApprovalProcesses({})).items).toContainEqual(expect.objectContaining({ id }));
-    expect((await colleague.api.listApprovalProcesses({})).items).toEqual([]);
+  });
+
+  it('omits an invoice for an approver whose step is queued', async () => {
+    const { id } = await startInvoice(employee, { approverIds: [colleague.id] });
+
+    expect((await colleague.api.listApprovalProcesses({})).items).not.toContainEqual(expect.objectContaining({ id }));
   });
 });
 
