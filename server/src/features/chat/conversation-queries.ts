@@ -6,7 +6,7 @@ import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/datab
 
 import { getMessagesById } from './message-queries';
 import { createConversationNotFoundError } from './participants';
-import { hasUnreadMessage, LAST_READ_SEQUENCE_NUMBER, UNREAD_COUNT_COLUMNS } from './unread-counts';
+import { LAST_READ_SEQUENCE_NUMBER, matchUnreadMessage, UNREAD_COUNT_COLUMNS } from './unread-counts';
 
 type SummaryRow = Omit<ConversationSummary, 'lastMessage'> & { lastMessageId: string | null };
 
@@ -26,7 +26,7 @@ const LAST_MESSAGE_AT = sql`coalesce(
   viewer.joined_at)`;
 
 function matchFilter(viewerId: string, filter: ConversationFilter): Sql {
-  return { all: sql`true`, unread: hasUnreadMessage(viewerId), partners: HAS_PARTNER }[filter];
+  return { all: sql`true`, unread: matchUnreadMessage(viewerId), partners: HAS_PARTNER }[filter];
 }
 
 /** The other member when the current row of `conversations` is a direct chat, or else NULL. */

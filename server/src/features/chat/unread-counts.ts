@@ -46,7 +46,7 @@ function selectUnreadThreads(memberId: string, condition = sql`true`): Sql {
 }
 
 /** Whether `viewer` has an unread message that meets `condition`. Threads are read once for all rows of `memberId`. */
-export function hasUnreadMessage(memberId: string, condition = sql`true`): Sql {
+export function matchUnreadMessage(memberId: string, condition = sql`true`): Sql {
   return sql`(
     EXISTS (${UNREAD_ROOTS} AND ${condition}) OR viewer.conversation_id IN (${selectUnreadThreads(memberId, condition)}))`;
 }
@@ -66,8 +66,8 @@ export async function countUnreadChats(database: Queryable, memberId: string): P
   const { count } = await database.queryRow<{ count: number }>(sql`
     SELECT count(*) FROM conversation_members viewer
     WHERE viewer.member_id = ${memberId} AND viewer.is_listed
-      AND CASE WHEN viewer.is_muted THEN ${hasUnreadMessage(memberId, MENTIONS_VIEWER)}
-        ELSE ${hasUnreadMessage(memberId)} END`);
+      AND CASE WHEN viewer.is_muted THEN ${matchUnreadMessage(memberId, MENTIONS_VIEWER)}
+        ELSE ${matchUnreadMessage(memberId)} END`);
   return count;
 }
 

@@ -19,7 +19,7 @@ export async function listMessageLinks(
 ): Promise<Page<MessageLink>> {
   await requireConversationAccess(database, member.id, conversationId);
   const sortKey = decodeCursor(sortKeySchema, cursor);
-  const [hasVisibleTask, hasVisibleDocument] = await Promise.all([
+  const [taskCondition, documentCondition] = await Promise.all([
     filterByIdSet(database, sql`links.task_id`, getVisibleTaskSet(member.id)),
     filterByIdSet(database, sql`links.document_id`, getVisibleDocumentSet(member.id)),
   ]);
@@ -32,7 +32,7 @@ export async function listMessageLinks(
       (SELECT id FROM processes WHERE task_id = links.task_id OR document_id = links.document_id) AS process_id
     FROM message_links links
     WHERE conversation_id = ${conversationId}
-      AND (${hasVisibleTask} OR ${hasVisibleDocument})
+      AND (${taskCondition} OR ${documentCondition})
       ${sortKey ? sql`AND (message_sequence_number, id) < (${join(sortKey)})` : empty}
     ORDER BY message_sequence_number DESC, id DESC
     LIMIT ${limit + 1}`);

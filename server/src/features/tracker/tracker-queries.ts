@@ -73,13 +73,13 @@ export async function listTrackerItems(
 
 /** Lists the visible ids once, among the tracked items only. A check of each item takes several times as long. */
 function matchFilter(viewer: CurrentMember, { memberId, type }: TrackerFilter, ageLimitTime: Date): Sql {
-  const isTracked = sql`workspace_id = ${viewer.workspaceId} AND finished_at >= ${ageLimitTime}`;
-  const isTrackedByViewer = sql`viewer_id = ${viewer.id} AND ${isTracked}`;
+  const trackedCondition = sql`workspace_id = ${viewer.workspaceId} AND finished_at >= ${ageLimitTime}`;
+  const viewerCondition = sql`viewer_id = ${viewer.id} AND ${trackedCondition}`;
   const conditions = [
-    isTracked,
+    trackedCondition,
     sql`CASE type
-      WHEN 'support' THEN id IN (SELECT task_id FROM visible_tasks WHERE ${isTrackedByViewer} AND priority IS NOT NULL)
-      ELSE id IN (SELECT document_id FROM visible_documents WHERE ${isTrackedByViewer})
+      WHEN 'support' THEN id IN (SELECT task_id FROM visible_tasks WHERE ${viewerCondition} AND priority IS NOT NULL)
+      ELSE id IN (SELECT document_id FROM visible_documents WHERE ${viewerCondition})
     END`,
   ];
   if (type) conditions.push(sql`type = ${type}`);

@@ -48,7 +48,7 @@ export function createDatabase(pool: Pool): Database {
   };
 }
 
-/** Some use cases cannot order their locks: removing a member locks the discussion of each of their documents. */
+/** Locks cannot always be ordered: a statement that updates several rows, such as notifications, picks its own order. */
 async function retryOnDeadlock<TResult>(runAttempt: () => Promise<TResult>): Promise<TResult> {
   for (let retryCount = 0; retryCount < MAX_DEADLOCK_RETRIES; retryCount++) {
     try {

@@ -22,7 +22,7 @@ export async function searchDocuments(
   { query, cursor, limit }: SearchRequest,
 ): Promise<Page<DocumentResult>> {
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
-  const isVisibleMatch = await matchDocumentSets({ database, member }, [
+  const visibleMatchCondition = await matchDocumentSets({ database, member }, [
     getVisibleDocumentSet(member.id),
     getMatchingDocumentSet(matchIndexedVector(sql`search_vector`, query)),
   ]);
@@ -30,7 +30,7 @@ export async function searchDocuments(
     SELECT id, title, kind, state, updated_at,
       (SELECT NOT title_vector @@ ${query.tsquery} FROM document_search_entries WHERE document_id = id) AS is_content_match
     FROM documents
-    WHERE ${isVisibleMatch}
+    WHERE ${visibleMatchCondition}
       ${lastSortKey ? sql`AND (updated_at, id) < (${join(lastSortKey)})` : empty}
     ORDER BY updated_at DESC, id DESC
     LIMIT ${limit + 1}`);

@@ -18,14 +18,14 @@ export async function searchTasks(
   { query, cursor, limit }: SearchRequest,
 ): Promise<Page<TaskResult>> {
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
-  const isVisibleMatch = await matchIdSets(database, sql`tasks.id`, [
+  const visibleMatchCondition = await matchIdSets(database, sql`tasks.id`, [
     getVisibleTaskSet(member.id),
     { kind: 'filter', query: sql`SELECT id FROM tasks WHERE ${matchIndexedVector(sql`search_vector`, query)}` },
   ]);
   const rows = await database.queryRows<TaskRow>(sql`
     SELECT id, title, kind, status, assignee_id, created_at, concat_ws(' ', description, source_excerpt) AS content
     FROM tasks
-    WHERE workspace_id = ${member.workspaceId} AND ${isVisibleMatch}
+    WHERE workspace_id = ${member.workspaceId} AND ${visibleMatchCondition}
       ${lastSortKey ? sql`AND (created_at, id) < (${join(lastSortKey)})` : empty}
     ORDER BY created_at DESC, id DESC
     LIMIT ${limit + 1}`);

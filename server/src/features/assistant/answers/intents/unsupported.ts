@@ -30,8 +30,8 @@ export async function answerUnsupported(context: AnswerContext, { topic }: Reque
   if (topic === 'decision') return answerDecisionRequest(context);
 
   // A bare title or registration number has no intent.
-  const hasTitle = matchTerms(sql`entry.title_vector`, context.messageText);
-  const search = { searchText: context.messageText, condition: hasTitle };
+  const titleCondition = matchTerms(sql`entry.title_vector`, context.messageText);
+  const search = { searchText: context.messageText, condition: titleCondition };
   const documents = topic === 'other' ? await searchDocuments(context, search) : [];
   if (documents.length === 0) return { text: TEXTS_BY_TOPIC[topic] };
   return {

@@ -32,13 +32,13 @@ const LATER_STATES: Partial<Record<DocumentState, DocumentState[]>> = {
 /** Returns the visible documents that match, by `order` and then by latest change. */
 export async function searchDocuments(context: AnswerContext, search: DocumentSearch): Promise<DocumentSummary[]> {
   if (!search.searchText) return queryDocuments(context, search);
-  const hasText = matchTerms(sql`search_vector`, search.searchText);
-  if (search.order) return queryDocuments(context, search, hasText);
+  const textCondition = matchTerms(sql`search_vector`, search.searchText);
+  if (search.order) return queryDocuments(context, search, textCondition);
 
-  const hasTitle = matchTerms(sql`title_vector`, search.searchText);
-  const titleMatches = await queryDocuments(context, search, hasTitle);
+  const titleCondition = matchTerms(sql`title_vector`, search.searchText);
+  const titleMatches = await queryDocuments(context, search, titleCondition);
   if (titleMatches.length === QUERY_LIMIT) return titleMatches;
-  const contentMatches = await queryDocuments(context, search, sql`${hasText} AND NOT (${hasTitle})`);
+  const contentMatches = await queryDocuments(context, search, sql`${textCondition} AND NOT (${titleCondition})`);
   return [...titleMatches, ...contentMatches].slice(0, QUERY_LIMIT);
 }
 

@@ -40,8 +40,8 @@ export function listChatMessages(
   const memberIds = [context.member.id, chat.id].sort();
   const conversationId =
     chat.type === 'member' ? sql`(SELECT id FROM conversations WHERE direct_member_ids = ${memberIds})` : chat.id;
-  const isInRange = matchDateRange(sql`created_at`, range, context.timeZone);
-  return queryMessages(context, sql`conversation_id = ${conversationId} AND ${isInRange}`);
+  const rangeCondition = matchDateRange(sql`created_at`, range, context.timeZone);
+  return queryMessages(context, sql`conversation_id = ${conversationId} AND ${rangeCondition}`);
 }
 
 export function listMessagesInRange(context: AnswerContext, range: DateRange): Promise<Message[]> {
@@ -70,8 +70,8 @@ export function listUnreadMessages(context: AnswerContext): Promise<Message[]> {
 
 /** Returns the messages with a file whose name matches. */
 export function searchSharedFiles(context: AnswerContext, searchText: string): Promise<Message[]> {
-  const hasName = matchTerms(sql`files.search_vector`, searchText);
-  return queryMessages(context, sql`id IN (SELECT message_id FROM message_attachments files WHERE ${hasName})`);
+  const nameCondition = matchTerms(sql`files.search_vector`, searchText);
+  return queryMessages(context, sql`id IN (SELECT message_id FROM message_attachments files WHERE ${nameCondition})`);
 }
 
 /** Returns the member's conversations that have a message, latest activity first. */
