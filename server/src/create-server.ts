@@ -39,6 +39,8 @@ export interface ParaphServer {
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** Node's default of 5 minutes would end a 100 MB upload that is slower than 2.8 Mbit/s. */
 const REQUEST_TIMEOUT_MS = HOUR_MS;
+/** Every phone reconnects at once after a restart, and the kernel drops connections beyond Node's default of 511. */
+const LISTEN_BACKLOG = 4096;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 const authenticator: Authenticator = { requireSession, requireMembership };
@@ -67,7 +69,7 @@ export function createServer({ pool, redis, ...dependencies }: ServerDependencie
     services,
     async listen() {
       if (metricsServer) await once(metricsServer.listen(METRICS_PORT, METRICS_HOST), 'listening');
-      await once(httpServer.listen(PORT, HOST), 'listening');
+      await once(httpServer.listen({ port: PORT, host: HOST, backlog: LISTEN_BACKLOG }), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
     async close() {
