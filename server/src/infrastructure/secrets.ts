@@ -1,4 +1,4 @@
-import { createHash, createHmac, hkdfSync, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, hash, hkdfSync, randomBytes, randomInt } from 'node:crypto';
 
 const KEY_BYTES = 32;
 const TOKEN_BYTES = 32;
@@ -13,7 +13,7 @@ export function generateToken(): string {
 }
 
 export function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+  return hash('sha256', token, 'buffer');
 }
 
 export function generateNumericCode(digitCount: number): string {

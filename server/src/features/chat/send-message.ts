@@ -12,8 +12,8 @@ import { selectVisibleMessages } from './message-queries';
 
 const MESSAGES_PER_MEMBER: RateLimit = { name: 'messages', maxAttempts: MAX_MESSAGES_PER_MINUTE, windowMinutes: 1 };
 
-/** While one queue waits for PostgreSQL or for a row lock, the others deliver. */
-const QUEUE_COUNT = 3;
+/** While one queue waits for PostgreSQL, the other delivers. More queues make smaller batches, which cost more CPU. */
+const QUEUE_COUNT = 2;
 
 type MessageQueue = GroupCommitQueue<MessageDraft, Message>;
 
