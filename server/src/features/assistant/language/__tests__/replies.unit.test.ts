@@ -23,6 +23,9 @@ describe('draft_reply', () => {
     ['tell Jonas to call me', 'Please call me.'],
     ['ask Jonas to check the invoice', 'Could you check the invoice?'],
     ['ask Mira if she has time', 'Could you let me know if you have time?'],
+    ['ask Mira when she finishes', 'Could you let me know when you finish?'],
+    ['ask Mira when she flies', 'Could you let me know when you fly?'],
+    ["ask Mira why she hasn't signed", "Could you let me know why you haven't signed?"],
     ['thank Mira for the slides', 'Thank you for the slides.'],
     ['draft a reply to Jonas', null],
   ])('composes the text of "%s"', (message, text) => {

@@ -11,13 +11,30 @@ const DIRECT_QUESTION = compilePattern(`^(${QUESTION_WORD} ${AUXILIARY}|${AUXILI
 const INDIRECT_QUESTION = compilePattern(`^(if|whether|${QUESTION_WORD})`);
 const QUOTATION = /^["“'‘](?<content>.+)["”'’][.!?]?$/s;
 
-const SECOND_PERSON_VERBS: Record<string, string> = { is: 'are', was: 'were', has: 'have', does: 'do', goes: 'go' };
+/** The verbs that the regular endings do not cover. `isn` is the start of "isn't". */
+const SECOND_PERSON_VERBS = new Map(
+  Object.entries({
+    is: 'are',
+    isn: 'aren',
+    was: 'were',
+    wasn: 'weren',
+    has: 'have',
+    hasn: 'haven',
+    does: 'do',
+    doesn: 'don',
+    goes: 'go',
+  }),
+);
+
+function conjugateVerb(verb: string): string {
+  return SECOND_PERSON_VERBS.get(verb) ?? verb.replace(/(?<=\w{2})ies$/, 'y').replace(/(?<=ss|sh|ch|x)es$|s$/, '');
+}
 
 /** "if she has time" becomes "if you have time". */
 function convertToSecondPerson(text: string): string {
   return text
     .replace(/\bs?he['’]s\b/i, "you're")
-    .replace(/\bs?he (\w+)/i, (_match, verb: string) => `you ${SECOND_PERSON_VERBS[verb] ?? verb.replace(/s$/, '')}`);
+    .replace(/\bs?he (\w+)/i, (_match, verb: string) => `you ${conjugateVerb(verb)}`);
 }
 
 function formatSentence(text: string, punctuation: string): string {
