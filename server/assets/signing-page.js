@@ -97,9 +97,9 @@ function handleRequestError(form, error) {
   // The request has closed, and the server renders the page that says why.
   if (error.status === CONFLICT_STATUS) return location.reload();
 
-  const isMarkRefused = Object.keys(error.fieldErrors).some((fieldName) => fieldName.startsWith('mark'));
-  if (isMarkRefused) showForm(signForm);
-  showError(isMarkRefused ? signForm : form, error.message);
+  const isMarkRejected = Object.keys(error.fieldErrors).some((fieldName) => fieldName.startsWith('mark'));
+  if (isMarkRejected) showForm(signForm);
+  showError(isMarkRejected ? signForm : form, error.message);
 }
 
 function showMarkInput() {
