@@ -20,7 +20,10 @@ export function WeekStrip({ calendar }: { calendar: CalendarState }): ReactNode 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => selectDay(addCalendarDays(selectedDay, -Math.sign(translationX) * daysInWeek)));
+    .withTestId('week-swipe')
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted) selectDay(addCalendarDays(selectedDay, -Math.sign(translationX) * daysInWeek));
+    });
 
   return (
     <GestureDetector gesture={swipeGesture}>

@@ -39,7 +39,9 @@ export function WaveformSlider({ waveform, progress, onSeek }: WaveformSliderPro
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => setDragProgress(x / width))
-    .onEnd(({ x }) => seekTo(x / width))
+    .onEnd(({ x }, isCompleted) => {
+      if (isCompleted) seekTo(x / width);
+    })
     .onFinalize(() => setDragProgress(null));
 
   return (

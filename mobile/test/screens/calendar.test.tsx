@@ -2,7 +2,9 @@ import { addMember, createWorkspace } from '@paraph/dev/api-actors';
 import { CALDAV_LOGIN, connectDemoCalendar } from '@paraph/dev/calendar-actors';
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { State } from 'react-native-gesture-handler';
 
+import { fireGesture } from '../support/gestures';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { server } from '../support/server';
 
@@ -47,6 +49,22 @@ it('places overlapping events side by side in the day view', async () => {
     width: '50%',
     minHeight: 44,
   });
+});
+
+it('leaves the current week on a swipe', async () => {
+  await renderWithCalendar('/calendar');
+
+  await fireGesture('week-swipe', [{ state: State.END, translationX: -80 }]);
+
+  expect(screen.getByRole('button', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('stays in the current week when the system cancels a swipe', async () => {
+  await renderWithCalendar('/calendar');
+
+  await fireGesture('week-swipe', [{ state: State.CANCELLED, translationX: -80 }]);
+
+  expect(screen.queryByRole('button', { name: 'Today' })).toBeNull();
 });
 
 it('opens the join link from an event’s details', async () => {
