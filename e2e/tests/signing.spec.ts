@@ -93,3 +93,17 @@ test('a partner draws a signature in the app', async ({ stack, openPhone }) => {
 
   await expect(page.getByRole('button', { name: /^Sealed copy/ })).toBeVisible();
 });
+
+test('typing at the start of a typed signature keeps the cursor there', async ({ stack, openPhone }) => {
+  const { admin, owner, document } = await createContract(stack);
+  const partner = await addMember(stack, admin, { role: 'partner', displayName: 'Jonas Brandt' });
+  await requestSignatures(owner, document, [partner]);
+  const page = await openPhone(partner, `/documents/${document.id}`);
+  await page.getByRole('button', { name: 'Sign', exact: true }).tap();
+  await page.getByRole('tab', { name: 'Type' }).tap();
+
+  await page.getByLabel('Typed signature').press('Home');
+  await page.keyboard.type('Dr ');
+
+  await expect(page.getByLabel('Typed signature')).toHaveValue('Dr Jonas Brandt');
+});
