@@ -164,6 +164,11 @@ export default defineConfig(
             'JSXOpeningElement[name.type=JSXMemberExpression] > JSXAttribute[name.name=className], JSXOpeningElement[name.name=/^(Image|Link|Svg|FlashList|MaterialIcons|SafeAreaView|BottomSheet|Keyboard|Gesture|Reanimated)/] > JSXAttribute[name.name=/className$/i]',
           message: 'A phone drops className on this component; style an inner View.',
         },
+        {
+          selector:
+            'JSXOpeningElement[name.name=View]:has(JSXAttribute[name.name=/^aria-(label|live)$/]):not(:has(JSXAttribute[name.name=/^(accessible|collapsable)$/]))',
+          message: 'A phone flattens this View and loses its aria prop; set accessible or collapsable={false}.',
+        },
       ],
     },
   },

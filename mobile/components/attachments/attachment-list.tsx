@@ -59,7 +59,8 @@ interface FileItemProps extends Pick<ViewProps, 'children' | 'style'> {
 /** Only an uploaded file opens in the viewer. */
 function FileItem({ file, onLongPress, ...viewProps }: FileItemProps): ReactNode {
   if ('id' in file) return <AttachmentLink attachment={file} onLongPress={onLongPress} {...viewProps} />;
-  return <View accessible role="img" aria-label={file.fileName} {...viewProps} />;
+  const role = getFileCategory(file) === 'image' ? 'img' : 'group';
+  return <View accessible role={role} aria-label={file.fileName} {...viewProps} />;
 }
 
 /** The size is known before the image loads, so the list does not jump. An odd last cell fills its row. */

@@ -25,7 +25,7 @@ export function ConversationRow({ conversation }: { conversation: ConversationSu
         <>
           {conversation.hasPartner && isStaff && <Badge label="Partner" tone="warning" />}
           {conversation.isMuted && (
-            <View aria-label="Muted">
+            <View aria-label="Muted" collapsable={false}>
               <Icon name="notifications-off" size={15} />
             </View>
           )}

@@ -26,7 +26,7 @@ export function UnreadBadges({
   );
   if (!label) return null;
   return (
-    <View aria-label={label} className="flex-row items-center gap-1 pl-1">
+    <View aria-label={label} collapsable={false} className="flex-row items-center gap-1 pl-1">
       {unreadReplyCount > 0 && (
         <View className="h-5 w-5 items-center justify-center rounded-full bg-primary-tint">
           <Icon name="subdirectory-arrow-right" size={13} color="primary" />

@@ -35,6 +35,7 @@ export function TabBar({ tabs, activeRouteName, onSelect }: TabBarProps): ReactN
     <View className="bg-background">
       <View
         role="tablist"
+        collapsable={false}
         className="flex-row rounded-t-tab-bar bg-tab-bar px-1"
         style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
       >

@@ -49,7 +49,7 @@ export function Chip({ label, onPress, isSelected = false, hasDropdown, role = '
 /** Scrolls to the edges of the screen from inside a parent that has the screen margin. */
 export function ChipRow({ children, role }: { children: ReactNode; role?: 'radiogroup' }): ReactNode {
   return (
-    <View role={role} className="-mx-4">
+    <View role={role} collapsable={false} className="-mx-4">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -11,7 +11,11 @@ export function OfflineBanner(): ReactNode {
   const { isOnline, disconnectedAt } = useConnectionStore();
   if (isOnline) return null;
   return (
-    <View aria-live="polite" className="flex-row items-center justify-center gap-1.5 bg-warning-tint px-4 py-1.5">
+    <View
+      aria-live="polite"
+      collapsable={false}
+      className="flex-row items-center justify-center gap-1.5 bg-warning-tint px-4 py-1.5"
+    >
       <Icon name="cloud-off" size={16} color="warning" />
       <Text variant="secondary" weight="semibold" color="warning" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {disconnectedAt ? `Offline · last updated ${formatListTime(disconnectedAt)}` : 'Offline · showing saved data'}

@@ -13,7 +13,7 @@ export function Segments<TValue extends string>({ options, value, onChange }: Si
   }
 
   return (
-    <View role="tablist" className="flex-row rounded-field bg-control">
+    <View role="tablist" collapsable={false} className="flex-row rounded-field bg-control">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
