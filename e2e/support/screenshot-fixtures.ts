@@ -7,6 +7,7 @@ import { createTemporaryData, deleteData } from '@paraph/dev/server-data';
 import type { Page } from '@playwright/test';
 
 import { listSeriousViolations } from './accessibility';
+import { emulateColorScheme, installColorSchemeEmulation } from './color-scheme';
 import { test as phoneTest } from './fixtures';
 import { emulateFontScale } from './font-scale';
 import { listHorizontalOverflows, listSmallTargets } from './layout-warnings';
@@ -46,6 +47,7 @@ export const test = phoneTest.extend<{ demo: DemoCompany }>({
       const page = await createPhone(actor);
       // Without it a skeleton pulses, and the page is never idle.
       await page.emulateMedia({ reducedMotion: 'reduce' });
+      await installColorSchemeEmulation(page);
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
       return page;
@@ -62,10 +64,10 @@ export async function captureScreen(page: Page, screen: string, state: string): 
   const viewport = page.viewportSize() ?? NARROW_VIEWPORT;
 
   await captureVariant(page, `${name}-light`);
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await emulateColorScheme(page, 'dark');
   await captureVariant(page, `${name}-dark`);
   await reportViolations(page, `${name}-dark`, ['color-contrast']);
-  await page.emulateMedia({ colorScheme: 'light' });
+  await emulateColorScheme(page, 'light');
 
   await page.setViewportSize(NARROW_VIEWPORT);
   await captureVariant(page, `${name}-narrow`);
