@@ -84,6 +84,18 @@ export function getFileErrorMessage(file: DeclaredFile): string | undefined {
   return undefined;
 }
 
+/** Returns the message for a file whose content has no accepted type, whatever `fileName` suggests. */
+export function getContentErrorMessage(fileName: string): string {
+  const extension = getFileExtension(fileName);
+  // Audio is excluded, because a valid video can have one of its extensions, such as mp4.
+  const isMisnamed = ACCEPTED_MIME_TYPES.filter((mimeType) => getAttachmentKind(mimeType) !== 'audio')
+    .flatMap(getMimeTypeExtensions)
+    .includes(extension);
+  return isMisnamed
+    ? `This isn’t a valid ${extension.toUpperCase()} file. It may be damaged or renamed.`
+    : FILE_REJECTION_MESSAGES.unsupportedType;
+}
+
 function hasAcceptedType({ fileName, mimeType }: DeclaredFile): boolean {
   const declaredType = mimeType?.split(';')[0]?.toLowerCase() || 'application/octet-stream';
   if (EXTENSIONS_BY_MIME_TYPE.has(declaredType)) return true;

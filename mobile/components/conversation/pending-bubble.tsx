@@ -84,7 +84,7 @@ function Rejection({ entry }: EntryProps): ReactNode {
       </Text>
       <View className="flex-row flex-wrap justify-end gap-1">
         <Button label="Remove" variant="plain" isCompact onPress={() => outbox.removeEntry(idempotencyKey)} />
-        <Button label="Retry" isCompact onPress={() => outbox.retryEntry(idempotencyKey)} />
+        <Button label="Retry" variant="plain" isCompact onPress={() => outbox.retryEntry(idempotencyKey)} />
       </View>
     </>
   );

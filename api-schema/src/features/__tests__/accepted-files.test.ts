@@ -1,6 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
-import { type DeclaredFile, getAttachmentKind, getFileErrorMessage } from '../accepted-files';
+import { type DeclaredFile, getAttachmentKind, getContentErrorMessage, getFileErrorMessage } from '../accepted-files';
+
+describe('getContentErrorMessage', () => {
+  it('names the type that the extension suggests', () => {
+    expect(getContentErrorMessage('Budget.xlsx')).toBe('This isn’t a valid XLSX file. It may be damaged or renamed.');
+  });
+
+  it.each(['plans.zip', 'tour.mp4', 'scan'])('lists the accepted types for %s', (fileName) => {
+    expect(getContentErrorMessage(fileName)).toBe('Only PDFs, images, Office documents and audio can be shared.');
+  });
+});
 
 describe('getFileErrorMessage', () => {
   it.each<DeclaredFile>([

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { ApiError, FILE_REJECTION_MESSAGES } from '@paraph/api-schema';
+import { ApiError, FILE_REJECTION_MESSAGES, getContentErrorMessage } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import { DAY_MS, getOffsetTime } from '#infrastructure/clock';
@@ -62,7 +62,7 @@ async function insertAttachment(
 ): Promise<StoredAttachment> {
   if (file.sizeBytes === 0) throw new ApiError('invalid_input', FILE_REJECTION_MESSAGES.empty);
   const mimeType = await detectMimeType(context.fileStorage, file);
-  if (!mimeType) throw new ApiError('unsupported_file_type', FILE_REJECTION_MESSAGES.unsupportedType);
+  if (!mimeType) throw new ApiError('unsupported_file_type', getContentErrorMessage(file.fileName));
   const fileName = normalizeFileName(file.fileName, mimeType);
   const { pageCount, width, height } = await measureFile(context, { ...file, mimeType });
 

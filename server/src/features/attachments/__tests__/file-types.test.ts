@@ -47,6 +47,6 @@ it.each([
 ])('refuses %s, whatever its name', async (_description, content) => {
   await expect(uploadFile(admin, 'contract.pdf', content)).rejects.toMatchObject({
     status: 415,
-    message: 'Only PDFs, images, Office documents and audio can be shared.',
+    message: 'This isn’t a valid PDF file. It may be damaged or renamed.',
   });
 });

@@ -97,7 +97,7 @@ describe('a failed upload stores nothing', () => {
     { status: 400, message: 'This file is empty.', content: Buffer.alloc(0) },
     {
       status: 415,
-      message: 'Only PDFs, images, Office documents and audio can be shared.',
+      message: 'This isn’t a valid PDF file. It may be damaged or renamed.',
       content: Buffer.from('text'),
     },
   ])('when it is refused with $status', async ({ status, message, content }) => {
