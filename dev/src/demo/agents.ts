@@ -1,12 +1,10 @@
 import type { DemoCompany } from './company';
 import { seedFinanceRun } from './finance';
-import { seedPolicies } from './policies';
 import { askAgent } from '../agent-actors';
 import { createGroup, sendFile } from '../chat-actors';
 import { createContractPdf } from '../fixtures/pdf';
 
 export async function seedAgents(company: DemoCompany): Promise<void> {
-  await seedPolicies(company);
   await seedFinanceRun(company);
   await seedOfficeChat(company);
 }

@@ -36,9 +36,12 @@ export async function createDemoCompany(stack: DevStack): Promise<DemoCompany> {
     const managerId = company.members[manager].id;
     for (const report of reports) await admin.api.updateMember({ memberId: company.members[report].id, managerId });
   }
-  company.setClockDaysAgo(2, '14:10');
-  await inviteMember(admin, { email: DEMO_INVITEE_EMAIL });
   return company;
+}
+
+export async function seedInvitation({ members, setClockDaysAgo }: DemoCompany): Promise<void> {
+  setClockDaysAgo(2, '14:10');
+  await inviteMember(members.ingrid, { email: DEMO_INVITEE_EMAIL });
 }
 
 /** Signs in every member of a company that is already seeded. */

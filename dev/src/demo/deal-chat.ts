@@ -21,7 +21,7 @@ export async function seedDealChat({ members, setClockDaysAgo, setClockMinutesAg
   const goal = await sendMessage(sofia, chat, 'Our target: 2,400 battery packs at €205 each, signed this month.');
   await omar.api.setMessagePinned({ messageId: goal.id, isPinned: true });
   setClockDaysAgo(1, '14:22');
-  await sendMessage(yuki, chat, 'Their cells passed our cold test at −10 °C.');
+  await sendMessage(yuki, chat, 'Their cells passed our cold test at −10\u00a0°C.');
 
   setClockMinutesAgo(40);
   const draft = await sendFile(sofia, chat, {

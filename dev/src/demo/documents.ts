@@ -45,7 +45,8 @@ export async function seedDocuments(company: DemoCompany): Promise<void> {
   await seedRecentDocuments(company);
 }
 
-async function seedInvoiceTemplate({ members: { ingrid, helen } }: DemoCompany): Promise<void> {
+async function seedInvoiceTemplate({ members: { ingrid, helen }, setClockDaysAgo }: DemoCompany): Promise<void> {
+  setClockDaysAgo(40, '09:45');
   await ingrid.api.saveApprovalTemplate({
     kind: 'invoice',
     steps: [
