@@ -37,14 +37,9 @@ export function GroupActions({ group }: { group: Conversation }): ReactNode {
     <>
       <RowGroup separatorInset={ROW_INSETS.icon}>
         {isStaff && (
-          <Row
-            icon="person-add"
-            title="Add people"
-            color="primary"
-            onPress={() => router.push(`/chats/${group.id}/add-members`)}
-          />
+          <Row icon="person-add" title="Add people" onPress={() => router.push(`/chats/${group.id}/add-members`)} />
         )}
-        {isStaff && <Row icon="edit" title="Rename group" color="primary" onPress={() => setOpenSheet('rename')} />}
+        {isStaff && <Row icon="edit" title="Rename group" onPress={() => setOpenSheet('rename')} />}
         <Row icon="logout" title="Leave group" color="danger" onPress={() => setOpenSheet('leave')} />
       </RowGroup>
       <Sheet isOpen={openSheet === 'rename'} onClose={closeSheet} title="Rename group">

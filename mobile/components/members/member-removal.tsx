@@ -1,6 +1,7 @@
 import { endpoints, type Member } from '@paraph/api-schema';
 import { type ReactNode, useState } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { SubmitButton } from '@/components/ui/form-screen';
 import { navigateBack } from '@/components/ui/headers';
 import { Row } from '@/components/ui/row';
@@ -56,11 +57,12 @@ export function MemberRemoval({ member }: { member: Member }): ReactNode {
             control={form.control}
             name="successorId"
             label="Who takes over their work?"
-            hint={workloadText}
+            hint={workloadText && `To hand over: ${workloadText}`}
             options={successorOptions}
           />
         )}
         <SubmitButton form={form} label="Remove" variant="danger" />
+        <Button label="Cancel" variant="secondary" onPress={() => setIsOpen(false)} />
       </Sheet>
     </>
   );
