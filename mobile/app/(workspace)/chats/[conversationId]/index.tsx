@@ -2,9 +2,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ChatHeaderBar } from '@/components/conversation/chat-header';
+import { ChatSkeleton } from '@/components/conversation/chat-skeleton';
 import { ChatView } from '@/components/conversation/chat-view';
 import { ConversationHeader } from '@/components/conversation/conversation-header';
-import { TimelineSkeleton } from '@/components/conversation/timeline-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useConversation, useLinkedMessage } from '@/hooks/use-conversation';
@@ -19,7 +19,7 @@ export default function ConversationScreen(): ReactNode {
   return (
     <Screen>
       <ChatHeaderBar>{query.data && <ConversationHeader conversation={query.data} />}</ChatHeaderBar>
-      <QueryView query={query} skeleton={<TimelineSkeleton />}>
+      <QueryView query={query} skeleton={<ChatSkeleton />}>
         {(conversation) => (
           <ChatView
             key={conversationId}

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ChatHeaderBar } from '@/components/conversation/chat-header';
+import { ChatSkeleton } from '@/components/conversation/chat-skeleton';
 import { ChatView } from '@/components/conversation/chat-view';
 import { ThreadHeader } from '@/components/conversation/thread-header';
-import { TimelineSkeleton } from '@/components/conversation/timeline-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useThread } from '@/hooks/use-thread';
@@ -20,7 +20,7 @@ export default function ThreadScreen(): ReactNode {
   return (
     <Screen>
       <ChatHeaderBar>{query.data && <ThreadHeader thread={query.data} />}</ChatHeaderBar>
-      <QueryView query={query} skeleton={<TimelineSkeleton />}>
+      <QueryView query={query} skeleton={<ChatSkeleton />}>
         {({ conversation, root, readPositions }) => (
           <ChatView
             key={rootId}
