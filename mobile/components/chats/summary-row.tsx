@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -44,7 +45,7 @@ export function SummaryRow({
     >
       <View className="min-w-11 items-center">{leading}</View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
+        <View className={clsx('flex-row gap-2', titleLineCount > 1 ? 'items-baseline' : 'items-center')}>
           <View className="flex-1 flex-row items-center gap-1.5">
             <Text variant="label" numberOfLines={titleLineCount} className="shrink">
               {title}

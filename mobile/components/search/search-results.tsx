@@ -1,5 +1,6 @@
 import type { SearchType } from '@paraph/api-schema';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ItemList } from '@/components/ui/item-list';
 import { Row, ROW_INSETS } from '@/components/ui/row';
@@ -30,23 +31,28 @@ export function SearchResults({ query, type, conversationId, onSelectType }: Sea
     return <Row title={title} color="primary" hasChevron onPress={() => onSelectType(itemType)} />;
   }
 
+  // A failure keeps its natural height at the top of the screen, because the keyboard covers the middle.
+  const hasFailed = results.data === undefined && Boolean(results.error);
+
   return (
-    <ItemList
-      query={{
-        ...results,
-        data: results.data && buildSearchListItems(results.data, type ? Infinity : OVERVIEW_RESULT_COUNT),
-      }}
-      getSectionTitle={type ? undefined : (item) => SEARCH_TYPE_LABELS[item.type]}
-      separatorInset={ROW_INSETS.tile}
-      renderItem={renderItem}
-      emptyState={
-        <SearchMessage
-          icon="search-off"
-          tone="neutral"
-          title="No results"
-          description="Check the spelling, or try fewer words."
-        />
-      }
-    />
+    <View className={hasFailed ? 'shrink' : 'flex-1'}>
+      <ItemList
+        query={{
+          ...results,
+          data: results.data && buildSearchListItems(results.data, type ? Infinity : OVERVIEW_RESULT_COUNT),
+        }}
+        getSectionTitle={type ? undefined : (item) => SEARCH_TYPE_LABELS[item.type]}
+        separatorInset={ROW_INSETS.tile}
+        renderItem={renderItem}
+        emptyState={
+          <SearchMessage
+            icon="search-off"
+            tone="neutral"
+            title="No results"
+            description="Check the spelling, or try fewer words."
+          />
+        }
+      />
+    </View>
   );
 }
