@@ -13,7 +13,7 @@ import type { ChatAddress } from '@/lib/chat/chat-address';
 /** The bar alone is shown while the conversation loads or is unavailable. */
 export function ChatHeaderBar({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View className="min-h-14 flex-row items-center border-b border-control pr-2">
+    <View className="min-h-14 flex-row items-center border-b border-control py-1 pr-2">
       <BackButton hasLabel={false} />
       {children}
     </View>

@@ -41,7 +41,7 @@ function SetupCard({ onHide }: { onHide: () => unknown }): ReactNode {
 
   return (
     <Card className="pb-1.5">
-      <View className="flex-row items-center pl-4 pr-2 pt-3">
+      <View className="flex-row items-center pb-1.5 pl-4 pr-2 pt-3">
         <View className="flex-1">
           <Text role="heading" variant="heading">
             Get started
