@@ -15,7 +15,7 @@ export default function NotFoundScreen(): ReactNode {
         title="This link leads nowhere"
         description="It may be incomplete, or need a newer version of Paraph."
       >
-        <Button label="Open Paraph" isCompact onPress={navigateHome} />
+        <Button label="Go home" isCompact onPress={navigateHome} />
       </StateMessage>
     </Screen>
   );

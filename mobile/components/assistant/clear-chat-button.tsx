@@ -17,7 +17,7 @@ export function ClearChatButton({ isVisible }: { isVisible: boolean }): ReactNod
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Clear this chat?"
-        description="It’s deleted on all your devices. The messages that you sent and the tasks that you created stay."
+        description="It’s deleted on all your devices. Replies sent to other people and tasks that you created stay."
         confirmLabel="Clear"
         isDestructive
         onConfirm={() => clearMessages({})}

@@ -28,7 +28,7 @@ export function describeAuditChange(change: AuditChange, members: Members): Audi
     case 'approval_template.saved':
       return {
         summary: `changed the “${DOCUMENT_KIND_LABELS[change.kind]}” approval template`,
-        detail: describeTemplateSteps(change, members),
+        detail: `New steps: ${describeTemplateSteps(change, members)}`,
       };
     case 'agent.enabled':
       return { summary: `turned the ${AGENT_NAMES[change.agent]} agent on` };
@@ -58,7 +58,7 @@ function describeMemberChange(change: Extract<AuditChange, { memberId: string }>
     case 'member.invitation_revoked':
       return { summary: `revoked the invitation of ${email}` };
     case 'member.joined':
-      return { summary: 'joined', detail: ROLE_LABELS[change.role] };
+      return { summary: 'joined the workspace', detail: ROLE_LABELS[change.role] };
     case 'member.role_changed':
       return {
         summary: `changed the role of ${name}`,
@@ -72,7 +72,7 @@ function describeMemberChange(change: Extract<AuditChange, { memberId: string }>
     case 'member.removed':
       return { summary: `removed ${name}`, detail: handover };
     case 'member.left':
-      return { summary: 'left', detail: handover };
+      return { summary: 'left the workspace', detail: handover };
     case 'member.account_deleted':
       return { summary: 'deleted their account', detail: handover };
   }

@@ -24,7 +24,7 @@ export default function NewChatScreen(): ReactNode {
       <Screen>
         <StackHeader title="New chat">
           <Segments options={TYPE_OPTIONS} value={type} onChange={setType} />
-          <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search by name or e-mail" />
+          <SearchField value={searchText} onChangeText={setSearchText} placeholder="Name or e-mail" />
         </StackHeader>
         {type === 'direct' ? <NewDirectChat searchText={searchText} /> : <NewGroup searchText={searchText} />}
       </Screen>

@@ -39,7 +39,7 @@ export async function requireReadableAttachment(
     SELECT ${STORED_ATTACHMENT_COLUMNS} FROM attachments
     WHERE id = ${attachmentId}
       AND EXISTS (SELECT FROM readable_attachments WHERE viewer_id = ${viewerId} AND attachment_id = ${attachmentId})`);
-  if (!attachment) throw new ApiError('not_found', 'This file is no longer available.');
+  if (!attachment) throw new ApiError('not_found', 'This file was deleted, or you can’t see it.');
   return attachment;
 }
 

@@ -33,7 +33,7 @@ export default function AddGroupMembersScreen(): ReactNode {
     <AccessGuard accessLevel="staff">
       <Screen>
         <StackHeader title="Add people">
-          <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search by name or e-mail" />
+          <SearchField value={searchText} onChangeText={setSearchText} placeholder="Name or e-mail" />
         </StackHeader>
         <QueryView query={group}>
           {({ memberIds }) => (

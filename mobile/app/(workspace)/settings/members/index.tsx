@@ -35,7 +35,7 @@ export default function MembersScreen(): ReactNode {
             />
           }
         >
-          <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search by name or e-mail" />
+          <SearchField value={searchText} onChangeText={setSearchText} placeholder="Name or e-mail" />
         </StackHeader>
         <ItemList
           query={{ data: members && selectMembers(members, searchText), error, refetch }}

@@ -33,7 +33,7 @@ export default function InviteScreen(): ReactNode {
           control={form.control}
           name="emails"
           label="E-mail addresses"
-          hint="Type one, or paste a list from a mail or a spreadsheet."
+          hint="Type one, or paste a list from an e-mail or a spreadsheet."
           multiline
           {...EMAIL_INPUT_PROPS}
         />
