@@ -18,6 +18,15 @@ const MARKERS: Record<ApprovalStep['status'], { className: string; color: TextCo
 /** The `separatorInset` of rows that start with a `StepMarker`. */
 export const STEP_ROW_INSET = 60;
 
+/** Has the size of a `StepMarker`, so that the row that adds a step aligns with the steps above it. */
+export function AddStepMarker(): ReactNode {
+  return (
+    <View className="h-8 w-8 items-center justify-center rounded-full bg-primary-tint">
+      <Icon name="add" size={20} color="primary" />
+    </View>
+  );
+}
+
 export function StepMarker({ order, status }: Pick<ApprovalStep, 'order' | 'status'>): ReactNode {
   const { className, color, icon } = MARKERS[status];
   return (

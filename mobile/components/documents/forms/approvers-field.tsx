@@ -19,7 +19,7 @@ import { useCurrentMember } from '@/hooks/use-workspace';
 import { getErrorMessage } from '@/lib/errors';
 import { formatMemberName } from '@/lib/members/member-directory';
 
-import { STEP_ROW_INSET, StepMarker } from '../step-marker';
+import { AddStepMarker, STEP_ROW_INSET, StepMarker } from '../step-marker';
 
 /**
  * A field of `useValidatedForm` whose value is the ordered `approverIds` that the owner adds. Above them it shows the
@@ -51,11 +51,7 @@ export function FormApproversField<TInput extends FieldValues, TOutput>({
   }
 
   return (
-    <Field
-      label="Approvers"
-      hint="They decide one after another, in this order."
-      errorMessage={fieldState.error?.message}
-    >
+    <Field label="Approvers" hint="Approvers decide one after another." errorMessage={fieldState.error?.message}>
       {renderContent()}
     </Field>
   );
@@ -123,7 +119,7 @@ function ApproverList({ route, approverIds, onChange }: ApproverListProps): Reac
         {allIds.map(renderRow)}
         {suggestedManager && (
           <Row
-            icon="add"
+            leading={<AddStepMarker />}
             color="primary"
             title={`Add ${suggestedManager.label}`}
             subtitle="Your manager"
@@ -131,7 +127,7 @@ function ApproverList({ route, approverIds, onChange }: ApproverListProps): Reac
           />
         )}
         {!isSelfApproval && allIds.length < MAX_APPROVAL_STEPS && (
-          <Row icon="add" color="primary" title="Add approver" onPress={() => setIsPickerOpen(true)} />
+          <Row leading={<AddStepMarker />} color="primary" title="Add approver" onPress={() => setIsPickerOpen(true)} />
         )}
       </RowGroup>
       <PickerSheet
