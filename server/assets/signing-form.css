@@ -168,16 +168,16 @@ label.pad:focus-within {
 
 .pad {
   position: relative;
-  aspect-ratio: 5 / 2;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
   border: 1px solid var(--border);
   border-radius: 16px;
 }
 
 .pad :is(svg, input) {
-  position: absolute;
   z-index: 1;
   width: 100%;
-  height: 100%;
+  aspect-ratio: 5 / 2;
 }
 
 .pad svg {
@@ -197,14 +197,14 @@ label.pad:focus-within {
   background: none;
   color: var(--ink);
   font:
-    2.5rem Signature,
+    min(2.5rem, 10vw) Signature,
     sans-serif;
   text-align: center;
 }
 
+/* Its top border is the signature line. Larger text extends the frame downwards, so the line does not move. */
 .pad-hint {
-  position: absolute;
-  inset: auto 20px 6px;
+  margin: -28px 20px 6px;
   padding-top: 4px;
   border-top: 1px solid var(--border);
   color: var(--muted);
@@ -216,6 +216,7 @@ label.pad:focus-within {
 .pad .text-button {
   position: absolute;
   z-index: 2;
+  top: 0;
   right: 4px;
 }
 
