@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type Tone, TONES } from '@/constants/theme';
 import { useErrorAnnouncement } from '@/hooks/use-error-announcement';
@@ -9,6 +9,9 @@ import { useIsOnline } from '@/stores/connection-store';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+
+/** In points at a fontScale of 1. `action` moves under the message when it would leave less than this. */
+const MIN_MESSAGE_WIDTH = 240;
 
 interface NoticeProps {
   /** Nothing is rendered without a message. */
@@ -19,13 +22,17 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const isError = tone === 'danger';
   useErrorAnnouncement(isError ? message : undefined);
   if (!message) return null;
   const { color, tintClassName } = TONES[tone];
   return (
     <View className={clsx('flex-row flex-wrap items-center justify-end rounded-field', tintClassName)}>
-      <View className="shrink grow basis-60 flex-row items-center gap-2.5 p-3">
+      <View
+        className="shrink grow flex-row items-center gap-2.5 p-3"
+        style={{ flexBasis: MIN_MESSAGE_WIDTH * fontScale }}
+      >
         <Icon name={icon ?? (isError ? 'error-outline' : 'info-outline')} size={20} color={color} />
         <Text
           role={isError ? 'alert' : undefined}
