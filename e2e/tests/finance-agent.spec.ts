@@ -19,7 +19,7 @@ test('@finance reads an invoice, and its card opens the prefilled process', asyn
   await page.getByRole('button', { name: 'Review and send' }).tap({ timeout: AGENT_RUN_TIMEOUT_MS });
 
   await expect(page.getByRole('textbox', { name: 'Supplier' })).toHaveValue('Brandt Logistik GmbH');
-  await expect(page.getByRole('textbox', { name: 'IBAN' })).toHaveValue('DE89370400440532013000');
+  await expect(page.getByRole('textbox', { name: 'IBAN' })).toHaveValue('DE89 3704 0044 0532 0130 00');
 
   await tapButton(page, 'Send for approval');
 

@@ -30,15 +30,19 @@ export function InvoiceProposalView({ run, proposal, children }: ProposalProps<'
         </View>
         {net && <DetailRow label="Net" value={formatMoney(net)} />}
         {tax && <DetailRow label="Tax" value={formatMoney(tax)} />}
-        <DetailRow label="Number" value={invoiceNumber ?? 'Not found'} />
+        <RequiredDetailRow label="Number" value={invoiceNumber} />
         {issueDate && <DetailRow label="Issued" value={formatCalendarDate(issueDate)} />}
-        <DetailRow label="Due" value={dueDate ? formatCalendarDate(dueDate) : 'Not found'} />
+        <RequiredDetailRow label="Due" value={dueDate && formatCalendarDate(dueDate)} />
         {iban && <DetailRow label="IBAN" value={formatIban(iban)} />}
       </ProposalDetails>
       {children}
       {!run.documentId && <Button label="Review and send" isCompact onPress={() => openInvoiceForm(run, proposal)} />}
     </>
   );
+}
+
+function RequiredDetailRow({ label, value }: { label: string; value: string | null }): ReactNode {
+  return <DetailRow label={label} value={value ?? 'Not found'} valueColor={value ? 'foreground' : 'warning'} />;
 }
 
 function openInvoiceForm(run: AgentRun, { supplier, invoiceNumber, total, dueDate, iban }: InvoiceProposal): void {
@@ -53,7 +57,7 @@ function openInvoiceForm(run: AgentRun, { supplier, invoiceNumber, total, dueDat
       amount: total ? formatAmountInput(total) : '',
       currency: total?.currency ?? '',
       dueDate: dueDate ?? '',
-      iban: iban ?? '',
+      iban: formatIban(iban ?? ''),
     },
   });
 }

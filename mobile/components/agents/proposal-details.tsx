@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Text, type TextColor } from '@/components/ui/text';
 
 export interface ProposalProps<TType extends AgentProposal['type']> {
   run: AgentRun;
@@ -28,17 +28,18 @@ export function ProposalDetails({ footnote, children }: { footnote?: string; chi
 interface DetailRowProps {
   label: string;
   value: string;
+  valueColor?: TextColor;
   onPress?: () => void;
 }
 
-export function DetailRow({ label, value, onPress }: DetailRowProps): ReactNode {
+export function DetailRow({ label, value, valueColor, onPress }: DetailRowProps): ReactNode {
   const content = (
     <View accessible={!onPress} className="flex-row items-center gap-1 py-1.5">
       <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
         <Text variant="secondary" color="muted">
           {label}
         </Text>
-        <Text variant="secondary" weight="semibold" numberOfLines={3} className="max-w-full">
+        <Text variant="secondary" weight="semibold" color={valueColor} numberOfLines={3} className="max-w-full">
           {value}
         </Text>
       </View>

@@ -20,6 +20,12 @@ describe('invoice card', () => {
     expect(await screen.findByText('€1,210.00')).toHaveStyle({ fontSize: 20 });
   });
 
+  it('shows a missing due date in the warning colour', async () => {
+    await renderInvoiceThread(['Invoice 2030-0142', 'Total: €1,210.00']);
+
+    expect(await screen.findByText('Not found')).toHaveStyle({ color: '#7a5200' });
+  });
+
   it('opens the invoice form with its values', async () => {
     await renderInvoiceThread(['Thorn & Pike Ltd', 'Invoice 2030/0142', 'Total: €1,210.00']);
 
