@@ -48,7 +48,9 @@ it.each([
 ])('drops a conflict with %s', async (_description, fields) => {
   model.setResponder(() => ({ conflicts: [{ ...CONFLICT, ...fields }] }));
 
-  expect((await requestReview()).text).toBe('3 policy rules checked · 2 findings · 1 passage checked by the model');
+  expect((await requestReview()).text).toBe(
+    '3 policy rules checked · 2 findings · 1 policy passage checked by the model',
+  );
 });
 
 it('keeps the findings of the rules when the model’s answer is invalid', async () => {
@@ -56,6 +58,6 @@ it('keeps the findings of the rules when the model’s answer is invalid', async
 
   expect(await requestReview()).toMatchObject({
     modelStatus: 'failed',
-    text: '3 policy rules checked · 2 findings · 1 passage not checked',
+    text: '3 policy rules checked · 2 findings · 1 policy passage not checked',
   });
 });

@@ -37,7 +37,7 @@ describe('a review', () => {
 
     const run = await requestReview();
 
-    expect(run.text).toBe('3 policy rules checked · 2 findings · 1 passage not checked');
+    expect(run.text).toBe('3 policy rules checked · 2 findings · 1 policy passage not checked');
     expect(run.findings).toMatchObject([
       { severity: 'high', title: '2 Liability' },
       {
@@ -65,7 +65,9 @@ describe('a review', () => {
       'Governing law': 'This Agreement is governed by English law.',
     });
 
-    expect((await requestReview(contract)).text).toBe('3 policy rules checked · no findings · 1 passage not checked');
+    expect((await requestReview(contract)).text).toBe(
+      '3 policy rules checked · no findings · 1 policy passage not checked',
+    );
   });
 
   it('applies a rule that the admin added', async () => {

@@ -35,7 +35,7 @@ interface ReviewSummary {
   selectedFileName: string | undefined;
 }
 
-/** "9 policy rules checked · 2 findings · 3 passages not checked" */
+/** "9 policy rules checked · 2 findings · 3 policy passages not checked" */
 export function summarizeReview(summary: ReviewSummary): string {
   const { ruleCount, findingCount, passageCount, modelStatus, usedOcr, selectedFileName } = summary;
   const passageStatus = modelStatus === 'used' ? 'checked by the model' : 'not checked';
@@ -43,7 +43,7 @@ export function summarizeReview(summary: ReviewSummary): string {
     selectedFileName && `Only ${selectedFileName}`,
     `${formatCount(ruleCount, 'policy rule')} checked`,
     findingCount > 0 ? formatCount(findingCount, 'finding') : 'no findings',
-    passageCount > 0 && `${formatCount(passageCount, 'passage')} ${passageStatus}`,
+    passageCount > 0 && `${formatCount(passageCount, 'policy passage')} ${passageStatus}`,
     usedOcr && 'read from a scan',
   ];
   return parts.filter(Boolean).join(' · ');
