@@ -32,7 +32,7 @@ export function TaskList({ filter, searchText }: { filter: TaskFilter; searchTex
       getSectionTitle={getSectionTitle}
       separatorInset={TASK_ROW_INSET}
       bottomClearance={FLOATING_BUTTON_CLEARANCE}
-      renderItem={(task) => <TaskRow task={task} />}
+      renderItem={(task) => <TaskRow task={task} sectionTitle={getSectionTitle(task)} />}
       emptyState={<EmptyState {...filter} isSearching={queryText !== undefined} />}
     />
   );

@@ -13,18 +13,20 @@ import { useCurrentMember } from '@/hooks/use-workspace';
 import { formatRelativeCalendarDate, getCalendarDate } from '@/lib/format/calendar-dates';
 import { getFirstName } from '@/lib/format/text';
 import { formatMemberName } from '@/lib/members/member-directory';
-import { describeTaskOrigin, isPastDueDate } from '@/lib/tasks/task-labels';
+import { describeTaskOrigin, getTaskTypeLabel, isPastDueDate } from '@/lib/tasks/task-labels';
 
 /** Aligns a group's separators with the titles of its task rows. */
 export const TASK_ROW_INSET = 52;
 
-export function TaskRow({ task }: { task: Task }): ReactNode {
+/** A due date that equals `sectionTitle`, such as "Today", is not repeated in the row. */
+export function TaskRow({ task, sectionTitle }: { task: Task; sectionTitle?: string }): ReactNode {
   const directory = useMemberDirectory();
   const today = getCalendarDate(useCurrentTime());
   const isOverdue = isPastDueDate(task, today);
   const origin = describeTaskOrigin(task, useCurrentMember().id, (memberId) =>
     getFirstName(formatMemberName(directory.get(memberId))),
   );
+  const dueText = task.dueDate ? formatRelativeCalendarDate(task.dueDate, today) : 'No due date';
 
   return (
     <View className="flex-row items-stretch">
@@ -39,14 +41,20 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
             {task.title}
           </Text>
           <Text variant="secondary" color="muted" numberOfLines={3}>
-            <Text
-              variant="secondary"
-              color={isOverdue ? 'danger' : 'muted'}
-              weight={isOverdue ? 'semibold' : 'regular'}
-            >
-              {task.dueDate ? formatRelativeCalendarDate(task.dueDate, today) : 'No due date'}
-            </Text>
-            {origin ? ` · ${origin}` : null}
+            {dueText === sectionTitle ? (
+              (origin ?? getTaskTypeLabel(task))
+            ) : (
+              <>
+                <Text
+                  variant="secondary"
+                  color={isOverdue ? 'danger' : 'muted'}
+                  weight={isOverdue ? 'semibold' : 'regular'}
+                >
+                  {dueText}
+                </Text>
+                {origin ? ` · ${origin}` : null}
+              </>
+            )}
           </Text>
         </View>
         {task.sourceMessageId ? <Icon name="chat-bubble-outline" size={18} /> : null}

@@ -29,6 +29,16 @@ describe('tasks', () => {
     expect(await screen.findByText('Thu 12 Mar 2020')).toHaveStyle({ color: '#b42318' });
   });
 
+  it('omits a due date that its section title states', async () => {
+    const { employee } = await createWorkTeam(server);
+    await createTask(employee, { dueDate: addCalendarDays(getCalendarDate(new Date()), 1) });
+
+    await renderApp(employee, '/tasks');
+
+    await screen.findByText('Renew cargo insurance');
+    expect(screen.getAllByText('Tomorrow')).toHaveLength(1);
+  });
+
   it('undoes a completion from its toast', async () => {
     const { employee } = await createWorkTeam(server);
     await createTask(employee);
