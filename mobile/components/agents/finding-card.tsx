@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useOpenAttachment } from '@/hooks/use-open-attachment';
-import { joinDetails } from '@/lib/format/text';
+import { joinDetails, preventLineBreaks } from '@/lib/format/text';
 import { SEVERITY_BADGES } from '@/lib/policies/severity';
 
 const MAX_CLAUSE_LINES = 6;
@@ -21,7 +21,7 @@ export function FindingCard({ finding, attachment }: { finding: Finding; attachm
       <View className="flex-row items-center gap-2">
         <Badge {...SEVERITY_BADGES[severity]} />
         <Text variant="secondary" weight="semibold" className="flex-1">
-          {joinDetails(title, pageNumber !== null && `page ${pageNumber}`)}
+          {joinDetails(title, pageNumber !== null && preventLineBreaks(`page ${pageNumber}`))}
         </Text>
         {openPage && <Icon name="chevron-right" size={20} />}
       </View>

@@ -46,6 +46,7 @@ export function SignatureRow({ signature, canManage }: { signature: Signature; c
         leading={<Avatar name={signerName} />}
         title={signerName}
         subtitle={`${joinDetails(`Version ${versionNumber}`, getCountryName(signature.signerCountry))}\n${description}`}
+        subtitleLineCount={0}
         trailing={<Badge {...badge} />}
         onPress={() => setIsSheetOpen(true)}
       />
