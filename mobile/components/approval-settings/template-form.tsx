@@ -73,7 +73,11 @@ export function TemplateForm({ template: { kind, steps } }: { template: Approval
             label="Approver"
             options={approverOptions}
           />
-          <FormAmountField control={control} name={`steps.${index}.aboveAmount`} label="Only above (optional)" />
+          <FormAmountField
+            control={control}
+            name={`steps.${index}.aboveAmount`}
+            label="Only for amounts above (optional)"
+          />
         </Card>
       ))}
       <RowGroup footnote="A step with an amount also applies to any amount in another currency.">

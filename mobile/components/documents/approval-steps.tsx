@@ -21,7 +21,13 @@ const SIGNATURE_STATES: DocumentDetails['state'][] = ['signing', 'signed', 'sent
 
 export function ApprovalSteps({ document: { state, steps } }: { document: DocumentDetails }): ReactNode {
   const currentTime = useCurrentTime();
-  if (steps.length === 0) return <Notice tone="neutral" message="This document hasn’t been submitted for approval." />;
+  if (steps.length === 0) {
+    const message =
+      state === 'archived'
+        ? 'This document is archived, so it can’t be submitted for approval.'
+        : 'This document hasn’t been submitted for approval.';
+    return <Notice tone="neutral" message={message} />;
+  }
   return (
     <RowGroup title={SIGNATURE_STATES.includes(state) ? 'Approval steps' : undefined} separatorInset={STEP_ROW_INSET}>
       {steps.map((step, index) => (

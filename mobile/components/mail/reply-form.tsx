@@ -47,7 +47,7 @@ export function ReplyForm({ mail }: { mail: MailDetails }): ReactNode {
         control={form.control}
         name="text"
         label="Your reply"
-        hint="Their mail is quoted below your text."
+        hint="Your reply is sent with the original mail quoted below it."
         multiline
         autoFocus
         style={TEXT_FIELD_STYLE}

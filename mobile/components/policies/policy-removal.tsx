@@ -23,7 +23,7 @@ export function PolicyRemoval({ policy }: { policy: PolicySummary }): ReactNode 
     <>
       <IconButton icon="delete-outline" label="Remove policy" isDisabled={!isOnline} onPress={() => setIsOpen(true)} />
       <ConfirmationSheet
-        title={`Remove ${policy.title}?`}
+        title={`Remove “${policy.title}”?`}
         description="Its rules and your corrections are deleted. Earlier findings stay."
         confirmLabel="Remove"
         isDestructive

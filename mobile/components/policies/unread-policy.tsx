@@ -47,7 +47,7 @@ export function UnreadPolicy({
           icon="policy"
           tone="agent"
           title="Reading the policy"
-          description="Its rules appear here in a moment. A scan can take a few minutes."
+          description="Its rules will appear here. A scanned PDF can take a few minutes."
         >
           <Spinner />
         </StateMessage>

@@ -34,7 +34,7 @@ export function SealedCopyForm({ document }: { document: DocumentDetails }): Rea
   return (
     <FormScreen
       title="Send the sealed copy"
-      subtitle={`They get the signed “${document.title}” by e-mail, and aren’t asked to sign.`}
+      subtitle={`Recipients get the signed “${document.title}” by e-mail, and aren’t asked to sign.`}
       form={form}
       submitLabel="Send"
     >

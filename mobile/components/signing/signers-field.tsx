@@ -71,7 +71,10 @@ export function SignersField({ control }: SignersFieldProps): ReactNode {
       ))}
       <Notice tone="danger" message={listError?.message ?? listError?.root?.message} />
       {signers.length < MAX_ENVELOPE_SIGNERS && (
-        <RowGroup separatorInset={ROW_INSETS.icon}>
+        <RowGroup
+          separatorInset={ROW_INSETS.icon}
+          footnote="A counterparty needs no account, and signs from a link in an e-mail."
+        >
           <Row
             icon="person-add"
             title="Add a colleague or partner"

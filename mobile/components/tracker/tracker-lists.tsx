@@ -58,7 +58,7 @@ export function TrackerSelectionList({
   return (
     <ItemList
       query={query}
-      header={<Button label="Show all states" variant="secondary" isCompact onPress={() => onSelect(undefined)} />}
+      header={<Button label="Back to overview" variant="secondary" isCompact onPress={() => onSelect(undefined)} />}
       getSectionTitle={() => TRACKER_SELECTION_LABELS[selection]}
       separatorInset={ROW_INSETS.tile}
       renderItem={(item) => <TrackerRow item={item} onPress={onItemPress} />}

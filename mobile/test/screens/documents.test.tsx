@@ -261,7 +261,7 @@ describe('approval settings', () => {
     await pressControl('Add step');
     await pressControl('Approver: Choose');
     await pressControl(/Priya Nair/, 'radio');
-    await fillField('Only above (optional)', '5000');
+    await fillField('Only for amounts above (optional)', '5000');
     await pressControl('Save template');
 
     expect(await screen.findByText('Priya Nair above NOK 5,000.00')).toBeOnTheScreen();

@@ -17,7 +17,7 @@ const STATUS_TILES = {
   failed: { icon: 'sync-problem', tone: 'danger' },
 } as const;
 
-const FOOTNOTE = `Paraph keeps a copy of the newest ${MAX_CACHED_MAIL_ITEMS.toLocaleString('en-US')} mails in your inbox. Only you see them.`;
+const FOOTNOTE = `Paraph keeps a copy of the newest ${MAX_CACHED_MAIL_ITEMS.toLocaleString('en-US')} messages in your inbox. Only you see them.`;
 
 export function MailboxSettings({ mailbox }: { mailbox: Mailbox }): ReactNode {
   const { settings, status, syncedAt } = mailbox;

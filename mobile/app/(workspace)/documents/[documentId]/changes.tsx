@@ -14,7 +14,7 @@ export default function VersionChangesScreen(): ReactNode {
 
   return (
     <Screen>
-      <StackHeader title="What changed" subtitle={`From version ${versionNumber - 1} to version ${versionNumber}`} />
+      <StackHeader title="What changed" subtitle={`From version ${versionNumber - 1} to ${versionNumber}`} />
       <QueryView query={query} skeleton={<PassagesSkeleton />}>
         {(changes) => <ChangedPassages changes={changes} refetch={query.refetch} />}
       </QueryView>

@@ -19,7 +19,7 @@ export default function PoliciesScreen(): ReactNode {
     <Screen>
       <StackHeader
         title="Policies"
-        subtitle="The legal agent checks contracts against the active ones."
+        subtitle="The legal agent checks contracts against every active policy."
         actions={
           isAdmin && (
             <Button
@@ -44,7 +44,7 @@ export default function PoliciesScreen(): ReactNode {
             title="No policies yet"
             description={
               isAdmin
-                ? 'Upload your contracting policy as a PDF, and its rules are read from it.'
+                ? 'Upload your contracting policy as a PDF, and Paraph finds its rules.'
                 : 'Policies appear here once an admin uploads them.'
             }
           >

@@ -93,7 +93,7 @@ function buildClosedNotice(closedState: ClosedState, { signedAt }: StoredSignatu
   }
   return {
     ...notice,
-    text: 'Your sealed copy arrives by e-mail once everyone has signed. You can close this page.',
+    text: 'We’ll e-mail you the sealed copy once everyone has signed. You can close this page.',
     details: [...details, { label: 'Signed on', value: formatUtcTime(signedAt) }],
   };
 }
