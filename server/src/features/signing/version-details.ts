@@ -22,8 +22,11 @@ export interface VersionDetails {
   senderEmail: string;
 }
 
-/** The version must have a signature request. */
-export function getVersionDetails(database: Queryable, key: VersionKey): Promise<VersionDetails> {
+/** `documentTitle` is the title that the signers of that envelope were shown. */
+export function getVersionDetails(
+  database: Queryable,
+  key: { documentId: string; envelopeNumber: number },
+): Promise<VersionDetails> {
   return database.queryRow(sql`
     SELECT workspaces.name AS workspace_name, workspaces.country AS workspace_country,
       request.document_title, version.number AS version_number,
@@ -36,8 +39,7 @@ export function getVersionDetails(database: Queryable, key: VersionKey): Promise
     JOIN workspaces ON workspaces.id = documents.workspace_id
     JOIN members sender ON sender.id = documents.owner_id
     JOIN users ON users.id = sender.user_id
-    WHERE version.document_id = ${key.documentId} AND version.number = ${key.versionNumber}
-    ORDER BY request.envelope_number DESC
+    WHERE request.document_id = ${key.documentId} AND request.envelope_number = ${key.envelopeNumber}
     LIMIT 1`);
 }
 
