@@ -55,7 +55,7 @@ describe('@finance', () => {
   it('says which invoices it compared with', async () => {
     const { text } = await runOnFile(await createInvoicePdf());
 
-    expect(text).toContain('checked only against invoices that the requester can see');
+    expect(text).toContain('only with invoices that the person who asked can see');
   });
 
   it('reports an unreadable file', async () => {
