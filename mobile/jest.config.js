@@ -29,8 +29,6 @@ function createProject(platform, testMatch) {
       // Metro loads these from their source; the worklets plugin does not recognize their CommonJS builds.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
       ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('|expo|', '|expo|@gorhom|')),
