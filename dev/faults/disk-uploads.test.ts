@@ -12,7 +12,7 @@ afterAll(() => deployment.close());
 const server = await deployment.startServer();
 const admin = await createWorkspace(server);
 
-it('refuses one byte more than 100 MB and leaves nothing on disk', async () => {
+it('rejects one byte more than 100 MB and leaves nothing on disk', async () => {
   const initialKeys = await listStoredKeys(deployment.data);
   const upload = await startUpload(admin);
 

@@ -14,7 +14,7 @@ afterAll(() => deployment.close());
 const server = await deployment.startServer(s3Server.environment);
 const admin = await createWorkspace(server);
 
-it('refuses one byte more than 100 MB and leaves nothing in the bucket', async () => {
+it('rejects one byte more than 100 MB and leaves nothing in the bucket', async () => {
   const initialKeys = await s3Server.listKeys();
   const upload = await startUpload(admin);
 

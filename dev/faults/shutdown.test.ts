@@ -20,7 +20,7 @@ function isReady(server: ProductionServer): Promise<boolean> {
 }
 
 describe('after SIGTERM the server', () => {
-  it('refuses new requests and finishes an upload in progress', async () => {
+  it('rejects new requests and finishes an upload in progress', async () => {
     const server = await deployment.startServer(LONG_DEADLINE);
     const upload = await startUpload(await createWorkspace(server));
 

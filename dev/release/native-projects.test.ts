@@ -113,7 +113,7 @@ describe('Info.plist', () => {
   });
 });
 
-it.each(['', 'http://paraph.example'])('refuses a release build with API_URL="%s"', async (apiUrl) => {
+it.each(['', 'http://paraph.example'])('rejects a release build with API_URL="%s"', async (apiUrl) => {
   const result = runExpo(MOBILE_DIRECTORY, ['export', '--platform', 'ios'], {
     NODE_ENV: 'production',
     API_URL: apiUrl,

@@ -64,7 +64,7 @@ describe('Approvals', () => {
     expect((await team.firstApprover.api.listDocuments({ scope: 'waiting' })).items).toHaveLength(1);
   });
 
-  it('refuses a return, and keeps its comment, when a new version arrived while the sheet was open', async () => {
+  it('rejects a return, and keeps its comment, when a new version arrived while the sheet was open', async () => {
     const document = await createDocumentInApproval(team.owner, [team.firstApprover]);
     await renderApp(team.firstApprover, '/approvals');
     await pressControl('Return');

@@ -118,7 +118,7 @@ describe('attach sheet', () => {
     expect(await screen.findByRole('button', { name: 'Remove Site.jpg' })).toBeOnTheScreen();
   });
 
-  it('refuses a file above 100 MB before the upload', async () => {
+  it('rejects a file above 100 MB before the upload', async () => {
     const { filePicker } = await openAttachSheet();
     filePicker.results.push({
       status: 'picked',

@@ -66,7 +66,7 @@ describe('the mail reader', () => {
     expect(await screen.findByText(/climate chamber/)).toHaveStyle({ color: '#5f5f66' });
   });
 
-  it('refuses an empty reply', async () => {
+  it('rejects an empty reply', async () => {
     const { owner, getMailPath } = await createMailOwner();
     await renderApp(owner, `${getMailPath('Sample packs')}/reply`);
 

@@ -110,7 +110,7 @@ it('revokes an invitation', async () => {
   expect(await screen.findByText('Invitation revoked')).toBeOnTheScreen();
 });
 
-it('refuses an employee', async () => {
+it('rejects an employee', async () => {
   await renderApp(await addMember(server, await createWorkspace(server)), '/settings/members');
 
   expect(await screen.findByText('Not available')).toBeOnTheScreen();

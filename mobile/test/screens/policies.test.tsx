@@ -55,7 +55,7 @@ describe('Policies', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Travel policy');
   });
 
-  it('refuses a file that is not a PDF', async () => {
+  it('rejects a file that is not a PDF', async () => {
     const { deviceServices } = await renderApp(team.admin, '/settings/policies/new');
     const file = createLocalFile({ fileName: 'Policy.png', mimeType: 'image/png' });
     deviceServices.filePicker.results.push({ status: 'picked', files: [file] });

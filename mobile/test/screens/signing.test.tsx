@@ -74,7 +74,7 @@ describe('Sign', () => {
     expect(await screen.findByRole('button', { name: 'Clear' })).toBeOnTheScreen();
   });
 
-  it('refuses an empty pad', async () => {
+  it('rejects an empty pad', async () => {
     await renderPartnerDocument();
     await pressControl('Sign');
 
@@ -83,7 +83,7 @@ describe('Sign', () => {
     expect(await screen.findByText('Draw your signature.')).toBeOnTheScreen();
   });
 
-  it('refuses a typed signature without consent', async () => {
+  it('rejects a typed signature without consent', async () => {
     await renderPartnerDocument();
     await pressControl('Sign');
 

@@ -29,15 +29,15 @@ describe('getFileErrorMessage', () => {
     { fileName: 'clip.mp4', mimeType: 'video/mp4' },
     { fileName: 'contract.pdf.zip' },
     { fileName: 'README', mimeType: 'text/plain' },
-  ])('refuses $fileName declared as $mimeType', (file) => {
+  ])('rejects $fileName declared as $mimeType', (file) => {
     expect(getFileErrorMessage(file)).toBe('Only PDFs, images, Office documents and audio can be shared.');
   });
 
-  it('refuses one byte over the limit', () => {
+  it('rejects one byte over the limit', () => {
     expect(getFileErrorMessage({ fileName: 'scan.pdf', sizeBytes: 104_857_601 })).toBe('Files can be up to 100 MB.');
   });
 
-  it('refuses an empty file', () => {
+  it('rejects an empty file', () => {
     expect(getFileErrorMessage({ fileName: 'scan.pdf', sizeBytes: 0 })).toBe('This file is empty.');
   });
 });

@@ -22,7 +22,7 @@ it('explains the files beyond maxFileCount in one message', () => {
   expect(errorMessages).toEqual(['2 files weren’t added. You can attach up to 10 files at a time.']);
 });
 
-it('refuses a type outside mimeTypes', () => {
+it('rejects a type outside mimeTypes', () => {
   const photo = createLocalFile({ fileName: 'Photo.jpg', mimeType: 'image/jpeg' });
 
   const { errorMessages } = selectFiles([photo], { maxFileCount: 1, mimeTypes: ['application/pdf'] });

@@ -17,7 +17,7 @@ it.each([
   ['', 'Enter an amount.'],
   ['1,234', 'Choose which amount you mean.'],
   ['twelve', 'Enter an amount like 1,250.00.'],
-])('refuses "%s" with one message', (text, expectedMessage) => {
+])('rejects "%s" with one message', (text, expectedMessage) => {
   const { error } = amountInputSchema.safeParse({ text, currency: 'EUR' });
 
   expect(error?.issues.map(({ message }) => message)).toEqual([expectedMessage]);

@@ -117,7 +117,7 @@ describe('failures', () => {
     expect(getState()).toEqual({ phase: 'idle', failure: 'microphoneUnavailable' });
   });
 
-  it('refuses a clip below half a second', async () => {
+  it('rejects a clip below half a second', async () => {
     const { controller, getState } = await recordUntil(400);
 
     await controller.takeClip();

@@ -22,7 +22,7 @@ describe('signatureMarkSchema', () => {
     ['an accidental tap', { type: 'drawn', strokes: [[createPoint(10, 10), createPoint(12, 11)]] }],
     ['a point outside the pad', { type: 'drawn', strokes: [[createPoint(0, 0), createPoint(1001, 0)]] }],
     ['a blank name', { type: 'typed', text: ' ' }],
-  ])('refuses %s', (_description, mark) => {
+  ])('rejects %s', (_description, mark) => {
     expect(signatureMarkSchema.safeParse(mark).success).toBe(false);
   });
 });

@@ -137,7 +137,7 @@ describe('who reads a run', () => {
 });
 
 describe('AgentContext', () => {
-  it('refuses a write', async () => {
+  it('rejects a write', async () => {
     const { author } = await createTestGroup(server);
     const { database } = createAgentContext(server.services, author);
 
@@ -146,7 +146,7 @@ describe('AgentContext', () => {
     );
   });
 
-  it('refuses a file that the requester cannot read', async () => {
+  it('rejects a file that the requester cannot read', async () => {
     const { author, reader } = await createTestGroup(server);
     const { versions } = await createDraft(author);
 

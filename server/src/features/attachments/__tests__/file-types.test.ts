@@ -44,7 +44,7 @@ it.each([
   ['an MP4 video', createMp4Container('mp42', ['soun', 'vide'])],
   ['a video with the M4A brand', createMp4Container('M4A ', ['soun', 'vide'])],
   ['a WebM video', createWebmContainer(['A_OPUS', 'V_VP9'])],
-])('refuses %s, whatever its name', async (_description, content) => {
+])('rejects %s, whatever its name', async (_description, content) => {
   await expect(uploadFile(admin, 'contract.pdf', content)).rejects.toMatchObject({
     status: 415,
     message: 'This isn’t a valid PDF file. It may be damaged or renamed.',

@@ -40,7 +40,7 @@ it('reports the status of a failed calendar listing', async () => {
   await expect(download).rejects.toThrow('The calendar server answered with error 503.');
 });
 
-it('refuses a result that the server has truncated', async () => {
+it('rejects a result that the server has truncated', async () => {
   const download = downloadEvents(({ method }) =>
     method === 'REPORT'
       ? createMultistatus('<status>HTTP/1.1 507 Insufficient Storage</status>')

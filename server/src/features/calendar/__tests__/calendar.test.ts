@@ -82,17 +82,17 @@ describe('connecting', () => {
     ['http://unknown.example/a.ics', 'has to be encrypted'],
     ['ftp://unknown.example/a.ics', 'Enter an address like'],
     ['https://calendar.kestrel.example/shared/missing.ics', 'no longer shared'],
-  ])('refuses %s', async (address, expectedMessage) => {
+  ])('rejects %s', async (address, expectedMessage) => {
     await expect(connectIcsAddress(await createWorkspace(server), address)).rejects.toThrow(expectedMessage);
   });
 
-  it('refuses a web page', async () => {
+  it('rejects a web page', async () => {
     const address = calendarServer.publishFile('<!doctype html>');
 
     await expect(connectIcsAddress(await createWorkspace(server), address)).rejects.toThrow('not a calendar file');
   });
 
-  it('refuses a sixth calendar', async () => {
+  it('rejects a sixth calendar', async () => {
     const owner = await createWorkspace(server);
     for (const username of ['a', 'b', 'c', 'd', 'e']) await connectDemoCalendar(owner, username);
 
@@ -189,7 +189,7 @@ describe('syncing', () => {
     expect(await listConnections(owner)).toMatchObject([{ status: 'failed' }]);
   });
 
-  it('refuses a calendar with more than 20,000 occurrences', async () => {
+  it('rejects a calendar with more than 20,000 occurrences', async () => {
     const { owner } = await createCalendar(...Array(100).fill(['DTSTART:20200101T090000Z', 'RRULE:FREQ=DAILY']));
 
     expect((await listConnections(owner))[0]?.failureMessage).toContain('over 20,000 events');

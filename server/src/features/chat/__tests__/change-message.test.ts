@@ -96,7 +96,7 @@ describe('PUT /messages/:messageId/reaction', () => {
     expect((await reader.api.setReaction({ messageId, emoji: '❤️', isSelected: false })).reactions).toEqual([]);
   });
 
-  it('refuses text that is not an emoji', async () => {
+  it('rejects text that is not an emoji', async () => {
     const { reader, messageId } = await createTestMessage();
 
     const request = reader.api.setReaction({ messageId, emoji: 'ok', isSelected: true });
@@ -104,7 +104,7 @@ describe('PUT /messages/:messageId/reaction', () => {
     await expect(request).rejects.toMatchObject({ status: 400, message: 'Choose an emoji.' });
   });
 
-  it('refuses a new emoji beyond MAX_MESSAGE_REACTIONS', async () => {
+  it('rejects a new emoji beyond MAX_MESSAGE_REACTIONS', async () => {
     const { reader, messageId } = await createTestMessage();
     const emojis = Array.from({ length: MAX_MESSAGE_REACTIONS }, (_, index) => String.fromCodePoint(0x1f600 + index));
     for (const emoji of emojis) await reader.api.setReaction({ messageId, emoji, isSelected: true });

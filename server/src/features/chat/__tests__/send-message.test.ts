@@ -72,7 +72,7 @@ describe('message:send', () => {
 });
 
 describe('POST /conversations/:conversationId/messages', () => {
-  it('refuses text above MAX_MESSAGE_LENGTH', async () => {
+  it('rejects text above MAX_MESSAGE_LENGTH', async () => {
     const { author, group } = await createTestGroup(server);
 
     const request = sendMessage(author, group, 'x'.repeat(MAX_MESSAGE_LENGTH + 1));

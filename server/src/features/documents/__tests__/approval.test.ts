@@ -32,7 +32,7 @@ describe('submit', () => {
     ['a partner', () => addMember(server, admin, { role: 'partner' }), 400],
     ['an invitee', () => inviteMember(admin), 400],
     ['a member of another workspace', () => createWorkspace(server), 404],
-  ])('refuses %s as approver', async (_title, createApprover, status) => {
+  ])('rejects %s as approver', async (_title, createApprover, status) => {
     const [draft, approver] = await Promise.all([createDraft(owner), createApprover()]);
 
     await expect(owner.api.submitDocument({ documentId: draft.id, approverIds: [approver.id] })).rejects.toMatchObject({
@@ -97,7 +97,7 @@ describe('return', () => {
   it.each([
     ['blank', ' \n'],
     ['over 1,000 characters', 'x'.repeat(1001)],
-  ])('refuses a comment that is %s', async (_title, comment) => {
+  ])('rejects a comment that is %s', async (_title, comment) => {
     await expect(returnPendingStep(firstApprover, await submitToBoth(), comment)).rejects.toMatchObject({
       status: 400,
     });
@@ -147,7 +147,7 @@ describe('reassign', () => {
     ]);
   });
 
-  it('refuses the owner as the new approver', async () => {
+  it('rejects the owner as the new approver', async () => {
     const request = firstApprover.api.reassignApprovalStep({
       ...getPendingStepInput(await submitToBoth()),
       approverId: owner.id,

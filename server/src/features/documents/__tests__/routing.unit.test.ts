@@ -70,11 +70,11 @@ describe('approval template', () => {
 });
 
 describe('submit', () => {
-  it('refuses the owner as approver', () => {
+  it('rejects the owner as approver', () => {
     expect(() => submitSnapshot(['owner'])).toThrow('You can’t approve your own document.');
   });
 
-  it('refuses more than 20 steps including the template’s', () => {
+  it('rejects more than 20 steps including the template’s', () => {
     const approverIds = Array.from({ length: 20 }, (_, index) => `member-${index}`);
 
     expect(() => submitSnapshot(approverIds, { templateSteps: [MANAGER_STEP], ownerManagerId: 'manager' })).toThrow(

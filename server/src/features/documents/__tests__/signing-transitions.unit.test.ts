@@ -54,7 +54,7 @@ describe('request_signatures', () => {
     expect(document.signatureRequests.map((request) => request.envelopeNumber)).toEqual([1, 1]);
   });
 
-  it('refuses a person who has signed this version', () => {
+  it('rejects a person who has signed this version', () => {
     const signedDocument = signAs(requestSignatures(APPROVED, ['ana']), 'ana');
 
     expect(() => requestSignatures(signedDocument, ['ana'])).toThrow('ana has already signed this version.');

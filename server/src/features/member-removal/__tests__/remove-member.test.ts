@@ -91,7 +91,7 @@ describe('POST /members/:memberId/remove', () => {
     ]);
   });
 
-  it('refuses the only admin as successor for a step on their own document', async () => {
+  it('rejects the only admin as successor for a step on their own document', async () => {
     const { admin, firstApprover } = await createApprovalTeam(server);
     await createDocumentInApproval(admin, [firstApprover]);
 

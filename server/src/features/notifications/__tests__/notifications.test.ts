@@ -120,7 +120,7 @@ describe('notification settings', () => {
     expect(await api.getNotificationSettings({})).toEqual({ optOuts: [{ category: 'tasks', channel: 'email' }] });
   });
 
-  it('refuses an unknown timeZone', async () => {
+  it('rejects an unknown timeZone', async () => {
     const { recipient } = await createMemberPair(server);
 
     await expect(recipient.api.updateReminderTimeZone({ timeZone: 'Mars/Olympus' })).rejects.toMatchObject({

@@ -30,7 +30,7 @@ describe('POST /processes/invoice', () => {
     expect(process.formData).toMatchObject({ iban: 'NL91ABNA0417164300' });
   });
 
-  it('refuses an IBAN with a wrong check digit', async () => {
+  it('rejects an IBAN with a wrong check digit', async () => {
     await expect(startInvoice(employee, { iban: 'NL92ABNA0417164300' })).rejects.toMatchObject({
       fieldErrors: { iban: 'This IBAN isn’t valid. Check it for a typo.' },
     });

@@ -36,7 +36,7 @@ describe('POST /processes/leave', () => {
     expect(document.steps).toMatchObject([{ approverId: team.admin.id }]);
   });
 
-  it('refuses a manager who names themselves as approver', async () => {
+  it('rejects a manager who names themselves as approver', async () => {
     await expect(startLeave(manager, { approverIds: [manager.id] })).rejects.toMatchObject({
       fieldErrors: { approverIds: 'You can’t approve your own document. Choose a colleague.' },
     });
@@ -61,7 +61,7 @@ describe('POST /processes/leave', () => {
     [{ lastDay: '2027-01-31' }, { lastDay: 'The last day can’t be before the first day.' }],
     [{ lastDay: '9999-12-31' }, { lastDay: 'One request can cover up to three years.' }],
     [{ substituteId: employee.id }, { substituteId: 'Choose someone other than yourself.' }],
-  ])('refuses %o', async (input, fieldErrors) => {
+  ])('rejects %o', async (input, fieldErrors) => {
     await expect(startLeave(employee, input)).rejects.toMatchObject({ fieldErrors });
   });
 });

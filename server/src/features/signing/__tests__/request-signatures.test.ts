@@ -112,7 +112,7 @@ describe('POST /documents/:documentId/signatures', () => {
     await expect(request).rejects.toMatchObject({ status: 404 });
   });
 
-  it('refuses a PDF that needs a password', async () => {
+  it('rejects a PDF that needs a password', async () => {
     const { owner, document } = await createApprovedContract(server, { content: await createPasswordProtectedPdf() });
 
     await expect(requestSignatures(owner, document, [createCounterparty()])).rejects.toThrow('needs a password');

@@ -113,7 +113,7 @@ describe.skipIf(corpus.length === 0)('the PDFs in CORPUS_DIRECTORY', () => {
     },
   );
 
-  it.each(corpus.filter((entry) => entry.userPassword))('refuses $file', async ({ file }) => {
+  it.each(corpus.filter((entry) => entry.userPassword))('rejects $file', async ({ file }) => {
     await expect(signAndSeal(await readCorpusFile(file))).rejects.toThrow('This PDF needs a password to open.');
   });
 });

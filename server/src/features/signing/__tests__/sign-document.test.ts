@@ -104,7 +104,7 @@ describe('POST /signatures/:signatureId/sign with a link', () => {
     });
   });
 
-  it('refuses a wrong code', async () => {
+  it('rejects a wrong code', async () => {
     const { signature } = await createContractInSigning(server);
     const credentials = await getLinkCredentials(server, signature);
 
@@ -120,7 +120,7 @@ describe('POST /signatures/:signatureId/sign with a link', () => {
     await expect(signWithCredentials(credentials)).rejects.toThrow('Too many wrong codes.');
   });
 
-  it('refuses a code after 10 minutes', async () => {
+  it('rejects a code after 10 minutes', async () => {
     const { signature } = await createContractInSigning(server);
     const credentials = await getLinkCredentials(server, signature);
 
@@ -129,7 +129,7 @@ describe('POST /signatures/:signatureId/sign with a link', () => {
     await expect(signWithCredentials(credentials)).rejects.toThrow('That code has expired.');
   });
 
-  it('refuses a link after 14 days, before the expiry job has run', async () => {
+  it('rejects a link after 14 days, before the expiry job has run', async () => {
     const { signature } = await createContractInSigning(server);
     server.clock.advanceTime(14 * DAY_MS - 5 * MINUTE_MS);
     const credentials = await getLinkCredentials(server, signature);
@@ -139,7 +139,7 @@ describe('POST /signatures/:signatureId/sign with a link', () => {
     await expect(signWithCredentials(credentials)).rejects.toThrow('A request stays open for 14 days.');
   });
 
-  it('refuses a link once a new version is uploaded', async () => {
+  it('rejects a link once a new version is uploaded', async () => {
     const { owner, document, signature } = await createContractInSigning(server);
     const credentials = await getLinkCredentials(server, signature);
 

@@ -32,7 +32,7 @@ it('returns 403 to a manager', async () => {
   await expect(enableSignOn(manager)).rejects.toMatchObject({ status: 403 });
 });
 
-it('refuses the name of another workspace', async () => {
+it('rejects the name of another workspace', async () => {
   const { name } = await createWorkspaceWithSignOn();
 
   await expect(enableSignOn(await createWorkspace(server), { name: name.toUpperCase() })).rejects.toMatchObject({
@@ -44,7 +44,7 @@ it.each([
   ['https://unknown.example', 'No server is named unknown.example. Check the spelling.'],
   ['http://unknown.example', 'The connection to unknown.example has to be encrypted with TLS.'],
   ['http://sso.kestrel.example/other', 'No OpenID Connect provider answers at the issuer address.'],
-])('refuses the issuer %s', async (issuer, expectedMessage) => {
+])('rejects the issuer %s', async (issuer, expectedMessage) => {
   const admin = await createWorkspace(server);
 
   await expect(enableSignOn(admin, { issuer })).rejects.toMatchObject({ fieldErrors: { issuer: expectedMessage } });

@@ -37,52 +37,52 @@ describe('the flow', () => {
     expect(appUrl.href).toMatch(/^paraph:\/\/sso\?code=[\w-]{43}$/);
   });
 
-  it('refuses an unknown sign-on name', async () => {
+  it('rejects an unknown sign-on name', async () => {
     await expect(startSignOn(server, 'unknown')).rejects.toMatchObject({
       fieldErrors: { name: 'No workspace has this sign-on name. Ask your admin for it.' },
     });
   });
 
-  it('refuses a redirectUrl that is not the app’s', async () => {
+  it('rejects a redirectUrl that is not the app’s', async () => {
     const input = { name, codeChallenge: 'A'.repeat(43), redirectUrl: 'https://other.example/sso' };
 
     await expect(anonymousApi.startSignOn(input)).rejects.toThrow('does not allow sign-on from this app');
   });
 
-  it('refuses a wrong state', async () => {
+  it('rejects a wrong state', async () => {
     const callbackUrl = await logInAtProvider((await startSignOn(server, name)).authorizationUrl, admin.email);
     callbackUrl.searchParams.set('state', 'wrong');
 
     expect((await fetchCallback(server, callbackUrl)).status).toBe(400);
   });
 
-  it('refuses a replayed callback', async () => {
+  it('rejects a replayed callback', async () => {
     const callbackUrl = await logInAtProvider((await startSignOn(server, name)).authorizationUrl, admin.email);
     await fetchCallback(server, callbackUrl);
 
     expect((await fetchCallback(server, callbackUrl)).status).toBe(400);
   });
 
-  it.each(['nonce', 'code_challenge'])('refuses an authorization that was given for another %s', async (parameter) => {
+  it.each(['nonce', 'code_challenge'])('rejects an authorization that was given for another %s', async (parameter) => {
     const grant = await obtainGrant(server, name, admin.email, { [parameter]: 'A'.repeat(43) });
 
     await expect(anonymousApi.finishSignOn(grant)).rejects.toMatchObject(VERIFICATION_ERROR);
   });
 
-  it('refuses a wrong codeVerifier', async () => {
+  it('rejects a wrong codeVerifier', async () => {
     const { code } = await obtainGrant(server, name, admin.email);
 
     await expect(anonymousApi.finishSignOn({ code, codeVerifier: 'A'.repeat(43) })).rejects.toMatchObject(EXPIRY_ERROR);
   });
 
-  it('refuses a replayed code', async () => {
+  it('rejects a replayed code', async () => {
     const grant = await obtainGrant(server, name, admin.email);
     await anonymousApi.finishSignOn(grant);
 
     await expect(anonymousApi.finishSignOn(grant)).rejects.toMatchObject(EXPIRY_ERROR);
   });
 
-  it('refuses a code after 15 minutes', async () => {
+  it('rejects a code after 15 minutes', async () => {
     const grant = await obtainGrant(server, name, admin.email);
     server.clock.advanceTime(15 * MINUTE_MS);
 
@@ -117,7 +117,7 @@ describe('linking', () => {
     await expect(anonymousApi.linkSignOnIdentity({ linkToken, email, code })).resolves.toHaveProperty('token');
   });
 
-  it('refuses an address that is neither invited nor active', async () => {
+  it('rejects an address that is neither invited nor active', async () => {
     await expect(linkIdentity(server, name, generateEmail())).rejects.toMatchObject({ status: 403 });
   });
 

@@ -64,17 +64,17 @@ describe('POST /tasks', () => {
     });
   });
 
-  it('refuses an assignment to its creator', async () => {
+  it('rejects an assignment to its creator', async () => {
     await expect(createAssignment(employee, employee)).rejects.toMatchObject({
       fieldErrors: { assigneeId: 'An assignment goes to someone other than its creator.' },
     });
   });
 
-  it('refuses a due date that does not exist', async () => {
+  it('rejects a due date that does not exist', async () => {
     await expect(createTask(employee, { dueDate: '2027-02-30' })).rejects.toMatchObject({ status: 400 });
   });
 
-  it('refuses a partner as the assignee', async () => {
+  it('rejects a partner as the assignee', async () => {
     await expect(createAssignment(employee, partner)).rejects.toMatchObject({
       fieldErrors: { assigneeId: 'Jonas Brandt is a partner. Choose a colleague.' },
     });

@@ -119,7 +119,7 @@ describe('tracker age', async () => {
     expect((await listItems(team.manager)).map(({ state }) => state)).toEqual(expectedStates);
   });
 
-  it('refuses an unknown time zone', async () => {
+  it('rejects an unknown time zone', async () => {
     await expect(manager.api.getTracker({ timeZone: 'Mars/Olympus' })).rejects.toMatchObject({ status: 400 });
   });
 });

@@ -43,7 +43,7 @@ describe('createOutboundFetch', () => {
     expect(await response.text()).toBe('first.example');
   });
 
-  it('refuses a certificate that names another host', async () => {
+  it('rejects a certificate that names another host', async () => {
     const fetch = await createFetch((_request, response) => response.end(), { usesTls: true });
 
     await expect(fetch('https://second.example/')).rejects.toMatchObject({ failure: 'certificate_invalid' });
@@ -58,7 +58,7 @@ describe('createOutboundFetch', () => {
   it.each([
     ['https://private.example/next', 'host_not_allowed'],
     ['http://private.example/next', 'tls_required'],
-  ])('refuses a redirect to %s', async (location, failure) => {
+  ])('rejects a redirect to %s', async (location, failure) => {
     const fetch = await createFetch(createRedirectHandler(location), { usesTls: true });
 
     await expect(fetch('https://first.example/')).rejects.toMatchObject({ failure, host: 'private.example' });
@@ -81,7 +81,7 @@ describe('createOutboundFetch', () => {
     expect((await fetch('http://first.example/')).url).toBe('http://first.example/next');
   });
 
-  it('refuses a body that exceeds maxResponseBytes after decompression', async () => {
+  it('rejects a body that exceeds maxResponseBytes after decompression', async () => {
     const fetch = await createFetch((_request, response) =>
       response.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipSync(Buffer.alloc(1001))),
     );

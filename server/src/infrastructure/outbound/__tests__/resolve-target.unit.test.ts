@@ -39,19 +39,19 @@ describe('resolveTarget', () => {
     '2002:a01:203::',
     'fd12::3',
     'fe80::3',
-  ])('refuses a host that resolves to %s', async (address) => {
+  ])('rejects a host that resolves to %s', async (address) => {
     await expect(resolveTarget(createRules([address]), DESTINATION)).rejects.toMatchObject({
       failure: 'host_not_allowed',
     });
   });
 
-  it('refuses a host when only its second address is private', async () => {
+  it('rejects a host when only its second address is private', async () => {
     await expect(resolveTarget(createRules([PUBLIC_ADDRESS, '10.1.2.3']), DESTINATION)).rejects.toMatchObject({
       failure: 'host_not_allowed',
     });
   });
 
-  it('refuses a destination without TLS', async () => {
+  it('rejects a destination without TLS', async () => {
     await expect(
       resolveTarget(createRules([PUBLIC_ADDRESS]), { ...DESTINATION, usesTls: false }),
     ).rejects.toMatchObject({ failure: 'tls_required' });
@@ -65,7 +65,7 @@ describe('resolveTarget', () => {
     expect(target.address).toBe('10.1.2.3');
   });
 
-  it('refuses a subdomain of an allowed host', async () => {
+  it('rejects a subdomain of an allowed host', async () => {
     await expect(resolveTarget(createRules(['10.1.2.3'], ['company.example']), DESTINATION)).rejects.toMatchObject({
       failure: 'host_not_allowed',
     });

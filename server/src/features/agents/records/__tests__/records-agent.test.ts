@@ -214,7 +214,7 @@ describe('registering a mail', () => {
     await expect(admin.api.getMailRun({ mailItemId })).rejects.toMatchObject({ status: 404 });
   });
 
-  it('refuses while the agent is off', async () => {
+  it('rejects while the agent is off', async () => {
     const { owner, mailItemId } = await createMailOwner(INVOICE_MAIL);
     await owner.api.updateAgentSetting({ agent: 'records', isEnabled: false });
 
