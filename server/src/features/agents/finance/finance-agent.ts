@@ -12,8 +12,7 @@ import { compilePhrases, foldCharacters } from './text/phrase-patterns';
 
 const NO_FILE_TEXT = 'Send me the invoice in this thread, as a PDF, a scan or a photo.';
 /** The approvers of the invoice also read the answer, and they may see more invoices than the requester. */
-const COMPARISON_SCOPE_TEXT =
-  'Compared only with invoices that the person who asked can see.';
+const COMPARISON_SCOPE_TEXT = 'Compared only with invoices that the person who asked can see.';
 const INVOICE_FILE_NAME_PATTERN = compilePhrases(INVOICE_TITLES);
 
 export const runFinanceAgent: Agent = async (context, request) => {
