@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { ScreenFooter } from '@/components/ui/screen';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonParagraph } from '@/components/ui/skeleton';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { SCREEN_MARGIN } from '@/constants/theme';
@@ -73,11 +73,7 @@ function TextSkeleton(): ReactNode {
   return (
     <Skeleton className="gap-6 p-4">
       {Array.from({ length: SKELETON_PARAGRAPH_COUNT }, (_value, index) => (
-        <View key={index} className="gap-2.5">
-          <SkeletonBlock className="h-3 rounded-full" />
-          <SkeletonBlock className="h-3 rounded-full" />
-          <SkeletonBlock className="h-3 w-3/5 rounded-full" />
-        </View>
+        <SkeletonParagraph key={index} />
       ))}
     </Skeleton>
   );

@@ -4,7 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { ItemList } from '@/components/ui/item-list';
 import { Notice } from '@/components/ui/notice';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonBlock, SkeletonParagraph } from '@/components/ui/skeleton';
 import { Spinner } from '@/components/ui/spinner';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text, type TextProps } from '@/components/ui/text';
@@ -75,10 +75,8 @@ export function PassagesSkeleton(): ReactNode {
     <Skeleton className="gap-3 px-4 pt-2">
       <SkeletonBlock className="h-3 w-40 rounded-full" />
       {Array.from({ length: 3 }, (_value, index) => (
-        <Card key={index} className="gap-2.5 p-4">
-          <SkeletonBlock className="h-3 rounded-full" />
-          <SkeletonBlock className="h-3 rounded-full" />
-          <SkeletonBlock className="h-3 w-3/5 rounded-full" />
+        <Card key={index} className="p-4">
+          <SkeletonParagraph />
         </Card>
       ))}
     </Skeleton>

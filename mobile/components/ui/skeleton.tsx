@@ -24,6 +24,16 @@ export function SkeletonBlock({ className }: { className: string }): ReactNode {
   return <View className={clsx('bg-control', className)} />;
 }
 
+export function SkeletonParagraph(): ReactNode {
+  return (
+    <View className="gap-2.5">
+      <SkeletonBlock className="h-3 rounded-full" />
+      <SkeletonBlock className="h-3 rounded-full" />
+      <SkeletonBlock className="h-3 w-3/5 rounded-full" />
+    </View>
+  );
+}
+
 function SkeletonRow(): ReactNode {
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
