@@ -5,7 +5,7 @@ import { sendText } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
 import { tapButton } from '../support/forms';
 
-/** The first run starts a worker thread, which compiles its TypeScript. */
+/** The first run starts a worker process, which compiles its TypeScript. */
 const AGENT_RUN_TIMEOUT_MS = 60_000;
 
 test('@finance reads an invoice, and its card opens the prefilled process', async ({ stack, openPhone }) => {

@@ -23,8 +23,8 @@ export function suggestFieldsForFile(fileName: string): SuggestedFields {
   const baseName = fileName.replace(/\.\w+$/, '').replaceAll('_', ' ');
   if (!SLUG_PATTERN.test(baseName)) return suggestFields(baseName);
   // A hyphen between digits belongs to a date or a number.
-  const words = baseName.replace(/([a-z])-/g, '$1 ').replace(/-([a-z])/g, ' $1');
-  return suggestFields(capitalizeText(words));
+  const title = baseName.replace(/([a-z])-/g, '$1 ').replace(/-([a-z])/g, ' $1');
+  return suggestFields(capitalizeText(title));
 }
 
 export function suggestFieldsForMessage({

@@ -10,7 +10,7 @@ import { LAST_READ_SEQUENCE_NUMBER, matchUnreadMessage, UNREAD_COUNT_COLUMNS } f
 
 type SummaryRow = Omit<ConversationSummary, 'lastMessage'> & { lastMessageId: string | null };
 
-export const HAS_PARTNER = sql`EXISTS (
+export const PARTNER_CONDITION = sql`EXISTS (
   SELECT FROM conversation_members partner JOIN members ON members.id = partner.member_id
   WHERE partner.conversation_id = conversations.id AND partner.is_partner AND members.status <> 'removed')`;
 
@@ -26,7 +26,7 @@ const LAST_MESSAGE_AT = sql`coalesce(
   viewer.joined_at)`;
 
 function matchFilter(viewerId: string, filter: ConversationFilter): Sql {
-  return { all: sql`true`, unread: matchUnreadMessage(viewerId), partners: HAS_PARTNER }[filter];
+  return { all: sql`true`, unread: matchUnreadMessage(viewerId), partners: PARTNER_CONDITION }[filter];
 }
 
 /** The other member when the current row of `conversations` is a direct chat, or else NULL. */
@@ -73,7 +73,7 @@ async function querySummaries(
 ): Promise<ConversationSummary[]> {
   const rows = await database.queryRows<SummaryRow>(sql`
     SELECT conversations.id, conversations.workspace_id, conversations.type, conversations.title,
-      conversations.revision, ${selectPeerMemberId(member.id)} AS peer_member_id, ${HAS_PARTNER} AS has_partner,
+      conversations.revision, ${selectPeerMemberId(member.id)} AS peer_member_id, ${PARTNER_CONDITION} AS has_partner,
       viewer.is_muted, page.last_message_at,
       (SELECT id FROM ${VIEWER_MESSAGES} ORDER BY sequence_number DESC LIMIT 1) AS last_message_id,
       ${LAST_READ_SEQUENCE_NUMBER} AS last_read_sequence_number, ${UNREAD_COUNT_COLUMNS}

@@ -8,7 +8,12 @@ import { publishConversationChange } from './conversation-members';
 import { selectPeerMemberId } from './conversation-queries';
 import { assertThreadRoot, getMessagesById, requireVisibleMessage } from './message-queries';
 import { followThread } from './thread-followers';
-import { IS_UNREAD_REPLY, LAST_READ_REPLY_SEQUENCE_NUMBER, MENTIONS_VIEWER, selectCappedCount } from './unread-counts';
+import {
+  UNREAD_REPLY_CONDITION,
+  LAST_READ_REPLY_SEQUENCE_NUMBER,
+  VIEWER_MENTION_CONDITION,
+  selectCappedCount,
+} from './unread-counts';
 import { lockVisibleMessage } from './update-message';
 
 type SummaryRow = Omit<ThreadSummary, 'root' | 'lastReply'> & { rootId: string; lastReplyId: string };
@@ -18,14 +23,14 @@ export async function listThreads(
   { cursor, limit }: Input<'listThreads'>,
 ): Promise<Page<ThreadSummary>> {
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
-  const unreadReplies = sql`SELECT FROM messages WHERE ${IS_UNREAD_REPLY}`;
+  const unreadReplies = sql`SELECT FROM messages WHERE ${UNREAD_REPLY_CONDITION}`;
   const rows = await database.queryRows<SummaryRow>(sql`
     SELECT thread.root_id, thread.last_reply_at,
       (SELECT id FROM messages WHERE parent_id = thread.root_id AND sequence_number = thread.last_reply_sequence_number)
         AS last_reply_id,
       conversations.title AS conversation_title, ${selectPeerMemberId(member.id)} AS peer_member_id,
       ${selectCappedCount(unreadReplies)} AS unread_count,
-      ${selectCappedCount(sql`${unreadReplies} AND ${MENTIONS_VIEWER}`)} AS mention_count
+      ${selectCappedCount(sql`${unreadReplies} AND ${VIEWER_MENTION_CONDITION}`)} AS mention_count
     FROM thread_members thread
     JOIN conversation_members viewer USING (conversation_id, member_id)
     JOIN conversations ON conversations.id = thread.conversation_id

@@ -11,7 +11,7 @@ import type { Queryable } from '#infrastructure/database/database';
 export const LAST_READ_SEQUENCE_NUMBER = sql`greatest(viewer.last_read_sequence_number, viewer.joined_revision)`;
 export const LAST_READ_REPLY_SEQUENCE_NUMBER = sql`greatest(thread.last_read_sequence_number, thread.followed_revision)`;
 
-const IS_INCOMING = sql`NOT messages.deleted AND messages.author_id IS DISTINCT FROM viewer.member_id`;
+const INCOMING_CONDITION = sql`NOT messages.deleted AND messages.author_id IS DISTINCT FROM viewer.member_id`;
 
 /** The first condition selects messages_mentions_idx. */
 export function matchMention(memberId: Sql): Sql {
@@ -19,30 +19,30 @@ export function matchMention(memberId: Sql): Sql {
     messages.mentions <> '[]' AND messages.mentions @> jsonb_build_array(jsonb_build_object('targetId', ${memberId}))`;
 }
 
-export const MENTIONS_VIEWER = matchMention(sql`viewer.member_id`);
+export const VIEWER_MENTION_CONDITION = matchMention(sql`viewer.member_id`);
 
 /** The first two conditions select thread_members_unread_idx. */
-export const IS_UNREAD_REPLY = sql`
+export const UNREAD_REPLY_CONDITION = sql`
   thread.is_following AND thread.last_reply_sequence_number > thread.last_read_sequence_number
   AND messages.parent_id = thread.root_id AND messages.sequence_number > ${LAST_READ_REPLY_SEQUENCE_NUMBER}
-  AND ${IS_INCOMING}`;
+  AND ${INCOMING_CONDITION}`;
 
 const UNREAD_ROOTS = sql`
   SELECT FROM messages
   WHERE messages.conversation_id = viewer.conversation_id AND messages.parent_id IS NULL
-    AND messages.sequence_number > ${LAST_READ_SEQUENCE_NUMBER} AND ${IS_INCOMING}`;
+    AND messages.sequence_number > ${LAST_READ_SEQUENCE_NUMBER} AND ${INCOMING_CONDITION}`;
 
 const UNREAD_REPLIES = sql`
-  SELECT FROM thread_members thread JOIN messages ON ${IS_UNREAD_REPLY}
+  SELECT FROM thread_members thread JOIN messages ON ${UNREAD_REPLY_CONDITION}
   WHERE thread.member_id = viewer.member_id AND thread.conversation_id = viewer.conversation_id`;
 
-const UNREAD_MENTIONS = sql`${UNREAD_ROOTS} AND ${MENTIONS_VIEWER} UNION ALL ${UNREAD_REPLIES} AND ${MENTIONS_VIEWER}`;
+const UNREAD_MENTIONS = sql`${UNREAD_ROOTS} AND ${VIEWER_MENTION_CONDITION} UNION ALL ${UNREAD_REPLIES} AND ${VIEWER_MENTION_CONDITION}`;
 
 /** Selects the conversation_id of each thread in which `memberId` has an unread reply that meets `condition`. */
 function selectUnreadThreads(memberId: string, condition = sql`true`): Sql {
   return sql`
     SELECT conversation_id FROM thread_members thread JOIN conversation_members viewer USING (conversation_id, member_id)
-    WHERE member_id = ${memberId} AND EXISTS (SELECT FROM messages WHERE ${IS_UNREAD_REPLY} AND ${condition})`;
+    WHERE member_id = ${memberId} AND EXISTS (SELECT FROM messages WHERE ${UNREAD_REPLY_CONDITION} AND ${condition})`;
 }
 
 /** Whether `viewer` has an unread message that meets `condition`. Threads are read once for all rows of `memberId`. */
@@ -66,7 +66,7 @@ export async function countUnreadChats(database: Queryable, memberId: string): P
   const { count } = await database.queryRow<{ count: number }>(sql`
     SELECT count(*) FROM conversation_members viewer
     WHERE viewer.member_id = ${memberId} AND viewer.is_listed
-      AND CASE WHEN viewer.is_muted THEN ${matchUnreadMessage(memberId, MENTIONS_VIEWER)}
+      AND CASE WHEN viewer.is_muted THEN ${matchUnreadMessage(memberId, VIEWER_MENTION_CONDITION)}
         ELSE ${matchUnreadMessage(memberId)} END`);
   return count;
 }

@@ -40,14 +40,14 @@ export function describeFile({
 
 /** The kind that `name` names first, so that "Notice under the lease" is a letter. */
 export function findNamedKind(name: string): DocumentKind | undefined {
-  const words = foldText(name).replace(/[^\p{L}]+/gu, ' ');
-  const matches = KIND_PATTERNS.map(({ kind, name: pattern }) => ({ kind, index: words.search(pattern) }));
+  const normalizedName = foldText(name).replace(/[^\p{L}]+/gu, ' ');
+  const matches = KIND_PATTERNS.map(({ kind, name: pattern }) => ({ kind, index: normalizedName.search(pattern) }));
   return matches.filter(({ index }) => index !== -1).sort((first, second) => first.index - second.index)[0]?.kind;
 }
 
 export function extractKeywords(text: string): string[] {
-  const words = foldText(text).match(/(?<![\p{L}\d])\p{L}{3,}(?![\p{L}\d])/gu) ?? [];
-  return [...new Set(words)].filter((word) => !GENERIC_WORDS.has(word));
+  const tokens = foldText(text).match(/(?<![\p{L}\d])\p{L}{3,}(?![\p{L}\d])/gu) ?? [];
+  return [...new Set(tokens)].filter((token) => !GENERIC_WORDS.has(token));
 }
 
 function classifyKind(names: string[], text: string): DocumentKind {

@@ -1,7 +1,7 @@
 import type { RecordLabel } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
-import { HAS_PARTNER, selectPeerMemberId } from '#features/chat/conversation-queries';
+import { PARTNER_CONDITION, selectPeerMemberId } from '#features/chat/conversation-queries';
 import { matchVisibleTask } from '#features/tasks/task-queries';
 import type { ReadContext } from '#infrastructure/context';
 
@@ -13,7 +13,7 @@ export async function loadRecordLabels({ database, member }: ReadContext, ids: s
     FROM visible_members JOIN members ON members.id = member_id JOIN users ON users.id = user_id
     WHERE viewer_id = ${member.id} AND members.id = ANY(${ids}) AND status <> 'removed'
     UNION ALL
-    SELECT 'conversation', conversations.id, coalesce(title, peer.display_name), initcap(type) || ' chat', ${HAS_PARTNER}
+    SELECT 'conversation', conversations.id, coalesce(title, peer.display_name), initcap(type) || ' chat', ${PARTNER_CONDITION}
     FROM conversation_members viewer
     JOIN conversations ON conversations.id = viewer.conversation_id
     LEFT JOIN members peer ON peer.id = ${selectPeerMemberId(member.id)}

@@ -2,7 +2,11 @@ import { type Message, PROCESS_MESSAGE_TEXT } from '@paraph/api-schema';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { selectVisibleMessages } from '#features/chat/message-queries';
-import { IS_UNREAD_REPLY, LAST_READ_SEQUENCE_NUMBER, MENTIONS_VIEWER } from '#features/chat/unread-counts';
+import {
+  UNREAD_REPLY_CONDITION,
+  LAST_READ_SEQUENCE_NUMBER,
+  VIEWER_MENTION_CONDITION,
+} from '#features/chat/unread-counts';
 
 import type { DateRange } from '../../language/request';
 import { type AnswerContext, QUERY_LIMIT, type RecordReference } from '../answer';
@@ -57,13 +61,13 @@ export function listMessagesInRange(context: AnswerContext, range: DateRange): P
 /** Of a muted chat, only the mentions are returned. */
 export function listUnreadMessages(context: AnswerContext): Promise<Message[]> {
   const latestUnmuted = sql`
-    AND (NOT viewer.is_muted OR ${MENTIONS_VIEWER}) ORDER BY messages.sequence_number DESC LIMIT ${QUERY_LIMIT}`;
+    AND (NOT viewer.is_muted OR ${VIEWER_MENTION_CONDITION}) ORDER BY messages.sequence_number DESC LIMIT ${QUERY_LIMIT}`;
   const selectIds = sql`
     (SELECT id FROM messages
       WHERE conversation_id = viewer.conversation_id AND parent_id IS NULL AND author_id <> viewer.member_id
         AND sequence_number > ${LAST_READ_SEQUENCE_NUMBER} ${latestUnmuted})
     UNION ALL
-    (SELECT messages.id FROM thread_members thread JOIN messages ON ${IS_UNREAD_REPLY}
+    (SELECT messages.id FROM thread_members thread JOIN messages ON ${UNREAD_REPLY_CONDITION}
       WHERE thread.member_id = viewer.member_id AND thread.conversation_id = viewer.conversation_id ${latestUnmuted})`;
   return queryEachConversation(context, selectIds);
 }
