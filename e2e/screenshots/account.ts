@@ -8,7 +8,7 @@ test('sign-in', async ({ openPhone }) => {
   await page.getByLabel('Work e-mail').fill('dana@');
   await page.getByRole('button', { name: 'Send code' }).tap();
   await page.getByText('Enter an e-mail address like').waitFor();
-  await captureScreen(page, 'sign-in', 'refused');
+  await captureScreen(page, 'sign-in', 'rejected');
 
   await page.getByLabel('Work e-mail').fill('dana@kestrel.example');
   await captureScreen(page, 'sign-in', 'default');
@@ -20,7 +20,7 @@ test('sign-in', async ({ openPhone }) => {
 
   await page.getByLabel('Sign-in code').fill('000000');
   await page.getByText('That code is not right').waitFor();
-  await captureScreen(page, 'code', 'refused');
+  await captureScreen(page, 'code', 'rejected');
 });
 
 test('a new user', async ({ stack, openPhone }) => {
@@ -97,7 +97,7 @@ test('members', async ({ demo, openPhone }) => {
   await page.getByLabel('E-mail addresses').fill('Ana Berg <ana@kestrel.example>; ben@kestrel');
   await page.getByRole('button', { name: 'Send invitations' }).tap();
   await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'invite', 'refused');
+  await captureScreen(page, 'invite', 'rejected');
 
   await page.getByLabel('E-mail addresses').fill('ana@kestrel.example');
   await captureSubmissionStates(page, 'invite', 'Send invitations', 'inviteMembers');

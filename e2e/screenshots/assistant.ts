@@ -80,7 +80,7 @@ test('loading and failures', async ({ stack, createPhone }) => {
 
   await releaseRequest();
   await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'assistant', 'refused');
+  await captureScreen(page, 'assistant', 'rejected');
 
   await tapButton(page, 'Clear chat');
   await page.getByText('Clear this chat?').waitFor();

@@ -45,7 +45,7 @@ test('calendar without events', async ({ demo, stack, openPhone }) => {
   await page.getByLabel('Password').fill('wrong');
   await page.getByRole('button', { name: 'Connect', exact: true }).tap();
   await page.getByText('refused this user name').waitFor();
-  await captureScreen(page, 'calendar-connect', 'refused');
+  await captureScreen(page, 'calendar-connect', 'rejected');
 
   await page.getByRole('tab', { name: 'ICS link' }).tap();
   await captureWithText(page, 'Calendar link', 'calendar-connect', 'link');

@@ -61,7 +61,7 @@ test('sending files and voice', async ({ demo, openPhone }) => {
   await phone.getByText('Not sent').waitFor();
   await attachFile(phone, { name: 'Delivery plan.pdf', mimeType: 'application/pdf', content: await createPdf('Plan') });
   await attachFile(phone, { name: 'Dock.jpg', mimeType: 'image/jpeg', content: await createJpeg() });
-  await captureScreen(phone, 'conversation', 'refused');
+  await captureScreen(phone, 'conversation', 'rejected');
 
   await phone.getByRole('button', { name: 'Remove', exact: true }).tap();
   await enableAirplaneMode(phone);

@@ -126,7 +126,7 @@ test('attachments in a chat', async ({ demo, openPhone }) => {
 
   await chooseFile(documentRow, { name: 'Floor plans.zip', mimeType: 'application/zip', content: Buffer.from('PK') });
   await expect(page.getByText(/wasn’t added/)).toBeVisible();
-  await captureScreen(page, 'attachments', 'refused');
+  await captureScreen(page, 'attachments', 'rejected');
 
   await chooseFile(page.getByRole('button', { name: /^Photo library/ }), {
     name: 'Quay.jpg',

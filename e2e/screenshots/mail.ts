@@ -27,7 +27,7 @@ test('connecting a mailbox', async ({ demo, openPhone }) => {
   await page.getByLabel('Password').fill(MAIL_PASSWORD);
   await page.getByLabel('Incoming server').fill('imap.kestrl.example');
   await tapButton(page, 'Connect');
-  await captureWithText(page, 'Check the incoming server', 'mailbox-form', 'refused');
+  await captureWithText(page, 'Check the incoming server', 'mailbox-form', 'rejected');
 
   await page.getByLabel('Incoming server').clear();
   await tapButton(page, 'Connect');

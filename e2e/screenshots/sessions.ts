@@ -53,7 +53,7 @@ test('the only admin', async ({ demo, openPhone }) => {
   await page.getByLabel('Type your e-mail to confirm').fill(ingrid.email);
   await page.getByRole('button', { name: 'Delete my account' }).tap();
   await page.getByText('You are the only admin').waitFor();
-  await captureScreen(page, 'delete-account', 'refused');
+  await captureScreen(page, 'delete-account', 'rejected');
 });
 
 test('audit log', async ({ demo, openPhone }) => {

@@ -81,7 +81,7 @@ test('signing page and verification', async ({ demo, stack, createPhone }) => {
   await captureScreen(page, 'signing-page', 'submitting');
   await (await heldRoute).continue();
   await expect(page.getByRole('alert')).not.toBeEmpty();
-  await captureScreen(page, 'signing-page', 'refused');
+  await captureScreen(page, 'signing-page', 'rejected');
   await confirmWithCode(page, stack, SIGNER.email);
   await expect(page.getByText('You have signed')).toBeVisible();
   await capturePhoneAndDesktop(page, 'signing-page', 'signed');

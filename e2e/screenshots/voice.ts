@@ -60,7 +60,7 @@ test('duration limit', async ({ demo, openPhone }) => {
   await captureScreen(page, 'voice', 'limit');
 });
 
-test('unavailable and refused microphone', async ({ demo, openPhone }) => {
+test('unavailable and denied microphone', async ({ demo, openPhone }) => {
   const page = await openPhone(demo.members.sofia, await createVoiceChat(demo));
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () =>
@@ -77,5 +77,5 @@ test('unavailable and refused microphone', async ({ demo, openPhone }) => {
   });
   await getRecordButton(page).tap();
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
-  await captureScreen(page, 'voice', 'refused');
+  await captureScreen(page, 'voice', 'denied');
 });

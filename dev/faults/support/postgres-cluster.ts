@@ -51,7 +51,7 @@ export async function createPostgresCluster(): Promise<PostgresCluster> {
   };
 }
 
-/** PostgreSQL refuses to run as root. */
+/** PostgreSQL does not run as root. */
 async function findUnprivilegedUser(): Promise<{ uid: number; gid: number } | undefined> {
   if (process.getuid?.() !== 0) return undefined;
   const readId = async (flag: string) => Number((await execa('id', [flag, 'nobody'])).stdout);

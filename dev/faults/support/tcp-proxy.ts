@@ -6,7 +6,7 @@ export interface TcpProxy {
   port: number;
   /** The open connections still deliver requests, and lose every response. */
   dropResponses(): void;
-  /** Destroys the open connections and refuses new ones. */
+  /** Destroys the open connections and rejects new ones. */
   stop(): Promise<void>;
   start(): Promise<void>;
 }

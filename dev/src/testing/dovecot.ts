@@ -67,7 +67,7 @@ async function probePort(port: number): Promise<void> {
   socket.destroy();
 }
 
-/** Dovecot refuses to run its login and mail processes as root. */
+/** Dovecot does not run its login and mail processes as root. */
 async function getProcessOwner(): Promise<{ user: string; group: string }> {
   const user = userInfo().uid === 0 ? 'nobody' : userInfo().username;
   return { user, group: (await execa('id', ['-gn', user])).stdout };

@@ -12,7 +12,7 @@ export interface TestSocket {
   getEvents<TName extends keyof ServerEvents>(eventName: TName): EventPayload<TName>[];
 }
 
-/** Connects until the end of the current test. Rejects with `ApiError` when the server refuses the handshake. */
+/** Connects until the end of the current test. Rejects with `ApiError` when the handshake fails. */
 export async function connectSocket({ connection }: Pick<UserActor, 'connection'>): Promise<TestSocket> {
   const { baseUrl, ...auth } = connection;
   const socket = io(baseUrl, { auth, transports: ['websocket'], reconnection: false, forceNew: true });

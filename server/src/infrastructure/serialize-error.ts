@@ -30,7 +30,7 @@ export function serializeErrorWithoutMessage(error: unknown): object {
 
 function canQuoteInput(error: Error): boolean {
   if (error instanceof pg.DatabaseError) return !VALUE_FREE_SQLSTATE_PATTERN.test(error.code ?? '');
-  // An SMTP, IMAP or HTTP server's reply can repeat the subject, link or text that it refuses.
+  // An SMTP, IMAP or HTTP server's reply can repeat the subject, link or text that it rejects.
   const hasServerReply = 'response' in error || 'headers' in error;
   return hasServerReply || error instanceof SyntaxError || error instanceof z.ZodError;
 }

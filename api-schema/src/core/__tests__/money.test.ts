@@ -34,7 +34,7 @@ describe('parseAmount', () => {
   });
 
   it.each(['', '.', 'ten', '1,2,3', '12.3456', '0.125', '1e5', '$12', '12 34', '99999999999999'])(
-    'refuses "%s"',
+    'rejects "%s"',
     (text) => {
       expect(parseAmount(text, 'EUR')).toEqual({ status: 'invalid' });
     },

@@ -41,7 +41,7 @@ const mailReplySchema = z.object({
   id: idSchema,
   text: z.string(),
   recipients: z.array(mailAddressSchema),
-  /** The recipients that the SMTP server refused while it accepted the others. */
+  /** The recipients that the SMTP server rejected while it accepted the others. */
   rejectedAddresses: z.array(z.string()),
   sentAt: timestampSchema,
 });

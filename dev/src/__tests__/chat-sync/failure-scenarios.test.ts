@@ -97,14 +97,14 @@ it('delivers a file that was attached offline before a restart', async () => {
   expect(messages).toMatchObject([{ attachments: [{ fileName: 'Contract.pdf' }] }]);
 });
 
-it('shows why a file was refused', async () => {
+it('shows why a file was rejected', async () => {
   await device.enqueueMessage('', [createLocalFile({ fileName: 'Page.html', mimeType: 'text/html' })]);
   await device.forwardAllRequests();
 
   expect(device.getState().outbox).toMatchObject([{ errorMessage: expect.stringContaining('PDF') }]);
 });
 
-it('delivers the text queued after a refused file', async () => {
+it('delivers the text queued after a rejected file', async () => {
   await device.enqueueMessage('', [createLocalFile({ fileName: 'Page.html', mimeType: 'text/html' })]);
   await device.enqueueMessage('After the file');
   await device.forwardAllRequests();

@@ -57,7 +57,7 @@ describe('after random and concurrent actions by random members', () => {
     }
   });
 
-  it('each accepted request has one history event, and a refused one has none', () => {
+  it('each accepted request has one history event, and a rejected one has none', () => {
     for (const { history, acceptedRequests } of results) {
       const requestedEvents = history.filter(({ action }) => !UNREQUESTED_ACTIONS.includes(action));
 

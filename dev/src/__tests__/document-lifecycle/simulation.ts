@@ -54,7 +54,7 @@ export async function runSimulation(
   return { ...selectRoundRobin(snapshots, 0), acceptedRequests, history: await getHistory(owner, { id: documentId }) };
 }
 
-/** Resolves with undefined when the server refuses the request. */
+/** Resolves with undefined when the server rejects the request. */
 async function runStep(
   step: Step,
   members: MemberActor[],

@@ -219,7 +219,7 @@ describe('nativeFilePicker', () => {
     expect(await nativeFilePicker.takeRecoveredPhotos()).toEqual([]);
   });
 
-  it('returns denied when the camera is refused', async () => {
+  it('returns denied when the camera permission is denied', async () => {
     jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
 
     expect(await nativeFilePicker.pickFiles('camera', { maxFileCount: 1 })).toEqual({ status: 'denied' });

@@ -12,7 +12,7 @@ it('names a file that is too large', () => {
   expect(errorMessages).toEqual(['“Contract.pdf” wasn’t added. Files can be up to 100 MB.']);
 });
 
-it('does not count a refused file against maxFileCount', () => {
+it('does not count a rejected file against maxFileCount', () => {
   expect(selectFiles([ARCHIVE, CONTRACT], { maxFileCount: 1 }).acceptedFiles).toEqual([CONTRACT]);
 });
 

@@ -98,7 +98,7 @@ describe('text', () => {
   });
 });
 
-describe('a refused message', () => {
+describe('a rejected message', () => {
   beforeEach(async () => {
     await device.enqueueMessage('A');
     await device.takeRequest('sendMessage').reject(REJECTION);
@@ -180,7 +180,7 @@ describe('files', () => {
     expect(device.takeRequest('uploadFile').parameters[0].fileName).toBe('Contract.pdf');
   });
 
-  it('does not loop when the server refuses a new upload as expired', async () => {
+  it('does not loop when the server rejects a new upload as expired', async () => {
     await uploadBothFiles();
     await device.takeRequest('sendMessage').reject(EXPIRED_UPLOAD);
 

@@ -99,7 +99,7 @@ describe('discarding', () => {
 });
 
 describe('failures', () => {
-  it('reports a refused permission', async () => {
+  it('reports a denied permission', async () => {
     const { controller, voiceRecorder, getState } = createController();
     voiceRecorder.permissionStatus = 'denied';
 

@@ -46,7 +46,7 @@ function encodeUrlFields({ method, path }: Endpoint, input: unknown): object {
   return Object.fromEntries(fields);
 }
 
-/** Input that the schema refuses needs a 4xx with a message. An extreme value that it accepts may also succeed. */
+/** Input that the schema rejects needs a 4xx with a message. An extreme value that it accepts may also succeed. */
 function isAcceptable({ status, body }: Reply, matchesSchema: boolean): boolean {
   if (status >= 500) return false;
   return matchesSchema || (status >= 400 && errorBodySchema.safeParse(JSON.parse(body)).success);

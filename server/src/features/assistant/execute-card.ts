@@ -83,7 +83,7 @@ async function runCompletionCard(context: MemberContext, { target }: CardOf<'com
   try {
     await completeTask(context, input);
   } catch (error) {
-    // completeTask takes no idempotencyKey, and refuses a task that an earlier tap has completed.
+    // completeTask takes no idempotencyKey, and rejects a task that an earlier tap has completed.
     if ((await getTask(context, input)).status !== 'done') throw error;
   }
   return { text: 'Task completed', results: [target] };

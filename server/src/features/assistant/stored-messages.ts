@@ -35,7 +35,7 @@ export async function requireStoredAnswer(context: MemberContext, address: Answe
   return answer;
 }
 
-/** A model's output can contain characters that jsonb refuses. */
+/** A model's output can contain characters that jsonb rejects. */
 export function serializeAnswers(answers: StoredAnswer | StoredAnswer[]): string {
   return JSON.stringify(answers, (_key, value: unknown) =>
     typeof value === 'string' ? removeUnstorableCharacters(value) : value,

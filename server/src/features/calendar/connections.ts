@@ -88,7 +88,7 @@ export function disconnectCalendar(
   });
 }
 
-/** Moves a login that is written into the address, which `fetch` refuses, to its own fields. */
+/** Moves a login that is written into the address, which `fetch` rejects, to its own fields. */
 function buildSource({ protocol, address, username, password }: Input<'connectCalendar'>): CalendarSource {
   const url = new URL(address);
   return {

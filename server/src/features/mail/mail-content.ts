@@ -68,7 +68,7 @@ async function cacheMail(context: MailOwnerContext, mailItemId: string, { conten
   });
 }
 
-/** Returns the attachment's id, or null for a file that an upload would also refuse. */
+/** Returns the attachment's id, or null for a file that an upload would also reject. */
 async function storeFile(context: MailOwnerContext, { fileName, bytes }: ParsedFile): Promise<string | null> {
   const owner = { workspaceId: context.member.workspaceId, uploadedBy: context.member.id };
   try {

@@ -33,7 +33,7 @@ interface Recipient {
   workspaceName: string;
 }
 
-/** Enqueues one job per member, so that an address which SMTP refuses delays nobody else. */
+/** Enqueues one job per member, so that an address which SMTP rejects delays nobody else. */
 export function queueNotificationEmails({ clock, database }: ServiceContext): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const memberIds = await transaction.queryColumn<string>(sql`

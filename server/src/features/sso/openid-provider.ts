@@ -34,7 +34,7 @@ export async function discoverProvider(
   const issuerUrl = new URL(issuer.replace(/\/\.well-known\/.*/, ''));
   return openid.discovery(issuerUrl, clientId, undefined, selectClientAuthentication(clientSecret), {
     [openid.customFetch]: policy.createFetch(FETCH_LIMITS) as openid.CustomFetch,
-    // `policy` refuses plain HTTP for every host that the operator has not allowed.
+    // `policy` rejects plain HTTP for every host that the operator has not allowed.
     execute: issuerUrl.protocol === 'http:' ? [openid.allowInsecureRequests] : [],
   });
 }

@@ -1,6 +1,6 @@
 import { extractLexemes } from './tokenizer';
 
-/** PostgreSQL refuses a tsvector whose lexemes total 1 MiB. */
+/** PostgreSQL rejects a tsvector whose lexemes total 1 MiB. */
 const MAX_VECTOR_BYTES = 1_000_000;
 
 /** Returns the value for a `tsvector` column. Lexemes beyond MAX_VECTOR_BYTES are left out. */

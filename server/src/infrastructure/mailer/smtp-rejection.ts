@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const FIRST_PERMANENT_REPLY_CODE = 500;
 
-/** nodemailer uses these codes for a refused address or message, and others for the connection and the login. */
+/** nodemailer uses these codes for a rejected address or message, and others for the connection and the login. */
 const smtpRejectionSchema = z.object({
   code: z.enum(['EENVELOPE', 'EMESSAGE']),
   command: z.string().optional(),
@@ -14,7 +14,7 @@ export function parseSmtpRejection(error: unknown): z.infer<typeof smtpRejection
   return smtpRejectionSchema.safeParse(error).data;
 }
 
-/** A refused MAIL FROM is not permanent: the same e-mail is accepted once the operator corrects the configuration. */
+/** A rejected MAIL FROM is not permanent: the same e-mail is accepted once the operator corrects the configuration. */
 export function isPermanentRejection(error: unknown): boolean {
   const rejection = parseSmtpRejection(error);
   return (

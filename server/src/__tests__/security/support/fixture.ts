@@ -47,7 +47,7 @@ export async function createFixture(server: TestServer) {
   return { ...records, members, privateDataPattern, restoreDatabase };
 }
 
-/** The server sends a download link only when SMTP refuses the size of the attached file. */
+/** The server sends a download link only when SMTP rejects the size of the attached file. */
 async function deliverSealedCopyByLink(server: TestServer, { owner }: Members, documentId: string) {
   const sendEmail = vi.spyOn(server.services.mailer, 'sendEmail').mockImplementation(async (email) => {
     if (email.attachments) throw Object.assign(new Error(), { code: 'EMESSAGE', responseCode: 552, response: '552' });

@@ -59,14 +59,14 @@ export function findEndpoint(rowName: string): Endpoint | undefined {
   return (HTTP_OPERATIONS as Record<string, Endpoint>)[getOperationName(rowName)];
 }
 
-/** A one-time code or ticket is used up even by a GET or by a refused request. */
+/** A one-time code or ticket is used up even by a GET or by a rejected request. */
 export function canChangeState(rowName: string, { status }: Reply): boolean {
   const endpoint = findEndpoint(rowName);
   const canUseTicket = endpoint?.access === 'public' || endpoint === endpoints.testSignOn;
   return canUseTicket || (endpoint?.method !== 'GET' && status < 400);
 }
 
-/** A refused handshake counts as the reply to a socket event. */
+/** A rejected handshake counts as the reply to a socket event. */
 export async function runOperation(connection: ApiConnection, rowName: string, input: object): Promise<Reply> {
   const endpoint = findEndpoint(rowName);
   if (endpoint) {

@@ -100,7 +100,7 @@ describe('a failed upload stores nothing', () => {
       message: 'This isn’t a valid PDF file. It may be damaged or renamed.',
       content: Buffer.from('text'),
     },
-  ])('when it is refused with $status', async ({ status, message, content }) => {
+  ])('when it is rejected with $status', async ({ status, message, content }) => {
     await expect(uploadFile(admin, 'scan.pdf', content)).rejects.toMatchObject({ status, message });
 
     expect(await countStoredFiles()).toBe(initialFileCount);

@@ -69,7 +69,7 @@ describe('connecting', () => {
     expect(await listConnections(owner)).toMatchObject([{ name: 'ada' }]);
   });
 
-  it('names a refused password', async () => {
+  it('names a rejected password', async () => {
     calendarServer.password = 'changed';
 
     await expect(connectDemoCalendar(await createWorkspace(server))).rejects.toMatchObject({
@@ -176,7 +176,7 @@ describe('syncing', () => {
     expect(await listEvents(owner)).toHaveLength(1);
   });
 
-  it('does not send a refused password again', async () => {
+  it('does not send a rejected password again', async () => {
     const owner = await createWorkspace(server);
     await connectDemoCalendar(owner);
     calendarServer.password = 'changed';

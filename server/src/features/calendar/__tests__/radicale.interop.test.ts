@@ -76,7 +76,7 @@ it('removes an event that was deleted on the server', async () => {
   expect(await listEvents(owner)).toEqual([]);
 });
 
-it('names a refused password', async () => {
+it('names a rejected password', async () => {
   await expect(connectCalendar({ password: 'wrong' })).rejects.toThrow('refused this user name or password');
 });
 

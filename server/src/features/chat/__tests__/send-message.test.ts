@@ -33,7 +33,7 @@ describe('message:send', () => {
     expect(getTexts(await author.api.listMessages({ conversationId }))).toEqual(texts);
   });
 
-  it('stores the rest of a batch when one message is refused', async () => {
+  it('stores the rest of a batch when one message is rejected', async () => {
     const { author, group } = await createTestGroup(server);
     const { socket } = await connectSocket(author);
 
@@ -127,7 +127,7 @@ describe('voice messages', () => {
     expect(response.status).toBe(206);
   });
 
-  it('are refused when the attachment is not audio', async () => {
+  it('are rejected when the attachment is not audio', async () => {
     const { author, group } = await createTestGroup(server);
 
     const request = sendFile(author, group, { ...clip, fileName: 'offer.pdf', content: await createPdf() });

@@ -95,7 +95,7 @@ describe('delegation', () => {
   it.each([
     ['2027-03-12', '2027-03-11', 'The last day can’t be before the first day.'],
     ['2027-03-01', '2027-03-02', 'The last day can’t be in the past.'],
-  ])('from %s to %s is refused', async (firstDay, lastDay, message) => {
+  ])('from %s to %s is rejected', async (firstDay, lastDay, message) => {
     const { admin, owner } = await createApprovalTeam(server);
 
     await expect(owner.api.saveDelegation({ delegateId: admin.id, firstDay, lastDay })).rejects.toMatchObject({

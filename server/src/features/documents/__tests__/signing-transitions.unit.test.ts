@@ -38,7 +38,7 @@ describe('sign', () => {
     expect(getAllowedActions(signAs(document, 'ana'), 'ben')).toEqual(['sign']);
   });
 
-  it('is refused for the request of another signer', () => {
+  it('is rejected for the request of another signer', () => {
     const document = requestSignatures(APPROVED, ['ana', 'ben']);
 
     expect(() => runTransition(document, 'ben', { type: 'sign', requestId: getRequestId(document, 'ana') })).toThrow(

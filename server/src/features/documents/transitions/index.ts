@@ -13,7 +13,7 @@ export { getActiveRequests } from './signing';
 export { findPendingStep } from './steps';
 export type * from './types';
 
-/** The document state machine. It performs no I/O, and throws `ApiError` when `command` is refused. */
+/** The document state machine. It performs no I/O, and throws `ApiError` when `command` is rejected. */
 export function computeTransition(
   document: DocumentSnapshot,
   actor: Actor,

@@ -48,7 +48,7 @@ describe('getMailItem', () => {
     expect(Buffer.from(await response.arrayBuffer())).toEqual(pdfFile.content);
   });
 
-  it('lists a file of a refused type without an attachment', async () => {
+  it('lists a file of a rejected type without an attachment', async () => {
     const { owner, mailItemId } = await createMailOwner({ attachments: [{ filename: 'page.html', content: '<p>' }] });
 
     const { files } = await owner.api.getMailItem({ mailItemId });

@@ -38,7 +38,7 @@ describe('the periodic sync', () => {
     expect((await owner.api.getMailbox({})).mailbox?.status).toBe('ready');
   });
 
-  it('does not try a refused password again', async () => {
+  it('does not try a rejected password again', async () => {
     const { owner } = await createMailOwner();
     provider.control.updateUser(owner.email, { password: 'changed' });
     await owner.api.refreshMailbox({});

@@ -45,7 +45,7 @@ export async function runImapSession<TResult>(
   }
 }
 
-/** imapflow reports a refused SEARCH, STORE or APPEND by its result and not by an error. */
+/** imapflow reports a rejected SEARCH, STORE or APPEND by its result and not by an error. */
 export function requireImapResult<TResult>(command: string, result: TResult | false | undefined): TResult {
   if (!result) throw Object.assign(new Error(`IMAP command ${command} failed`), { responseStatus: 'NO' });
   return result;

@@ -38,7 +38,7 @@ export async function saveSentReply(context: ServiceContext, { replyId }: { repl
       await appendToSent(client, reply);
     });
   } catch (error) {
-    // Retrying a refused password could lock the account.
+    // Retrying a rejected password could lock the account.
     if (!(error instanceof MailServerError) || error.fieldName !== 'password') throw error;
   }
   await context.database.executeStatement(sql`UPDATE mail_replies SET source = NULL WHERE id = ${replyId}`);

@@ -38,7 +38,7 @@ describe('starting a process', () => {
     expect((await employee.api.listMessages({ conversationId: group.id })).messages).toHaveLength(1);
   });
 
-  it('posts no message when the form is refused', async () => {
+  it('posts no message when the form is rejected', async () => {
     const group = await createGroup(employee, [manager]);
 
     await expect(startApproval({ conversationId: group.id, approverIds: [] })).rejects.toMatchObject({ status: 400 });

@@ -120,7 +120,7 @@ describe('POST /documents/:documentId/signatures', () => {
 });
 
 describe('invitation delivery', () => {
-  it('shows the answer of an SMTP server that refuses the address', async () => {
+  it('shows the answer of an SMTP server that rejects the address', async () => {
     const { owner, document, getSignatures } = await createApprovedContract(server);
     await rejectEmails(server, 550);
 

@@ -233,7 +233,7 @@ describe('delivery of the sealed copy', () => {
     expect(response.headers.get('Content-Type')).toBe('application/pdf');
   });
 
-  it('sends a download link that lasts 90 days when SMTP refuses the size', async () => {
+  it('sends a download link that lasts 90 days when SMTP rejects the size', async () => {
     const { signerEmail } = await createSignedContract(server);
     await rejectEmails(server, 552, (email) => email.attachments !== undefined);
     await server.runJobs();
@@ -255,7 +255,7 @@ describe('POST /documents/:documentId/sealed-copy/deliveries', () => {
     expect(getSealedCopyEmails(server, recipient.email)[0].text).toContain('Ada Admin sent you a signed document');
   });
 
-  it('replaces an earlier recipient whose address was refused', async () => {
+  it('replaces an earlier recipient whose address was rejected', async () => {
     const { owner, documentId, getState } = await createInternallySignedContract();
     const mistypedRecipient = createCounterparty();
     await rejectEmails(server, 550, (email) => email.to === mistypedRecipient.email);

@@ -106,7 +106,7 @@ describe('linking', () => {
     expect(await runSignOn(server, name, email)).toMatchObject({ status: 'signed_in' });
   });
 
-  it('accepts the right e-mail code after refusing a wrong one', async () => {
+  it('accepts the right e-mail code after rejecting a wrong one', async () => {
     const { email } = await addMember(server, admin);
     const linkToken = await obtainLinkToken(server, name, generateEmail());
     await anonymousApi.requestSignInCode({ email });

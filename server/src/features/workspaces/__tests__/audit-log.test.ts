@@ -98,7 +98,7 @@ it('records nothing for a request that changes nothing', async () => {
   expect(await listActions(admin)).toEqual([]);
 });
 
-it('records nothing of a refused request', async () => {
+it('records nothing of a rejected request', async () => {
   const admin = await createWorkspace(server);
   const { id: memberId } = await inviteMember(admin);
 
@@ -119,7 +119,7 @@ it('pages within a category', async () => {
 });
 
 it.each(['UPDATE audit_events SET at = now()', 'DELETE FROM audit_events', 'TRUNCATE audit_events'])(
-  'refuses %s',
+  'rejects %s',
   async (statement) => {
     await expect(server.services.database.executeStatement(raw(statement))).rejects.toThrow('append-only');
   },

@@ -7,7 +7,7 @@ import { describe, expect, it } from 'vitest';
 const server = await startTestServer();
 
 describe('membership', () => {
-  it('is refused over HTTP to an invitee who has not accepted', async () => {
+  it('is rejected over HTTP to an invitee who has not accepted', async () => {
     const { email, workspaceId } = await inviteMember(await createWorkspace(server));
     const { connection } = await signInUser(server, email);
 
@@ -16,7 +16,7 @@ describe('membership', () => {
     await expect(request).rejects.toMatchObject({ status: 403, code: 'membership_inactive' });
   });
 
-  it('is refused in the socket handshake to the admin of another workspace', async () => {
+  it('is rejected in the socket handshake to the admin of another workspace', async () => {
     const { workspaceId } = await createWorkspace(server);
     const otherAdmin = await createWorkspace(server);
 

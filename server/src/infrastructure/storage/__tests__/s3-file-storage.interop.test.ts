@@ -101,7 +101,7 @@ it('serves a range of a file that was uploaded to another server', async () => {
   expect([response.status, await response.text()]).toEqual([206, 'WAVE']);
 });
 
-it('answers an upload with 503 when the store refuses the credentials', async () => {
+it('answers an upload with 503 when the store rejects the credentials', async () => {
   const admin = await createWorkspace(rejectedServer);
 
   await expect(uploadFile(admin, 'memo.wav', createWav())).rejects.toMatchObject({ status: 503 });
