@@ -23,9 +23,9 @@ const stack = await startDevStack(data, {
 });
 process.send?.(JSON.stringify({ baseUrl: stack.baseUrl, codeDirectory }));
 
-// Every test signs in from one IP address, and together they exceed its limit.
+// Every test signs in from one IP address, and together they exceed its limits. Other counters belong to one test.
 const resetTimer = setInterval(
-  () => void runQuery(data.databaseUrl, 'DELETE FROM rate_limits'),
+  () => void runQuery(data.databaseUrl, `DELETE FROM rate_limits WHERE key LIKE '%-per-ip-address:%'`),
   RATE_LIMIT_RESET_INTERVAL_MS,
 );
 

@@ -47,7 +47,7 @@ it('sends an edited draft to the person who was chosen', async () => {
   expect(items).toMatchObject([{ lastMessage: { text: 'The truck comes at noon.' } }]);
 });
 
-it('puts a refused request back in the composer', async () => {
+it('puts a rate-limited request back in the composer', async () => {
   const owner = await createWorkspace(server);
   await renderApp(owner, '/assistant');
   await fillField(COMPOSER_LABEL, 'Show my tasks');
