@@ -8,6 +8,7 @@ export interface StoredFile extends FileMetadata {
 
 /** Keeps the outbox's files where the system does not evict them. `scopeId` is any string, one per user and workspace. */
 export interface FileStore {
+  /** Rejects with an `ApiError` that names `file` when it no longer exists. */
   saveFile(scopeId: string, file: LocalFile): Promise<StoredFile>;
   /** Resolves with `null` when the file no longer exists. */
   resolveFile(file: StoredFile): Promise<LocalFile | null>;

@@ -1,13 +1,14 @@
 import type { AssistantMessage, ChoiceSelection } from '@paraph/api-schema';
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { playLightHaptic } from '@/components/ui/haptics';
 import type { ListQueryState } from '@/components/ui/item-list';
 import type { ChatAddress } from '@/lib/chat/chat-address';
-import { getErrorMessage } from '@/lib/errors';
+import type { Submission } from '@/lib/chat/submission';
+import { getErrorMessage, ignoreError } from '@/lib/errors';
 import { getTimeZone } from '@/lib/format/time-zone';
 
 import { useApiList, useApiMutation } from './use-api';
@@ -48,31 +49,51 @@ export function useAssistant(): AssistantState {
   const isAnswered = query.data?.some(({ idempotencyKey }) => idempotencyKey === lastAttempt?.idempotencyKey);
   const openAttempt = isAnswered ? undefined : lastAttempt;
 
-  async function submitMessage(text: string, selection?: ChoiceSelection, onFailure?: () => void): Promise<void> {
-    if (isSendingRef.current) return;
+  // A request can reach the server although the app was killed or its response was lost.
+  useEffect(() => {
+    if (!draftText || !query.data) return;
+    drafts.removeDeliveredText(
+      DRAFT_ADDRESS,
+      query.data.map(({ idempotencyKey }) => idempotencyKey),
+    );
+  }, [drafts, draftText, query.data]);
+
+  /** Only the response may have been lost, so a repeated message keeps its idempotencyKey. */
+  function createAttempt(text: string, selection?: ChoiceSelection): SendAttempt {
+    const previousAttempt: SendAttempt | undefined = openAttempt ?? drafts.findReturnedText(DRAFT_ADDRESS);
+    const isRetry = previousAttempt?.text === text && previousAttempt.selection?.choiceId === selection?.choiceId;
+    return { text, selection, idempotencyKey: isRetry ? previousAttempt.idempotencyKey : randomUUID() };
+  }
+
+  async function submitAttempt(attempt: SendAttempt, draft?: Submission<string>): Promise<void> {
     isSendingRef.current = true;
-    // Only the response may have been lost, so a repeated message keeps its idempotencyKey.
-    const isRetry = openAttempt?.text === text && openAttempt.selection?.choiceId === selection?.choiceId;
-    const attempt = { text, selection, idempotencyKey: isRetry ? openAttempt.idempotencyKey : randomUUID() };
     playLightHaptic();
     setLastAttempt(attempt);
+    // A phone without free storage can still ask.
+    await draft?.prepare().catch(ignoreError);
     await askAssistant({ ...attempt, timeZone: getTimeZone() }).then(
       ({ answers }) => {
+        void draft?.commit();
         setLastAttempt(undefined);
         AccessibilityInfo.announceForAccessibility(answers.map((answer) => answer.text).join(' '));
       },
       (error: unknown) => {
         setLastAttempt({ ...attempt, errorMessage: getErrorMessage(error) });
-        onFailure?.();
+        draft?.rollBack();
       },
     );
     isSendingRef.current = false;
   }
 
   function sendDraft(): void {
-    if (isSendingRef.current) return;
-    const text = drafts.takeText(DRAFT_ADDRESS);
-    if (text) void submitMessage(text, undefined, () => drafts.prependText(DRAFT_ADDRESS, text));
+    const text = drafts.getTrimmedText(DRAFT_ADDRESS);
+    if (isSendingRef.current || !text) return;
+    const attempt = createAttempt(text);
+    void submitAttempt(attempt, drafts.submitText(DRAFT_ADDRESS, attempt.idempotencyKey));
+  }
+
+  function sendMessage(text: string, selection?: ChoiceSelection): void {
+    if (!isSendingRef.current) void submitAttempt(createAttempt(text, selection));
   }
 
   return {
@@ -82,6 +103,6 @@ export function useAssistant(): AssistantState {
     errorMessage: openAttempt?.errorMessage,
     setDraftText: (text) => drafts.setText(DRAFT_ADDRESS, text),
     sendDraft,
-    sendMessage: (text, selection) => void submitMessage(text, selection),
+    sendMessage,
   };
 }

@@ -1,6 +1,9 @@
+import { ApiError } from '@paraph/api-schema';
+
 import { playLightHaptic } from '@/components/ui/haptics';
 import type { LocalFile } from '@/device/local-file';
 import { type ChatAddress, getAddressKey } from '@/lib/chat/chat-address';
+import { omitSubmittedFiles } from '@/lib/chat/staged-files';
 import type { VoiceClip } from '@/lib/voice/voice-clip';
 import { showErrorToast } from '@/stores/toast-store';
 
@@ -18,30 +21,27 @@ interface ComposerState {
 }
 
 export function useComposer(address: ChatAddress, onQueued: () => void): ComposerState {
-  const { drafts, outbox, stagedFiles, typing } = useChatEngine();
+  const engine = useChatEngine();
+  const { drafts, stagedFiles, typing } = engine;
   const text = useDraft(address);
-  const files = useChatState((state) => state.stagedFiles[getAddressKey(address)]) ?? [];
+  const files = omitSubmittedFiles(useChatState((state) => state.stagedFiles[getAddressKey(address)]) ?? []);
 
   function sendDraft(): void {
-    const draftText = drafts.takeText(address);
-    if (draftText === '' && stagedFiles.getFiles(address).length === 0) return;
+    if (!engine.hasDraft(address)) return;
     playLightHaptic();
-    stagedFiles
-      .sendFiles(address, (localFiles) => outbox.enqueueMessage({ ...address, text: draftText, files: localFiles }))
-      .then(onQueued, () => {
-        drafts.prependText(address, draftText);
-        showErrorToast('Couldn’t save this message. Free up some space on your phone and try again.');
-      });
+    engine
+      .sendDraft(address)
+      .then(onQueued, (error: unknown) => showStorageError(error, 'Couldn’t save this message.'));
   }
 
   function addFiles(localFiles: LocalFile[]): void {
     stagedFiles
       .addFiles(address, localFiles)
-      .catch(() => showErrorToast('Couldn’t attach this file. Free up some space on your phone and try again.'));
+      .catch((error: unknown) => showStorageError(error, 'Couldn’t attach this file.'));
   }
 
-  async function sendVoiceClip({ file, ...voice }: VoiceClip): Promise<void> {
-    await outbox.enqueueMessage({ ...address, text: '', files: [file], voice });
+  async function sendVoiceClip(clip: VoiceClip): Promise<void> {
+    await engine.sendVoiceClip(address, clip);
     onQueued();
   }
 
@@ -57,4 +57,9 @@ export function useComposer(address: ChatAddress, onQueued: () => void): Compose
     sendDraft,
     sendVoiceClip,
   };
+}
+
+/** An `ApiError` names a missing file. Any other failure is a write that the phone refused. */
+function showStorageError(error: unknown, summary: string): void {
+  showErrorToast(error instanceof ApiError ? error : `${summary} Free up some space on your phone and try again.`);
 }

@@ -20,6 +20,11 @@ export function getErrorMessage(error: unknown): string {
   return hasUserMessage ? error.message : 'Something went wrong. Try again.';
 }
 
+/** The system evicts a picker's file when storage runs low. */
+export function createMissingFileError(fileName: string): ApiError {
+  return new ApiError('not_found', `${fileName} is no longer on this phone. Attach it again.`);
+}
+
 /** For background work whose failure loses nothing. */
 export function ignoreError(): undefined {
   return undefined;

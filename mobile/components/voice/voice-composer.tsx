@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { useDeviceServices } from '@/hooks/use-app-services';
 import { useStopPlaybackOnBlur } from '@/hooks/use-voice-playback';
 import { useVoiceRecording } from '@/hooks/use-voice-recording';
+import type { ChatAddress } from '@/lib/chat/chat-address';
 import {
   MIN_DURATION_MS,
   type RecordingFailure,
@@ -23,6 +24,7 @@ import { RecordingBar } from './recording-bar';
 const NOTICE_MESSAGES: Partial<Record<StopReason | RecordingFailure, string>> = {
   interrupted: 'The recording was interrupted. You can send it or discard it.',
   limitReached: `Voice messages can be up to ${MAX_VOICE_DURATION_SEC / 60} minutes. You can send this one or discard it.`,
+  restored: 'This voice message hasn’t been sent. You can send it or discard it.',
   sendFailed: 'The voice message couldn’t be queued. Check this phone’s free storage and try again.',
   microphoneUnavailable: 'The microphone isn’t available. End any call and try again.',
   tooShort: 'That was too short to send.',
@@ -30,6 +32,7 @@ const NOTICE_MESSAGES: Partial<Record<StopReason | RecordingFailure, string>> = 
 };
 
 interface VoiceComposerProps {
+  address: ChatAddress;
   /** When a returned promise rejects, the clip is kept. */
   onSend: (clip: VoiceClip) => unknown;
   /** Replaces the microphone button, for example with Send while there is text. */
@@ -39,9 +42,9 @@ interface VoiceComposerProps {
 }
 
 /** The composer's row: `children`, then the microphone button. */
-export function VoiceComposer({ onSend, action, children }: VoiceComposerProps): ReactNode {
+export function VoiceComposer({ address, onSend, action, children }: VoiceComposerProps): ReactNode {
   const { openSystemSettings } = useDeviceServices();
-  const { controller, state } = useVoiceRecording();
+  const { controller, state } = useVoiceRecording(address);
   const isIdle = state.phase === 'idle';
   useStopPlaybackOnBlur();
 

@@ -9,13 +9,15 @@ import {
   getDownloadDirectory,
   getOutboxDirectory,
   listUserCacheDirectories,
+  requireFile,
 } from './scope-directories';
 
 export const nativeFileStore: FileStore = {
-  async saveFile(scopeId, { uri, ...metadata }) {
+  async saveFile(scopeId, localFile) {
+    const { uri, ...metadata } = localFile;
     const storedFile = { ...metadata, scopeId, fileId: randomUUID() };
     getOutboxDirectory(scopeId).create({ intermediates: true, idempotent: true });
-    await new File(uri).copy(locateFile(storedFile));
+    await requireFile(localFile).copy(locateFile(storedFile));
     return storedFile;
   },
   async resolveFile(storedFile) {

@@ -6,14 +6,14 @@ import { sanitizePathSegment } from '@/lib/attachments/file-names';
 
 import type { DownloadTarget, FileTransfer, ProgressHandler, UploadOptions } from '../file-transfer';
 import type { LocalFile } from '../local-file';
-import { deleteIfExists, encodeDirectoryName, getDownloadDirectory } from './scope-directories';
+import { deleteIfExists, encodeDirectoryName, getDownloadDirectory, requireFile } from './scope-directories';
 
 export const nativeFileTransfer: FileTransfer = { uploadFile, downloadFile: deduplicateDownloads(downloadFile) };
 
 async function uploadFile(request: HttpRequest, file: LocalFile, options: UploadOptions = {}): Promise<Attachment> {
   const { onProgress, signal } = options;
   onProgress?.(0);
-  const response = await new File(file.uri)
+  const response = await requireFile(file)
     .upload(request.url, {
       headers: request.headers,
       uploadType: UploadType.MULTIPART,

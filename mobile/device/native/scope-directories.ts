@@ -1,4 +1,8 @@
-import { Directory, type File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { createMissingFileError } from '@/lib/errors';
+
+import type { LocalFile } from '../local-file';
 
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 /** Where the two pickers copy a picked file, and where expo-audio records on iOS and on Android. */
@@ -22,6 +26,13 @@ export function listUserCacheDirectories(): Directory[] {
 /** Distinct ids give distinct names. `%` cannot be the escape character; see `sanitizePathSegment`. */
 export function encodeDirectoryName(id: string): string {
   return id.replace(/[^a-z0-9-]/gi, (character) => `_${character.charCodeAt(0)}_`);
+}
+
+/** A copy or an upload of a missing file fails with the same error as for a full disk or a lost connection. */
+export function requireFile({ uri, fileName }: LocalFile): File {
+  const file = new File(uri);
+  if (!file.exists) throw createMissingFileError(fileName);
+  return file;
 }
 
 /** `delete` throws for a missing path. */

@@ -12,8 +12,11 @@ import type { SyncedConversation } from './timeline';
 
 export interface StagedFile {
   localFile: LocalFile;
-  /** Absent while the file is being copied. */
+  copy: Promise<StoredFile>;
+  /** The value of `copy`; absent while the file is being copied. */
   storedFile?: StoredFile;
+  /** True from the tap on Send until the outbox entry is stored. */
+  isSubmitted?: boolean;
 }
 
 export interface ChatState {

@@ -1,6 +1,7 @@
 import { ApiError, type Message } from '@paraph/api-schema';
 
 import type { StoredFile } from '@/device/file-store';
+import { createMissingFileError } from '@/lib/errors';
 
 import { type ChatContext, setStateEntry } from './chat-context';
 import type { OutboxEntry } from './outbox-entry';
@@ -54,7 +55,7 @@ async function uploadFiles(context: DeliveryContext, entry: OutboxEntry): Promis
 
   for (const storedFile of entry.files.slice(attachmentIds.length)) {
     const file = await fileStore.resolveFile(storedFile);
-    if (!file) throw new ApiError('not_found', `${storedFile.fileName} is no longer on this phone. Attach it again.`);
+    if (!file) throw createMissingFileError(storedFile.fileName);
 
     const uploadedBytes = sumBytes(entry.files.slice(0, attachmentIds.length));
     const reportProgress = (fileProgress: number): void => {

@@ -1,7 +1,6 @@
 import type { Account } from '@paraph/api-schema';
 
 import type { StoredFile } from '@/device/file-store';
-import type { LocalFile } from '@/device/local-file';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { Scopes } from '@/lib/storage/scopes';
 
@@ -11,18 +10,18 @@ const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'outbox/';
 
 export interface OutgoingMessage extends ChatAddress {
+  idempotencyKey: string;
   text: string;
-  files: LocalFile[];
+  /** The outbox deletes them with the entry. */
+  files: StoredFile[];
   /** Set when the only file is a voice clip. */
   voice?: { durationSec: number; waveform: number[] };
 }
 
-export interface OutboxEntry extends Omit<OutgoingMessage, 'files'> {
-  idempotencyKey: string;
+export interface OutboxEntry extends OutgoingMessage {
   /** The sending order. The phone's clock can move back, so `createdAt` is only displayed. */
   queueIndex: number;
   createdAt: string;
-  files: StoredFile[];
   /** The uploads that have finished, in the order of `files`. */
   attachmentIds: string[];
   /** The reason for a permanent rejection, shown to the user. The entry is skipped until they retry it. */
@@ -50,6 +49,10 @@ export function writeOutboxEntry(storage: KeyValueStore, entry: OutboxEntry): Pr
 
 export function deleteOutboxEntry(storage: KeyValueStore, entry: OutboxEntry): Promise<void> {
   return storage.deleteValue(KEY_PREFIX + entry.idempotencyKey);
+}
+
+export function isQueuedFile(entries: OutboxEntry[], { fileId }: StoredFile): boolean {
+  return entries.some(({ files }) => files.some((file) => file.fileId === fileId));
 }
 
 /** Counts across all workspaces of `account`, because sign-out erases all of them. */

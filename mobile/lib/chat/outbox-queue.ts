@@ -2,13 +2,8 @@ import type { StoredFile } from '@/device/file-store';
 import { ignoreError } from '@/lib/errors';
 
 import type { ChatContext } from './chat-context';
-import {
-  deleteOutboxEntry,
-  type OutboxEntry,
-  type OutgoingMessage,
-  readOutboxEntries,
-  writeOutboxEntry,
-} from './outbox-entry';
+import { deleteOutboxEntry, type OutboxEntry, type OutgoingMessage, writeOutboxEntry } from './outbox-entry';
+import type { Submission } from './submission';
 
 /** Keeps `state.outbox`, its stored rows and its files in step. */
 export class OutboxQueue {
@@ -26,30 +21,24 @@ export class OutboxQueue {
     return this.getEntries().find((entry) => entry.idempotencyKey === idempotencyKey);
   }
 
-  async restoreEntries(): Promise<void> {
-    this.context.store.setState({ outbox: await readOutboxEntries(this.context.storage) });
+  restoreEntries(entries: OutboxEntry[]): void {
+    this.context.store.setState({ outbox: entries });
   }
 
-  async addEntry(message: OutgoingMessage): Promise<void> {
-    const { clock, fileStore, generateId, scopeId, storage, store } = this.context;
-    const files: StoredFile[] = [];
-    try {
-      for (const file of message.files) files.push(await fileStore.saveFile(scopeId, file));
-      const entry: OutboxEntry = {
-        ...message,
-        files,
-        idempotencyKey: generateId(),
-        queueIndex: (this.getEntries().at(-1)?.queueIndex ?? 0) + 1,
-        createdAt: clock.getCurrentTime().toISOString(),
-        attachmentIds: [],
-        errorMessage: null,
-      };
-      await writeOutboxEntry(storage, entry);
-      store.setState({ outbox: [...this.getEntries(), entry] });
-    } catch (error) {
-      await this.deleteFiles(files);
-      throw error;
-    }
+  /** The entry can be sent, and so deleted, only after `commit`: until then a restart needs it to recognize the draft. */
+  async addEntry(submission: Submission<OutgoingMessage>): Promise<OutboxEntry> {
+    const { clock, storage, store } = this.context;
+    const entry: OutboxEntry = {
+      ...(await submission.prepare()),
+      queueIndex: (this.getEntries().at(-1)?.queueIndex ?? 0) + 1,
+      createdAt: clock.getCurrentTime().toISOString(),
+      attachmentIds: [],
+      errorMessage: null,
+    };
+    await writeOutboxEntry(storage, entry);
+    await submission.commit();
+    store.setState({ outbox: [...this.getEntries(), entry] });
+    return entry;
   }
 
   updateEntry(idempotencyKey: string, changes: Partial<Pick<OutboxEntry, 'attachmentIds' | 'errorMessage'>>): void {

@@ -1,12 +1,11 @@
 import type { Message } from '@paraph/api-schema';
 
-import { ignoreError } from '@/lib/errors';
-
 import type { ChatContext } from './chat-context';
 import { deliverEntry, isPermanentRejection } from './outbox-delivery';
 import type { OutboxEntry, OutgoingMessage } from './outbox-entry';
 import { OutboxQueue } from './outbox-queue';
 import type { CancelTimer } from './scheduling';
+import type { Submission } from './submission';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -25,24 +24,27 @@ export class Outbox {
   private readonly attempts = new Map<string, Attempt>();
   private readonly retryTimers = new Map<string, CancelTimer>();
   /** Additions are chained, so that a text never overtakes an earlier message whose files are being copied. */
-  private lastAddition: Promise<void>;
+  private lastAddition: Promise<unknown>;
 
-  constructor(context: ChatContext, onDelivered: (message: Message) => void) {
+  constructor(context: ChatContext, storedEntries: Promise<OutboxEntry[]>, onDelivered: (message: Message) => void) {
     this.context = context;
     this.queue = new OutboxQueue(context);
     this.onDelivered = onDelivered;
-    this.lastAddition = this.queue.restoreEntries().then(() => this.flushEntries(), ignoreError);
+    this.lastAddition = storedEntries.then((entries) => {
+      this.queue.restoreEntries(entries);
+      this.flushEntries();
+    });
     context.stopSignal.addEventListener('abort', () => {
       this.attempts.forEach(({ abortController }) => abortController.abort());
     });
   }
 
-  /** Resolves once the message is stored on the phone, and rejects when it could not be stored. */
-  async enqueueMessage(message: OutgoingMessage): Promise<void> {
-    const addition = this.lastAddition.then(() => this.queue.addEntry(message));
-    this.lastAddition = addition.catch(ignoreError);
-    await addition;
-    void this.sendNextEntry(message.conversationId);
+  /** Resolves once the message is stored in the outbox. When it could not be, rolls `submission` back and rejects. */
+  async enqueueMessage(submission: Submission<OutgoingMessage>): Promise<void> {
+    const addition = this.lastAddition.then(() => this.queue.addEntry(submission));
+    this.lastAddition = addition.catch(() => submission.rollBack());
+    const { conversationId } = await addition;
+    void this.sendNextEntry(conversationId);
   }
 
   /** Starts sending in every conversation, without waiting for a backoff. */

@@ -4,7 +4,9 @@ import { ignoreError } from '@/lib/errors';
 
 import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry, type StagedFile } from './chat-context';
+import { isQueuedFile, type OutboxEntry } from './outbox-entry';
 import { coalesceCalls } from './scheduling';
+import type { Submission } from './submission';
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'staged-files/';
@@ -14,104 +16,117 @@ interface StoredRow {
   files: StoredFile[];
 }
 
-/** The files that are attached in each composer. Each has a copy in the file store, which survives a restart. */
+/**
+ * The files that are attached in each composer. Each has a copy in the file store, which survives a restart and the
+ * eviction of the picker's file, and which the outbox takes over.
+ */
 export class StagedFiles {
+  /** Resolves once the stored rows are open and no longer list a file of an outbox entry. */
+  readonly restoration: Promise<void>;
   private readonly context: ChatContext;
-  private readonly restoration: Promise<void>;
   private readonly persistRow = coalesceCalls((addressKey) => this.writeRow(addressKey));
 
-  constructor(context: ChatContext) {
+  constructor(context: ChatContext, storedEntries: Promise<OutboxEntry[]>) {
     this.context = context;
-    this.restoration = this.restoreRows().catch(ignoreError);
+    this.restoration = storedEntries.then((entries) => this.restoreRows(entries)).catch(ignoreError);
   }
 
   /**
-   * Attaches the files before it copies them, so that a tap on Send during a long copy includes them. Rejects when a
-   * file could not be copied, and detaches that file.
+   * Attaches the files before their copies are finished, so that a tap on Send during a long copy includes them.
+   * Rejects when a file could not be copied, and detaches that file.
    */
   async addFiles(address: ChatAddress, localFiles: LocalFile[]): Promise<void> {
+    const { fileStore, scopeId } = this.context;
     await this.restoration;
-    const newFiles = localFiles.map((localFile) => ({ localFile }));
-    this.setFiles(address, [...this.getFiles(address), ...newFiles]);
-    await Promise.all(newFiles.map((file) => this.copyFile(address, file)));
+    const newFiles = localFiles.map((localFile) => ({ localFile, copy: fileStore.saveFile(scopeId, localFile) }));
+    void this.setFiles(address, [...this.getAllFiles(address), ...newFiles]);
+    await Promise.all(newFiles.map((file) => this.recordCopy(address, file)));
   }
 
   removeFile(address: ChatAddress, localFile: LocalFile): void {
-    const files = this.getFiles(address);
-    const removedFiles = files.filter((file) => file.localFile === localFile);
-    this.setFiles(
-      address,
-      files.filter((file) => !removedFiles.includes(file)),
-    );
-    this.deleteCopies(removedFiles);
+    const removedFiles = this.getFiles(address).filter((file) => file.localFile === localFile);
+    void this.detachFiles(address, removedFiles);
+    for (const { copy } of removedFiles) copy.then(this.context.fileStore.deleteFile).catch(ignoreError);
   }
 
-  /**
-   * Empties the composer at once, so that a second tap on Send finds no file. When `queueFiles` rejects, the files
-   * return to it.
-   */
-  async sendFiles(address: ChatAddress, queueFiles: (localFiles: LocalFile[]) => Promise<void>): Promise<void> {
+  /** Empties the composer at once, so that a second tap on Send finds no file. */
+  submitFiles(address: ChatAddress): Submission<StoredFile[]> {
     const files = this.getFiles(address);
-    if (files.length > 0) this.setFiles(address, []);
-    try {
-      await queueFiles(files.map(({ localFile }) => localFile));
-    } catch (error) {
-      this.setFiles(address, [...files, ...this.getFiles(address)]);
-      throw error;
-    }
-    this.deleteCopies(files);
+    this.updateFiles(address, files, { isSubmitted: true });
+    return {
+      prepare: () => Promise.all(files.map(({ copy }) => copy)),
+      commit: () => this.detachFiles(address, files),
+      rollBack: () => this.updateFiles(address, files, { isSubmitted: false }),
+    };
   }
 
   getFiles(address: ChatAddress): StagedFile[] {
+    return omitSubmittedFiles(this.getAllFiles(address));
+  }
+
+  private getAllFiles(address: ChatAddress): StagedFile[] {
     return this.context.store.getState().stagedFiles[getAddressKey(address)] ?? [];
   }
 
-  private async copyFile(address: ChatAddress, file: StagedFile): Promise<void> {
-    const { fileStore, scopeId } = this.context;
-    const storedFile = await fileStore.saveFile(scopeId, file.localFile).catch((error: unknown) => {
-      this.removeFile(address, file.localFile);
+  private async recordCopy(address: ChatAddress, file: StagedFile): Promise<void> {
+    try {
+      this.updateFiles(address, [file], { storedFile: await file.copy });
+    } catch (error) {
+      void this.detachFiles(address, [file]);
       throw error;
-    });
-    const copiedFile = { ...file, storedFile };
-    const files = this.getFiles(address).map((candidate) => (candidate === file ? copiedFile : candidate));
-    // The file may have been sent or removed during the copy.
-    if (files.includes(copiedFile)) this.setFiles(address, files);
-    else this.deleteCopies([copiedFile]);
+    }
   }
 
-  private setFiles(address: ChatAddress, files: StagedFile[]): void {
+  private updateFiles(address: ChatAddress, files: StagedFile[], changes: Partial<StagedFile>): void {
+    if (files.length === 0) return;
+    const updatedFiles = this.getAllFiles(address).map((file) =>
+      includesFile(files, file) ? { ...file, ...changes } : file,
+    );
+    void this.setFiles(address, updatedFiles);
+  }
+
+  private async detachFiles(address: ChatAddress, files: StagedFile[]): Promise<void> {
+    if (files.length === 0) return;
+    const otherFiles = this.getAllFiles(address).filter((file) => !includesFile(files, file));
+    await this.setFiles(address, otherFiles);
+  }
+
+  private setFiles(address: ChatAddress, files: StagedFile[]): Promise<void> {
     const addressKey = getAddressKey(address);
     setStateEntry(this.context.store, 'stagedFiles', addressKey, files);
-    this.persistRow(addressKey).catch(ignoreError);
-  }
-
-  private deleteCopies(files: StagedFile[]): void {
-    for (const storedFile of getCopies(files)) this.context.fileStore.deleteFile(storedFile).catch(ignoreError);
+    return this.persistRow(addressKey).catch(ignoreError);
   }
 
   private async writeRow(addressKey: string): Promise<void> {
     const { stopSignal, storage, store } = this.context;
     if (stopSignal.aborted) return;
-    const files = getCopies(store.getState().stagedFiles[addressKey] ?? []);
+    const files = (store.getState().stagedFiles[addressKey] ?? []).flatMap(({ storedFile }) => storedFile ?? []);
     if (files.length > 0) await storage.writeValue(KEY_PREFIX + addressKey, { version: FORMAT_VERSION, files });
     else await storage.deleteValue(KEY_PREFIX + addressKey);
   }
 
-  private async restoreRows(): Promise<void> {
+  private async restoreRows(entries: OutboxEntry[]): Promise<void> {
     const { fileStore, storage, store } = this.context;
     for (const key of await storage.listKeys(KEY_PREFIX)) {
       const row = await storage.readValue<StoredRow>(key);
       if (row?.version !== FORMAT_VERSION) continue;
+      const addressKey = key.slice(KEY_PREFIX.length);
       const files: StagedFile[] = [];
-      for (const storedFile of row.files) {
+      for (const storedFile of row.files.filter((file) => !isQueuedFile(entries, file))) {
         const localFile = await fileStore.resolveFile(storedFile);
-        if (localFile) files.push({ localFile, storedFile });
+        if (localFile) files.push({ localFile, storedFile, copy: Promise.resolve(storedFile) });
       }
-      setStateEntry(store, 'stagedFiles', key.slice(KEY_PREFIX.length), files);
+      setStateEntry(store, 'stagedFiles', addressKey, files);
+      if (files.length < row.files.length) await this.persistRow(addressKey).catch(ignoreError);
     }
   }
 }
 
-function getCopies(files: StagedFile[]): StoredFile[] {
-  return files.flatMap(({ storedFile }) => storedFile ?? []);
+export function omitSubmittedFiles(files: StagedFile[]): StagedFile[] {
+  return files.filter(({ isSubmitted }) => !isSubmitted);
+}
+
+/** An update replaces a `StagedFile`, but keeps its `copy`. */
+function includesFile(files: StagedFile[], { copy }: StagedFile): boolean {
+  return files.some((file) => file.copy === copy);
 }

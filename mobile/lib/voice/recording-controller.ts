@@ -10,7 +10,7 @@ import { createWaveform } from './waveform';
 /** Android's MediaRecorder writes no valid file when it is stopped right after the start. */
 export const MIN_DURATION_MS = 500;
 
-export type StopReason = 'stopped' | 'interrupted' | 'limitReached' | 'sendFailed';
+export type StopReason = 'stopped' | 'interrupted' | 'limitReached' | 'sendFailed' | 'restored';
 export type RecordingFailure = 'permissionDenied' | 'microphoneUnavailable' | 'tooShort' | 'saveFailed';
 
 export type RecordingState =
@@ -20,13 +20,29 @@ export type RecordingState =
   | { phase: 'recording'; isLocked: boolean; durationMs: number; levels: number[] }
   | { phase: 'review'; clip: VoiceClip; reason: StopReason };
 
+/** Holds a kept clip across a restart. */
+export interface ClipStorage {
+  saveClip(clip: VoiceClip): Promise<unknown>;
+  deleteClip(clip: VoiceClip): Promise<void>;
+  takeRestoredClip(): Promise<VoiceClip | undefined>;
+}
+
 /** Runs one composer's recordings, from the press of the button to a `VoiceClip`. */
 export class RecordingController {
   readonly store = createStore<RecordingState>(() => ({ phase: 'idle' }));
   private recording: Recording | null = null;
   private isStartCancelled = false;
 
-  constructor(private readonly voiceRecorder: VoiceRecorder) {}
+  constructor(
+    private readonly voiceRecorder: VoiceRecorder,
+    private readonly clipStorage: ClipStorage,
+  ) {}
+
+  /** Offers the clip that was kept when the app ended. */
+  async restoreClip(): Promise<void> {
+    const clip = await this.clipStorage.takeRestoredClip();
+    if (clip && this.store.getState().phase === 'idle') this.keepClip(clip, 'restored');
+  }
 
   async startRecording(): Promise<void> {
     if (this.store.getState().phase !== 'idle') return;
@@ -68,6 +84,8 @@ export class RecordingController {
   /** Keeps `clip` until the user sends or discards it. */
   keepClip(clip: VoiceClip, reason: StopReason): void {
     this.setState({ phase: 'review', clip, reason });
+    // Sending repeats a failed save and reports it.
+    this.clipStorage.saveClip(clip).catch(ignoreError);
   }
 
   /** Returns the running or kept recording as a clip, at most once. */
@@ -80,10 +98,12 @@ export class RecordingController {
 
   /** Also clears `failure`. */
   async discardRecording(): Promise<void> {
-    if (this.store.getState().phase === 'starting') {
+    const state = this.store.getState();
+    if (state.phase === 'starting') {
       this.isStartCancelled = true;
       return;
     }
+    if (state.phase === 'review') this.clipStorage.deleteClip(state.clip).catch(ignoreError);
     const { recording } = this;
     this.recording = null;
     // A failed cancel leaves only a file in the cache directory.

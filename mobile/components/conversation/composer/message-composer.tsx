@@ -45,7 +45,7 @@ export function MessageComposer({ address, memberIds, onQueued }: MessageCompose
       <LengthError text={text} />
       <View className="gap-1 py-2.5 pl-2 pr-3">
         <StagedFilesStrip files={files} onRemove={removeFile} />
-        <VoiceComposer onSend={sendVoiceClip} action={hasContent ? sendButton : undefined}>
+        <VoiceComposer address={address} onSend={sendVoiceClip} action={hasContent ? sendButton : undefined}>
           <IconButton icon="add" label="Attach" onPress={() => setIsAttaching(true)} />
           <ComposerField
             aria-label={label}

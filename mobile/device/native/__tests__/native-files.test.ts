@@ -24,6 +24,8 @@ const REQUEST = {
   headers: { Authorization: 'Bearer t' },
 } as const;
 const TARGET = { scopeId: 'user:workspace', cacheKey: 'a', fileName: '[Draft] Contract.pdf' };
+const EVICTED_FILE = { uri: 'file:///mock/cache/evicted.pdf', fileName: 'Scan.pdf', mimeType: '', sizeBytes: 5 };
+const EVICTED_MESSAGE = 'Scan.pdf is no longer on this phone. Attach it again.';
 
 function createPickedFile() {
   const file = new File(Paths.cache, 'picked.pdf');
@@ -45,6 +47,10 @@ describe('nativeFileStore', () => {
     const localFile = await nativeFileStore.resolveFile(storedFile);
 
     expect(await new File(String(localFile?.uri)).text()).toBe('%PDF-');
+  });
+
+  it('names a picked file that the system has evicted', async () => {
+    await expect(nativeFileStore.saveFile(TARGET.scopeId, EVICTED_FILE)).rejects.toThrow(EVICTED_MESSAGE);
   });
 
   it('resolves a reference after the document directory has moved', async () => {
@@ -127,6 +133,10 @@ describe('uploadFile', () => {
     await expect(nativeFileTransfer.uploadFile(REQUEST, createPickedFile())).rejects.toMatchObject({
       code: 'payload_too_large',
     });
+  });
+
+  it('names a picked file that the system has evicted', async () => {
+    await expect(nativeFileTransfer.uploadFile(REQUEST, EVICTED_FILE)).rejects.toThrow(EVICTED_MESSAGE);
   });
 
   it('rejects with NetworkError when no response arrives', async () => {

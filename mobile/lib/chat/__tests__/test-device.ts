@@ -88,7 +88,10 @@ export class TestDevice {
   }
 
   async enqueueMessage(text: string, files: LocalFile[] = [], address: Partial<ChatAddress> = {}): Promise<void> {
-    await this.engine.outbox.enqueueMessage({ ...this.address, ...address, text, files });
+    const composerAddress = { ...this.address, ...address };
+    await this.engine.stagedFiles.addFiles(composerAddress, files);
+    this.engine.drafts.setText(composerAddress, text);
+    await this.engine.sendDraft(composerAddress);
     await flushPromises();
   }
 

@@ -5,8 +5,9 @@ import { RecordingController } from '../recording-controller';
 
 function createController() {
   const voiceRecorder = createFakeVoiceRecorder();
-  const controller = new RecordingController(voiceRecorder);
-  return { voiceRecorder, controller, getState: controller.store.getState };
+  const clipStorage = { saveClip: vi.fn(async () => {}), deleteClip: vi.fn(async () => {}), takeRestoredClip: vi.fn() };
+  const controller = new RecordingController(voiceRecorder, clipStorage);
+  return { voiceRecorder, clipStorage, controller, getState: controller.store.getState };
 }
 
 async function recordUntil(durationMs: number) {
@@ -123,5 +124,33 @@ describe('failures', () => {
     await controller.takeClip();
 
     expect(getState()).toEqual({ phase: 'idle', failure: 'tooShort' });
+  });
+});
+
+describe('a kept clip', () => {
+  it('is saved', async () => {
+    const { controller, clipStorage } = await recordUntil(40_000);
+
+    await controller.stopRecording('interrupted');
+
+    expect(clipStorage.saveClip.mock.calls).toMatchObject([[{ durationSec: 40 }]]);
+  });
+
+  it('is deleted when it is discarded', async () => {
+    const { controller, clipStorage } = await recordUntil(40_000);
+    await controller.stopRecording('interrupted');
+
+    await controller.discardRecording();
+
+    expect(clipStorage.deleteClip.mock.calls).toMatchObject([[{ durationSec: 40 }]]);
+  });
+
+  it('is offered again after a restart', async () => {
+    const { controller, clipStorage, getState } = createController();
+    clipStorage.takeRestoredClip.mockResolvedValue({ durationSec: 40 });
+
+    await controller.restoreClip();
+
+    expect(getState()).toEqual({ phase: 'review', clip: { durationSec: 40 }, reason: 'restored' });
   });
 });
