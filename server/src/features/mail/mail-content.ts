@@ -37,7 +37,7 @@ async function downloadMail(context: MailOwnerContext, item: StoredMailItem): Pr
   try {
     return await context.fileProcessor.runOperation(parseMailOperation, source);
   } catch (error) {
-    if (!(error instanceof FileOperationError) || error.reason === 'timeout') throw error;
+    if (!(error instanceof FileOperationError) || ['timeout', 'killed'].includes(error.reason)) throw error;
     context.logger.warn({ err: error, mailItemId: item.id }, 'mail parsing failed');
     throw createUnreadableError('is damaged or too complex');
   }

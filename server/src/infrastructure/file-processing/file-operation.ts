@@ -24,8 +24,14 @@ export interface FileTask {
 /** The worker's reply. */
 export type FileTaskResult = { output: unknown; rssBytes: number } | { error: unknown; rssBytes: number };
 
-/** Only `resource_limit` (memory or CPU time) is a property of the input. The others may not recur. */
-export type FileOperationFailure = 'resource_limit' | 'timeout' | 'handler_error';
+/** What a worker's watchdog sends at a limit. It differs from SIGKILL, which the kernel or an operator can send. */
+export const WATCHDOG_SIGNAL = 'SIGALRM';
+
+/**
+ * Only `resource_limit` (memory or CPU time) is a property of the input. The others may not recur. `killed` is a signal
+ * from the kernel's OOM killer or an operator.
+ */
+export type FileOperationFailure = 'resource_limit' | 'timeout' | 'killed' | 'handler_error';
 
 export class FileOperationError extends Error {
   override readonly name = 'FileOperationError';

@@ -1,11 +1,12 @@
 import pLimit from 'p-limit';
 
-import type { FileOperation, FileQueueName } from './file-operation';
+import { type FileOperation, FileOperationError, type FileQueueName, type FileTask } from './file-operation';
 import { WorkerPool } from './worker-pool';
 
 const WORKERS_PER_QUEUE = 2;
 /** An operation times out before `maxCpuTimeMs` only if it gets less than a quarter of a CPU. */
 const TIMEOUT_TO_CPU_TIME_RATIO = 4;
+const MAX_KILLED_ATTEMPTS = 3;
 
 export interface FileProcessor {
   /**
@@ -43,8 +44,19 @@ function createQueue(workerUrl: URL): FileProcessor {
     ) =>
       limitConcurrency(async () => {
         const task = { operationName: name, maxCpuTimeMs, input: input instanceof Function ? await input() : input };
-        return (await pool.runTask(task, maxCpuTimeMs * TIMEOUT_TO_CPU_TIME_RATIO)) as TOutput;
+        return (await runTaskWithRetries(pool, task)) as TOutput;
       }),
     close: async () => pool.close(),
   };
+}
+
+/** A kill says nothing about the input, so another worker gets the task. */
+async function runTaskWithRetries(pool: WorkerPool, task: FileTask, attemptNumber = 1): Promise<unknown> {
+  try {
+    return await pool.runTask(task, task.maxCpuTimeMs * TIMEOUT_TO_CPU_TIME_RATIO);
+  } catch (error) {
+    const isKilled = error instanceof FileOperationError && error.reason === 'killed';
+    if (!isKilled || attemptNumber === MAX_KILLED_ATTEMPTS) throw error;
+    return runTaskWithRetries(pool, task, attemptNumber + 1);
+  }
 }

@@ -1,6 +1,6 @@
 import { Worker } from 'node:worker_threads';
 
-import type { FileTask, FileTaskResult } from './file-operation';
+import { type FileTask, type FileTaskResult, WATCHDOG_SIGNAL } from './file-operation';
 
 const MAX_RSS_BYTES = 1536 * 1024 * 1024;
 const CHECK_INTERVAL_MS = 100;
@@ -17,7 +17,7 @@ const WATCHDOG_SOURCE = `
   });
   setInterval(() => {
     const exceedsLimit = process.memoryUsage.rss() > ${MAX_RSS_BYTES} || getCpuTimeMs() > cpuDeadlineMs;
-    if (exceedsLimit || process.ppid !== ${process.ppid}) process.kill(process.pid, 'SIGKILL');
+    if (exceedsLimit || process.ppid !== ${process.ppid}) process.kill(process.pid, '${WATCHDOG_SIGNAL}');
   }, ${CHECK_INTERVAL_MS});`;
 
 /** The main function of a worker process: answers each task of `WorkerPool` with the result of `runTask`. */

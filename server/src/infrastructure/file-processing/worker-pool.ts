@@ -4,13 +4,15 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { MINUTE_MS } from '#infrastructure/clock';
 
-import { FileOperationError, type FileTask, type FileTaskResult } from './file-operation';
+import { FileOperationError, type FileOperationFailure, type FileTask, type FileTaskResult, WATCHDOG_SIGNAL } from './file-operation';
 
 const MAX_HEAP_MB = 768;
 const MAX_IDLE_RSS_BYTES = 768 * 1024 * 1024;
 const IDLE_TIMEOUT_MS = MINUTE_MS;
-/** The watchdog and the kernel's OOM killer send SIGKILL. V8 aborts at MAX_HEAP_MB. */
-const RESOURCE_LIMIT_SIGNALS: unknown[] = ['SIGKILL', 'SIGABRT'];
+/** V8 aborts at MAX_HEAP_MB. */
+const RESOURCE_LIMIT_SIGNALS: unknown[] = [WATCHDOG_SIGNAL, 'SIGABRT'];
+/** A worker ignores SIGINT and SIGTERM only once it has started. */
+const KILL_SIGNALS: unknown[] = ['SIGKILL', 'SIGHUP', 'SIGINT', 'SIGTERM'];
 
 /**
  * Runs each task in a child process that has no other task. Unlike a thread, a process returns all of its memory when
@@ -63,10 +65,9 @@ export class WorkerPool {
     return worker;
   }
 
-  /** Sends SIGHUP, because a worker ignores SIGTERM and SIGKILL would report a running task as `resource_limit`. */
   private stopWorker(worker: ChildProcess): void {
     this.clearIdleTimer(worker);
-    if (this.workers.delete(worker)) worker.kill('SIGHUP');
+    if (this.workers.delete(worker)) worker.kill('SIGKILL');
   }
 
   private clearIdleTimer(worker: ChildProcess): void {
@@ -82,9 +83,8 @@ async function sendTask(worker: ChildProcess, task: FileTask, timeoutMs: number)
     worker.send(task);
     return await Promise.race([
       once(worker, 'message', { signal }).then(([result]) => result as FileTaskResult),
-      once(worker, 'exit', { signal }).then(([, exitSignal]) => {
-        const reason = RESOURCE_LIMIT_SIGNALS.includes(exitSignal) ? 'resource_limit' : 'handler_error';
-        throw new FileOperationError(task.operationName, reason);
+      once(worker, 'exit', { signal }).then(() => {
+        throw new FileOperationError(task.operationName, classifyExit(worker));
       }),
       delay(timeoutMs, undefined, { signal }).then(() => {
         throw new FileOperationError(task.operationName, 'timeout');
@@ -93,4 +93,10 @@ async function sendTask(worker: ChildProcess, task: FileTask, timeoutMs: number)
   } finally {
     abortController.abort();
   }
+}
+
+/** `killed` is true when the pool itself sent the signal, and a closed pool's task must not be retried. */
+function classifyExit({ signalCode, killed }: ChildProcess): FileOperationFailure {
+  if (RESOURCE_LIMIT_SIGNALS.includes(signalCode)) return 'resource_limit';
+  return KILL_SIGNALS.includes(signalCode) && !killed ? 'killed' : 'handler_error';
 }

@@ -78,7 +78,7 @@ it('reports a file that exceeds a resource limit as too_large', async () => {
   expect(await extractText(createDocx())).toEqual({ status: 'unreadable', cause: 'too_large' });
 });
 
-it.each(['timeout', 'handler_error'] as const)('does not store a %s as the result', async (reason) => {
+it.each(['timeout', 'killed', 'handler_error'] as const)('stores no result after the failure %s', async (reason) => {
   const { id } = await uploadFile(admin, 'contract.docx', createDocx([CLAUSE]));
   failNextOperation(reason);
   await expect(getAttachmentText(server.services, id)).rejects.toThrow(reason);

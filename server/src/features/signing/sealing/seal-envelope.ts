@@ -55,7 +55,7 @@ async function createSealedFile(
   sealedCopy: StoredSealedCopy,
   version: VersionDetails,
 ): Promise<SealedFile> {
-  const { configuration, database, fileProcessor } = context;
+  const { configuration, database, fileProcessor, logger } = context;
   const evidence = await collectEvidence(context, sealedCopy, version);
   const original = await getAttachment(database, version.attachmentId);
   const authority = await loadCertificateAuthority(context, sealedCopy.workspaceId);
@@ -75,6 +75,7 @@ async function createSealedFile(
   const isPdf = getAttachmentKind(original.mimeType) === 'pdf';
   const { content, hasOriginalPages } = await runSealOperation(isPdf).catch((error: unknown) => {
     if (!isPdf || !isResourceLimitError(error)) throw error;
+    logger.warn({ err: error, sealedCopyId: sealedCopy.id }, 'sealing exceeded a limit; sealing the certificate alone');
     return runSealOperation(false);
   });
   const attachment = await storeAttachment(context, {

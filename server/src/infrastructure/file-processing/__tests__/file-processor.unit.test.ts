@@ -1,7 +1,8 @@
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 
-import type { FileOperation } from '../file-operation';
+import { type FileOperation, FileOperationError } from '../file-operation';
 import { createFileProcessor } from '../file-processor';
+import { WorkerPool } from '../worker-pool';
 
 const fileProcessor = createFileProcessor(new URL('./test-worker.mjs', import.meta.url));
 
@@ -24,6 +25,21 @@ it('runs a queued operation after every worker has exited', async () => {
   ]);
 
   expect(results[2]).toEqual({ status: 'fulfilled', value: 'queued' });
+});
+
+it('retries an operation whose worker was killed', async () => {
+  const processId = await runOperation('getProcessId', null, { queue: 'background' });
+
+  expect(await runOperation('killProcess', processId, { queue: 'background' })).toBe(processId);
+});
+
+it('rejects after the worker of an operation was killed three times', async () => {
+  const error = new FileOperationError('returnInput', 'killed');
+  const runTask = vi.spyOn(WorkerPool.prototype, 'runTask').mockRejectedValue(error);
+
+  await expect(runOperation('returnInput', null)).rejects.toBe(error);
+
+  expect(runTask).toHaveBeenCalledTimes(3);
 });
 
 it('runs an interactive operation while every OCR worker is busy', async () => {

@@ -22,6 +22,18 @@ it('reports a worker that exits during a task', async () => {
   await expect(runTask('exitProcess')).rejects.toMatchObject({ reason: 'handler_error' });
 });
 
+it('does not report SIGKILL as a resource limit', async () => {
+  await expect(runTask('killProcess')).rejects.toMatchObject({ reason: 'killed' });
+});
+
+it('does not report a task that close() ends as killed', async () => {
+  const result = runTask('waitWithoutEnd');
+
+  pool.close();
+
+  await expect(result).rejects.toMatchObject({ reason: 'handler_error' });
+});
+
 it('stops a task that exceeds maxCpuTimeMs', async () => {
   await expect(runTask('useCpu', { maxCpuTimeMs: 100 })).rejects.toMatchObject({ reason: 'resource_limit' });
 });
