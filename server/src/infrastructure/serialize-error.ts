@@ -1,6 +1,8 @@
 import pg from 'pg';
 import { z } from 'zod';
 
+import { FileOperationError } from './file-processing/file-operation';
+
 /** These name a failure and hold no value. pg puts row values in `detail`, and body-parser the request in `body`. */
 const LOGGED_PROPERTIES = ['code', 'status', 'responseCode', 'table', 'column', 'constraint', 'routine'];
 
@@ -24,6 +26,7 @@ export function serializeErrorWithoutMessage(error: unknown): object {
   return {
     type: error.constructor.name,
     ...Object.fromEntries(Object.entries(error).filter(([name]) => LOGGED_PROPERTIES.includes(name))),
+    reason: error instanceof FileOperationError ? error.reason : undefined,
     stack: getStackFrames(error),
   };
 }

@@ -5,7 +5,9 @@ import { z } from 'zod';
 import { DAY_MS } from '#infrastructure/clock';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
+import { listCauses } from '#infrastructure/error-causes';
 import { defineJob } from '#infrastructure/jobs/job';
+import { serializeErrorWithoutMessage } from '#infrastructure/serialize-error';
 
 import type { CalendarSnapshot } from './build-snapshot';
 import { publishCalendarChange } from './calendar-changes';
@@ -48,8 +50,9 @@ export async function syncCalendar(context: ServiceContext, { connectionId }: { 
     if (!current) return;
 
     if (result instanceof CalendarSourceError) {
-      // The error's cause is not logged, because it can quote a secret address.
-      logger.info({ connectionId, reason: result.message }, 'calendar sync failed');
+      // The message of a cause can quote a secret address or an event.
+      const causes = listCauses(result.cause).map(serializeErrorWithoutMessage);
+      logger.info({ connectionId, reason: result.message, causes }, 'calendar sync failed');
       await transaction.executeStatement(sql`
         UPDATE calendar_connections
         SET status = 'failed', failure_message = ${result.message}, is_login_rejected = ${result.fieldName === 'password'}

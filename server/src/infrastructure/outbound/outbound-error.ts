@@ -1,3 +1,5 @@
+import { listCauses } from '#infrastructure/error-causes';
+
 export type OutboundFailure =
   | 'host_not_found'
   | 'host_not_allowed'
@@ -52,8 +54,4 @@ export function convertToOutboundError(error: unknown, host: string): OutboundEr
   const codes = listCauses(error).map(({ code, name }) => (typeof code === 'string' ? code : name));
   const match = FAILURE_PATTERNS.find(([pattern]) => codes.some((code) => pattern.test(code)));
   return findOutboundError(error) ?? new OutboundError(match?.[1] ?? 'unreachable', host, { cause: error });
-}
-
-function listCauses(error: unknown): NodeJS.ErrnoException[] {
-  return error instanceof Error ? [error, ...listCauses(error.cause)] : [];
 }

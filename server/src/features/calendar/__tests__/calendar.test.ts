@@ -4,9 +4,10 @@ import { buildCalendar } from '@paraph/dev/calendar/icalendar';
 import { CALDAV_LOGIN, connectDemoCalendar, connectIcsAddress } from '@paraph/dev/calendar-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import sql from 'sql-template-tag';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { MINUTE_MS } from '#infrastructure/clock';
+import { FileOperationError } from '#infrastructure/file-processing/file-operation';
 
 import { scheduleCalendarSyncs } from '../schedule-syncs';
 
@@ -205,6 +206,29 @@ describe('syncing', () => {
 
     const statement = sql`SELECT id FROM calendar_connections WHERE member_id = ${member.id}`;
     expect(await server.services.database.queryRows(statement)).toEqual([]);
+  });
+});
+
+describe('the log of a failed sync', () => {
+  async function logFailedSync() {
+    const { owner, address } = await createCalendar(REVIEW);
+    const error = new FileOperationError('buildCalendarSnapshot', 'handler_error', new TypeError(`invalid ${address}`));
+    vi.spyOn(server.services.fileProcessor, 'runOperation').mockRejectedValueOnce(error);
+    const logInfo = vi.spyOn(server.services.logger, 'info');
+    await refreshCalendars(owner);
+    return { address, fields: logInfo.mock.calls.find(([, message]) => message === 'calendar sync failed')?.[0] };
+  }
+
+  it('names each cause', async () => {
+    expect((await logFailedSync()).fields).toMatchObject({
+      causes: [{ type: 'FileOperationError', reason: 'handler_error' }, { type: 'TypeError' }],
+    });
+  });
+
+  it('omits an address that a cause quotes', async () => {
+    const { address, fields } = await logFailedSync();
+
+    expect(JSON.stringify(fields)).not.toContain(address);
   });
 });
 
