@@ -6,6 +6,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkspaceRuntime } from '@/hooks/use-workspace';
 import { countDaysBetween, getCalendarDate } from '@/lib/format/calendar-dates';
 import { describeDueDays, summarizeProcess } from '@/lib/processes/process-labels';
+import { fetchAllPages } from '@/lib/queries/fetch-all-pages';
 
 const DUE_SOON_DAYS = 7;
 
@@ -13,9 +14,9 @@ const DUE_SOON_DAYS = 7;
 export function ProcessBadge({ documentId }: { documentId: string }): ReactNode {
   const { api } = useWorkspaceRuntime();
   const { data: process } = useQuery({
-    queryKey: ['listApprovalProcesses', {}],
-    queryFn: () => api.listApprovalProcesses({}),
-    select: ({ items }) => items.find((item) => item.documentId === documentId),
+    queryKey: ['listApprovalProcesses', 'all'],
+    queryFn: () => fetchAllPages(api.listApprovalProcesses),
+    select: (items) => items.find((item) => item.documentId === documentId),
     // Socket events and reconnects invalidate the query, so a card that scrolls into view need not refetch it.
     staleTime: Infinity,
   });

@@ -1,4 +1,6 @@
-import { type ApiClient, MAX_PAGE_SIZE, type Member, type Role } from '@paraph/api-schema';
+import type { ApiClient, Member, Role } from '@paraph/api-schema';
+
+import { fetchAllPages } from '@/lib/queries/fetch-all-pages';
 
 export const ROLE_LABELS: Record<Role, string> = {
   employee: 'Employee',
@@ -9,14 +11,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 
 /** Returns every member that the user may see, sorted by name. */
 export async function fetchAllMembers(api: Pick<ApiClient, 'listMembers'>): Promise<Member[]> {
-  const members: Member[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.listMembers({ cursor, limit: MAX_PAGE_SIZE });
-    members.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-
+  const members = await fetchAllPages(api.listMembers);
   const collator = new Intl.Collator();
   return members.sort((first, second) => collator.compare(first.displayName, second.displayName));
 }

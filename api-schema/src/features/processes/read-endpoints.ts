@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { invoiceIdentitySchema, leavePeriodSchema } from './forms';
 import { processSchema } from './process';
 import { defineEndpoint } from '../../core/endpoint';
-import { calendarDateSchema, emptySchema } from '../../core/fields';
+import { calendarDateSchema } from '../../core/fields';
+import { createPageSchema, pageInputSchema } from '../../core/pagination';
 import { documentIdSchema } from '../documents';
 
 const holidaySchema = z.object({ date: calendarDateSchema, name: z.string() });
@@ -24,8 +25,8 @@ export const processReadEndpoints = {
     path: '/approval-processes',
     summary: 'List the leave and invoice processes whose documents wait for the caller',
     access: 'staff',
-    input: emptySchema,
-    output: z.object({ items: z.array(processSchema) }),
+    input: pageInputSchema,
+    output: createPageSchema(processSchema),
     recordTypes: ['process', 'document'],
   }),
   previewLeavePeriod: defineEndpoint({

@@ -1,9 +1,10 @@
-import type { Input, Output, Process } from '@paraph/api-schema';
-import sql, { type Sql } from 'sql-template-tag';
+import { idSchema, type Input, type Output, type Process } from '@paraph/api-schema';
+import sql, { empty, type Sql } from 'sql-template-tag';
 
 import { assertDocumentVisible } from '#features/documents/document-access';
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
+import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 
 /** A new version or an edit can change the amount of an invoice without its form. */
 const CURRENT_FORM_DATA = sql`
@@ -47,14 +48,18 @@ export async function getDocumentProcess(
   return { process: (await findDocumentProcess(database, member.id, documentId)) ?? null };
 }
 
-export async function listApprovalProcesses({
-  database,
-  member,
-}: MemberContext): Promise<Output<'listApprovalProcesses'>> {
-  return {
-    items: await database.queryRows(sql`
-      ${selectProcesses(member.id)}
-      WHERE type IN ('hr_leave', 'finance_invoice') AND document_id = ANY (ARRAY(
-        SELECT document_id FROM approval_steps WHERE approver_id = ${member.id} AND status = 'pending'))`),
-  };
+export async function listApprovalProcesses(
+  { database, member }: MemberContext,
+  { cursor, limit }: Input<'listApprovalProcesses'>,
+): Promise<Output<'listApprovalProcesses'>> {
+  const afterDocumentId = decodeCursor(idSchema, cursor);
+  const processes = await database.queryRows<Process>(sql`
+    ${selectProcesses(member.id)}
+    WHERE type IN ('hr_leave', 'finance_invoice') AND document_id = ANY (ARRAY(
+      SELECT document_id FROM approval_steps
+      WHERE approver_id = ${member.id} AND status = 'pending'
+        ${afterDocumentId ? sql`AND document_id > ${afterDocumentId}` : empty}))
+    ORDER BY document_id
+    LIMIT ${limit + 1}`);
+  return createPage(processes, limit, ({ documentId }) => documentId);
 }

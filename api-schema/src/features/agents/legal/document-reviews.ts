@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { defineEndpoint } from '../../../core/endpoint';
-import { emptySchema, idSchema } from '../../../core/fields';
+import { idSchema } from '../../../core/fields';
+import { createPageSchema, pageInputSchema } from '../../../core/pagination';
 import { attachmentSchema } from '../../attachments';
 import { agentRunSchema } from '../agent-run';
 import { severitySchema } from '../finding';
@@ -11,6 +12,9 @@ const documentReviewSchema = agentRunSchema
   .pick({ id: true, agent: true, text: true, findings: true, modelStatus: true, createdAt: true })
   .extend({ versionNumber: z.int(), attachment: attachmentSchema });
 export type DocumentReview = z.infer<typeof documentReviewSchema>;
+
+const approvalRiskSchema = z.object({ documentId: idSchema, severities: z.array(severitySchema) });
+export type ApprovalRisk = z.infer<typeof approvalRiskSchema>;
 
 export const documentReviewEndpoints = {
   listDocumentReviews: defineEndpoint({
@@ -27,8 +31,8 @@ export const documentReviewEndpoints = {
     path: '/approval-risks',
     summary: 'List the severity of each finding on the current version of the documents that wait for the caller',
     access: 'staff',
-    input: emptySchema,
-    output: z.object({ items: z.array(z.object({ documentId: idSchema, severities: z.array(severitySchema) })) }),
+    input: pageInputSchema,
+    output: createPageSchema(approvalRiskSchema),
     recordTypes: ['agent_run', 'document'],
   }),
 };

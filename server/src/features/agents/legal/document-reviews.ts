@@ -1,9 +1,10 @@
-import type { Input, Output } from '@paraph/api-schema';
-import sql, { type Sql } from 'sql-template-tag';
+import { type ApprovalRisk, idSchema, type Input, type Output } from '@paraph/api-schema';
+import sql, { empty, type Sql } from 'sql-template-tag';
 
 import { selectAttachmentJson } from '#features/attachments/attachment-queries';
 import { assertDocumentVisible } from '#features/documents/document-access';
 import type { MemberContext } from '#infrastructure/context';
+import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 
 export async function listDocumentReviews(
   { database, member }: MemberContext,
@@ -19,17 +20,23 @@ export async function listDocumentReviews(
   };
 }
 
-export async function listApprovalRisks({ database, member }: MemberContext): Promise<Output<'listApprovalRisks'>> {
-  return {
-    items: await database.queryRows(sql`
-      SELECT step.document_id, jsonb_agg(finding -> 'severity') AS severities
-      FROM approval_steps step
-      JOIN document_versions version ON version.document_id = step.document_id AND version.number = step.version_number,
-        LATERAL (${selectVersionReviews(member.id)}) review,
-        jsonb_array_elements(review.findings) finding
-      WHERE step.approver_id = ${member.id} AND step.status = 'pending'
-      GROUP BY step.document_id`),
-  };
+export async function listApprovalRisks(
+  { database, member }: MemberContext,
+  { cursor, limit }: Input<'listApprovalRisks'>,
+): Promise<Output<'listApprovalRisks'>> {
+  const afterDocumentId = decodeCursor(idSchema, cursor);
+  const risks = await database.queryRows<ApprovalRisk>(sql`
+    SELECT step.document_id, jsonb_agg(finding -> 'severity') AS severities
+    FROM approval_steps step
+    JOIN document_versions version ON version.document_id = step.document_id AND version.number = step.version_number,
+      LATERAL (${selectVersionReviews(member.id)}) review,
+      jsonb_array_elements(review.findings) finding
+    WHERE step.approver_id = ${member.id} AND step.status = 'pending'
+      ${afterDocumentId ? sql`AND step.document_id > ${afterDocumentId}` : empty}
+    GROUP BY step.document_id
+    ORDER BY step.document_id
+    LIMIT ${limit + 1}`);
+  return createPage(risks, limit, ({ documentId }) => documentId);
 }
 
 /** Each agent's latest run on the file of the outer query's `version`, among the runs that `viewerId` may read. */

@@ -77,6 +77,17 @@ describe('GET /approval-processes', () => {
     expect((await manager.api.listApprovalProcesses({})).items).toContainEqual(expect.objectContaining({ id }));
   });
 
+  it('continues after the cursor', async () => {
+    await startInvoice(employee);
+    await startInvoice(employee);
+    const { items } = await manager.api.listApprovalProcesses({});
+
+    const firstPage = await manager.api.listApprovalProcesses({ limit: 1 });
+    const secondPage = await manager.api.listApprovalProcesses({ cursor: firstPage.nextCursor ?? '' });
+
+    expect([firstPage.items, secondPage.items]).toEqual([items.slice(0, 1), items.slice(1)]);
+  });
+
   it('omits an invoice for an approver whose step is queued', async () => {
     const { id } = await startInvoice(employee, { approverIds: [colleague.id] });
 

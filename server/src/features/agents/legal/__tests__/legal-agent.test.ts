@@ -148,6 +148,17 @@ describe('the findings of a document', () => {
     ]);
   });
 
+  it('are listed in pages', async () => {
+    const attachmentId = contract.attachments[0]?.id;
+    const secondDocument = await createDocumentInApproval(team.employee, [team.admin], { attachmentId });
+
+    const firstPage = await team.admin.api.listApprovalRisks({ limit: 1 });
+    const secondPage = await team.admin.api.listApprovalRisks({ cursor: firstPage.nextCursor ?? '' });
+
+    const listedIds = [...firstPage.items, ...secondPage.items].map((risk) => risk.documentId);
+    expect(listedIds).toEqual([documentId, secondDocument.id].sort());
+  });
+
   it('stay with version 1 when version 2 is uploaded', async () => {
     await addVersion(team.employee, { id: documentId });
 
