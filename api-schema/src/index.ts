@@ -6,6 +6,7 @@ export * from './core/http-request';
 export * from './core/pagination';
 export * from './core/record-types';
 export * from './core/roles';
+export * from './core/weekend';
 export * from './endpoints';
 export * from './features/accepted-files';
 export * from './features/agents';

@@ -14,7 +14,7 @@ import { useApiMutation } from '@/hooks/use-api';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { useValidatedForm } from '@/hooks/use-validated-form';
-import { useCurrentMember } from '@/hooks/use-workspace';
+import { useCurrentMember, useCurrentWorkspace } from '@/hooks/use-workspace';
 import { isActiveStaff } from '@/lib/members/member-directory';
 import { buildTaskDefaults, type NewTaskParams } from '@/lib/tasks/task-defaults';
 import { TASK_KIND_LABELS } from '@/lib/tasks/task-labels';
@@ -27,11 +27,12 @@ const KIND_OPTIONS = taskKindSchema.options.map((value) => ({ value, label: TASK
 
 export function NewTaskForm({ params, message }: { params: NewTaskParams; message?: Message }): ReactNode {
   const currentMemberId = useCurrentMember().id;
+  const { country } = useCurrentWorkspace();
   const createTask = useApiMutation('createTask');
   const idempotencyKey = useIdempotencyKey();
   const form = useValidatedForm({
     schema: taskFieldsSchema,
-    defaultValues: buildTaskDefaults(params, currentMemberId, useCurrentTime()),
+    defaultValues: buildTaskDefaults(params, currentMemberId, useCurrentTime(), country),
     async onSubmit(values) {
       const task = await createTask({ ...values, messageId: message?.id, idempotencyKey });
       showToast(`${TASK_KIND_LABELS[task.kind]} created`, {

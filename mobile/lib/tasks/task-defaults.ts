@@ -1,5 +1,7 @@
 import {
   calendarDateSchema,
+  type CountryCode,
+  getWeekendDays,
   idSchema,
   type Message,
   summarizeMessage,
@@ -8,7 +10,8 @@ import {
   taskKindSchema,
   truncateText,
 } from '@paraph/api-schema';
-import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
 import { z } from 'zod';
 
 import { addCalendarDays, getCalendarDate } from '@/lib/format/calendar-dates';
@@ -35,12 +38,19 @@ export const newTaskParamsSchema = z.object({
 });
 export type NewTaskParams = z.infer<typeof newTaskParamsSchema>;
 
-export function buildTaskDefaults(params: NewTaskParams, currentMemberId: string, currentTime: number): TaskFields {
+export function buildTaskDefaults(params: NewTaskParams, currentMemberId: string, currentTime: number, country: CountryCode): TaskFields {
   const { kind, title = '', description } = params;
   const isAssignment = kind === 'assignment';
   const assigneeId = params.assigneeId ?? (isAssignment ? '' : currentMemberId);
-  const dueDate = params.dueDate ?? (isAssignment ? getCalendarDate(addBusinessDays(currentTime, 1)) : null);
+  const dueDate = params.dueDate ?? (isAssignment ? getNextWeekday(currentTime, country) : null);
   return { kind, title, description, assigneeId, dueDate };
+}
+
+/** Skips the weekend of `country`, but no public holiday. */
+function getNextWeekday(time: Date | number, country: CountryCode): string {
+  const nextDay = addDays(time, 1);
+  const isWeekend = getWeekendDays(country).includes(getISODay(nextDay));
+  return isWeekend ? getNextWeekday(nextDay, country) : getCalendarDate(nextDay);
 }
 
 /** The first line of a message. */

@@ -15,19 +15,20 @@ describe('buildTaskDefaults', () => {
   it('gives a task to the current member, without a due date', () => {
     const params = newTaskParamsSchema.parse({});
 
-    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON)).toMatchObject({ assigneeId: 'viewer', dueDate: null });
+    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON, 'NO')).toMatchObject({ assigneeId: 'viewer', dueDate: null });
   });
 
-  it('makes an assignment due on the next weekday', () => {
+  it.each([
+['NO','2027-01-11'],['SA','2027-01-10'],['IN','2027-01-09']] as const)('makes an assignment due on the next weekday in %s', (country, expectedDate) => {
     const params = newTaskParamsSchema.parse({ kind: 'assignment' });
 
-    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON).dueDate).toBe('2027-01-11');
+    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON, country).dueDate).toBe(expectedDate);
   });
 
   it('ignores a route parameter that is not valid', () => {
     const params = newTaskParamsSchema.parse({ title: 'Call back', dueDate: 'tomorrow' });
 
-    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON)).toMatchObject({ title: 'Call back', dueDate: null });
+    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON, 'NO')).toMatchObject({ title: 'Call back', dueDate: null });
   });
 });
 

@@ -1,10 +1,9 @@
-import type { CountryCode } from '@paraph/api-schema';
+import type { CountryCode, getWeekendDays } from '@paraph/api-schema';
 import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 
 import { createNotifications, type NotificationDraft } from '#features/notifications/create-notifications';
-import { getWeekendDays } from '#features/processes/working-days';
 import type { ServiceContext } from '#infrastructure/context';
 import type { Transaction } from '#infrastructure/database/database';
 import { defineJob } from '#infrastructure/jobs/job';

@@ -1,6 +1,4 @@
-import type { CountryCode } from '@paraph/api-schema';
-
-import { getWeekendDays } from '#features/processes/working-days';
+import { type CountryCode, getWeekendDays } from '@paraph/api-schema';
 
 const MONTH_FIRST_COUNTRIES: CountryCode[] = ['US', 'PH'];
 
