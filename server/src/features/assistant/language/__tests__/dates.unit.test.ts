@@ -24,7 +24,7 @@ describe('dateRange on Wednesday 2027-01-13', () => {
     ['tasks due by Friday', '2027-01-13', '2027-01-15'],
     ['mail from Friday', '2027-01-08', '2027-01-08'],
     ['mail from the weekend', '2027-01-09', '2027-01-10'],
-    ['any e-mails over the weekend', '2027-01-09', '2027-01-10'],
+    ['Mail over the weekend', '2027-01-09', '2027-01-10'],
     ['meetings from the weekend', '2027-01-09', '2027-01-10'],
     ['mail from the last week', '2027-01-06', '2027-01-13'],
     ['mail from week 52', '2026-12-21', '2026-12-27'],

@@ -16,6 +16,29 @@ describe.each(INTENT_DEFINITIONS)('$intent', ({ intent, examples }) => {
   });
 });
 
+describe('a message that starts with "mail"', () => {
+  it.each([
+    'Mail over the weekend',
+    'email over the last three days',
+    'mail during the holidays',
+    'mail this morning',
+    'e-mail last week',
+    'mail last Friday',
+    'mail on Monday',
+    'mail before 5 January',
+    'email regarding the lease',
+  ])('lists mail for "%s"', (message) => {
+    expect(parseIntents(message)).toEqual(['list_mail']);
+  });
+
+  it.each(['mail Jonas over the weekend', 'email this to Jonas', 'email the weekend team'])(
+    'drafts a reply for "%s"',
+    (message) => {
+      expect(parseIntents(message)).toEqual(['draft_reply']);
+    },
+  );
+});
+
 describe('unsupported topics', () => {
   it.each([
     ['hi there', 'greeting'],

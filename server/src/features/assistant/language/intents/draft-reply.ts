@@ -1,4 +1,5 @@
 import type { IntentDefinition } from './intent-definition';
+import { NAMED_DAY } from '../fragments/dates';
 import { DESIRE, FEW_WORDS, WORD } from '../fragments/grammar';
 import { buildAlternation } from '../text/pattern';
 
@@ -16,6 +17,9 @@ export const COMMAND_START = `^(${DESIRE} to |can i |let us )?`;
 const NOT_A_RECIPIENT = buildAlternation(
   'me|us|you|what|if|whether|how|when|who|a|an|from|about|in|of|for|since|with|i|received|sent',
   'today|yesterday|inbox|updates?|check|status|notifications?|alerts?|policy|templates?|attachments?',
+  'during|before|after|between|until|regarding|overnight|over (the )?(weekend|night|holidays?|last|past)',
+  '(this|last) (morning|afternoon|evening|night|week|weekend|month)',
+  `(on|this|last) ${NAMED_DAY}|(on|at) the weekend`,
 );
 
 export const draftReply: IntentDefinition = {
