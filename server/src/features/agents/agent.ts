@@ -15,6 +15,8 @@ export interface AgentRequest {
   /** The files of the request, or else the nearest ones before it. Never audio. */
   attachments: Attachment[];
   timeZone: string;
+  /** The messages whose text or file the answer can quote. Deleting one of them retracts the answer. */
+  sourceMessageIds?: string[];
   /** Set when the run was started from the mail reader. */
   mail?: RequestMail;
 }

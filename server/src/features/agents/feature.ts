@@ -1,6 +1,6 @@
 import { endpoints } from '@paraph/api-schema';
 
-import { agentMentionJob } from '#features/chat/agent-mentions';
+import { agentMentionJob, retractAgentAnswersJob } from '#features/chat/agent-mentions';
 import type { Feature } from '#infrastructure/feature';
 import { defineRoute } from '#infrastructure/http/route';
 import { defineJobHandler } from '#infrastructure/jobs/job';
@@ -11,6 +11,7 @@ import { legalRoutes } from './policies/routes';
 import { agentRunJob, executeAgentRun } from './runs/execute-run';
 import { getMailRun, startMailRun } from './runs/mail-runs';
 import { registerProposal } from './runs/register-proposal';
+import { retractAnswers } from './runs/retract-answers';
 import { getAgentReply } from './runs/run-queries';
 import { retryAgentRun, startMentionRun } from './runs/start-run';
 
@@ -28,6 +29,7 @@ export const agentsFeature: Feature = {
   jobHandlers: [
     defineJobHandler(agentMentionJob, startMentionRun),
     defineJobHandler(agentRunJob, executeAgentRun),
+    defineJobHandler(retractAgentAnswersJob, retractAnswers),
     defineJobHandler(readPolicyJob, readPolicy),
   ],
 };

@@ -23,6 +23,11 @@ export type AgentMention = z.infer<typeof agentMentionSchema>;
 
 export const agentMentionJob = defineJob({ name: 'start-agent-run', payloadSchema: agentMentionSchema });
 
+export const retractAgentAnswersJob = defineJob({
+  name: 'retract-agent-answers',
+  payloadSchema: z.object({ messageId: idSchema }),
+});
+
 /** Only staff can mention an agent. */
 export function getMentionTargets(authorId: string | null, viewers: Participant[]): MentionTarget[] {
   const isStaffAuthor = viewers.some(({ id, isPartner }) => id === authorId && !isPartner);

@@ -10,8 +10,9 @@ import sql from 'sql-template-tag';
 
 import type { MemberContext } from '#infrastructure/context';
 import { buildSearchVector } from '#infrastructure/full-text/search-vector';
+import { enqueueJob } from '#infrastructure/jobs/job';
 
-import { getEditMentionTargets } from './agent-mentions';
+import { getEditMentionTargets, retractAgentAnswersJob } from './agent-mentions';
 import { assertHasContent } from './message-draft';
 import { retractMessageNotifications } from './message-notifications';
 import { assertNotDeleted } from './message-queries';
@@ -51,6 +52,7 @@ export function deleteMessage(context: MemberContext, { messageId }: Input<'dele
       await updateLastReply(transaction, message.parentId);
     }
     await retractMessageNotifications(context, transaction, deletedMessage);
+    await enqueueJob(transaction, retractAgentAnswersJob, { messageId });
     return deletedMessage;
   });
 }

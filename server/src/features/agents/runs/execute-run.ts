@@ -18,8 +18,9 @@ import { serializeErrorWithoutMessage } from '#infrastructure/serialize-error';
 
 import { buildMailRequest } from './mail-request';
 import { buildMessageRequest } from './message-request';
+import { retractAnswerIfSourceDeleted } from './retract-answers';
 import { publishReply, publishRunChange } from './run-events';
-import type { Agent, AgentAnswer } from '../agent';
+import type { Agent, AgentAnswer, AgentRequest } from '../agent';
 import { createAgentContext } from '../agent-context';
 import { listEnabledAgents } from '../agent-settings';
 import { runFinanceAgent } from '../finance/finance-agent';
@@ -63,6 +64,8 @@ type ClaimedRun = RunTrigger & {
   replyMessageId: string | null;
 };
 
+type RunAnswer = AgentAnswer & Pick<AgentRequest, 'sourceMessageIds'>;
+
 export async function executeAgentRun(context: ServiceContext, { agentRunId }: { agentRunId: string }): Promise<void> {
   const run = await claimRun(context, agentRunId);
   if (!run) return;
@@ -87,7 +90,7 @@ function claimRun(context: ServiceContext, agentRunId: string): Promise<ClaimedR
   });
 }
 
-async function getAnswer(services: ServiceContext, run: ClaimedRun): Promise<AgentAnswer> {
+async function getAnswer(services: ServiceContext, run: ClaimedRun): Promise<RunAnswer> {
   const { agent, workspaceId } = run;
   if (!(await listEnabledAgents(services.database, workspaceId)).includes(agent)) return AGENT_OFF_ANSWER;
   await services.rateLimiter.consumeAttempt(RUN_LIMIT, run.requesterId);
@@ -97,14 +100,15 @@ async function getAnswer(services: ServiceContext, run: ClaimedRun): Promise<Age
       ? await buildMessageRequest(context, agent, run.triggerMessageId)
       : await buildMailRequest({ ...services, member: context.member }, run.mailItemId);
   const answer = await AGENTS[agent](context, request);
-  return { ...answer, isQuestion: answer.isQuestion && request.earlierTexts.length < MAX_FOLLOW_UPS };
+  const isQuestion = answer.isQuestion && request.earlierTexts.length < MAX_FOLLOW_UPS;
+  return { ...answer, isQuestion, sourceMessageIds: request.sourceMessageIds };
 }
 
 function finishRun(
   context: ServiceContext,
   run: ClaimedRun,
   status: 'done' | 'failed',
-  answer: AgentAnswer,
+  answer: RunAnswer,
 ): Promise<void> {
   const { text, attachmentId, findings = [], proposal, modelStatus = 'unused', isQuestion = false } = answer;
   const publicText = answer === AGENT_OFF_ANSWER ? text : formatAgentStatus(run.agent, status);
@@ -112,9 +116,12 @@ function finishRun(
     await transaction.executeStatement(sql`
       UPDATE agent_runs SET status = ${status}, text = ${text}, attachment_id = ${attachmentId},
         findings = ${JSON.stringify(findings)}, proposal = ${proposal}, model_status = ${modelStatus},
-        is_question = ${isQuestion}
+        is_question = ${isQuestion}, source_message_ids = ${answer.sourceMessageIds ?? []}
       WHERE id = ${run.id}`);
     await publishRunChange(context, transaction, run.id);
-    if (run.replyMessageId) await publishReply(context, transaction, run.replyMessageId, publicText);
+    if (!run.replyMessageId) return;
+    await publishReply(context, transaction, run.replyMessageId, publicText);
+    // publishReply has locked the conversation, so a deletion is either visible here or its job will find this answer.
+    await retractAnswerIfSourceDeleted(transaction, run.id);
   });
 }

@@ -21,11 +21,15 @@ export async function buildMessageRequest(
   const trigger = await requireVisibleMessage(database, member.id, triggerMessageId);
   const earlierMessages = await listEarlierMessages(context, trigger);
   const ownThreadMessages = earlierMessages.filter(({ authorId }) => trigger.parentId && authorId === member.id);
+  const openRequests = await selectOpenRequests(context, agent, ownThreadMessages);
+  const { attachments, messageIds: fileMessageIds } = await findNearestFiles(context, trigger, earlierMessages);
   return {
     text: removeAgentMentions(trigger),
-    earlierTexts: (await selectOpenRequests(context, agent, ownThreadMessages)).map(removeAgentMentions).reverse(),
-    attachments: await findNearestFiles(context, trigger, earlierMessages),
+    earlierTexts: openRequests.map(removeAgentMentions).reverse(),
+    attachments,
     timeZone: await getMemberTimeZone(database, member.id),
+    // Only the HR agent reads earlierTexts, and it reads no file.
+    sourceMessageIds: [trigger.id, ...(agent === 'hr' ? openRequests.map(({ id }) => id) : fileMessageIds)],
   };
 }
 
@@ -63,7 +67,7 @@ async function findNearestFiles(
   { database }: AgentContext,
   trigger: Message,
   earlierMessages: Message[],
-): Promise<Attachment[]> {
+): Promise<{ attachments: Attachment[]; messageIds: string[] }> {
   const fileMessage = [trigger, ...earlierMessages].find((message) => getReadableFiles(message).length > 0);
   const [versionFile] = await database.queryColumn<Attachment>(sql`
     SELECT ${selectAttachmentJson(sql`version.attachment_id`)}
@@ -73,8 +77,9 @@ async function findNearestFiles(
       AND version.created_at > ${fileMessage?.createdAt ?? '-infinity'}
     ORDER BY version.created_at DESC
     LIMIT 1`);
-  if (versionFile && fileMessage !== trigger) return [versionFile];
-  return fileMessage ? getReadableFiles(fileMessage) : [];
+  if (versionFile && fileMessage !== trigger) return { attachments: [versionFile], messageIds: [] };
+  if (!fileMessage) return { attachments: [], messageIds: [] };
+  return { attachments: getReadableFiles(fileMessage), messageIds: [fileMessage.id] };
 }
 
 export function getReadableFiles({ attachments }: Pick<Message, 'attachments'>): Attachment[] {
