@@ -38,7 +38,7 @@ const READ_ONLY_MODULES = [
   'features/signing/list-signature-tasks.ts',
   'features/tasks/{list-tasks,task-queries}.ts',
   'features/workspaces/member-queries.ts',
-  'infrastructure/{clock,context,language-model,package-files,serialize-error,database/database}.ts',
+  'infrastructure/{clock,context,language-model,package-files,serialize-error,database/{database,pagination}}.ts',
   'infrastructure/{file-processing,full-text}/**',
 ];
 

@@ -38,7 +38,12 @@ export const newTaskParamsSchema = z.object({
 });
 export type NewTaskParams = z.infer<typeof newTaskParamsSchema>;
 
-export function buildTaskDefaults(params: NewTaskParams, currentMemberId: string, currentTime: number, country: CountryCode): TaskFields {
+export function buildTaskDefaults(
+  params: NewTaskParams,
+  currentMemberId: string,
+  currentTime: number,
+  country: CountryCode,
+): TaskFields {
   const { kind, title = '', description } = params;
   const isAssignment = kind === 'assignment';
   const assigneeId = params.assigneeId ?? (isAssignment ? '' : currentMemberId);

@@ -15,11 +15,17 @@ describe('buildTaskDefaults', () => {
   it('gives a task to the current member, without a due date', () => {
     const params = newTaskParamsSchema.parse({});
 
-    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON, 'NO')).toMatchObject({ assigneeId: 'viewer', dueDate: null });
+    expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON, 'NO')).toMatchObject({
+      assigneeId: 'viewer',
+      dueDate: null,
+    });
   });
 
   it.each([
-['NO','2027-01-11'],['SA','2027-01-10'],['IN','2027-01-09']] as const)('makes an assignment due on the next weekday in %s', (country, expectedDate) => {
+    ['NO', '2027-01-11'],
+    ['SA', '2027-01-10'],
+    ['IN', '2027-01-09'],
+  ] as const)('makes an assignment due on the next weekday in %s', (country, expectedDate) => {
     const params = newTaskParamsSchema.parse({ kind: 'assignment' });
 
     expect(buildTaskDefaults(params, 'viewer', FRIDAY_NOON, country).dueDate).toBe(expectedDate);

@@ -16,7 +16,7 @@ export interface AgentRequest {
   attachments: Attachment[];
   timeZone: string;
   /** The messages whose text or file the answer can quote. Deleting one of them retracts the answer. */
-  sourceMessageIds?: string[];
+  sourceMessageIds: string[];
   /** Set when the run was started from the mail reader. */
   mail?: RequestMail;
 }

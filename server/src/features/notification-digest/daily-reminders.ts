@@ -1,4 +1,4 @@
-import type { CountryCode, getWeekendDays } from '@paraph/api-schema';
+import { type CountryCode, getWeekendDays } from '@paraph/api-schema';
 import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 import { z } from 'zod';

@@ -4,7 +4,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { MINUTE_MS } from '#infrastructure/clock';
 
-import { FileOperationError, type FileOperationFailure, type FileTask, type FileTaskResult, WATCHDOG_SIGNAL } from './file-operation';
+import {
+  FileOperationError,
+  type FileOperationFailure,
+  type FileTask,
+  type FileTaskResult,
+  WATCHDOG_SIGNAL,
+} from './file-operation';
 
 const MAX_HEAP_MB = 768;
 const MAX_IDLE_RSS_BYTES = 768 * 1024 * 1024;

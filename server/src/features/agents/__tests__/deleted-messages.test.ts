@@ -44,14 +44,17 @@ it.each(AGENT_KINDS)('erases the answer of the %s agent when the request is dele
   expect(await readAgentRun(author, run)).toMatchObject(ERASED_ANSWER);
 });
 
-it.each(['legal', 'finance', 'records'])('erases the answer of the %s agent when the file is deleted', async (agent) => {
-  const { reader, root, deleteMessage } = await createThread();
-  const run = await runAgent(server, reader, root, `@${agent}`);
+it.each(['legal', 'finance', 'records'])(
+  'erases the answer of the %s agent when the file is deleted',
+  async (agent) => {
+    const { reader, root, deleteMessage } = await createThread();
+    const run = await runAgent(server, reader, root, `@${agent}`);
 
-  await deleteMessage(root.id);
+    await deleteMessage(root.id);
 
-  expect(await readAgentRun(reader, run)).toMatchObject(ERASED_ANSWER);
-});
+    expect(await readAgentRun(reader, run)).toMatchObject(ERASED_ANSWER);
+  },
+);
 
 it('erases the answer of the HR agent when an earlier message of the request is deleted', async () => {
   const { author, group, deleteMessage } = await createThread();

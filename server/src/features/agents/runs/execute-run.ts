@@ -64,7 +64,7 @@ type ClaimedRun = RunTrigger & {
   replyMessageId: string | null;
 };
 
-type RunAnswer = AgentAnswer & Pick<AgentRequest, 'sourceMessageIds'>;
+type RunAnswer = AgentAnswer & Partial<Pick<AgentRequest, 'sourceMessageIds'>>;
 
 export async function executeAgentRun(context: ServiceContext, { agentRunId }: { agentRunId: string }): Promise<void> {
   const run = await claimRun(context, agentRunId);

@@ -19,6 +19,7 @@ export async function buildMailRequest(context: MailOwnerContext, mailItemId: st
     earlierTexts: [],
     attachments: getReadableFiles({ attachments: files.flatMap(({ attachment }) => attachment ?? []) }),
     timeZone: await getMemberTimeZone(database, member.id),
+    sourceMessageIds: [],
     mail: { identityKey, subject, from, to, receivedAt, text: getBodyText(body) },
   };
 }

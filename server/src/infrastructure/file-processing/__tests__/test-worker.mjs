@@ -14,6 +14,7 @@ serveFileTasks(async ({ operationName, input }) => {
   if (operationName === 'waitWithoutEnd') await new Promise(() => undefined);
   if (operationName === 'throwError') throw new Error('parser failed');
   if (operationName === 'exitProcess') process.exit(1);
-  if (operationName === 'killProcess' && (input === null || input === process.pid)) process.kill(process.pid, 'SIGKILL');
+  if (operationName === 'killProcess' && (input === null || input === process.pid))
+    process.kill(process.pid, 'SIGKILL');
   return operationName === 'getProcessId' ? process.pid : input;
 });
