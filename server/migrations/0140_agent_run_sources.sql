@@ -24,10 +24,10 @@ UPDATE agent_runs SET source_message_ids = ARRAY(
   SELECT trigger_message_id
   UNION
   SELECT messages.id FROM message_attachments JOIN messages ON messages.id = message_id
-  WHERE attachment_id = agent_runs.attachment_id AND conversation_id = request.conversation_id
+  WHERE attachment_id = agent_runs.attachment_id AND messages.conversation_id = request.conversation_id
   UNION
   SELECT id FROM messages
-  WHERE agent = 'hr' AND request.parent_id IN (id, parent_id) AND conversation_id = request.conversation_id
+  WHERE agent = 'hr' AND request.parent_id IN (id, parent_id) AND messages.conversation_id = request.conversation_id
     AND author_id = requester_id AND sequence_number < request.sequence_number)
 FROM messages request
 WHERE request.id = trigger_message_id AND status = 'done';
