@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { ApiError } from '@paraph/api-schema';
 import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
@@ -7,7 +9,6 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { BatchedCounter } from './batched-counter';
 import { type Clock, MINUTE_MS } from './clock';
 import { createDatabase } from './database/database';
-import { hashToken } from './secrets';
 
 const IPV6_NETWORK_BYTES = 8;
 
@@ -81,7 +82,7 @@ export function createRateLimiter(pool: Pool, { clock, logger }: { clock: Clock;
 
 /** Hashed, because the `key` column holds 255 characters and a subject can be a long address or a secret. */
 function hashSubject(subject: string): string {
-  return hashToken(normalizeSubject(subject)).toString('base64url');
+  return hash('sha256', normalizeSubject(subject), 'base64url');
 }
 
 /** One IPv6 client controls a whole /64 network, so all of its addresses share a counter. */

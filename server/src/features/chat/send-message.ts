@@ -12,8 +12,8 @@ import { selectVisibleMessages } from './message-queries';
 
 const MESSAGES_PER_MEMBER: RateLimit = { name: 'messages', maxAttempts: MAX_MESSAGES_PER_MINUTE, windowMinutes: 1 };
 
-/** While one queue waits for PostgreSQL, the other delivers. More queues make smaller batches, which cost more CPU. */
-const QUEUE_COUNT = 2;
+/** While one queue waits for PostgreSQL, another delivers. More queues make smaller batches, which cost more CPU. */
+const QUEUE_COUNT = 3;
 
 type MessageQueue = GroupCommitQueue<MessageDraft, Message>;
 

@@ -6,7 +6,7 @@ const MAX_LEXEME_LENGTH = 64;
 const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ーｰﾞﾟ\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}`;
 const UNSPACED_RUN = String.raw`(?:(?=[\p{L}\p{N}])[${UNSPACED_SCRIPTS}]\p{M}*)+`;
 const WORD = String.raw`(?:(?![${UNSPACED_SCRIPTS}])[\p{L}\p{N}]\p{M}*)+`;
-const SEGMENT_PATTERN = new RegExp(`(?<unspacedRun>${UNSPACED_RUN})|${WORD}`, 'gu');
+const SEGMENT_PATTERN = new RegExp(`(${UNSPACED_RUN})|${WORD}`, 'gu');
 
 /** A base character with its combining marks, half-width voicing marks, or decomposed Hangul vowel and final. */
 const CHARACTER_PATTERN = /.[\p{M}\u1160-\u11FFﾞﾟ]*/gu;
@@ -57,11 +57,13 @@ export function splitCharacters(text: string): string[] {
 
 /** Returns a token per word. In an unspaced script, each character starts a token that includes the next one. */
 export function tokenizeText(text: string): Token[] {
-  return [...text.matchAll(SEGMENT_PATTERN)]
-    .flatMap(({ 0: segment, index, groups }) =>
-      groups?.unspacedRun ? createBigramTokens(segment, index) : [createToken(segment, index)],
-    )
-    .filter(({ lexeme }) => lexeme !== '');
+  const tokens: Token[] = [];
+  // Every message passes through here, and flatMap with a named group takes three times as long.
+  for (const { 0: segment, 1: unspacedRun, index } of text.matchAll(SEGMENT_PATTERN)) {
+    if (unspacedRun) createBigramTokens(segment, index).forEach((token) => tokens.push(token));
+    else tokens.push(createToken(segment, index));
+  }
+  return tokens.filter(({ lexeme }) => lexeme !== '');
 }
 
 export function extractLexemes(text: string): string[] {

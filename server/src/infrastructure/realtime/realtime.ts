@@ -16,18 +16,11 @@ export interface Realtime {
   disconnectSession(sessionId: string): void;
 }
 
-export function getMemberRoom(memberId: string): string {
-  return `member:${memberId}`;
-}
-
-export function getSessionRoom(sessionId: string): string {
-  return `session:${sessionId}`;
-}
-
+/** A socket is in two rooms, whose names are the ids of its member and its session. */
 export function createRealtime(io: Server): Realtime {
   const emitEvent: Realtime['emitEvent'] = (memberIds, eventName, ...payload) => {
     // Socket.IO treats an empty room list as every socket.
-    if (memberIds.length > 0) io.to(memberIds.map(getMemberRoom)).emit(eventName, ...payload);
+    if (memberIds.length > 0) io.to(memberIds).emit(eventName, ...payload);
   };
 
   return {
@@ -35,7 +28,7 @@ export function createRealtime(io: Server): Realtime {
     publishRecordChange(transaction, memberIds, change) {
       transaction.onCommit(() => emitEvent(memberIds, 'record:changed', change));
     },
-    disconnectMember: (memberId) => io.in(getMemberRoom(memberId)).disconnectSockets(true),
-    disconnectSession: (sessionId) => io.in(getSessionRoom(sessionId)).disconnectSockets(true),
+    disconnectMember: (memberId) => io.in(memberId).disconnectSockets(true),
+    disconnectSession: (sessionId) => io.in(sessionId).disconnectSockets(true),
   };
 }

@@ -6,7 +6,6 @@ import type { Authenticator, MemberContext, MemberIdentity, ServiceContext } fro
 import { convertToApiError, parseInput } from '#infrastructure/errors';
 
 import { coalesceWrites } from './coalesce-writes';
-import { getMemberRoom, getSessionRoom } from './realtime';
 import type { SocketHandler } from './socket-handler';
 
 const credentialsSchema = z.object({ token: z.string().optional(), workspaceId: z.string().optional() });
@@ -36,7 +35,7 @@ export function registerSocketHandlers(
   io.on('connection', (socket) => {
     const { member, session } = socket.data as MemberIdentity;
     const context: MemberContext = { member, session, ...services };
-    void socket.join([getMemberRoom(member.id), getSessionRoom(session.id)]);
+    void socket.join([member.id, session.id]);
 
     for (const handler of handlers) {
       socket.on(handler.eventName, (...eventArguments: unknown[]) => {
