@@ -1,5 +1,6 @@
 import type { AgentRun, Output, RequestInput } from '@paraph/api-schema';
-import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { QueryState } from '@/components/ui/query-view';
 
 import { useApiQuery } from './use-api';
 
@@ -13,7 +14,7 @@ export function isRunInProgress(run: AgentRun | null | undefined): boolean {
 export function useAgentRunQuery<TName extends 'getAgentReply' | 'getMailRun'>(
   endpointName: TName,
   input: RequestInput<TName>,
-): UseQueryResult<Output<TName>> {
+): QueryState<Output<TName>> {
   const { data } = useApiQuery(endpointName, input);
   return useApiQuery(endpointName, input, {
     refetchIntervalMs: isRunInProgress(data?.run) ? POLL_INTERVAL_MS : undefined,

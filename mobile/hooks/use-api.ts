@@ -6,11 +6,13 @@ import {
   type Page,
   type RequestInput,
 } from '@paraph/api-schema';
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { ListQueryState } from '@/components/ui/item-list';
+import type { QueryState } from '@/components/ui/query-view';
 import { invalidateRecordTypes } from '@/lib/queries/query-client';
 
+import { useQueryState } from './use-query-state';
 import { useWorkspaceRuntime } from './use-workspace';
 
 type PagedEndpointName = { [TName in EndpointName]: Output<TName> extends Page<unknown> ? TName : never }[EndpointName];
@@ -28,13 +30,15 @@ export function useApiQuery<TName extends EndpointName>(
   endpointName: TName,
   input: RequestInput<TName>,
   options: ApiQueryOptions = {},
-): UseQueryResult<Output<TName>> {
+): QueryState<Output<TName>> {
   const { api } = useWorkspaceRuntime();
-  return useQuery<Output<TName>>({
-    queryKey: [endpointName, input],
+  const queryKey = [endpointName, input];
+  const result = useQuery<Output<TName>>({
+    queryKey,
     queryFn: () => api[endpointName](input),
     ...buildQueryOptions(options),
   });
+  return useQueryState(queryKey, result);
 }
 
 /** `useApiQuery` for a paged list. `data` holds the items of every loaded page. */
@@ -44,14 +48,17 @@ export function useApiList<TName extends PagedEndpointName>(
   options: ApiQueryOptions = {},
 ): ListQueryState<PageItem<TName>> {
   const { api } = useWorkspaceRuntime();
-  const { data, error, refetch, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage } = useInfiniteQuery({
-    queryKey: [endpointName, input, 'pages'],
+  const queryKey = [endpointName, input, 'pages'];
+  const result = useInfiniteQuery({
+    queryKey,
     queryFn: ({ pageParam }) =>
       api[endpointName]({ ...input, cursor: pageParam ?? undefined }) as Promise<Page<PageItem<TName>>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     ...buildQueryOptions(options),
   });
+  const { data, error } = useQueryState(queryKey, result);
+  const { refetch, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage } = result;
 
   async function loadNextPage(): Promise<void> {
     if (!hasNextPage || isFetchingNextPage) return;

@@ -1,6 +1,7 @@
 import type { Attachment } from '@paraph/api-schema';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
+import type { QueryState } from '@/components/ui/query-view';
 import type { ProgressHandler } from '@/device/file-transfer';
 import {
   createFileLoader,
@@ -11,6 +12,7 @@ import {
 } from '@/lib/attachments/file-loader';
 
 import { useDeviceServices } from './use-app-services';
+import { useQueryState } from './use-query-state';
 import { useWorkspaceRuntime } from './use-workspace';
 
 export function useFileLoader(): FileLoader {
@@ -24,15 +26,17 @@ export function useFileUri(
   file: FileReference,
   variant: FileVariant,
   onProgress?: ProgressHandler,
-): UseQueryResult<string> {
+): QueryState<string> {
   const loadFile = useFileLoader();
-  return useQuery({
-    queryKey: ['fileUri', getFileKey(file), variant],
+  const queryKey = ['fileUri', getFileKey(file), variant];
+  const result = useQuery({
+    queryKey,
     queryFn: () => loadFile(file, variant, onProgress),
     // Content never changes, but a failed download repeats on reconnect.
     staleTime: (query) => (query.state.data ? 'static' : 0),
     meta: { isPersisted: false },
   });
+  return useQueryState(queryKey, result);
 }
 
 /** Returns a function that downloads `attachment` if necessary and opens the share sheet. */

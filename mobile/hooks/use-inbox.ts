@@ -1,12 +1,12 @@
 import type { Inbox } from '@paraph/api-schema';
-import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { QueryState } from '@/components/ui/query-view';
 import { getTimeZone } from '@/lib/format/time-zone';
 
 import { useApiQuery } from './use-api';
 
 /** The Inbox, the tab badges and the bell share this query. */
-export function useInbox(): UseQueryResult<Inbox> {
+export function useInbox(): QueryState<Inbox> {
   return useApiQuery('getInbox', { timeZone: getTimeZone() });
 }
 

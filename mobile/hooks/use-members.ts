@@ -1,9 +1,11 @@
 import type { Member } from '@paraph/api-schema';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
+import type { QueryState } from '@/components/ui/query-view';
 import { fetchAllMembers } from '@/lib/members/member-directory';
 
+import { useQueryState } from './use-query-state';
 import { useWorkspaceRuntime } from './use-workspace';
 
 /** Every member that the user may see, by id and in name order. It includes invited and removed members. */
@@ -11,9 +13,11 @@ export type MemberDirectory = ReadonlyMap<string, Member>;
 
 export const MemberDirectoryContext = createContext<MemberDirectory>(new Map());
 
-export function useMembersQuery(): UseQueryResult<Member[]> {
+export function useMembersQuery(): QueryState<Member[]> {
   const { api } = useWorkspaceRuntime();
-  return useQuery({ queryKey: ['listMembers', 'all'], queryFn: () => fetchAllMembers(api) });
+  const queryKey = ['listMembers', 'all'];
+  const result = useQuery({ queryKey, queryFn: () => fetchAllMembers(api) });
+  return useQueryState(queryKey, result);
 }
 
 export function useMemberDirectory(): MemberDirectory {

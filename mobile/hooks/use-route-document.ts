@@ -1,11 +1,12 @@
 import type { DocumentDetails } from '@paraph/api-schema';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
+
+import type { QueryState } from '@/components/ui/query-view';
 
 import { useApiQuery } from './use-api';
 
 /** Reads the document that the route's `documentId` names. */
-export function useRouteDocument(): UseQueryResult<DocumentDetails> {
+export function useRouteDocument(): QueryState<DocumentDetails> {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   return useApiQuery('getDocument', { documentId });
 }

@@ -7,13 +7,14 @@ import { showErrorToast } from '@/stores/toast-store';
 
 import { useChatEngine, useChatState } from './use-chat';
 import { useFirstDefined } from './use-first-defined';
+import { useQueryState } from './use-query-state';
 
 export interface TimelineState {
   address: TimelineAddress;
   timeline: Timeline | undefined;
   /** The cursor after the screen's first catch-up. */
   initialRevision: number | undefined;
-  error: unknown;
+  error: Error | null;
   refetch: () => Promise<unknown>;
   /** Leaves the linked message for the latest messages. */
   clearAnchor: () => void;
@@ -42,8 +43,9 @@ export function useTimeline({ conversationId, parentId }: ChatAddress, linkedMes
     clearAnchor();
   }
 
-  const { data, error, refetch } = useQuery({
-    queryKey: ['timeline', address],
+  const queryKey = ['timeline', address];
+  const result = useQuery({
+    queryKey,
     async queryFn() {
       await timelines.loadTimeline(address).catch(handleLoadError);
       return store.getState().conversations[conversationId]?.revision ?? 0;
@@ -52,6 +54,7 @@ export function useTimeline({ conversationId, parentId }: ChatAddress, linkedMes
     staleTime: 0,
     meta: { isPersisted: false },
   });
+  const { data, error, refetch } = useQueryState(queryKey, result);
 
   return { address, timeline, initialRevision: useFirstDefined(data), error, refetch, clearAnchor };
 }

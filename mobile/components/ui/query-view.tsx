@@ -12,7 +12,7 @@ import { StateMessage } from './state-message';
 
 export interface QueryState<TData> {
   data: TData | undefined;
-  error: unknown;
+  error: Error | null;
   refetch: () => Promise<unknown>;
 }
 
