@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/button';
 import { StateMessage } from '@/components/ui/state-message';
 import { useApiList } from '@/hooks/use-api';
 import { useMemberDirectory } from '@/hooks/use-members';
-import { formatDateTime } from '@/lib/format/dates';
+import { formatDate, formatDateTime } from '@/lib/format/dates';
+import { joinDetails } from '@/lib/format/text';
 import { formatMemberName } from '@/lib/members/member-directory';
 
 const DECISION_LABELS = { approved: 'You approved it', returned: 'You returned it', rejected: 'You rejected it' };
@@ -38,12 +39,17 @@ export function SentList(): ReactNode {
   );
 }
 
+function describeDecision({ viewerDecision }: DocumentSummary): string {
+  if (!viewerDecision) return '';
+  return joinDetails(DECISION_LABELS[viewerDecision.status], formatDate(viewerDecision.decidedAt));
+}
+
 export function DecidedList(): ReactNode {
   const query = useApiList('listDocuments', { scope: 'decided' });
   return (
     <DocumentList
       query={query}
-      getSubtitle={({ viewerDecision }) => (viewerDecision ? DECISION_LABELS[viewerDecision] : '')}
+      getSubtitle={describeDecision}
       emptyState={
         <StateMessage
           icon="history"

@@ -108,7 +108,7 @@ export const documentSummarySchema = z.object({
     .object({ id: idSchema, approverId: idSchema, order: z.int(), stepCount: z.int(), pendingSince: timestampSchema })
     .nullable(),
   /** The caller's latest decision on this document. */
-  viewerDecision: stepDecisionSchema.nullable(),
+  viewerDecision: z.object({ status: stepDecisionSchema, decidedAt: timestampSchema }).nullable(),
   createdAt: timestampSchema,
   /** The time of the last history event. */
   updatedAt: timestampSchema,

@@ -15,15 +15,21 @@ export function selectDocumentSummaries(viewerId: string): Sql {
       documents.created_at, documents.updated_at,
       CASE WHEN pending_step.id IS NOT NULL THEN json_build_object(
         'id', pending_step.id, 'approverId', pending_step.approver_id, 'order', pending_step.step_order,
-        'pendingSince', to_char(pending_step.pending_since AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+        'pendingSince', ${formatJsonTimestamp(sql`pending_step.pending_since`)},
         'stepCount', (
           SELECT count(*) FROM approval_steps WHERE document_id = documents.id AND cycle_number = documents.cycle_number)
       ) END AS pending_step,
-      (SELECT status FROM approval_steps
+      (SELECT json_build_object('status', status, 'decidedAt', ${formatJsonTimestamp(sql`decided_at`)})
+        FROM approval_steps
         WHERE document_id = documents.id AND approver_id = ${viewerId} AND decided_at IS NOT NULL
         ORDER BY cycle_number DESC, step_order DESC LIMIT 1) AS viewer_decision
     FROM documents
     LEFT JOIN approval_steps pending_step ON pending_step.document_id = documents.id AND pending_step.status = 'pending'`;
+}
+
+/** JSON would otherwise hold `column` with microseconds and the session's UTC offset. */
+function formatJsonTimestamp(column: Sql): Sql {
+  return sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 /** Checks no access. */

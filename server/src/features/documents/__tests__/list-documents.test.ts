@@ -41,7 +41,15 @@ describe('GET /documents', () => {
   it('includes the caller’s decision in scope decided', async () => {
     const { items } = await firstApprover.api.listDocuments({ scope: 'decided' });
 
-    expect(items).toMatchObject([{ title: 'Travel policy', viewerDecision: 'approved' }]);
+    expect(items).toMatchObject([{ title: 'Travel policy', viewerDecision: { status: 'approved' } }]);
+  });
+
+  it('gives the caller’s decision the time of its step', async () => {
+    const [summary] = (await firstApprover.api.listDocuments({ scope: 'decided' })).items;
+
+    const { steps } = await firstApprover.api.getDocument({ documentId: summary?.id ?? '' });
+
+    expect(summary?.viewerDecision).toEqual({ status: 'approved', decidedAt: steps[0]?.decidedAt });
   });
 
   it.each<[RequestInput<'listDocuments'>, string[]]>([
