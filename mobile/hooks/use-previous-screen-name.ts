@@ -3,12 +3,11 @@ import { getFocusedRouteNameFromRoute, useNavigationState } from 'expo-router/re
 
 import { getScreenName } from '@/lib/navigation/screen-names';
 
-/** The name of the screen beneath this one in its stack. */
-export function usePreviousScreenName(): string {
+/** The name of the screen beneath this one in its stack, if it has one. */
+export function usePreviousScreenName(): string | undefined {
   const { key } = useRoute();
   return useNavigationState(({ routes }) => {
     const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
-    if (!previousRoute) return getScreenName('(tabs)');
-    return getScreenName(getFocusedRouteNameFromRoute(previousRoute) ?? previousRoute.name);
+    return previousRoute && getScreenName(getFocusedRouteNameFromRoute(previousRoute) ?? previousRoute.name);
   });
 }

@@ -22,9 +22,9 @@ export function BackButton({ hasLabel = true }: { hasLabel?: boolean }): ReactNo
     <Pressable
       role="button"
       aria-label="Back"
-      accessibilityHint={`Returns to ${previousScreenName}`}
+      accessibilityHint={previousScreenName && `Returns to ${previousScreenName}`}
       onPress={navigateBack}
-      className="min-h-11 min-w-11 flex-row items-center pl-1.5 active:opacity-60"
+      className="min-h-11 min-w-11 shrink flex-row items-center pl-1.5 active:opacity-60"
     >
       <Icon name="chevron-left" size={30} color="primary" />
       {hasLabel && (
@@ -33,9 +33,10 @@ export function BackButton({ hasLabel = true }: { hasLabel?: boolean }): ReactNo
           weight="regular"
           color="primary"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          className="pr-3"
+          numberOfLines={1}
+          className="shrink pr-3"
         >
-          Back
+          {previousScreenName ?? 'Back'}
         </Text>
       )}
     </Pressable>

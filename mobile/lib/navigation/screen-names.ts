@@ -1,42 +1,43 @@
-/** By the start of a route's name. The first match wins, so a longer prefix comes first. */
-const SCREEN_NAMES_BY_PREFIX = Object.entries({
+/** The screens from which another can be pushed, by route name. A name has to fit beside the header's buttons. */
+const SCREEN_NAMES: Partial<Record<string, string>> = {
   approvals: 'Approvals',
   assistant: 'Assistant',
-  'calendar/[eventId]': 'the event',
-  calendar: 'Calendar',
-  'chats/[conversationId]/details': 'the chat’s details',
-  'chats/[conversationId]/files': 'the chat’s files',
-  'chats/[conversationId]/pins': 'the pinned messages',
-  'chats/[conversationId]/threads': 'the thread',
-  'chats/[conversationId]': 'the chat',
+  'calendar/[eventId]': 'Event',
+  'calendar/index': 'Calendar',
   chats: 'Chats',
-  'documents/[documentId]/findings': 'the findings',
-  'documents/[documentId]': 'the document',
-  documents: 'Documents',
+  'chats/[conversationId]/details': 'Details',
+  'chats/[conversationId]/files': 'Files',
+  'chats/[conversationId]/index': 'Chat',
+  'chats/[conversationId]/pins': 'Pinned',
+  'chats/[conversationId]/threads/[rootId]': 'Thread',
+  'documents/[documentId]/findings': 'Findings',
+  'documents/[documentId]/index': 'Document',
+  'documents/index': 'Documents',
   index: 'Inbox',
-  'mail/[mailItemId]': 'the e-mail',
-  mail: 'Mail',
+  'mail/[mailItemId]/index': 'E-mail',
+  'mail/index': 'Mail',
   more: 'More',
   notifications: 'Notifications',
   'partner-settings': 'Settings',
   search: 'Search',
-  'settings/approval-templates': 'Approval templates',
-  'settings/audit-log': 'Audit log',
-  'settings/members': 'Members',
-  'settings/policies/[policyId]': 'the policy',
-  'settings/policies': 'Policies',
-  settings: 'Settings',
-  'sign-in': 'Sign in',
-  'tasks/[taskId]': 'the task',
-  tasks: 'Tasks',
+  'settings/approval-templates/index': 'Templates',
+  'settings/calendar/index': 'Calendars',
+  'settings/index': 'Settings',
+  'settings/mailbox/index': 'Mailbox',
+  'settings/members/index': 'Members',
+  'settings/policies/[policyId]/index': 'Policy',
+  'settings/policies/index': 'Policies',
+  'settings/profile': 'Profile',
+  'settings/sign-on/index': 'Sign-on',
+  'sign-in/index': 'Sign in',
+  'tasks/[taskId]/index': 'Task',
+  'tasks/index': 'Tasks',
   'to-sign': 'To sign',
   tracker: 'Work Tracker',
-  workspaces: 'Workspaces',
-  '(workspace)': 'the workspace',
-  '(tabs)': 'the home screen',
-});
+  'workspaces/index': 'Workspaces',
+};
 
-/** What a screen reader calls the screen of `routeName`, such as "chats/[conversationId]/index". */
-export function getScreenName(routeName: string): string {
-  return SCREEN_NAMES_BY_PREFIX.find(([prefix]) => routeName.startsWith(prefix))?.[1] ?? 'the previous screen';
+/** What the Back button calls the screen of `routeName`, such as "chats/[conversationId]/index". */
+export function getScreenName(routeName: string): string | undefined {
+  return SCREEN_NAMES[routeName];
 }
