@@ -42,15 +42,16 @@ export function RuleForm({ policyId, rule, passage }: RuleFormProps): ReactNode 
   });
 
   async function deleteRule(ruleId: string): Promise<void> {
-    // Without the reset, leaving would ask whether to discard the edits of a deleted rule.
-    form.reset();
     await deletePolicyRule({ policyId, ruleId });
     showToast('Rule deleted');
     navigateBack();
   }
 
+  // A deletion leaves the screen while its sheet is open, and must not ask about the edits of the deleted rule.
+  const hasUnsavedChanges = form.hasUnsavedChanges && !isDeletionOpen;
+
   return (
-    <FormScreen title={rule ? 'Edit rule' : 'New rule'} form={form} submitLabel="Save rule">
+    <FormScreen title={rule ? 'Edit rule' : 'New rule'} form={{ ...form, hasUnsavedChanges }} submitLabel="Save rule">
       {passage && (
         <Card>
           <PassageText passage={passage} />

@@ -84,6 +84,20 @@ describe('Policies', () => {
     expect(await screen.findByText('At least 45 days')).toBeOnTheScreen();
   });
 
+  it('keeps the edits of a rule whose deletion failed', async () => {
+    const policy = await createPolicy(team.admin);
+    await renderApp(team.admin, `/settings/policies/${policy.id}`);
+    await pressControl(/Payment terms/);
+    await fillField('Period', '45');
+    await team.admin.api.deletePolicy({ policyId: policy.id });
+
+    await pressControl(/Delete rule/);
+    await pressControl('Delete');
+
+    await screen.findByTestId('toast');
+    expect(screen.getByLabelText('Period', { includeHiddenElements: true })).toHaveDisplayValue('45');
+  });
+
   it('shows an employee the unchecked passages without "Add rule"', async () => {
     await renderApp(team.employee, `/settings/policies/${(await createPolicy(team.admin)).id}`);
 
