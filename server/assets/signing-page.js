@@ -9,6 +9,8 @@ const declineForm = getElement('#decline-form', HTMLFormElement);
 const codeForm = getElement('#code-form', HTMLFormElement);
 const codeStatus = getElement('#code-status', HTMLElement);
 const pad = new SignaturePad(getElement('#pad', SVGSVGElement));
+const typedMark = getElement('#typed-mark', HTMLElement);
+const typedNameInput = getElement('#typed-mark input', HTMLInputElement);
 
 /**
  * What the e-mailed code confirms.
@@ -18,6 +20,9 @@ let decision;
 
 signForm.addEventListener('change', showMarkInput);
 signForm.addEventListener('input', () => showError(signForm, ''));
+typedNameInput.addEventListener('input', fitTypedName);
+document.fonts.addEventListener('loadingdone', fitTypedName);
+new ResizeObserver(fitTypedName).observe(typedMark);
 pad.element.addEventListener('pointerup', () => showError(signForm, ''));
 signForm.addEventListener('submit', (event) => runFormAction(event, signForm, submitSignature));
 declineForm.addEventListener('submit', (event) => runFormAction(event, declineForm, submitDecline));
@@ -105,7 +110,15 @@ function handleRequestError(form, error) {
 function showMarkInput() {
   const { markType } = getFormValues(signForm);
   getElement('#drawn-mark', HTMLElement).hidden = markType !== 'drawn';
-  getElement('#typed-mark', HTMLElement).hidden = markType !== 'typed';
+  typedMark.hidden = markType !== 'typed';
+}
+
+/** Shrinks a name that is wider than the pad. `zoom` also applies to text that the browser has enlarged. */
+function fitTypedName() {
+  if (typedMark.hidden) return;
+  typedNameInput.style.zoom = '1';
+  const { clientWidth, scrollWidth } = typedNameInput;
+  if (scrollWidth > clientWidth) typedNameInput.style.zoom = String(clientWidth / scrollWidth);
 }
 
 /** @param {HTMLFormElement} visibleForm */
