@@ -23,6 +23,7 @@ export default {
       body: ['15px', '22px'],
       secondary: ['14px', '19px'],
       caption: ['12px', '16px'],
+      tab: ['11px', '16px'],
     },
     extend: {
       borderRadius: {

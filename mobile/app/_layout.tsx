@@ -47,9 +47,9 @@ export default function RootLayout(): ReactNode {
             </Stack>
           </SheetProvider>
         </NavigationTheme>
+        <ToastHost />
       </KeyboardProvider>
       <PendingLinkHandler />
-      <ToastHost />
       <StatusBar />
     </GestureHandlerRootView>
   );

@@ -22,6 +22,11 @@ export default function TrackerScreen(): ReactNode {
     setIsSheetOpen(true);
   }
 
+  function resetFilters(): void {
+    setFilter({ timeZone: filter.timeZone });
+    setSelection(undefined);
+  }
+
   return (
     <AccessGuard accessLevel="manager">
       <Screen>
@@ -36,9 +41,15 @@ export default function TrackerScreen(): ReactNode {
             selection={selection}
             onSelect={setSelection}
             onItemPress={openSheet}
+            onResetFilters={resetFilters}
           />
         ) : (
-          <TrackerGroups filter={filter} onSelect={setSelection} onItemPress={openSheet} />
+          <TrackerGroups
+            filter={filter}
+            onSelect={setSelection}
+            onItemPress={openSheet}
+            onResetFilters={resetFilters}
+          />
         )}
         <TrackerItemSheet item={sheetItem} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
       </Screen>

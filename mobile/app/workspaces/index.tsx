@@ -10,6 +10,7 @@ import { ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import { useAppServices, useSessionState } from '@/hooks/use-app-services';
+import { allowAddressBreaks } from '@/lib/format/text';
 
 export default function WorkspacePickerScreen(): ReactNode {
   const { session } = useAppServices();
@@ -23,7 +24,7 @@ export default function WorkspacePickerScreen(): ReactNode {
   const refreshAccount = (): Promise<void> => session.refreshAccount();
   return (
     <Screen>
-      <Header title="Workspaces" subtitle={`Signed in as ${account.email}`} />
+      <Header title="Workspaces" subtitle={`Signed in as ${allowAddressBreaks(account.email)}`} />
       <ScrollContent onRefresh={refreshAccount}>
         {endedWorkspaceName && <Notice message={`You’re no longer a member of ${endedWorkspaceName}.`} />}
         {isEmpty ? (

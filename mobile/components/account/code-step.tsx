@@ -7,6 +7,7 @@ import { StackHeader } from '@/components/ui/headers';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useAccountApi, useAppServices } from '@/hooks/use-app-services';
 import { useValidatedForm } from '@/hooks/use-validated-form';
+import { allowAddressBreaks } from '@/lib/format/text';
 import { showToast } from '@/stores/toast-store';
 
 import { CodeField } from './code-field';
@@ -47,7 +48,7 @@ export function CodeStep({ email, linkToken }: CodeStepProps): ReactNode {
       header={<StackHeader />}
       artwork={<IconTile icon="mark-email-unread" size="large" />}
       title="Check your e-mail"
-      description={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+      description={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${allowAddressBreaks(email)}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
     >
       <CodeField control={form.control} name="code" onComplete={form.submitForm} />
       <SubmitButton form={form} label="Sign in" />

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
+import { BulletedText } from './bulleted-text';
 import { ActionCard } from './cards/action-card';
 import { ChoiceList } from './choice-list';
 import { ResultList } from './result-list';
@@ -46,7 +47,7 @@ export function AnswerView({ answer, address, onChoose }: AnswerViewProps): Reac
 }
 
 function AnswerText({ answer: { status, text } }: { answer: AssistantAnswer }): ReactNode {
-  if (status === 'answered') return <Text selectable>{text}</Text>;
+  if (status === 'answered') return <BulletedText text={text} />;
   const { icon, color, weight } = STATUS_STYLES[status];
   return (
     <View className="flex-row items-center gap-2">

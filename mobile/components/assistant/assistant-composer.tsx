@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ComposerField } from '@/components/conversation/composer/composer-field';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { ConnectionHint, Notice } from '@/components/ui/notice';
 import type { AssistantState } from '@/hooks/use-assistant';
@@ -19,7 +20,7 @@ export function AssistantComposer({ assistant }: { assistant: AssistantState }):
   const canSend = isOnline && textLength > 0 && !isTooLong && !pendingText;
 
   return (
-    <View className="gap-1.5 px-3 pb-2.5 pt-1.5">
+    <BottomBar className="gap-1.5 px-3 pb-2.5 pt-1.5">
       <Notice tone="danger" message={isTooLong ? LENGTH_ERROR : errorMessage} />
       <View className="flex-row items-end gap-2">
         <ComposerField
@@ -43,6 +44,6 @@ export function AssistantComposer({ assistant }: { assistant: AssistantState }):
         </View>
       </View>
       <ConnectionHint />
-    </View>
+    </BottomBar>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
-import { IconTile } from '@/components/ui/icon-tile';
+import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 
 import { NestedRows } from './nested-rows';
@@ -19,11 +19,13 @@ export function ChoiceList({ choices, onChoose }: ChoiceListProps): ReactNode {
       {choices.map((choice) => (
         <Row
           key={choice.id}
-          leading={choice.type === 'task' ? <IconTile icon="task-alt" tone="success" /> : <Avatar name={choice.name} />}
+          leading={
+            choice.type === 'task' ? <Icon name="radio-button-unchecked" size={24} /> : <Avatar name={choice.name} />
+          }
           title={choice.name}
           subtitle={choice.detail}
           trailing={choice.hasPartner && <Badge label="Partner" tone="warning" />}
-          hasChevron
+          hasChevron={choice.type !== 'task'}
           onPress={() => onChoose(choice)}
         />
       ))}

@@ -9,7 +9,7 @@ import type { Tone } from '@/constants/theme';
 import { useMemberDirectory } from '@/hooks/use-members';
 import { describeAuditChange } from '@/lib/audit-log/audit-text';
 import { formatTime } from '@/lib/format/dates';
-import { joinDetails } from '@/lib/format/text';
+import { allowAddressBreaks, joinDetails } from '@/lib/format/text';
 
 const TILES: Record<AuditCategory, { icon: IconName; tone: Tone }> = {
   member: { icon: 'group', tone: 'info' },
@@ -38,7 +38,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }): ReactNode {
           </Text>
         ) : null}
         <Text variant="caption" color="muted">
-          {joinDetails(formatTime(event.at), actor?.email)}
+          {joinDetails(formatTime(event.at), actor && allowAddressBreaks(actor.email))}
         </Text>
       </View>
     </View>

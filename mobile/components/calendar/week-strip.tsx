@@ -62,7 +62,7 @@ function DayButton({ day, calendar }: { day: string; calendar: CalendarState }):
       </Text>
       <View
         className={clsx(
-          'h-10 w-10 items-center justify-center overflow-hidden rounded-full',
+          'h-9 w-9 items-center justify-center overflow-hidden rounded-full',
           isSelected ? 'bg-primary-fill' : 'bg-clear',
         )}
       >

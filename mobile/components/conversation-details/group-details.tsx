@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useMemberDirectory } from '@/hooks/use-members';
 import { useCurrentMember, useHasAccess } from '@/hooks/use-workspace';
 import { describeContact } from '@/lib/chats/contacts';
+import { allowAddressBreaks } from '@/lib/format/text';
 
 import { ConversationOverview } from './conversation-overview';
 import { GroupActions } from './group-actions';
@@ -76,7 +77,7 @@ export function GroupDetails({ group, onRefresh }: GroupDetailsProps): ReactNode
         isOpen={isSheetOpen}
         onClose={closeSheet}
         title={selectedMember?.displayName}
-        description={selectedMember?.email}
+        description={selectedMember && allowAddressBreaks(selectedMember.email)}
       >
         {selectedMember && <GroupMemberActions conversationId={group.id} member={selectedMember} onDone={closeSheet} />}
       </Sheet>

@@ -20,6 +20,14 @@ export function ChatHeaderBar({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
+export function ChatTitle({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      {title}
+    </Text>
+  );
+}
+
 interface ChatHeaderProps {
   address: ChatAddress;
   title: string;
@@ -55,9 +63,7 @@ export function ChatHeader({
       >
         {avatar}
         <View className="flex-1">
-          <Text role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-            {title}
-          </Text>
+          <ChatTitle title={title} />
           <View className="flex-row items-center gap-1.5">
             {hasPartner && isStaff && <Badge label="Partner" tone="warning" />}
             <Text

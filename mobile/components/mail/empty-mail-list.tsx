@@ -23,10 +23,17 @@ const EMPTY_MESSAGES: Record<MailFilter | 'search', ComponentProps<typeof StateM
 interface EmptyMailListProps {
   mailbox: Mailbox;
   listKind: keyof typeof EMPTY_MESSAGES;
+  onResetFilters: () => void;
 }
 
-export function EmptyMailList({ mailbox, listKind }: EmptyMailListProps): ReactNode {
-  if (mailbox.status === 'ready' || mailbox.syncedCount > 0) return <StateMessage {...EMPTY_MESSAGES[listKind]} />;
+export function EmptyMailList({ mailbox, listKind, onResetFilters }: EmptyMailListProps): ReactNode {
+  if (mailbox.status === 'ready' || mailbox.syncedCount > 0) {
+    return (
+      <StateMessage {...EMPTY_MESSAGES[listKind]}>
+        {listKind !== 'all' && <Button label="Show all mail" variant="secondary" isCompact onPress={onResetFilters} />}
+      </StateMessage>
+    );
+  }
   if (mailbox.failureMessage) {
     return (
       <StateMessage

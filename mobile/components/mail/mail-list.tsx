@@ -31,6 +31,11 @@ export function MailList({ mailbox }: { mailbox: Mailbox }): ReactNode {
     { value: 'attachments', label: 'Attachments' },
   ];
 
+  function resetFilters(): void {
+    setFilter('all');
+    setSearchText('');
+  }
+
   return (
     <>
       {syncedCount > 0 && (
@@ -44,7 +49,9 @@ export function MailList({ mailbox }: { mailbox: Mailbox }): ReactNode {
         header={status !== 'ready' && syncedCount > 0 && <SyncStatus mailbox={mailbox} />}
         separatorInset={ROW_INSETS.avatar}
         renderItem={(mail) => <MailRow mail={mail} />}
-        emptyState={<EmptyMailList mailbox={mailbox} listKind={query ? 'search' : filter} />}
+        emptyState={
+          <EmptyMailList mailbox={mailbox} listKind={query ? 'search' : filter} onResetFilters={resetFilters} />
+        }
       />
     </>
   );

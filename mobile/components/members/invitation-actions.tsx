@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { useApiMutation } from '@/hooks/use-api';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDate } from '@/lib/format/dates';
+import { allowAddressBreaks } from '@/lib/format/text';
 import { showToast } from '@/stores/toast-store';
 
 export function InvitationActions({ member, expiresAt }: { member: Member; expiresAt: string }): ReactNode {
@@ -41,7 +42,7 @@ export function InvitationActions({ member, expiresAt }: { member: Member; expir
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Revoke this invitation?"
-        description={`${member.email} won’t be able to join unless you invite them again.`}
+        description={`${allowAddressBreaks(member.email)} won’t be able to join unless you invite them again.`}
         confirmLabel="Revoke"
         isDestructive
         onConfirm={handleRevoke}

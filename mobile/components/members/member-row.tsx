@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Row } from '@/components/ui/row';
+import { joinDetails } from '@/lib/format/text';
 import { ROLE_LABELS } from '@/lib/members/member-directory';
 
 export function MemberRow({ member, onPress }: { member: Member; onPress?: () => unknown }): ReactNode {
@@ -11,9 +12,8 @@ export function MemberRow({ member, onPress }: { member: Member; onPress?: () =>
     <Row
       leading={<Avatar name={displayName} />}
       title={displayName}
-      subtitle={email}
+      subtitle={joinDetails(role !== 'employee' && ROLE_LABELS[role], email)}
       subtitleLineCount={1}
-      value={role === 'employee' ? undefined : ROLE_LABELS[role]}
       onPress={onPress}
     />
   );

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountBadge } from '@/components/ui/badge';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -32,7 +33,7 @@ export function TabBar({ tabs, activeRouteName, onSelect }: TabBarProps): ReactN
   }
 
   return (
-    <View className="bg-background">
+    <BottomBar className="bg-background">
       <View
         role="tablist"
         collapsable={false}
@@ -48,7 +49,7 @@ export function TabBar({ tabs, activeRouteName, onSelect }: TabBarProps): ReactN
           />
         ))}
       </View>
-    </View>
+    </BottomBar>
   );
 }
 
@@ -73,12 +74,12 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
         )}
       >
         <Icon name={icon} color={color} />
-        <View className="absolute -top-1.5 left-9">
-          <CountBadge value={badgeCount} variant="inverted" />
+        <View className="absolute -top-1 left-9">
+          <CountBadge value={badgeCount} variant="inverted" isCompact />
         </View>
       </View>
       <Text
-        variant="caption"
+        variant="tab"
         weight={isActive ? 'semibold' : 'medium'}
         color={color}
         allowFontScaling={false}

@@ -16,8 +16,8 @@ export function NotificationBell(): ReactNode {
         label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
         onPress={() => router.push('/notifications')}
       />
-      <View aria-hidden className="pointer-events-none absolute right-0 top-0">
-        <CountBadge value={unreadCount} />
+      <View aria-hidden className="pointer-events-none absolute -top-0.5 left-[23px]">
+        <CountBadge value={unreadCount} isCompact />
       </View>
     </View>
   );

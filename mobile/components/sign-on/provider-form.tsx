@@ -1,8 +1,8 @@
 import { endpoints, type SignOnSettings } from '@paraph/api-schema';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
+import { copyText } from '@/components/ui/copy-text';
 import { Field } from '@/components/ui/field';
 import { FormScreen } from '@/components/ui/form-screen';
 import { navigateBack } from '@/components/ui/headers';
@@ -27,11 +27,6 @@ export function ProviderForm({ callbackUrl, provider }: SignOnSettings): ReactNo
     },
   });
 
-  async function copyCallbackUrl(): Promise<void> {
-    await setStringAsync(callbackUrl);
-    showToast('Copied');
-  }
-
   return (
     <FormScreen title="Identity provider" form={form} submitLabel="Check and save">
       <Field label="Redirect URI" hint="Register Paraph at your provider as a web app with this address.">
@@ -39,7 +34,7 @@ export function ProviderForm({ callbackUrl, provider }: SignOnSettings): ReactNo
           <Text variant="secondary" selectable className="min-w-0 flex-1">
             {callbackUrl}
           </Text>
-          <IconButton icon="content-copy" label="Copy redirect URI" onPress={copyCallbackUrl} />
+          <IconButton icon="content-copy" label="Copy redirect URI" onPress={() => copyText(callbackUrl)} />
         </Card>
       </Field>
       <FormTextField

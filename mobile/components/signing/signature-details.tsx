@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ConnectionHint } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
+import { allowAddressBreaks } from '@/lib/format/text';
 import { useIsOnline } from '@/stores/connection-store';
 
 const RESEND_FOOTNOTE = `Resending replaces the earlier link, and gives another ${SIGNING_LINK_LIFETIME_DAYS} days to sign.`;
@@ -20,7 +21,7 @@ export function SignatureDetails({ signature, onResend }: SignatureDetailsProps)
   return (
     <>
       <RowGroup footnote={onResend && RESEND_FOOTNOTE}>
-        <Row title="E-mail" value={signature.signerEmail} />
+        <Row title="E-mail" value={allowAddressBreaks(signature.signerEmail)} />
         <Row title="Country" value={getCountryName(signature.signerCountry)} />
         <Row title="Version" value={String(signature.versionNumber)} />
         <Row title="File fingerprint" value={formatFingerprint(signature.fileSha256)} />

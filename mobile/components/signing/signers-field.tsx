@@ -14,6 +14,7 @@ import { FormSelectField } from '@/components/ui/select-field';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useMemberDirectory } from '@/hooks/use-members';
 import { useCurrentWorkspace } from '@/hooks/use-workspace';
+import { allowAddressBreaks } from '@/lib/format/text';
 
 import { ContactFields, RecipientCard } from './recipient-card';
 
@@ -54,7 +55,7 @@ export function SignersField({ control }: SignersFieldProps): ReactNode {
           key={id}
           leading={isMember ? <Avatar name={name} /> : <IconTile icon="public" tone="info" size="small" />}
           title={isMember ? name : `Signer ${index + 1}`}
-          subtitle={isMember ? email : 'Gets a link by e-mail'}
+          subtitle={isMember ? allowAddressBreaks(email) : 'Gets a link by e-mail'}
           onMoveUp={orderField.value && index > 0 ? () => move(index, index - 1) : undefined}
           onRemove={() => remove(index)}
         >

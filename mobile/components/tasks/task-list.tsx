@@ -16,7 +16,13 @@ import { getDueSectionTitle } from '@/lib/tasks/task-labels';
 import type { TaskFilter } from './task-filters';
 import { TASK_ROW_INSET, TaskRow } from './task-row';
 
-export function TaskList({ filter, searchText }: { filter: TaskFilter; searchText: string }): ReactNode {
+interface TaskListProps {
+  filter: TaskFilter;
+  searchText: string;
+  onClearSearch: () => void;
+}
+
+export function TaskList({ filter, searchText, onClearSearch }: TaskListProps): ReactNode {
   const currentTime = useCurrentTime();
   const queryText = useDebouncedText(searchText, MAX_TASK_QUERY_LENGTH) || undefined;
   const query = useApiList('listTasks', { ...filter, query: queryText }, { isTransient: queryText !== undefined });
@@ -33,17 +39,20 @@ export function TaskList({ filter, searchText }: { filter: TaskFilter; searchTex
       separatorInset={TASK_ROW_INSET}
       bottomClearance={FLOATING_BUTTON_CLEARANCE}
       renderItem={(task) => <TaskRow task={task} sectionTitle={getSectionTitle(task)} />}
-      emptyState={<EmptyState {...filter} isSearching={queryText !== undefined} />}
+      emptyState={queryText ? <NoMatchMessage onClearSearch={onClearSearch} /> : <EmptyState {...filter} />}
     />
   );
 }
 
-function EmptyState({ scope, status, isSearching }: TaskFilter & { isSearching: boolean }): ReactNode {
-  if (isSearching) {
-    return (
-      <StateMessage icon="search-off" title="No tasks match" description="Check the spelling, or try another filter." />
-    );
-  }
+function NoMatchMessage({ onClearSearch }: Pick<TaskListProps, 'onClearSearch'>): ReactNode {
+  return (
+    <StateMessage icon="search-off" title="No tasks match" description="Check the spelling, or try another filter.">
+      <Button label="Show all tasks" variant="secondary" isCompact onPress={onClearSearch} />
+    </StateMessage>
+  );
+}
+
+function EmptyState({ scope, status }: TaskFilter): ReactNode {
   if (status === 'done') {
     return <StateMessage icon="task-alt" title="Nothing done yet" description="Tick a task, and it moves here." />;
   }

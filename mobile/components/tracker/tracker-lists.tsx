@@ -17,16 +17,18 @@ interface TrackerListProps {
   filter: TrackerFilter;
   onItemPress: (item: TrackerItem) => void;
   onSelect: (selection: TrackerSelection | undefined) => void;
+  onResetFilters: () => void;
 }
 
 /** The oldest items of every state. */
-export function TrackerGroups({ filter, onItemPress, onSelect }: TrackerListProps): ReactNode {
+export function TrackerGroups({ filter, onItemPress, onSelect, onResetFilters }: TrackerListProps): ReactNode {
   const query = useApiQuery('getTracker', filter);
+  const isFiltered = Boolean(filter.memberId ?? filter.type);
   return (
     <QueryView query={query}>
       {({ groups }) => (
         <ScrollContent onRefresh={query.refetch}>
-          {groups.length === 0 && <EmptyState isFiltered={Boolean(filter.memberId ?? filter.type)} />}
+          {groups.length === 0 && (isFiltered ? <NoMatchMessage onResetFilters={onResetFilters} /> : <EmptyState />)}
           {groups.map(({ state, count, items }) => (
             <RowGroup
               key={state}
@@ -52,27 +54,35 @@ export function TrackerSelectionList({
   filter,
   onItemPress,
   onSelect,
+  onResetFilters,
   selection,
 }: TrackerListProps & { selection: TrackerSelection }): ReactNode {
   const query = useApiList('listTrackerItems', { ...filter, selection });
   return (
     <ItemList
       query={query}
-      header={<Button label="Back to overview" variant="secondary" isCompact onPress={() => onSelect(undefined)} />}
+      header={
+        query.data?.length !== 0 && (
+          <Button label="Back to overview" variant="secondary" isCompact onPress={() => onSelect(undefined)} />
+        )
+      }
       getSectionTitle={() => TRACKER_SELECTION_LABELS[selection]}
       separatorInset={ROW_INSETS.tile}
       renderItem={(item) => <TrackerRow item={item} onPress={onItemPress} />}
-      emptyState={<EmptyState isFiltered />}
+      emptyState={<NoMatchMessage onResetFilters={onResetFilters} />}
     />
   );
 }
 
-function EmptyState({ isFiltered }: { isFiltered: boolean }): ReactNode {
-  if (isFiltered) {
-    return (
-      <StateMessage icon="filter-list" title="Nothing matches" description="Choose another person, type or state." />
-    );
-  }
+function NoMatchMessage({ onResetFilters }: Pick<TrackerListProps, 'onResetFilters'>): ReactNode {
+  return (
+    <StateMessage icon="filter-list" title="Nothing matches" description="Choose another person, type or state.">
+      <Button label="Clear filters" variant="secondary" isCompact onPress={onResetFilters} />
+    </StateMessage>
+  );
+}
+
+function EmptyState(): ReactNode {
   return (
     <StateMessage
       icon="insights"

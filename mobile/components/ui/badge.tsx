@@ -32,14 +32,28 @@ interface CountBadgeProps {
   /** A count, which is hidden at 0, or a symbol such as "@". */
   value: number | string;
   variant?: keyof typeof COUNT_VARIANTS;
+  /** For the corner of an icon. Like the icon, it does not follow the system's text size. */
+  isCompact?: boolean;
 }
 
-export function CountBadge({ value, variant = 'primary' }: CountBadgeProps): ReactNode {
+export function CountBadge({ value, variant = 'primary', isCompact = false }: CountBadgeProps): ReactNode {
   if (value === 0) return null;
   const { className, color } = COUNT_VARIANTS[variant];
   return (
-    <View className={clsx('min-h-5 min-w-5 items-center justify-center rounded-full px-1.5', className)}>
-      <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+    <View
+      className={clsx(
+        'items-center justify-center rounded-full',
+        isCompact ? 'min-h-[18px] min-w-[18px] px-1' : 'min-h-5 min-w-5 px-1.5',
+        className,
+      )}
+    >
+      <Text
+        variant={isCompact ? 'tab' : 'caption'}
+        weight="bold"
+        color={color}
+        allowFontScaling={!isCompact}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {typeof value === 'number' ? formatCappedCount(value) : value}
       </Text>
     </View>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '@/constants/theme';
 
+import { BottomBar } from './bottom-bar';
 import { Icon, type IconName } from './icon';
 
 /** The space that a list leaves under its last item for the button. */
@@ -19,7 +20,7 @@ interface FloatingButtonProps {
 export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View className="absolute right-4" style={{ bottom: insets.bottom + SCREEN_MARGIN }}>
+    <BottomBar className="absolute bottom-0 right-4" style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}>
       <Pressable
         role="button"
         aria-label={label}
@@ -28,6 +29,6 @@ export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): R
       >
         <Icon name={icon} size={28} color="on-fill" />
       </Pressable>
-    </View>
+    </BottomBar>
   );
 }

@@ -12,8 +12,8 @@ import { ScreenTitle, StackHeader } from './headers';
 import { ConnectionHint, Notice } from './notice';
 import { Screen, ScreenFooter } from './screen';
 
-/** Leaves room for the focused field's error message. */
-const FOCUSED_FIELD_MARGIN = 48;
+/** Leaves room for the focused field's error message, or for a toast. */
+const FOCUSED_FIELD_MARGIN = 72;
 
 interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'isDisabled'> {
   form: FormStatus;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StackHeader } from './headers';
 import { type QueryState, QueryView } from './query-view';
 import { Screen } from './screen';
+import { FormSkeleton } from './skeleton';
 
 interface QueryScreenProps<TData> {
   title: string;
@@ -17,7 +18,9 @@ export function QueryScreen<TData>({ title, query, children }: QueryScreenProps<
   return (
     <Screen>
       <StackHeader title={title} />
-      <QueryView query={query}>{children}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {children}
+      </QueryView>
     </Screen>
   );
 }

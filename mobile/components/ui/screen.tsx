@@ -6,6 +6,7 @@ import { SCREEN_MARGIN } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useColors } from '@/hooks/use-colors';
 
+import { BottomBar } from './bottom-bar';
 import { OfflineBanner } from './offline-banner';
 
 const FOOTER_PADDING = 10;
@@ -69,7 +70,7 @@ export function ScrollContent({ ref, onRefresh, children }: ScrollContentProps):
 export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View
+    <BottomBar
       className="gap-2 border-t border-control bg-card px-4"
       style={{ paddingTop: FOOTER_PADDING, paddingBottom: insets.bottom + FOOTER_PADDING }}
       {...props}

@@ -22,7 +22,7 @@ export function Segments<TValue extends string>({ options, value, onChange }: Si
             role="tab"
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            className="min-h-11 flex-1 p-[3px] active:opacity-60"
+            className="min-h-11 flex-auto p-[3px] active:opacity-60"
           >
             <View className={clsx('grow justify-center rounded-[9px] px-1', isSelected ? 'bg-card' : 'bg-clear')}>
               <Text

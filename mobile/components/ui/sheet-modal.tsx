@@ -10,6 +10,7 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, SCREEN_MARGIN } from '@/constants/theme';
+import { registerOpenSheet } from '@/stores/toast-layout-store';
 
 import { IsInSheetContext } from './sheet-context';
 import { SheetLayer, useSheetStackEntry } from './sheet-stack';
@@ -40,6 +41,7 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
   const isVisible = useIsFocused() && isOpen;
   const sheetId = useId();
   useSheetStackEntry(sheetId, isVisible);
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible]);
   // A new containerComponent would remount the sheet, so it reads onClose through a ref.
   const onCloseRef = useRef(onClose);
   useEffect(() => {

@@ -75,6 +75,19 @@ export function DetailsSkeleton(): ReactNode {
   );
 }
 
+export function FormSkeleton(): ReactNode {
+  return (
+    <Skeleton className="gap-5 px-4 pt-2">
+      {Array.from({ length: 3 }, (_value, index) => (
+        <View key={index} className="gap-2.5">
+          <SkeletonBlock className="ml-1 h-3.5 w-1/4 rounded-full" />
+          <SkeletonBlock className="h-12 rounded-field" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 export function CardsSkeleton(): ReactNode {
   return (
     <Skeleton className="gap-3 px-4">

@@ -10,6 +10,7 @@ const VARIANTS = {
   body: { className: 'text-body', weight: 'regular' },
   secondary: { className: 'text-secondary', weight: 'regular' },
   caption: { className: 'text-caption', weight: 'regular' },
+  tab: { className: 'text-tab', weight: 'medium' },
 } as const;
 
 const WEIGHT_CLASS_NAMES = {

@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ANIMATION_DURATION_MS } from '@/constants/theme';
+import { ANIMATION_DURATION_MS, SCREEN_MARGIN } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useIsOnline } from '@/stores/connection-store';
+import { getBottomBarsHeight, useToastLayoutStore } from '@/stores/toast-layout-store';
 import { dismissToast, type Toast, useToastStore } from '@/stores/toast-store';
 
 import { Icon } from './icon';
@@ -14,14 +15,10 @@ import { Text } from './text';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
-/** The height of a header's bar of buttons with a gap beneath it, and of the offline banner above it. */
-const HEADER_BAR_CLEARANCE = 50;
-const OFFLINE_BANNER_CLEARANCE = 32;
+const TOAST_MARGIN = 8;
 
-/** Shows toasts under the header's buttons, where neither the keyboard nor a sheet covers them. */
+/** Draws the first toast of the queue. Render it inside `KeyboardProvider`, after the screens and their sheets. */
 export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const toast = useToastStore((state) => state.toasts[0]);
 
   useEffect(() => {
@@ -33,14 +30,36 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast) return null;
-  const top = insets.top + HEADER_BAR_CLEARANCE + (isOnline ? 0 : OFFLINE_BANNER_CLEARANCE);
+  return <PositionedToast toast={toast} />;
+}
+
+/** Stays above the keyboard and every `BottomBar`. A sheet fills the bottom, so then it is at the top of the backdrop. */
+function PositionedToast({ toast }: { toast: Toast }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const barsHeight = useToastLayoutStore(getBottomBarsHeight);
+  const isAtTop = useToastLayoutStore(({ openSheetCount }) => openSheetCount > 0);
+  const position = isAtTop
+    ? { top: insets.top + TOAST_MARGIN }
+    : { bottom: Math.max(barsHeight, insets.bottom) + TOAST_MARGIN };
+
   return (
-    // A toast without an action lets taps through to the screen beneath it.
-    <View className="absolute inset-x-4" style={{ top, pointerEvents: toast.action ? 'auto' : 'none' }}>
-      <Animated.View key={toast.message} entering={FadeInUp.duration(ANIMATION_DURATION_MS)}>
+    <KeyboardStickyView
+      testID="toast"
+      enabled={!isAtTop}
+      offset={{ opened: insets.bottom }}
+      style={{
+        position: 'absolute',
+        left: SCREEN_MARGIN,
+        right: SCREEN_MARGIN,
+        ...position,
+        // A toast without an action lets taps through to the screen beneath it.
+        pointerEvents: toast.action ? 'auto' : 'none',
+      }}
+    >
+      <Animated.View key={toast.message} entering={FadeIn.duration(ANIMATION_DURATION_MS)}>
         <ToastContent toast={toast} />
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -7,6 +7,7 @@ import { Spinner } from '@/components/ui/spinner';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { LONG_PRESS_DELAY_MS } from '@/constants/theme';
 import { useVoicePlayback } from '@/hooks/use-voice-playback';
+import { formatFileSize } from '@/lib/attachments/file-details';
 import type { FileReference } from '@/lib/attachments/file-loader';
 
 import { DurationText } from './duration-text';
@@ -14,7 +15,7 @@ import { WaveformSlider } from './waveform-slider';
 
 interface VoicePlayerProps {
   source: FileReference;
-  /** Shown before the download. With `null` the duration is read from the file when it plays. */
+  /** Shown before the download. With `null` the file's size is shown until it plays. */
   durationSec: number | null;
   waveform: number[] | null;
   isFullWidth?: boolean;
@@ -66,10 +67,21 @@ export function VoicePlayer({ source, durationSec, waveform, isFullWidth, onLong
           />
         </Pressable>
       ) : (
-        durationSec !== null && (
-          <DurationText variant="secondary" color="muted" durationMs={durationMs} className="min-w-11 text-right" />
-        )
+        <ClipLength source={source} durationSec={durationSec} />
       )}
     </View>
+  );
+}
+
+function ClipLength({ source, durationSec }: Pick<VoicePlayerProps, 'source' | 'durationSec'>): ReactNode {
+  if (durationSec !== null) {
+    return (
+      <DurationText variant="secondary" color="muted" durationMs={durationSec * 1000} className="min-w-11 text-right" />
+    );
+  }
+  return (
+    <Text variant="secondary" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="pl-2">
+      {formatFileSize(source.sizeBytes)}
+    </Text>
   );
 }

@@ -23,6 +23,17 @@ export function preventLineBreaks(phrase: string): string {
   return phrase.replace(/ /g, '\u00a0');
 }
 
+/** Inserts zero-width spaces, so that `address` wraps before "@" or a dot and not inside a word. Not for copyable text. */
+export function allowAddressBreaks(address: string): string {
+  return address.replace(/[@.]/g, '\u200b$&');
+}
+
+/** Separates the list at the end of `text`, whose lines start with "•", from the text before it. */
+export function splitBulletList(text: string): { introduction: string; bulletItems: string[] } {
+  const [introduction = '', ...bulletItems] = text.split(/\n•\s+/);
+  return { introduction, bulletItems };
+}
+
 export function getFirstName(displayName: string): string {
   return displayName.split(' ')[0] ?? displayName;
 }

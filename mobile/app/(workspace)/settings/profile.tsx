@@ -10,6 +10,7 @@ import { useApiMutation } from '@/hooks/use-api';
 import { useMember } from '@/hooks/use-members';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useCurrentMember } from '@/hooks/use-workspace';
+import { allowAddressBreaks } from '@/lib/format/text';
 import { ROLE_LABELS } from '@/lib/members/member-directory';
 import { showToast } from '@/stores/toast-store';
 
@@ -31,7 +32,7 @@ export default function ProfileScreen(): ReactNode {
     <FormScreen title="Profile" form={form} submitLabel="Save">
       <DisplayNameField control={form.control} name="displayName" />
       <RowGroup footnote="A workspace admin sets your role and manager.">
-        <Row title="E-mail" value={member.email} />
+        <Row title="E-mail" value={allowAddressBreaks(member.email)} />
         <Row title="Role" value={ROLE_LABELS[member.role]} />
         {manager && <Row title="Manager" value={manager.displayName} />}
       </RowGroup>

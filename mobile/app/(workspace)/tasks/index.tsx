@@ -31,7 +31,12 @@ export default function TasksScreen(): ReactNode {
           )}
           <TaskFilters filter={filter} onChange={setFilter} />
         </StackHeader>
-        <TaskList key={`${filter.scope}/${filter.status}`} filter={filter} searchText={searchText ?? ''} />
+        <TaskList
+          key={`${filter.scope}/${filter.status}`}
+          filter={filter}
+          searchText={searchText ?? ''}
+          onClearSearch={() => setSearchText(null)}
+        />
         <FloatingButton icon="add" label={`New ${newKind}`} onPress={() => router.push(`/tasks/new?kind=${newKind}`)} />
       </Screen>
     </AccessGuard>

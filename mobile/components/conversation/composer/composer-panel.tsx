@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { Text } from '@/components/ui/text';
 import type { OpenConversation } from '@/hooks/use-conversation';
 import { useMember } from '@/hooks/use-members';
@@ -33,7 +34,7 @@ export function ComposerPanel({
   const memberIds = conversation.memberIds ?? [];
 
   return (
-    <View className="shrink justify-end border-t border-control bg-card" style={{ paddingBottom: insets.bottom }}>
+    <BottomBar className="shrink justify-end border-t border-control bg-card" style={{ paddingBottom: insets.bottom }}>
       {peer?.status === 'removed' ? (
         <Text variant="secondary" color="muted" className="p-4 text-center">
           {`${peer.displayName} is no longer in this workspace. You can still read this chat.`}
@@ -50,6 +51,6 @@ export function ComposerPanel({
           </View>
         </>
       )}
-    </View>
+    </BottomBar>
   );
 }

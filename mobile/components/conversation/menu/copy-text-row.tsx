@@ -1,15 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
+import { copyText } from '@/components/ui/copy-text';
 import { Row } from '@/components/ui/row';
-import { showToast } from '@/stores/toast-store';
 
 export function CopyTextRow({ text, onCopied }: { text: string; onCopied: () => void }): ReactNode {
-  async function copyText(): Promise<void> {
-    await setStringAsync(text);
+  async function copyAndClose(): Promise<void> {
+    await copyText(text);
     onCopied();
-    showToast('Copied');
   }
 
-  return <Row icon="content-copy" title="Copy text" hasChevron={false} onPress={copyText} />;
+  return <Row icon="content-copy" title="Copy text" hasChevron={false} onPress={copyAndClose} />;
 }

@@ -7,6 +7,7 @@ import { Row, ROW_INSETS } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useApiMutation } from '@/hooks/use-api';
 import { formatDateTime } from '@/lib/format/dates';
+import { allowAddressBreaks } from '@/lib/format/text';
 
 import { openMailboxForm } from '../mail-navigation';
 import { SyncStatus } from '../sync-status';
@@ -31,7 +32,7 @@ export function MailboxSettings({ mailbox }: { mailbox: Mailbox }): ReactNode {
       <RowGroup footnote={FOOTNOTE}>
         <Row
           leading={<IconTile {...STATUS_TILES[status]} />}
-          title={settings.emailAddress}
+          title={allowAddressBreaks(settings.emailAddress)}
           subtitle={syncedAt ? `Last synced ${formatDateTime(syncedAt)}` : 'Not synced yet'}
         />
         <Row title="Incoming" value={settings.imapHost} />

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CopyableAddress } from '@/components/members/copyable-address';
 import { InvitationActions } from '@/components/members/invitation-actions';
 import { MemberPosition } from '@/components/members/member-position';
 import { MemberRemoval } from '@/components/members/member-removal';
@@ -39,9 +40,7 @@ function MemberDetails({ member }: { member: Member | undefined }): ReactNode {
         <Text role="heading" variant="title" className="mt-2 max-w-full text-center">
           {member.displayName}
         </Text>
-        <Text color="muted" selectable className="max-w-full text-center">
-          {member.email}
-        </Text>
+        <CopyableAddress address={member.email} />
       </View>
       <MemberPosition member={member} />
       {member.invitationExpiresAt ? (

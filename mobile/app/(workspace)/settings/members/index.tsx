@@ -45,11 +45,9 @@ export default function MembersScreen(): ReactNode {
             <MemberRow member={member} onPress={() => router.push(`/settings/members/${member.id}`)} />
           )}
           emptyState={
-            <StateMessage
-              icon="person-search"
-              title="Nobody matches"
-              description="Check the spelling, or invite them."
-            />
+            <StateMessage icon="person-search" title="Nobody matches" description="Check the spelling, or invite them.">
+              <Button label="Show all members" variant="secondary" isCompact onPress={() => setSearchText('')} />
+            </StateMessage>
           }
         />
       </Screen>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ChatHeaderBar } from '@/components/conversation/chat-header';
+import { ChatHeaderBar, ChatTitle } from '@/components/conversation/chat-header';
 import { ChatSkeleton } from '@/components/conversation/chat-skeleton';
 import { ChatView } from '@/components/conversation/chat-view';
 import { ThreadHeader } from '@/components/conversation/thread-header';
@@ -19,7 +19,7 @@ export default function ThreadScreen(): ReactNode {
 
   return (
     <Screen>
-      <ChatHeaderBar>{query.data && <ThreadHeader thread={query.data} />}</ChatHeaderBar>
+      <ChatHeaderBar>{query.data ? <ThreadHeader thread={query.data} /> : <ChatTitle title="Thread" />}</ChatHeaderBar>
       <QueryView query={query} skeleton={<ChatSkeleton />}>
         {({ conversation, root, readPositions }) => (
           <ChatView
