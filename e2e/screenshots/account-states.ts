@@ -1,6 +1,6 @@
 import { addMember, createWorkspace, inviteMember } from '@paraph/dev/api-actors';
 
-import { captureQueryStates, captureSubmissionStates } from '../support/common-states';
+import { captureLoadStates, captureQueryStates, captureSubmissionStates } from '../support/common-states';
 import { tapButton } from '../support/forms';
 import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
@@ -12,6 +12,18 @@ const QUERY_SCREENS = [
   { screen: 'sign-on-settings', path: '/settings/sign-on', endpointName: 'getSignOnSettings' },
   { screen: 'notifications', path: '/notifications', endpointName: 'listNotifications' },
   { screen: 'notification-settings', path: '/settings/notifications', endpointName: 'getNotificationSettings' },
+  { screen: 'agent-settings', path: '/settings/agents', endpointName: 'getAgentSettings' },
+  { screen: 'approval-templates', path: '/settings/approval-templates', endpointName: 'listApprovalTemplates' },
+  { screen: 'calendar-settings', path: '/settings/calendar', endpointName: 'listCalendarConnections' },
+  { screen: 'mailbox-settings', path: '/settings/mailbox', endpointName: 'getMailbox' },
+] as const;
+
+const QUERY_FORMS = [
+  { screen: 'approval-template', path: '/settings/approval-templates/invoice', endpointName: 'listApprovalTemplates' },
+  { screen: 'calendar-connect', path: '/settings/calendar/connect', endpointName: 'listCalendarConnections' },
+  { screen: 'delegation', path: '/settings/delegation', endpointName: 'getDelegation' },
+  { screen: 'mailbox-form', path: '/settings/mailbox/connect', endpointName: 'getMailbox' },
+  { screen: 'sign-on-provider', path: '/settings/sign-on/provider', endpointName: 'getSignOnSettings' },
 ] as const;
 
 const ADMIN_SCREENS = [
@@ -24,6 +36,14 @@ test('loading, failed and offline settings', async ({ demo, createPhone }) => {
   for (const { screen, path, endpointName } of QUERY_SCREENS) {
     const page = await createPhone(screen === 'leave-workspace' ? demo.members.omar : demo.members.ingrid);
     await captureQueryStates(page, screen, path, endpointName);
+    await page.close();
+  }
+});
+
+test('loading and failed settings forms', async ({ demo, createPhone }) => {
+  for (const { screen, path, endpointName } of QUERY_FORMS) {
+    const page = await createPhone(demo.members.ingrid);
+    await captureLoadStates(page, screen, path, endpointName);
     await page.close();
   }
 });

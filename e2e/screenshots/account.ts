@@ -71,6 +71,7 @@ test('settings', async ({ demo, openPhone }) => {
   await page.goto('/settings/profile');
   await page.getByLabel('Your name').waitFor();
   await captureScreen(page, 'profile', 'default');
+  await captureSubmissionStates(page, 'profile', 'Save', 'updateProfile');
 });
 
 test('a partner’s settings', async ({ demo, openPhone }) => {

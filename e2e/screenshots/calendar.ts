@@ -2,7 +2,7 @@ import { CALDAV_LOGIN, connectDemoCalendar } from '@paraph/dev/calendar-actors';
 import { runQuery } from '@paraph/dev/postgres';
 
 import { disableAirplaneMode, enableAirplaneMode } from '../support/airplane-mode';
-import { captureLoadStates } from '../support/common-states';
+import { captureLoadStates, captureSubmissionStates } from '../support/common-states';
 import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 test('calendar with events', async ({ demo, stack, createPhone }) => {
@@ -46,6 +46,7 @@ test('calendar without events', async ({ demo, stack, openPhone }) => {
   await page.getByRole('button', { name: 'Connect', exact: true }).tap();
   await page.getByText('refused this user name').waitFor();
   await captureScreen(page, 'calendar-connect', 'rejected');
+  await captureSubmissionStates(page, 'calendar-connect', 'Connect', 'connectCalendar');
 
   await page.getByRole('tab', { name: 'ICS link' }).tap();
   await captureWithText(page, 'Calendar link', 'calendar-connect', 'link');

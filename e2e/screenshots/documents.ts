@@ -120,12 +120,14 @@ test('document for its owner', async ({ demo: { members }, openPhone }) => {
   await getButton(page, 'Upload a new version').tap();
   await uploadPdf(page, 'Supplier visit v2.pdf', await createPdf());
   await captureWithText(page, 'Omar Haddad', 'document-new-version', 'filled');
+  await captureSubmissionStates(page, 'document-new-version', 'Upload version', 'addDocumentVersion');
 
   await page.goto(await getDocumentPath(sofia, 'Letter to tyre suppliers'));
   await captureWithText(page, 'Dear supplier', 'document', 'draft');
   await getButton(page, 'More actions').tap();
   await getButton(page, 'Edit details').tap();
   await captureWithText(page, 'Amount (optional)', 'document-edit', 'filled');
+  await captureSubmissionStates(page, 'document-edit', 'Save', 'updateDocument');
   await getButton(page, 'Back').tap();
   await getButton(page, 'More actions').tap();
   await getButton(page, 'Archive').tap();
@@ -155,6 +157,7 @@ test('documents list and forms', async ({ demo: { members }, openPhone }) => {
   await page.getByLabel('Amount (optional)').fill('12,500');
   await captureWithText(page, 'Do you mean', 'document-new', 'ambiguous-amount');
   await getButton(page, '€12,500.00').tap();
+  await captureSubmissionStates(page, 'document-new', 'Create document', 'createDocument');
   await getButton(page, 'Create document').tap();
   await page.locator('img').waitFor();
   await captureScreen(page, 'document', 'created');
@@ -162,6 +165,7 @@ test('documents list and forms', async ({ demo: { members }, openPhone }) => {
   await selectOption(page, 'Add approver', 'Claire Dubois');
   await selectOption(page, 'Add approver', 'Paweł Zieliński');
   await captureScreen(page, 'document-submit', 'filled');
+  await captureSubmissionStates(page, 'document-submit', 'Start approval', 'submitDocument');
 
   const text = 'Request to replace the torque wrenches\nFour of our six wrenches failed calibration this week.';
   const message = await sendMessage(members.yuki, await createGroup(members.yuki, [members.omar]), text);
@@ -174,6 +178,7 @@ test('approval settings', async ({ demo: { members }, openPhone }) => {
   await captureWithText(page, 'Helen Okafor above', 'approval-templates', 'content');
   await getButton(page, /^Invoice\s*The owner/).tap();
   await captureWithText(page, 'Step 2', 'approval-template', 'content');
+  await captureSubmissionStates(page, 'approval-template', 'Save template', 'saveApprovalTemplate');
 
   await page.goto('/settings/delegation');
   await captureWithText(page, 'First day', 'delegation', 'empty');
@@ -185,6 +190,7 @@ test('approval settings', async ({ demo: { members }, openPhone }) => {
   });
   await page.reload();
   await captureWithText(page, 'Helen Okafor decides', 'delegation', 'planned');
+  await captureSubmissionStates(page, 'delegation', 'Save delegation', 'saveDelegation');
 
   const employeePage = await openPhone(members.sofia, '/settings/approval-templates');
   await captureWithText(employeePage, 'Not available', 'approval-templates', 'no-access');

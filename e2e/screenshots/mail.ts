@@ -30,6 +30,7 @@ test('connecting a mailbox', async ({ demo, openPhone }) => {
   await captureWithText(page, 'Check the incoming server', 'mailbox-form', 'rejected');
 
   await page.getByLabel('Incoming server').clear();
+  await captureSubmissionStates(page, 'mailbox-form', 'Connect', 'connectMailbox');
   await tapButton(page, 'Connect');
   await captureWithText(page, 'Your inbox is empty', 'mail', 'empty');
 
@@ -43,6 +44,8 @@ test('the mail list', async ({ demo, openPhone }) => {
 
   await page.getByRole('searchbox').fill('tandem');
   await captureWithText(page, 'No mail matches', 'mail', 'no-match');
+  await tapButton(page, 'Show all mail');
+  await page.getByText('Amara Diallo').first().waitFor();
 
   await reloadWithMailbox(page, demo.members.omar, {
     status: 'syncing',

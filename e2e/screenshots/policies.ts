@@ -3,9 +3,10 @@ import { createPasswordProtectedPdf } from '@paraph/dev/fixtures/pdf';
 import { API_PATH_PREFIX } from '@paraph/dev/gateway';
 import { createLegalTeam, createPolicy, createPolicyPdf, sendContract } from '@paraph/dev/policy-actors';
 
-import { captureLoadStates } from '../support/common-states';
+import { captureLoadStates, captureSubmissionStates } from '../support/common-states';
 import { sendText } from '../support/conversation';
 import { tapButton } from '../support/forms';
+import { failRequests } from '../support/requests';
 import { captureWithText, test } from '../support/screenshot-fixtures';
 
 test('policy rules', async ({ demo, openPhone }) => {
@@ -14,6 +15,7 @@ test('policy rules', async ({ demo, openPhone }) => {
   await captureWithText(page, 'At least 30 days', 'policy', 'rules');
   await tapButton(page, /^Payment terms/);
   await captureWithText(page, 'Edit rule', 'policy-rule', 'period');
+  await captureSubmissionStates(page, 'policy-rule', 'Save rule', 'updatePolicyRule');
   await tapButton(page, 'Back');
   await page.getByText('At least 30 days', { exact: true }).hover();
   await page.mouse.wheel(0, 2000);
@@ -28,6 +30,21 @@ test('policy rules', async ({ demo, openPhone }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Remove policy');
   await captureWithText(page, 'Earlier findings stay', 'policy', 'removal');
+});
+
+test('deleting an edited rule', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.ingrid, '/settings/policies');
+  await tapButton(page, /^Contracting policy/);
+  await tapButton(page, /^Payment terms/);
+  await page.getByRole('textbox', { name: 'Period' }).fill('45');
+  await tapButton(page, 'Delete rule');
+  const stopFailing = await failRequests(page, 'deletePolicyRule');
+  await tapButton(page, 'Delete');
+  await captureWithText(page, 'Something went wrong', 'policy-rule', 'deletion-failed');
+
+  await stopFailing();
+  await tapButton(page, 'Delete');
+  await captureWithText(page, 'Rule deleted', 'policy', 'rule-deleted');
 });
 
 test('policies of a new workspace', async ({ stack, createPhone }) => {

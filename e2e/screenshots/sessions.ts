@@ -1,6 +1,7 @@
 import { createWorkspace, enterWorkspace, signInUser } from '@paraph/dev/api-actors';
 
 import { enableAirplaneMode } from '../support/airplane-mode';
+import { captureSubmissionStates } from '../support/common-states';
 import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 test('devices', async ({ stack, demo, openPhone }) => {
@@ -37,10 +38,13 @@ test('leaving', async ({ demo, openPhone }) => {
   await page.getByRole('button', { name: 'Leave workspace' }).tap();
   await page.getByText('Who takes over').waitFor();
   await captureScreen(page, 'leave-workspace', 'default');
+  await captureSubmissionStates(page, 'leave-workspace', 'Leave now', 'leaveWorkspace');
 
   await page.goto('/delete-account');
   await page.getByLabel('Type your e-mail to confirm').waitFor();
   await captureScreen(page, 'delete-account', 'default');
+  await page.getByLabel('Type your e-mail to confirm').fill(demo.members.sofia.email);
+  await captureSubmissionStates(page, 'delete-account', 'Delete my account', 'deleteAccount');
 });
 
 test('the only admin', async ({ demo, openPhone }) => {

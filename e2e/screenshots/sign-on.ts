@@ -1,3 +1,4 @@
+import { captureSubmissionStates } from '../support/common-states';
 import { captureScreen, test } from '../support/screenshot-fixtures';
 import { logInThroughProvider } from '../support/sign-on';
 
@@ -27,6 +28,7 @@ test('sign-on settings', async ({ demo, openPhone }) => {
   await page.getByRole('button', { name: 'Edit provider' }).tap();
   await page.getByLabel('Issuer address').waitFor();
   await captureScreen(page, 'sign-on-settings', 'form');
+  await captureSubmissionStates(page, 'sign-on-provider', 'Check and save', 'saveSignOnProvider');
 
   await page.getByRole('button', { name: 'Back' }).tap();
   await page.getByRole('button', { name: 'Turn off sign-on' }).tap();

@@ -64,6 +64,8 @@ test('signing page and verification', async ({ demo, stack, createPhone }) => {
   await page.getByRole('radio', { name: 'Type' }).check();
   await page.getByRole('button', { name: 'Sign document' }).tap();
   await captureScreen(page, 'signing-page', 'typed');
+  await page.getByLabel('Type your name').fill('Maria-Magdalena van der Westhuizen');
+  await captureScreen(page, 'signing-page', 'typed-long');
   await page.getByRole('radio', { name: 'Draw' }).check();
   await drawSignature(page);
   await page.getByRole('checkbox').check();

@@ -116,6 +116,7 @@ test('owner requests signatures', async ({ demo, openPhone }) => {
   await fillCounterparty(page, { name: 'Jonas Brandt', email: 'jonas@radhaus-brandt.example', countryName: 'Germany' });
   await page.getByRole('switch').tap();
   await captureScreen(page, 'signature-request', 'filled');
+  await captureSubmissionStates(page, 'signature-request', 'Send for signing', 'requestSignatures');
   await page.getByRole('button', { name: 'Send for signing' }).tap();
   await expect(page.getByText('Open until')).toBeVisible();
   await page.getByText('Cancel signing').scrollIntoViewIfNeeded();

@@ -14,6 +14,7 @@ test('task list', async ({ demo, openPhone }) => {
   await captureWithText(page, 'Source message', 'task', 'open');
   await tapButton(page, 'Edit');
   await captureWithText(page, 'Edit task', 'task', 'edit');
+  await captureSubmissionStates(page, 'task-edit', 'Save', 'updateTask');
   await tapButton(page, 'Back');
   await tapButton(page, 'Mark as done');
   await captureWithText(page, 'Marked as done', 'task', 'done');
@@ -23,6 +24,8 @@ test('task list', async ({ demo, openPhone }) => {
   await tapButton(page, 'Search');
   await page.getByRole('searchbox').fill('zeppelin');
   await captureWithText(page, 'No tasks match', 'tasks', 'no-matches');
+  await tapButton(page, 'Show all tasks');
+  await page.getByText('Book the forklift inspection').waitFor();
 });
 
 test('task states', async ({ demo, createPhone, openPhone }) => {
@@ -118,6 +121,8 @@ test('tracker', async ({ demo, openPhone }) => {
   await tapButton(page, 'Remind');
   await selectOption(page, 'All types', 'Leave');
   await captureWithText(page, 'Nothing matches', 'tracker', 'no-matches');
+  await tapButton(page, 'Clear filters');
+  await page.getByText(/In approval · \d/).waitFor();
 
   await captureWithText(await openPhone(demo.members.sofia, '/tracker'), 'Not available', 'tracker', 'no-access');
 });
