@@ -2,6 +2,8 @@ import { postJson, RequestError } from './api-request.js';
 import { SignaturePad } from './signature-pad.js';
 
 const CONFLICT_STATUS = 409;
+/** The share of the pad's width for a name that has to shrink. Slanted letters extend past their measured width. */
+const FITTED_NAME_WIDTH_RATIO = 0.9;
 
 const { token, signatureId } = getElement('#signing', HTMLElement).dataset;
 const signForm = getElement('#sign-form', HTMLFormElement);
@@ -118,7 +120,8 @@ function fitTypedName() {
   if (typedMark.hidden) return;
   typedNameInput.style.zoom = '1';
   const { clientWidth, scrollWidth } = typedNameInput;
-  if (scrollWidth > clientWidth) typedNameInput.style.zoom = String(clientWidth / scrollWidth);
+  if (scrollWidth > clientWidth)
+    typedNameInput.style.zoom = String((clientWidth / scrollWidth) * FITTED_NAME_WIDTH_RATIO);
 }
 
 /** @param {HTMLFormElement} visibleForm */
