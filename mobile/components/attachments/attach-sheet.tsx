@@ -12,6 +12,7 @@ import type { Tone } from '@/constants/theme';
 import type { FileSource, PickOptions } from '@/device/file-picker';
 import type { LocalFile } from '@/device/local-file';
 import { useDeviceServices } from '@/hooks/use-app-services';
+import { useFilePicker } from '@/hooks/use-file-picker';
 import { useRecoveredPhotos } from '@/hooks/use-recovered-photos';
 import { formatFileSize } from '@/lib/attachments/file-details';
 import { FILE_COUNT_ERROR_MESSAGE, selectFiles } from '@/lib/attachments/file-selection';
@@ -51,7 +52,8 @@ export function AttachSheet({ isOpen, children, ...props }: AttachSheetProps): R
 }
 
 function SourceList({ onPick, onClose, ...pickOptions }: Omit<AttachSheetProps, 'isOpen' | 'children'>): ReactNode {
-  const { filePicker, openSystemSettings } = useDeviceServices();
+  const { openSystemSettings } = useDeviceServices();
+  const filePicker = useFilePicker();
   const recovered = useRecoveredPhotos();
   const isFull = pickOptions.maxFileCount < 1;
   const [errorMessages, setErrorMessages] = useState(isFull ? [FILE_COUNT_ERROR_MESSAGE] : []);

@@ -108,9 +108,9 @@ describe('attach sheet', () => {
   });
 
   it('offers the photo that was taken when Android ended the app', async () => {
-    const deviceServices = createFakeDeviceServices();
+    const { appServices, deviceServices } = await renderApp(chat.user, chat.chatPath);
+    await appServices.createFilePicker(chat.user.id).pickFiles('camera', { maxFileCount: 1 });
     deviceServices.filePicker.recoveredPhotos.push(createLocalFile({ fileName: 'Site.jpg', mimeType: 'image/jpeg' }));
-    await renderApp(chat.user, chat.chatPath, { deviceServices });
     await pressControl('Attach');
 
     await pressControl(/^Recovered photo/);
