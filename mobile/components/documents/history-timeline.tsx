@@ -12,10 +12,7 @@ import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
 import { useApiList } from '@/hooks/use-api';
 import { useMember } from '@/hooks/use-members';
-import { DOCUMENT_STATE_LABELS } from '@/lib/documents/document-labels';
-import { describeHistoryEvent } from '@/lib/documents/history-text';
-import { formatDate, formatTime } from '@/lib/format/dates';
-import { joinDetails } from '@/lib/format/text';
+import { buildHistoryLabel, describeHistoryEvent, formatHistoryDetails } from '@/lib/documents/history-text';
 import { formatMemberName } from '@/lib/members/member-directory';
 
 import { CommentQuote } from './comment-quote';
@@ -77,10 +74,8 @@ export function HistoryTimeline({ documentId }: { documentId: string }): ReactNo
 }
 
 function TimelineEntry({ event }: { event: HistoryEvent }): ReactNode {
-  const { action, at, comment, detail, fromState, toState, sequenceNumber } = event;
-  const target = useMember(event.targetMemberId);
-  const stateChange =
-    fromState && fromState !== toState && `${DOCUMENT_STATE_LABELS[fromState]} → ${DOCUMENT_STATE_LABELS[toState]}`;
+  const { action, comment, detail, sequenceNumber } = event;
+  const targetName = formatMemberName(useMember(event.targetMemberId));
 
   return (
     <View role="listitem" className="flex-row gap-3">
@@ -89,11 +84,11 @@ function TimelineEntry({ event }: { event: HistoryEvent }): ReactNode {
         {sequenceNumber > 1 && <View className="my-1 w-0.5 flex-1 rounded-full bg-control" />}
       </View>
       <View className="flex-1 gap-1.5 pb-4">
-        <View>
-          <Text weight="semibold">{describeHistoryEvent(event, formatMemberName(target))}</Text>
+        <View accessible role="group" aria-label={buildHistoryLabel(event, targetName)}>
+          <Text weight="semibold">{describeHistoryEvent(event, targetName)}</Text>
           {detail ? <Text variant="secondary">{detail}</Text> : null}
           <Text variant="secondary" color="muted">
-            {joinDetails(`${formatDate(at)}, ${formatTime(at)}`, stateChange)}
+            {formatHistoryDetails(event)}
           </Text>
         </View>
         <CommentQuote comment={comment} />

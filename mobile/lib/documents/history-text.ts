@@ -1,5 +1,10 @@
 import type { HistoryAction, HistoryEvent } from '@paraph/api-schema';
 
+import { formatDate, formatTime } from '@/lib/format/dates';
+import { joinDetails } from '@/lib/format/text';
+
+import { DOCUMENT_STATE_LABELS } from './document-labels';
+
 /** The headline of a history event. `targetName` is the name of its `targetMemberId`. */
 export function describeHistoryEvent({ action, actorName, versionNumber }: HistoryEvent, targetName: string): string {
   const actor = actorName ?? 'Paraph';
@@ -27,4 +32,28 @@ export function describeHistoryEvent({ action, actorName, versionNumber }: Histo
     restored: `${actor} restored the document`,
   };
   return headlines[action];
+}
+
+/** The line under the headline: the time, and any change of state. */
+export function formatHistoryDetails(event: HistoryEvent): string {
+  return joinDetails(formatEventTime(event), getStateChange(event)?.join(' → '));
+}
+
+/** What a screen reader says for an event, in words where the screen has symbols. Its comment is read next. */
+export function buildHistoryLabel(event: HistoryEvent, targetName: string): string {
+  const stateChange = getStateChange(event);
+  const stateText = stateChange && `Changed from ${stateChange.join(' to ')}`;
+  return [describeHistoryEvent(event, targetName), event.detail, formatEventTime(event), stateText]
+    .filter(Boolean)
+    .join('. ');
+}
+
+function formatEventTime({ at }: HistoryEvent): string {
+  return `${formatDate(at)}, ${formatTime(at)}`;
+}
+
+/** The labels of the previous and the new state. */
+function getStateChange({ fromState, toState }: HistoryEvent): [string, string] | undefined {
+  if (!fromState || fromState === toState) return undefined;
+  return [DOCUMENT_STATE_LABELS[fromState], DOCUMENT_STATE_LABELS[toState]];
 }

@@ -57,6 +57,15 @@ describe('the mail reader', () => {
     expect(await screen.findByText('https://shop.dekker-parts.example/orders/58213')).toBeOnTheScreen();
   });
 
+  it('reads a table row as one element', async () => {
+    const { owner, getMailPath } = await createMailOwner();
+
+    await renderApp(owner, getMailPath('Your order'));
+
+    const name = 'Row 3 of 5. Item: Belt drive, Quantity: 120, Amount: €5,040.00';
+    expect(await screen.findByRole('row', { name })).toHaveProp('accessible', true);
+  });
+
   it('shows quoted text on request', async () => {
     const { owner, getMailPath } = await createMailOwner();
     await renderApp(owner, getMailPath('Sample packs'));

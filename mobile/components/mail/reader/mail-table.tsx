@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Separator } from '@/components/ui/row-group';
 import { layOutColumns } from '@/lib/mail/table-layout';
+import { describeTableRows } from '@/lib/mail/table-text';
 
 import { type LinkHandlerProps, SpanText } from './span-text';
 
@@ -12,6 +13,7 @@ export function MailTable({ rows, onPressLink }: LinkHandlerProps & { rows: Mail
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(0);
   const columns = layOutColumns(rows, availableWidth, fontScale);
+  const rowLabels = describeTableRows(rows);
 
   return (
     <View
@@ -23,9 +25,15 @@ export function MailTable({ rows, onPressLink }: LinkHandlerProps & { rows: Mail
           {rows.map((cells, rowIndex) => (
             <Fragment key={rowIndex}>
               {rowIndex > 0 && <Separator inset={0} />}
-              <View role="row" className="flex-row">
+              <TableRow label={rowLabels[rowIndex]} cells={cells} onPressLink={onPressLink}>
                 {columns.map(({ width, isNumeric }, columnIndex) => (
-                  <View key={columnIndex} role="cell" className="px-2.5 py-2" style={{ width }}>
+                  <View
+                    key={columnIndex}
+                    role="cell"
+                    importantForAccessibility="no-hide-descendants"
+                    className="px-2.5 py-2"
+                    style={{ width }}
+                  >
                     <SpanText
                       spans={cells[columnIndex] ?? []}
                       variant="secondary"
@@ -34,11 +42,34 @@ export function MailTable({ rows, onPressLink }: LinkHandlerProps & { rows: Mail
                     />
                   </View>
                 ))}
-              </View>
+              </TableRow>
             </Fragment>
           ))}
         </View>
       </ScrollView>
+    </View>
+  );
+}
+
+interface TableRowProps extends LinkHandlerProps {
+  label: string | undefined;
+  cells: MailSpan[][];
+  children: ReactNode;
+}
+
+/** One stop for a screen reader. That hides the links in the cells, so each is an action of the row. */
+function TableRow({ label, cells, onPressLink, children }: TableRowProps): ReactNode {
+  const actions = cells.flat().flatMap(({ text, url }) => (url ? { name: url, label: `Open ${text}` } : []));
+  return (
+    <View
+      accessible
+      role="row"
+      aria-label={label}
+      accessibilityActions={actions}
+      onAccessibilityAction={({ nativeEvent }) => onPressLink(nativeEvent.actionName)}
+      className="flex-row"
+    >
+      {children}
     </View>
   );
 }
