@@ -1,5 +1,5 @@
 import type { Endpoint } from './core/endpoint';
-import { NetworkError, parseErrorResponse } from './core/errors';
+import { NetworkError, parseResponse } from './core/errors';
 import { type ApiConnection, buildHttpRequest, type HttpRequest } from './core/http-request';
 import { type EndpointName, endpoints, type Output, type RequestInput } from './endpoints';
 
@@ -18,8 +18,7 @@ export function createApiClient(connection: ApiConnection): ApiClient {
 
 async function sendRequest(request: HttpRequest): Promise<unknown> {
   const { status, text } = await fetchText(request);
-  if (status >= 400) throw parseErrorResponse(status, text);
-  return JSON.parse(text);
+  return parseResponse(status, text);
 }
 
 async function fetchText({ url, ...options }: HttpRequest): Promise<{ status: number; text: string }> {

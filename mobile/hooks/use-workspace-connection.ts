@@ -7,7 +7,7 @@ import { invalidateRecordTypes } from '@/lib/queries/query-client';
 import { refreshQueries } from '@/lib/queries/refresh-queries';
 import { maintainConnection } from '@/lib/realtime/workspace-socket';
 import type { WorkspaceRuntime } from '@/lib/session/workspace-runtime';
-import { useConnectionStore } from '@/stores/connection-store';
+import { reportConnected, reportUnreachable, useConnectionStore } from '@/stores/connection-store';
 
 import { useAppServices } from './use-app-services';
 
@@ -15,25 +15,25 @@ import { useAppServices } from './use-app-services';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Keeps the socket connected, the connection store current and the queries fresh while a workspace is open. */
-export function useWorkspaceConnection({ socket, queryClient }: WorkspaceRuntime): void {
+export function useWorkspaceConnection({ api, socket, queryClient }: WorkspaceRuntime): void {
   const { session } = useAppServices();
 
   useEffect(() => {
     const disconnect = maintainConnection(socket, {
       onConnected() {
-        useConnectionStore.setState({ isOnline: true });
+        reportConnected();
         session.refreshAccountInBackground();
         void refreshQueries(queryClient);
       },
       onDisconnected: () => useConnectionStore.setState({ disconnectedAt: Date.now() }),
-      onUnreachable: () => useConnectionStore.setState({ isOnline: false }),
+      onUnreachable: () => void reportUnreachable(api),
       onRejected: () => session.refreshAccountInBackground(),
     });
     return () => {
       disconnect();
       useConnectionStore.setState(useConnectionStore.getInitialState());
     };
-  }, [queryClient, session, socket]);
+  }, [api, queryClient, session, socket]);
 
   useEffect(() => {
     function handleRecordChange({ recordType }: RecordChange): void {

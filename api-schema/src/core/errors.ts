@@ -16,6 +16,9 @@ export const STATUS_BY_ERROR_CODE = {
   service_unavailable: 503,
 } as const;
 
+/** Network Authentication Required, from RFC 6585. */
+const CAPTIVE_PORTAL_STATUS = 511;
+
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 /** Maps a dot-separated input path, such as `emails.2`, to the text shown beside that field. */
@@ -60,12 +63,30 @@ export function createFieldError(fieldName: string, message: string): ApiError {
   return new ApiError('invalid_input', message, { [fieldName]: message });
 }
 
-/** No response arrived, so the server may or may not have processed the request. `message` is shown to the user. */
+/** No response of the server arrived, so it may or may not have processed the request. `message` is shown to the user. */
 export class NetworkError extends Error {
-  override readonly name = 'NetworkError';
+  override readonly name: string = 'NetworkError';
 
   constructor(cause?: unknown) {
     super('Can’t reach the server. Check your connection and try again.', { cause });
+  }
+}
+
+/** Something else answered in the server's place: a captive portal, or another site at a wrong address. */
+export class UnexpectedResponseError extends NetworkError {
+  override readonly name = 'UnexpectedResponseError';
+  override readonly message =
+    'Something other than your company’s server answered. If this Wi-Fi has a sign-in page, open it in your browser. Otherwise ask your admin to check the server’s address.';
+}
+
+/** Returns the JSON body of a successful response. Throws `ApiError` or `UnexpectedResponseError` for any other. */
+export function parseResponse(status: number, responseText: string): unknown {
+  if (status === CAPTIVE_PORTAL_STATUS) throw new UnexpectedResponseError();
+  if (status >= 400) throw parseErrorResponse(status, responseText);
+  try {
+    return JSON.parse(responseText);
+  } catch (error) {
+    throw new UnexpectedResponseError(error);
   }
 }
 

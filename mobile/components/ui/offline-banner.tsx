@@ -8,8 +8,9 @@ import { Icon } from './icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from './text';
 
 export function OfflineBanner(): ReactNode {
-  const { isOnline, disconnectedAt } = useConnectionStore();
+  const { isOnline, isIntercepted, disconnectedAt } = useConnectionStore();
   if (isOnline) return null;
+  const dataAge = disconnectedAt ? `last updated ${formatListTime(disconnectedAt)}` : 'showing saved data';
   return (
     <View
       aria-live="polite"
@@ -18,7 +19,7 @@ export function OfflineBanner(): ReactNode {
     >
       <Icon name="cloud-off" size={16} color="warning" />
       <Text variant="secondary" weight="semibold" color="warning" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {disconnectedAt ? `Offline · last updated ${formatListTime(disconnectedAt)}` : 'Offline · showing saved data'}
+        {`Offline · ${isIntercepted ? 'Wi-Fi may need a sign-in' : dataAge}`}
       </Text>
     </View>
   );

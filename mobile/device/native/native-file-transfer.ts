@@ -1,5 +1,12 @@
-import { type Attachment, type HttpRequest, NetworkError, parseErrorResponse } from '@paraph/api-schema';
-import { Directory, File, UploadType } from 'expo-file-system';
+import {
+  type Attachment,
+  type HttpRequest,
+  NetworkError,
+  parseErrorResponse,
+  parseResponse,
+  UnexpectedResponseError,
+} from '@paraph/api-schema';
+import { Directory, File, FileMode, UploadType } from 'expo-file-system';
 
 import { deduplicateDownloads } from '@/lib/attachments/deduplicate-downloads';
 import { sanitizePathSegment } from '@/lib/attachments/file-names';
@@ -7,6 +14,10 @@ import { sanitizePathSegment } from '@/lib/attachments/file-names';
 import type { DownloadTarget, FileTransfer, ProgressHandler, UploadOptions } from '../file-transfer';
 import type { LocalFile } from '../local-file';
 import { deleteIfExists, encodeDirectoryName, getDownloadDirectory, requireFile } from './scope-directories';
+
+const SNIFFED_BYTE_COUNT = 512;
+/** A tag after an optional UTF-8 byte order mark. No file type that the server accepts starts like this. */
+const MARKUP_PATTERN = /^(\xef\xbb\xbf)?\s*<[!?a-z]/i;
 
 export const nativeFileTransfer: FileTransfer = { uploadFile, downloadFile: deduplicateDownloads(downloadFile) };
 
@@ -29,8 +40,7 @@ async function uploadFile(request: HttpRequest, file: LocalFile, options: Upload
     .catch((error: unknown) => {
       throw signal?.aborted ? error : new NetworkError(error);
     });
-  if (response.status >= 400) throw parseErrorResponse(response.status, response.body);
-  return JSON.parse(response.body) as Attachment;
+  return parseResponse(response.status, response.body) as Attachment;
 }
 
 async function downloadFile(
@@ -52,11 +62,23 @@ async function downloadFile(
       idempotent: true,
       onProgress: ({ bytesWritten, totalBytes }) => onProgress(calculateProgress(bytesWritten, totalBytes)),
     });
+    if (isWebPage(partialFile)) throw new UnexpectedResponseError();
     await partialFile.move(cachedFile);
     return cachedFile.uri;
   } catch (error) {
     deleteIfExists(partialFile);
+    if (error instanceof UnexpectedResponseError) throw error;
     throw isStatusError(error) ? await fetchResponseError(request) : new NetworkError(error);
+  }
+}
+
+/** `downloadFileAsync` reports no Content-Type, and a captive portal's page must not be cached as the file. */
+function isWebPage(file: File): boolean {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return MARKUP_PATTERN.test(String.fromCharCode(...handle.readBytes(SNIFFED_BYTE_COUNT)));
+  } finally {
+    handle.close();
   }
 }
 

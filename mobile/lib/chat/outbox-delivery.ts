@@ -1,4 +1,4 @@
-import { ApiError, type Message } from '@paraph/api-schema';
+import { ApiError, type Message, UnexpectedResponseError } from '@paraph/api-schema';
 
 import type { StoredFile } from '@/device/file-store';
 import { createMissingFileError } from '@/lib/errors';
@@ -28,7 +28,7 @@ export async function deliverEntry(context: DeliveryContext, entry: OutboxEntry)
   if (context.signal.aborted) throw new Error(`Delivery of idempotencyKey ${idempotencyKey} was aborted`);
 
   try {
-    return await context.transport.sendMessage({
+    const message = await context.transport.sendMessage({
       conversationId,
       parentId,
       idempotencyKey,
@@ -37,11 +37,18 @@ export async function deliverEntry(context: DeliveryContext, entry: OutboxEntry)
       voiceDurationSec: voice?.durationSec,
       voiceWaveform: voice?.waveform,
     });
+    return requireRecord(message);
   } catch (error) {
     const hasEarlierUploads = entry.attachmentIds.length > 0;
     if (!hasEarlierUploads || !isExpiredUpload(error)) throw error;
     return deliverEntry(context, { ...entry, attachmentIds: [] });
   }
+}
+
+/** Another site may answer 200 with JSON of its own, which must not count as an acknowledgement. */
+function requireRecord<TRecord extends { id: string }>(response: TRecord | null): TRecord {
+  if (typeof response?.id !== 'string') throw new UnexpectedResponseError();
+  return response;
 }
 
 function isExpiredUpload(error: unknown): boolean {
@@ -63,7 +70,7 @@ async function uploadFiles(context: DeliveryContext, entry: OutboxEntry): Promis
       setStateEntry(store, 'uploadProgress', entry.idempotencyKey, percent / 100);
     };
     const attachment = await transport.uploadFile(file, { signal, onProgress: reportProgress });
-    attachmentIds = [...attachmentIds, attachment.id];
+    attachmentIds = [...attachmentIds, requireRecord(attachment).id];
     queue.updateEntry(entry.idempotencyKey, { attachmentIds });
   }
   return attachmentIds;

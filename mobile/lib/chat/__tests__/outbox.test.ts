@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '@paraph/api-schema';
+import { ApiError, NetworkError, UnexpectedResponseError } from '@paraph/api-schema';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createMessage, createPage, MEMBER_ID } from './fixtures';
@@ -35,6 +35,7 @@ describe('text', () => {
 
   it.each([
     ['a timeout', new NetworkError()],
+    ['a captive portal', new UnexpectedResponseError()],
     ['401', new ApiError('unauthenticated', 'Sign in again.')],
     ['429', new ApiError('rate_limited', 'Slow down.')],
     ['503', new ApiError('service_unavailable', 'Try again.')],
@@ -87,6 +88,14 @@ describe('text', () => {
 
     expect(device.getState().outbox).toEqual([]);
     expect(device.requests).toEqual([]);
+  });
+
+  it('keeps a message that another site answers with JSON', async () => {
+    await device.enqueueMessage('A');
+
+    await device.takeRequest('sendMessage').resolve({ status: 'ok' } as never);
+
+    expect(device.getState().outbox).toMatchObject([{ text: 'A', errorMessage: null }]);
   });
 
   it('sends a queued message on return to its workspace', async () => {
@@ -148,6 +157,12 @@ describe('files', () => {
     await device.restartApp();
 
     expect(device.takeRequest('uploadFile').parameters[0].fileName).toBe('Annex.pdf');
+  });
+
+  it('records no upload that another site answers with JSON', async () => {
+    await device.takeRequest('uploadFile').resolve({ status: 'ok' } as never);
+
+    expect(device.getState().outbox).toMatchObject([{ attachmentIds: [], errorMessage: null }]);
   });
 
   it('aborts the upload of a removed entry', () => {
