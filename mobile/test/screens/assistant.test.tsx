@@ -2,6 +2,7 @@ import { MAX_ASSISTANT_MESSAGES_PER_MINUTE } from '@paraph/api-schema';
 import { addMember, createWorkspace } from '@paraph/dev/api-actors';
 import { askAssistant } from '@paraph/dev/assistant-actors';
 import { createDraft } from '@paraph/dev/document-actors';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp } from '../support/render-app';
@@ -57,6 +58,17 @@ it('puts a rate-limited request back in the composer', async () => {
 
   await screen.findByText('Too many attempts. Try again in a minute.');
   expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('Show my tasks');
+});
+
+it('removes from the restored draft a request that was answered after the app was killed', async () => {
+  const owner = await createWorkspace(server);
+  const { idempotencyKey, text } = await askAssistant(owner, 'Show my tasks');
+  const draft = { version: 1, text: 'Find the lease', submittedTexts: [{ idempotencyKey, text }] };
+  await AsyncStorage.setItem(`data:${owner.id}:draft/assistant`, JSON.stringify(draft));
+
+  await renderApp(owner, '/assistant');
+
+  expect(await screen.findByDisplayValue('Find the lease')).toBeOnTheScreen();
 });
 
 it('returns to the empty state when the chat is cleared', async () => {
