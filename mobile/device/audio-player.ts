@@ -9,6 +9,8 @@ export interface PlaybackStatus {
 export interface PlaybackHandlers {
   onStatus(status: PlaybackStatus): void;
   onEnd(): void;
+  /** The app has moved to the background. Release the playback, or it may resume by itself on return. */
+  onInterrupt(): void;
   /** The device cannot decode the file. */
   onError(): void;
 }
@@ -23,6 +25,6 @@ export interface Playback {
 }
 
 export interface AudioPlayer {
-  /** `uri` is a local file. The playback starts paused. */
+  /** `uri` is a local file. The playback starts paused, and keeps the screen on while it plays. */
   createPlayback(uri: string, handlers: PlaybackHandlers): Promise<Playback>;
 }

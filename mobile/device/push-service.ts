@@ -14,9 +14,9 @@ export type NotificationHandler = (notification: PushNotification) => void;
 export type Unsubscribe = () => void;
 
 export interface PushService {
-  /** Prepares the Android channel and, the first time, asks for the permission. */
+  /** Prepares the Android channel and asks for the permission, unless it is granted or the system would show no prompt. */
   register(): Promise<PermissionStatus>;
-  /** Android 13 and later report `denied` until `register` has asked. */
+  /** Android 13 and later report `denied` until `register` has asked. A blocked Android channel is `denied`. */
   getPermissionStatus(): Promise<PermissionStatus>;
   /** Raises a local notification. */
   showNotification(notification: PushNotification): Promise<void>;

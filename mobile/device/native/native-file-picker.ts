@@ -1,3 +1,4 @@
+import { ApiError } from '@paraph/api-schema';
 import { format } from 'date-fns/format';
 import * as DocumentPicker from 'expo-document-picker';
 import { File } from 'expo-file-system';
@@ -8,6 +9,8 @@ import { getFileSuffix } from '@/lib/attachments/file-names';
 import type { FilePicker, PickOptions, PickResult } from '../file-picker';
 import type { LocalFile } from '../local-file';
 
+const UNREADABLE_DOCUMENT_MESSAGE =
+  'Couldn’t read this file. If it’s in a cloud drive, download it first. Otherwise free up some space.';
 const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 0.85 };
 
 export const nativeFilePicker: FilePicker = {
@@ -25,8 +28,12 @@ async function pickDocuments({ maxFileCount, mimeTypes }: PickOptions): Promise<
   const result = await DocumentPicker.getDocumentAsync({
     type: mimeTypes,
     multiple: maxFileCount > 1,
-    // Without the copy Android returns a content:// URI whose read grant is temporary.
+    // Without the copy Android returns a content:// URI whose read grant is temporary, and of which expo-file-system
+    // makes an empty copy when the provider streams it.
     copyToCacheDirectory: true,
+  }).catch(() => {
+    // The copy fails for a cloud file without a network and for a full disk, with no distinct error code.
+    throw new ApiError('not_found', UNREADABLE_DOCUMENT_MESSAGE);
   });
   if (result.canceled) return { status: 'cancelled' };
   return { status: 'picked', files: result.assets.map((asset) => convertAsset(asset, asset.name)) };

@@ -37,11 +37,22 @@ async function requestPermission(): Promise<PermissionStatus> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  return (await Notifications.requestPermissionsAsync()).status;
+  // On Android a request pauses the activity even when it shows no prompt.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+  return getPermissionStatus();
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status } = await Notifications.getPermissionsAsync();
+  return (await isChannelBlocked()) ? 'denied' : status;
+}
+
+/** Android reports the permission as granted while the user has switched off the app's only channel. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
 async function showNotification({ id, title, body, ...data }: PushNotification): Promise<void> {

@@ -4,8 +4,6 @@ import {
   getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
-  setIsAudioActiveAsync,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -14,7 +12,7 @@ import { AppState, Platform } from 'react-native';
 import { convertDecibelsToLevel } from '@/lib/voice/waveform';
 
 import type { Recording, RecordingHandlers, VoiceRecorder } from '../voice-recorder';
-import { PLAYBACK_MODE, RECORDING_MODE } from './audio-modes';
+import { endRecordingSession, startRecordingSession } from './audio-session';
 import { deleteIfExists } from './scope-directories';
 
 const KEEP_AWAKE_TAG = 'voice-recording';
@@ -30,7 +28,7 @@ async function startRecording(handlers: RecordingHandlers): Promise<Recording> {
   const recorder = createRecorder();
   try {
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-    await setAudioModeAsync(RECORDING_MODE);
+    await startRecordingSession();
     await recorder.prepareToRecordAsync();
     recorder.record();
   } catch (error) {
@@ -99,10 +97,4 @@ function monitorRecorder(recorder: AudioRecorder, handlers: RecordingHandlers): 
 async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
   recorder.release();
   await Promise.allSettled([deactivateKeepAwake(KEEP_AWAKE_TAG), endRecordingSession()]);
-}
-
-async function endRecordingSession(): Promise<void> {
-  await setAudioModeAsync(PLAYBACK_MODE);
-  // This lets the app that the recording interrupted resume its audio. On Android it would disable all playback.
-  if (Platform.OS === 'ios') await setIsAudioActiveAsync(false);
 }

@@ -34,7 +34,8 @@ export class PlaybackController {
   async toggleClip(clip: PlayableClip): Promise<void> {
     const { activeClip } = this.store.getState();
     if (activeClip?.id !== clip.id) return this.startClip(clip, 0);
-    if (!this.playback) return this.stopPlayback();
+    if (activeClip.isLoading) return this.stopPlayback();
+    if (!this.playback) return this.startClip(clip, activeClip.positionMs);
     if (!activeClip.isPlaying) return this.resumePlayback(clip);
     this.playback.pause();
     this.updateActiveClip({ isPlaying: false });
@@ -53,9 +54,7 @@ export class PlaybackController {
   }
 
   stopPlayback(): void {
-    this.generation += 1;
-    this.playback?.release();
-    this.playback = null;
+    this.releasePlayback();
     this.store.setState({ activeClip: null });
   }
 
@@ -77,6 +76,7 @@ export class PlaybackController {
       const playback = await clip.createPlayback({
         onStatus: (status) => this.updateActiveClip(status),
         onEnd: () => this.stopPlayback(),
+        onInterrupt: () => this.interruptPlayback(),
         onError: () => this.failClip(clip, new Error(`The device cannot decode clip ${clip.id}`)),
       });
       if (generation !== this.generation) return playback.release();
@@ -97,6 +97,18 @@ export class PlaybackController {
     } catch (error) {
       this.failClip(clip, error);
     }
+  }
+
+  /** Keeps the position, from which the next `toggleClip` opens the clip again. */
+  private interruptPlayback(): void {
+    this.releasePlayback();
+    this.updateActiveClip({ isLoading: false, isPlaying: false });
+  }
+
+  private releasePlayback(): void {
+    this.generation += 1;
+    this.playback?.release();
+    this.playback = null;
   }
 
   private failClip(clip: PlayableClip, error: unknown): void {

@@ -3,11 +3,15 @@ import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 
+import { endRecordingSession } from '../audio-session';
 import { nativeAudioPlayer } from '../native-audio-player';
 import { nativeVoiceRecorder } from '../native-voice-recorder';
 
 jest.unmock('expo-file-system');
-jest.mock('expo-keep-awake');
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn().mockResolvedValue(undefined),
+  deactivateKeepAwake: jest.fn().mockResolvedValue(undefined),
+}));
 // expo-audio patches its native classes on import, and jest-expo has none.
 jest.mock('expo-audio', () => ({
   ...jest.requireActual('expo-audio/src/RecordingConstants'),
@@ -42,18 +46,20 @@ async function startRecording(recorder = mockRecorder()) {
 async function createPlayback() {
   const player = {
     addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
-    seekTo: jest.fn(),
+    playing: true,
+    seekTo: jest.fn().mockResolvedValue(undefined),
     pause: jest.fn(),
     remove: jest.fn(),
     release: jest.fn(),
   };
   jest.mocked(createAudioPlayer).mockReturnValue(player as never);
-  const handlers = { onStatus: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
+  const handlers = { onStatus: jest.fn(), onEnd: jest.fn(), onInterrupt: jest.fn(), onError: jest.fn() };
   const playback = await nativeAudioPlayer.createPlayback(RECORDING_URI, handlers);
   return { player, playback, handlers, emitStatus: player.addListener.mock.calls[0][1] };
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await endRecordingSession();
   jest.clearAllMocks();
   jest.useFakeTimers();
 });
@@ -165,6 +171,50 @@ describe('nativeAudioPlayer', () => {
     playback.release();
 
     expect(player.pause).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  });
+
+  it('deactivates the audio session of a playing clip on iOS only', async () => {
+    const { playback } = await createPlayback();
+
+    playback.release();
+
+    expect(jest.mocked(setIsAudioActiveAsync).mock.calls).toEqual(Platform.select({ ios: [[false]], android: [] }));
+  });
+
+  it('leaves the audio session to a running recording', async () => {
+    await startRecording();
+    const { playback } = await createPlayback();
+
+    playback.release();
+
+    expect(jest.mocked(setAudioModeAsync).mock.calls).toMatchObject([[{ allowsRecording: true }]]);
+    expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
+  });
+
+  it('reports an interruption when the app moves to the background', async () => {
+    const { handlers } = await createPlayback();
+
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('background');
+
+    expect(handlers.onInterrupt).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the screen on until the clip pauses', async () => {
+    const { emitStatus } = await createPlayback();
+
+    for (const playing of [true, true, false]) emitStatus({ playing });
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  });
+
+  it('restores the screen timeout on release', async () => {
+    const { playback, emitStatus } = await createPlayback();
+    emitStatus({ playing: true });
+
+    playback.release();
+
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 
   it('reports the status in milliseconds', async () => {

@@ -1,4 +1,4 @@
-import { NetworkError } from '@paraph/api-schema';
+import { NetworkError, UnexpectedResponseError } from '@paraph/api-schema';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
@@ -24,6 +24,7 @@ const REQUEST = {
   headers: { Authorization: 'Bearer t' },
 } as const;
 const TARGET = { scopeId: 'user:workspace', cacheKey: 'a', fileName: '[Draft] Contract.pdf' };
+const PORTAL_PAGE = '\n<!DOCTYPE html><title>Hotel Wi-Fi</title>';
 const EVICTED_FILE = { uri: 'file:///mock/cache/evicted.pdf', fileName: 'Scan.pdf', mimeType: '', sizeBytes: 5 };
 const EVICTED_MESSAGE = 'Scan.pdf is no longer on this phone. Attach it again.';
 
@@ -139,6 +140,12 @@ describe('uploadFile', () => {
     await expect(nativeFileTransfer.uploadFile(REQUEST, EVICTED_FILE)).rejects.toThrow(EVICTED_MESSAGE);
   });
 
+  it('rejects with UnexpectedResponseError when a captive portal answers', async () => {
+    jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 200, body: PORTAL_PAGE, headers: {} });
+
+    await expect(nativeFileTransfer.uploadFile(REQUEST, createPickedFile())).rejects.toThrow(UnexpectedResponseError);
+  });
+
   it('rejects with NetworkError when no response arrives', async () => {
     jest.spyOn(File.prototype, 'upload').mockRejectedValue(new Error('Unable to upload a file: timeout'));
 
@@ -183,6 +190,18 @@ describe('downloadFile', () => {
     expect(await new File(uri).text()).toBe('mock:https://paraph.test/attachments');
   });
 
+  it('does not cache the page of a captive portal', async () => {
+    jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, destination) => {
+      new File(destination.uri).write(PORTAL_PAGE);
+      return new File(destination.uri);
+    });
+    await expect(nativeFileTransfer.downloadFile(REQUEST, TARGET)).rejects.toThrow(UnexpectedResponseError);
+
+    const uri = await nativeFileTransfer.downloadFile(REQUEST, TARGET);
+
+    expect(await new File(uri).text()).toBe('mock:https://paraph.test/attachments');
+  });
+
   it('rejects with the ApiError of an error response', async () => {
     jest
       .spyOn(File, 'downloadFileAsync')
@@ -202,6 +221,12 @@ describe('nativeFilePicker', () => {
     expect(await nativeFilePicker.pickFiles('documents', { maxFileCount: 1 })).toMatchObject({
       files: [{ fileName: 'Scan', mimeType: 'application/octet-stream', sizeBytes: 5 }],
     });
+  });
+
+  it('explains a document that could not be copied', async () => {
+    jest.mocked(getDocumentAsync).mockRejectedValue(new Error('java.io.FileNotFoundException'));
+
+    await expect(nativeFilePicker.pickFiles('documents', { maxFileCount: 1 })).rejects.toThrow('cloud drive');
   });
 
   it('gives each photo its own name', async () => {

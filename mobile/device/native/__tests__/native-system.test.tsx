@@ -20,11 +20,13 @@ jest.mock('@react-native-community/datetimepicker', () =>
 );
 jest.mock('expo-linking', () => ({ createURL: (path: string) => `paraph://${path}`, openURL: jest.fn() }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -61,8 +63,35 @@ describe('pushService', () => {
   const notification = { id: 'step', title: 'Contract', body: 'Waiting for you', ...data };
   const request = { identifier: 'step', content: { title: 'Contract', body: 'Waiting for you', data } };
 
+  function mockPermission(status: string, canAskAgain = true) {
+    const permission = { status, canAskAgain, granted: status === 'granted' };
+    jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(permission as never);
+  }
+
+  it.each([
+    ['undetermined', true, 1],
+    ['denied', true, 1],
+    ['denied', false, 0],
+    ['granted', true, 0],
+  ])('with status %s and canAskAgain %s, makes %i requests', async (status, canAskAgain, expectedCount) => {
+    mockPermission(status, canAskAgain);
+
+    await createNativePushService().register();
+
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  if (Platform.OS === 'android') {
+    it('reports a blocked channel as denied', async () => {
+      mockPermission('granted');
+      jest.mocked(Notifications.getNotificationChannelAsync).mockResolvedValueOnce({ importance: 2 } as never);
+
+      expect(await createNativePushService().getPermissionStatus()).toBe('denied');
+    });
+  }
+
   it('creates the channel on Android only', async () => {
-    jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValue({ status: 'granted' } as never);
+    mockPermission('granted');
 
     await createNativePushService().register();
 

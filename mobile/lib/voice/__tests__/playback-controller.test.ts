@@ -65,6 +65,16 @@ it('has no active clip after the end', async () => {
   expect(controller.store.getState().activeClip).toBeNull();
 });
 
+it('releases an interrupted clip and resumes it at its position', async () => {
+  const { controller, playbacks, createClip } = createController();
+  await controller.seekClip(createClip('first'), 4000);
+  playbacks[0]?.handlers.onInterrupt();
+
+  await controller.toggleClip(createClip('first'));
+
+  expect(playbacks).toMatchObject([{ state: 'released' }, { state: 'playing', positionMs: 4000 }]);
+});
+
 it('starts no clip while it is suspended for a recording', async () => {
   const { controller, playbacks, createClip } = createController();
   controller.suspendPlayback();
