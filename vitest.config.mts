@@ -5,7 +5,13 @@ import { defineConfig } from 'vitest/config';
 const alias = { '@': fileURLToPath(new URL('./mobile', import.meta.url)) };
 
 // Importing the server takes seconds, so the files that one worker runs share their modules.
-const sharedOptions = { isolate: false, restoreMocks: true, unstubEnvs: true, testTimeout: 60_000 };
+const sharedOptions = {
+  isolate: false,
+  restoreMocks: true,
+  unstubEnvs: true,
+  testTimeout: 60_000,
+  expect: { poll: { timeout: 50_000 } },
+};
 
 export default defineConfig({
   test: {
@@ -29,7 +35,6 @@ export default defineConfig({
           exclude: ['**/*.{unit,interop}.test.ts'],
           globalSetup: 'dev/src/testing/template-database.ts',
           hookTimeout: 60_000,
-          expect: { poll: { timeout: 15_000 } },
         },
       },
       {

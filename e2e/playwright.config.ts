@@ -11,7 +11,8 @@ export default defineConfig({
   // Each worker's server opens up to 22 of PostgreSQL's 100 connections, and `npm test` runs Jest at the same time.
   workers: 2,
   timeout: 180_000,
-  expect: { timeout: 20_000 },
+  // A step can wait for the first file worker, which compiles its TypeScript.
+  expect: { timeout: 60_000 },
   use: {
     launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },
@@ -19,7 +20,7 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-GB',
     permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
-    actionTimeout: 20_000,
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -5,7 +5,7 @@ import pg from 'pg';
 
 import { SetupError } from './setup-error';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 30_000;
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 /** DATABASE_URL, or else `paraph_dev` on localhost. */

@@ -7,6 +7,7 @@ import { enableAirplaneMode } from '../support/airplane-mode';
 import { requestAnswer, waitForAnswer } from '../support/assistant';
 import { expect, test } from '../support/fixtures';
 import { tapButton } from '../support/forms';
+import { waitForStoredText } from '../support/storage';
 
 test('sends an edited chat draft only after its tap', async ({ stack, openPhone }) => {
   const { employee, colleague } = await createWorkTeam(stack);
@@ -81,6 +82,7 @@ test('opens a document from an answer that another device asked for, and keeps i
 
   await tapButton(page, 'Back');
   await page.waitForURL('**/assistant');
+  await waitForStoredText(page, 'One document waits for your approval.');
   await enableAirplaneMode(page);
   await page.reload();
   await expect(page.getByText('One document waits for your approval.')).toBeVisible();

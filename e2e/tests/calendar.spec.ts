@@ -3,8 +3,11 @@ import { CALDAV_LOGIN } from '@paraph/dev/calendar-actors';
 
 import { expect, test } from '../support/fixtures';
 
-test('connects a calendar and opens an event’s join link', async ({ stack, openPhone }) => {
-  const page = await openPhone(await createWorkspace(stack), '/calendar');
+test('connects a calendar and opens an event’s join link', async ({ stack, createPhone }) => {
+  const page = await createPhone(await createWorkspace(stack));
+  // The event is at 10:00 on the day of the sync, so it lies ahead even if midnight passes during the test.
+  await page.clock.setSystemTime(new Date().setHours(9, 0));
+  await page.goto('/calendar');
   await page.context().route('https://meet.kestrel.example/**', (route) => route.fulfill({ body: 'Meeting' }));
 
   await page.getByRole('button', { name: 'Connect a calendar' }).tap();

@@ -4,6 +4,7 @@ import { createGroup, sendMessage } from '@paraph/dev/chat-actors';
 import { getMessageRows, openMessageMenu, sendText } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
 import { holdElement } from '../support/gestures';
+import { limitRecordingDuration } from '../support/recording';
 
 test('acceptance 02: a new group receives a text and a 10-second voice message', async ({ stack, openPhone }) => {
   const sender = await createWorkspace(stack);
@@ -20,9 +21,9 @@ test('acceptance 02: a new group receives a text and a 10-second voice message',
   await senderPhone.getByLabel('Group name').fill('Spring launch');
   await senderPhone.getByRole('button', { name: 'Create group' }).tap();
   await sendText(senderPhone, 'The plan is in my voice note');
+  await limitRecordingDuration(senderPhone, 10);
   const touch = await holdElement(senderPhone.getByRole('button', { name: 'Record voice message' }));
-  // This polls on every frame. A locator's backoff could release the button a second late.
-  await senderPhone.waitForFunction(() => document.querySelector('[role=timer]')?.textContent === '0:10');
+  await expect(senderPhone.getByRole('timer')).toHaveText('0:10');
   await touch.release();
 
   for (const recipient of recipients) {

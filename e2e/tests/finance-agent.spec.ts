@@ -5,9 +5,6 @@ import { sendText } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
 import { tapButton } from '../support/forms';
 
-/** The first run starts a worker process, which compiles its TypeScript. */
-const AGENT_RUN_TIMEOUT_MS = 60_000;
-
 test('@finance reads an invoice, and its card opens the prefilled process', async ({ stack, openPhone }) => {
   test.slow();
   const { admin, manager, employee, colleague, chat } = await createWorkTeam(stack);
@@ -16,7 +13,7 @@ test('@finance reads an invoice, and its card opens the prefilled process', asyn
   const page = await openPhone(employee, `/chats/${chat.id}/threads/${root.id}`);
 
   await sendText(page, '@finance please check this');
-  await page.getByRole('button', { name: 'Review and send' }).tap({ timeout: AGENT_RUN_TIMEOUT_MS });
+  await tapButton(page, 'Review and send');
 
   await expect(page.getByRole('textbox', { name: 'Supplier' })).toHaveValue('Brandt Logistik GmbH');
   await expect(page.getByRole('textbox', { name: 'IBAN' })).toHaveValue('DE89 3704 0044 0532 0130 00');

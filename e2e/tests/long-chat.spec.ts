@@ -8,6 +8,7 @@ import type { Locator, Page } from '@playwright/test';
 import { disableAirplaneMode, enableAirplaneMode } from '../support/airplane-mode';
 import { getMessageRows, sendText } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
+import { waitForStoredText } from '../support/storage';
 
 const MESSAGE_COUNT = 5000;
 const MAX_MOUNTED_ROWS = 60;
@@ -72,6 +73,7 @@ test('a 5,000-message chat opens from the cache and scrolls with bounded rows', 
   const { reader, id } = await createLongChat(stack);
   const phone = await openPhone(reader, `/chats/${id}`);
   await getUpdateRow(phone, MESSAGE_COUNT).waitFor();
+  await waitForStoredText(phone, `Update ${MESSAGE_COUNT}.`, `timeline/${id}`);
   await enableAirplaneMode(phone);
 
   await phone.reload();
@@ -105,11 +107,14 @@ test('a chat opens at its first unread message and stays there until the reader 
   const unreadMarker = phone.getByRole('heading', { name: '60 new messages' });
   const unreadBadge = phone.getByRole('button', { name: 'Jump to latest' }).getByText(/^[45]\d$/);
   await expect(unreadMarker).toBeInViewport();
-  const unreadCount = Number(await unreadBadge.textContent());
 
   await sendMessage(chat.author, chat, 'One more');
 
-  await expect(unreadBadge).toHaveText(String(unreadCount + 1));
+  // The visible rows become read in the meantime, so only the sum is fixed.
+  const countReadAndUnread = async () =>
+    (await chat.reader.api.getConversation({ conversationId: chat.id })).lastReadSequenceNumber +
+    Number(await unreadBadge.textContent());
+  await expect.poll(countReadAndUnread).toBe(MESSAGE_COUNT + 1);
   await expect(unreadMarker).toBeInViewport();
   await sendText(phone, 'Caught up');
   await expect(getMessageRows(phone, 'Caught up')).toBeInViewport({ ratio: 0.9 });

@@ -7,10 +7,12 @@ import type { Page } from '@playwright/test';
 import { disableAirplaneMode, enableAirplaneMode } from '../support/airplane-mode';
 import { attachFile, getComposerField, getMessageRows, sendText } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
+import { waitForStoredText } from '../support/storage';
 
 interface OfflineScenario {
   user: MemberActor;
   colleague: MemberActor;
+  conversationId: string;
   chatPath: string;
 }
 
@@ -20,7 +22,7 @@ async function createScenario(server: ServerHandle): Promise<OfflineScenario> {
   await createDocumentInApproval(colleague, [user], { title: 'Freight contract', content: await createPdf('Terms') });
   const group = await createGroup(colleague, [user], 'Logistics');
   await sendMessage(colleague, group, 'Have a good flight');
-  return { user, colleague, chatPath: `/chats/${group.id}` };
+  return { user, colleague, conversationId: group.id, chatPath: `/chats/${group.id}` };
 }
 
 async function openChat(phone: Page): Promise<void> {
@@ -51,7 +53,7 @@ test('acceptance 11: offline, a message waits and Approve is disabled', async ({
 });
 
 test('a cold start without a network shows cached chats and documents', async ({ stack, openPhone }) => {
-  const { user } = await createScenario(stack);
+  const { user, conversationId } = await createScenario(stack);
   const phone = await openPhone(user);
 
   async function readChatAndDocument(): Promise<void> {
@@ -65,6 +67,7 @@ test('a cold start without a network shows cached chats and documents', async ({
   }
 
   await readChatAndDocument();
+  await waitForStoredText(phone, 'Have a good flight', `timeline/${conversationId}`);
   await enableAirplaneMode(phone);
   await phone.goto('/');
 
@@ -81,6 +84,7 @@ test('a queued file and a draft survive a restart without a network', async ({ s
   await sendText(phone, 'For the expense report');
   await getMessageRows(phone, 'Sending…').waitFor();
   await getComposerField(phone).fill('One more thing');
+  await waitForStoredText(phone, 'One more thing');
 
   await phone.reload();
 

@@ -7,6 +7,7 @@ import { getMessageRows, openMessageMenu } from '../support/conversation';
 import { expect, test } from '../support/fixtures';
 import { selectOption, tapButton } from '../support/forms';
 import { holdRequests } from '../support/requests';
+import { waitForStoredText } from '../support/storage';
 
 test('acceptance 08: a message becomes a task in the assignee’s Tasks, linked to the message', async ({
   stack,
@@ -68,6 +69,7 @@ test('opens a listed task offline after a cold start', async ({ stack, openPhone
   const page = await openPhone(admin, '/tasks');
   await page.getByRole('checkbox', { name: 'Renew cargo insurance' }).waitFor();
 
+  await waitForStoredText(page, 'The policy ends in March.');
   await enableAirplaneMode(page);
   await page.reload();
   await tapButton(page, /^Renew cargo insurance/);

@@ -32,10 +32,10 @@ async function startRecording(handlers: RecordingHandlers): Promise<Recording> {
   });
   recorder.start();
 
-  const startTime = performance.now();
+  const startSeconds = audioContext.currentTime;
   const timer = setInterval(() => {
     if (recorder.state !== 'recording' || document.hidden) return handlers.onInterrupt();
-    handlers.onSample({ durationMs: performance.now() - startTime, level: measureLevel(analyser) });
+    handlers.onSample({ durationMs: (audioContext.currentTime - startSeconds) * 1000, level: measureLevel(analyser) });
   }, SAMPLE_INTERVAL_MS);
 
   async function stopRecorder(): Promise<void> {

@@ -2,7 +2,14 @@ import type { Clock } from '@paraph/server/infrastructure/clock';
 
 /** Runs at the speed of the system clock from wherever it was moved to, so that timestamps keep their order. */
 export class TestClock implements Clock {
-  private offsetMs = 0;
+  private readonly initialOffsetMs: number;
+  private offsetMs: number;
+
+  /** Without `startTime` it agrees with the system clock. */
+  constructor(startTime?: string) {
+    this.initialOffsetMs = startTime ? Date.parse(startTime) - Date.now() : 0;
+    this.offsetMs = this.initialOffsetMs;
+  }
 
   getCurrentTime(): Date {
     return new Date(Date.now() + this.offsetMs);
@@ -17,6 +24,6 @@ export class TestClock implements Clock {
   }
 
   resetTime(): void {
-    this.offsetMs = 0;
+    this.offsetMs = this.initialOffsetMs;
   }
 }

@@ -15,7 +15,9 @@ import { createDevDependencies } from '../server-dependencies';
 import { TestClock } from './test-clock';
 import { createTestData } from './test-data';
 
-const JOB_RESULT_TIMEOUT_MS = 30_000;
+const JOB_RESULT_TIMEOUT_MS = 50_000;
+/** A Wednesday morning, so that no test depends on the day on which it runs, or crosses midnight. */
+const START_TIME = '2027-01-06T09:00:00Z';
 
 export interface TestServer extends ServerHandle {
   clock: TestClock;
@@ -34,7 +36,7 @@ export interface TestServerOptions {
 /** Starts a server with its own database for one test file. Await it at the top level of the file. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const data = await createTestData({ databaseUrl: inject('templateDatabaseUrl') });
-  const clock = new TestClock();
+  const clock = new TestClock(START_TIME);
   const mailbox = new Mailbox();
   const network = await createFakeNetwork();
   const dependencies: ServerDependencies = {

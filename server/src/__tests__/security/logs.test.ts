@@ -36,9 +36,13 @@ function findLoggedSecrets(): string[] {
     ...[configuration.SECRET_KEY, SIGN_ON_CLIENT.clientSecret, MAIL_PASSWORD, calendarAddress],
     PRIVATE_WORD,
   ];
-  // A timestamp or process id can contain the digits of a code.
-  const searchedText = logText.replace(/"(time|pid)":\d+/g, '');
-  return secrets.filter((secret): secret is string => secret !== undefined && searchedText.includes(secret));
+  return secrets.filter((secret): secret is string => secret !== undefined && isLogged(secret));
+}
+
+/** The digits of a code can occur by chance as a process id, or inside a timestamp, a duration or a UUID. */
+function isLogged(secret: string): boolean {
+  if (!/^\d+$/.test(secret)) return logText.includes(secret);
+  return new RegExp(`(?<![\\da-f]|\\d\\.|"pid":)${secret}(?![\\da-f])`).test(logText);
 }
 
 /** Makes every write fail with an error whose message holds the row. */

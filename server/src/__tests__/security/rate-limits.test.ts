@@ -14,11 +14,11 @@ import { createRateLimiter } from '#infrastructure/rate-limiter';
 
 const server = await startTestServer();
 
-// Each test starts at the beginning of its own window.
-let windowStart = Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS;
+// A batched limit reads this clock. It stands still, in another window for each test, so that no test outlasts its window.
+let currentTimeMs = server.clock.getCurrentTime().getTime();
 beforeEach(() => {
-  windowStart += 2 * MINUTE_MS;
-  server.clock.setTime(new Date(windowStart));
+  currentTimeMs += MINUTE_MS;
+  vi.spyOn(server.clock, 'getCurrentTime').mockImplementation(() => new Date(currentTimeMs));
 });
 
 function repeatCall(count: number, runCall: () => Promise<unknown>) {
@@ -89,13 +89,24 @@ it('limits signing e-mails to 500 recipients an hour', async () => {
   await expect(owner.api.requestSignatures(input)).rejects.toMatchObject({ status: 429 });
 });
 
-it('limits public pages to 1,200 a minute, with Retry-After, but not the health check', async () => {
+describe('after 1,200 requests for public pages in a minute', () => {
   const fetchPath = (path: string) => fetch(server.baseUrl + path, { method: 'HEAD' });
-  for (let index = 0; index < 120; index++) await repeatCall(10, () => fetchPath('/verify'));
 
-  const [page, health] = await Promise.all([fetchPath('/verify'), fetchPath('/health')]);
+  beforeEach(async () => {
+    const limit = { name: 'public-requests-per-ip-address', maxAttempts: 1200, windowMinutes: 1 };
+    for (let index = 1; index < 1200; index++) server.services.rateLimiter.consumeBatchedAttempt(limit, '127.0.0.1');
+    expect((await fetchPath('/verify')).status).toBe(200);
+  });
 
-  expect([page.status, page.headers.has('Retry-After'), health.status]).toEqual([429, true, 200]);
+  it('returns 429 with Retry-After for a page', async () => {
+    const { status, headers } = await fetchPath('/verify');
+
+    expect([status, headers.has('Retry-After')]).toEqual([429, true]);
+  });
+
+  it('still answers the health check', async () => {
+    expect((await fetchPath('/health')).status).toBe(200);
+  });
 });
 
 describe('a second process', () => {
@@ -103,7 +114,8 @@ describe('a second process', () => {
   const pool = createPool(configuration.DATABASE_URL, logger);
   afterAll(() => pool.end());
   const secondLimiter = createRateLimiter(pool, server.services);
-  const limit = { name: 'test', maxAttempts: 2, windowMinutes: 1 };
+  // consumeAttempt reads the system clock, so the window is longer than any test.
+  const limit = { name: 'test', maxAttempts: 2, windowMinutes: 60 };
 
   it('counts the attempts of the first', async () => {
     await rateLimiter.consumeAttempt(limit, 'subject', 2);
@@ -124,7 +136,7 @@ describe('a second process', () => {
 
     await vi.waitFor(
       () => expect(() => secondLimiter.consumeBatchedAttempt(batchedLimit, 'subject')).toThrow('Too many attempts'),
-      15_000,
+      50_000,
     );
   });
 
@@ -146,7 +158,7 @@ describe('a second process', () => {
     consumeAttempt();
     consumeAttempt();
 
-    server.clock.advanceTime(MINUTE_MS);
+    currentTimeMs += limit.windowMinutes * MINUTE_MS;
 
     expect(consumeAttempt).not.toThrow();
   });

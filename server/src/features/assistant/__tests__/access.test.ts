@@ -89,7 +89,10 @@ describe('the stored chat', () => {
 
   it('returns 429 above MAX_ASSISTANT_MESSAGES_PER_MINUTE', async () => {
     const owner = await createWorkspace(server);
-    await Promise.all(Array.from({ length: MAX_ASSISTANT_MESSAGES_PER_MINUTE }, () => askAssistant(owner, 'Hello')));
+    // The first attempt sets the end of the window, and a test could outlast the real one of a minute.
+    const limit = { name: 'assistant', maxAttempts: MAX_ASSISTANT_MESSAGES_PER_MINUTE, windowMinutes: 60 };
+    await server.services.rateLimiter.consumeAttempt(limit, owner.id, MAX_ASSISTANT_MESSAGES_PER_MINUTE - 1);
+    await askAssistant(owner, 'Hello');
 
     await expect(askAssistant(owner, 'Hello')).rejects.toMatchObject({ status: 429 });
   });

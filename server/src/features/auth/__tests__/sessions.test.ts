@@ -1,11 +1,13 @@
 import { createWorkspace, enterWorkspace, signInUser, type UserActor } from '@paraph/dev/api-actors';
 import { startTestServer } from '@paraph/dev/testing/test-server';
 import { connectSocket } from '@paraph/dev/testing/test-socket';
-import { describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { DAY_MS, MINUTE_MS } from '#infrastructure/clock';
 
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+// The next test file of this worker shares the global timers.
+afterAll(() => vi.useRealTimers());
 const server = await startTestServer();
 
 async function getSessionId(user: UserActor): Promise<string> {

@@ -31,7 +31,9 @@ describe('a group message', () => {
     const statementCount = await server.services.database.runTransaction(async (transaction) => {
       using querySpy = vi.spyOn(Client.prototype, 'query');
       await insertMessage(server.services, transaction, draft);
-      return querySpy.mock.calls.length;
+      // A timer of the server can send a statement on another connection meanwhile.
+      const connections = querySpy.mock.contexts;
+      return connections.filter((connection) => connection === connections[0]).length;
     });
 
     expect(statementCount).toBe(3);

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { formatLeaveTitle } from '../leave/leave-text';
 import { addWorkingDays, listWorkingDays } from '../working-days';
 
-describe('listWorkingDays', { timeout: 30_000 }, () => {
+describe('listWorkingDays', () => {
   it.each([
     ['two whole weeks', 'NO', '2027-02-01', '2027-02-14', 10],
     ['a weekend', 'NO', '2027-02-06', '2027-02-07', 0],

@@ -31,6 +31,8 @@ const corpus: CorpusEntry[] = process.env.CORPUS_DIRECTORY
 
 /** Has two people sign `content`, and returns a directory with `sealed.pdf` and the authority in `trusted.crt`. */
 async function signAndSeal(content: Uint8Array, sealingServer: TestServer = server): Promise<ToolDirectory> {
+  // The validators compare each certificate and timestamp with the system clock.
+  sealingServer.clock.setTime(new Date());
   const signers = [createCounterparty({ name: 'Әлия Серікова' }), createCounterparty({ name: '山田 太郎' })];
   const { owner, sealedPdf } = await createSealedContract(sealingServer, { content, signers });
   const authority = await fetchText(`${sealingServer.baseUrl}/certificate-authorities/${owner.workspaceId}`);

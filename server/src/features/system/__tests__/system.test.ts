@@ -20,6 +20,8 @@ it('answers /health with 503 while the database is unreachable', async () => {
 
 describe.each(['sign_in_codes', 'sessions', 'rate_limits'])('the clean-up of %s', (tableName) => {
   async function hasRowsAfterCleanup(elapsedMs: number): Promise<boolean> {
+    // rate-limiter-flexible writes the system's time into rate_limits.
+    server.clock.setTime(new Date());
     await signInUser(server);
     await api.requestSignInCode({ email: generateEmail() });
     server.clock.advanceTime(elapsedMs);

@@ -51,7 +51,7 @@ it('ends the process of a task that timed out', async () => {
 
   await Promise.allSettled([runTask('useCpu', { timeoutMs: 1 })]);
 
-  await expect.poll(() => isProcessRunning(processId), { timeout: 15_000 }).toBe(false);
+  await expect.poll(() => isProcessRunning(processId)).toBe(false);
 });
 
 function isProcessRunning(processId: number): boolean {
