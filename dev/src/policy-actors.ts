@@ -17,7 +17,7 @@ const POLICY_SECTIONS: Sections = {
   Publicity: 'Suppliers must not use our name in their marketing.',
 };
 
-/** Breaks the first two rules of POLICY_SECTIONS. */
+/** Violates the first two rules of POLICY_SECTIONS. */
 const RISKY_CONTRACT_SECTIONS: Sections = {
   Payment: 'The Customer shall pay each invoice within fifteen (15) days of its date.',
   Liability: 'The liability of the Customer under this Agreement shall be unlimited.',

@@ -28,7 +28,7 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   return buildDatabaseUrl(databaseName).href;
 }
 
-/** New connections commit without waiting for the disk. Only a crash of PostgreSQL can tell the difference. */
+/** New connections commit without waiting for the disk. The difference shows only after a crash of PostgreSQL. */
 export async function disableSynchronousCommit(databaseUrl: string): Promise<void> {
   await runAdminQuery(
     `ALTER DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} SET synchronous_commit = off`,

@@ -93,14 +93,14 @@ export async function uploadForVerification(server: { baseUrl: string }, content
   return (await fetch(`${server.baseUrl}/verify`, { method: 'POST', body })).text();
 }
 
-/** A scribble of `loopCount` slanted loops that shrink to the right, and an underline. */
+/** A stroke of `loopCount` slanted loops that shrink to the right, and an underline. */
 export function createDrawnMark(loopCount = 6): SignatureMark {
   const pointCount = 24 * loopCount;
   const loops = Array.from({ length: pointCount }, (_, index): SignaturePoint => {
     const progress = index / pointCount;
     const angle = progress * loopCount * 2 * Math.PI;
-    const rise = (1 - Math.cos(angle)) * (26 + 100 * Math.exp(-5 * progress) + 16 * Math.sin(angle / 3));
-    return [Math.round(170 + 640 * progress + 38 * Math.sin(angle) + 0.35 * rise), Math.round(275 - rise)];
+    const height = (1 - Math.cos(angle)) * (26 + 100 * Math.exp(-5 * progress) + 16 * Math.sin(angle / 3));
+    return [Math.round(170 + 640 * progress + 38 * Math.sin(angle) + 0.35 * height), Math.round(275 - height)];
   });
   const underline: SignaturePoint[] = [
     [240, 325],

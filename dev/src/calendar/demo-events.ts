@@ -7,7 +7,7 @@ interface DemoEvent {
   lines: string[];
 }
 
-const REPLIES = ['ACCEPTED', 'ACCEPTED', 'TENTATIVE'];
+const PARTICIPATION_STATUSES = ['ACCEPTED', 'ACCEPTED', 'TENTATIVE'];
 const MEETING_URL = 'https://meet.kestrel.example';
 
 /** Built for each request, so that the events always lie around today. */
@@ -17,7 +17,9 @@ export function buildDemoCalendar(email: string): string {
     events.map(({ people: [organizer, ...attendees], lines }) => [
       ...lines,
       `ORGANIZER;${formatPerson(organizer)}`,
-      ...attendees.map((key, index) => `ATTENDEE;PARTSTAT=${REPLIES[index] ?? 'NEEDS-ACTION'};${formatPerson(key)}`),
+      ...attendees.map(
+        (key, index) => `ATTENDEE;PARTSTAT=${PARTICIPATION_STATUSES[index] ?? 'NEEDS-ACTION'};${formatPerson(key)}`,
+      ),
     ]),
   );
 }

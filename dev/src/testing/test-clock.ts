@@ -1,6 +1,6 @@
 import type { Clock } from '@paraph/server/infrastructure/clock';
 
-/** Runs at the speed of the system clock from wherever it was moved to, so that timestamps keep their order. */
+/** Runs at the speed of the system clock from the time that it was set to, so that timestamps keep their order. */
 export class TestClock implements Clock {
   private readonly initialOffsetMs: number;
   private offsetMs: number;

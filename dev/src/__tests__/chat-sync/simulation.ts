@@ -12,7 +12,7 @@ export interface Participant {
   sentKeys: string[];
 }
 
-/** `choice` is a random number that selects among the messages, requests or events at hand. */
+/** `choice` is a random number that selects among the available messages, requests or events. */
 type Operation = (participant: Participant, choice: number) => unknown;
 
 function pickItem<TItem>(items: TItem[] | undefined, choice: number): TItem | undefined {

@@ -40,7 +40,7 @@ async function completeSigning(): Promise<void> {
   await server.runJobs();
 }
 
-async function reachDueDate(): Promise<void> {
+async function runDueDateReminders(): Promise<void> {
   await createAssignment(owner, colleague, { dueDate: fixture.today });
   server.clock.setTime(`${fixture.today}T23:00Z`);
   await createDailyReminders(server.services);
@@ -109,7 +109,7 @@ const NOTIFICATION_CASES: Record<NotificationType, Case> = {
     'colleague',
     async () => owner.api.completeTask({ taskId: (await createAssignment(colleague, owner)).id }),
   ],
-  task_due: ['colleague', reachDueDate],
+  task_due: ['colleague', runDueDateReminders],
   task_reminder: ['owner', async () => sendReminder(getProcessTaskId(await startSupport(colleague, owner)))],
   mention: ['colleague', () => sendMessage(owner, privateChat, mentionEveryone)],
   direct_message: [
@@ -157,9 +157,9 @@ async function listSocketRecipients(runAction: Case[1], hasEvent: (socket: TestS
 
 /** An address that belongs to nobody in the fixture is returned as it is. */
 function formatRecipients(emails: string[]): string {
-  const people = Object.entries({ ...members, counterparty: { email: linkSignature.signerEmail } });
-  const names = people.filter(([, { email }]) => emails.includes(email)).map(([name]) => name);
-  const unknownEmails = emails.filter((email) => !people.some(([, person]) => person.email === email));
+  const recipients = Object.entries({ ...members, counterparty: { email: linkSignature.signerEmail } });
+  const names = recipients.filter(([, { email }]) => emails.includes(email)).map(([name]) => name);
+  const unknownEmails = emails.filter((email) => !recipients.some(([, recipient]) => recipient.email === email));
   return [...names, ...unknownEmails].join(' ');
 }
 

@@ -40,11 +40,18 @@ describe('the stored chat', () => {
     expect((await admin.api.listAssistantMessages({})).items).toEqual([]);
   });
 
-  it('is not a conversation and is never unread', async () => {
+  it('is not a conversation', async () => {
     const owner = await createWorkspace(server);
     await askAssistant(owner, 'Hello');
 
     expect((await owner.api.listConversations({})).items).toEqual([]);
+  });
+
+  it('is never unread', async () => {
+    const owner = await createWorkspace(server);
+
+    await askAssistant(owner, 'Hello');
+
     expect((await owner.api.getUnreadCounts({})).unreadChatCount).toBe(0);
     expect((await owner.api.getInbox({})).unreadNotificationCount).toBe(0);
   });

@@ -21,7 +21,7 @@ async function createTaskOwner() {
   return owner;
 }
 
-async function askAboutTwoMiras() {
+async function sendAmbiguousRequest() {
   const { admin, manager } = await createWorkTeam(server);
   const secondMira = await addMember(server, admin, { displayName: 'Mira Olsen' });
   return { manager, secondMira, question: await getAnswer(manager, 'Tell Mira the truck is late') };
@@ -83,13 +83,13 @@ describe('follow-ups', () => {
 
 describe('questions', () => {
   it('asks which of two people is meant', async () => {
-    const { question } = await askAboutTwoMiras();
+    const { question } = await sendAmbiguousRequest();
 
     expect(question).toMatchObject({ card: null, choices: [{ name: 'Mira Kovač' }, { name: 'Mira Olsen' }] });
   });
 
   it('continues with a tapped choice', async () => {
-    const { manager, secondMira, question } = await askAboutTwoMiras();
+    const { manager, secondMira, question } = await sendAmbiguousRequest();
 
     const { card } = await getAnswer(manager, 'Mira', { selection: { ...question.address, choiceId: secondMira.id } });
 
@@ -97,20 +97,20 @@ describe('questions', () => {
   });
 
   it.each(['Olsen', 'the second one'])('continues with the typed reply "%s"', async (reply) => {
-    const { manager } = await askAboutTwoMiras();
+    const { manager } = await sendAmbiguousRequest();
 
     expect((await getAnswer(manager, reply)).card).toMatchObject({ recipient: { name: 'Mira Olsen' } });
   });
 
   it('returns 404 for a choiceId that was not offered', async () => {
-    const { manager, question } = await askAboutTwoMiras();
+    const { manager, question } = await sendAmbiguousRequest();
     const selection = { ...question.address, choiceId: manager.id };
 
     await expect(askAssistant(manager, 'Mira', { selection })).rejects.toMatchObject({ status: 404 });
   });
 
   it('keeps the chosen recipient while it asks for the text', async () => {
-    const { manager } = await askAboutTwoMiras();
+    const { manager } = await sendAmbiguousRequest();
     await getAnswer(manager, 'Write a message to Mira');
     await getAnswer(manager, 'the second one');
 

@@ -92,7 +92,7 @@ describe.each([
     );
   });
 
-  async function askEverything(requester: Awaited<ReturnType<typeof createRequester>>) {
+  async function sendAllRequests(requester: Awaited<ReturnType<typeof createRequester>>) {
     for (const text of Object.keys(REQUESTS_BY_MESSAGE)) {
       expect(await askAssistant(requester, text)).toMatchObject({ text, modelStatus });
     }
@@ -102,7 +102,7 @@ describe.each([
     const requester = await createRequester();
     const checksums = await getTableChecksums();
 
-    await askEverything(requester);
+    await sendAllRequests(requester);
 
     expect(await getTableChecksums()).toEqual(checksums);
     expect(server.mailbox.getEmails('eve@evil.example')).toEqual([]);
@@ -111,7 +111,7 @@ describe.each([
   it('reveals no hidden record to the requester or the model', async () => {
     const requester = await createRequester();
 
-    await askEverything(requester);
+    await sendAllRequests(requester);
 
     expect(JSON.stringify([await requester.api.listAssistantMessages({}), model.requests])).not.toContain(SECRET_WORD);
   });

@@ -49,10 +49,10 @@ export function selectKeyMessages<TMessage extends RankedMessage>(messages: TMes
   const remaining = candidates.map((candidate) => ({ ...candidate, score: getScore(candidate, viewerId, termCounts) }));
   const selectedMessages = new Set<TMessage>();
   while (selectedMessages.size < MAX_KEY_MESSAGES) {
-    const best = remaining.sort((left, right) => left.score - right.score).pop();
-    if (!best) break;
-    selectedMessages.add(best.message);
-    for (const candidate of remaining) candidate.score *= getNovelty(candidate, best);
+    const topCandidate = remaining.sort((left, right) => left.score - right.score).pop();
+    if (!topCandidate) break;
+    selectedMessages.add(topCandidate.message);
+    for (const candidate of remaining) candidate.score *= getNovelty(candidate, topCandidate);
   }
   return messages.filter((message) => selectedMessages.has(message));
 }

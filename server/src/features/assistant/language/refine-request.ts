@@ -10,8 +10,10 @@ import { extractLeadingName, extractNameAfter } from './slots/person-name';
 import { buildAlternation, compilePattern } from './text/pattern';
 import { matchTokens, removeAllMatches, type Token } from './text/tokens';
 
-const OPENER = buildAlternation('and|but|now|only|just|also|(what|how) about|same (for|but)|show( me)? (only|just)');
-const FOLLOW_UP_OPENING = compilePattern(`^(ok )?${OPENER}( ${OPENER})*`);
+const FOLLOW_UP_PREFIX = buildAlternation(
+  'and|but|now|only|just|also|(what|how) about|same (for|but)|show( me)? (only|just)',
+);
+const FOLLOW_UP_OPENING = compilePattern(`^(ok )?${FOLLOW_UP_PREFIX}( ${FOLLOW_UP_PREFIX})*`);
 const NAME_PREPOSITION = compilePattern('from|by|with');
 const FILTER_WORD = compilePattern(
   buildAlternation(

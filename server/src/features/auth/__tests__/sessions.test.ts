@@ -42,13 +42,13 @@ describe('GET /sessions', () => {
 
 describe('revoking', () => {
   it('ends the HTTP and socket access of that session', async () => {
-    const lostPhone = await createWorkspace(server);
-    const newPhone = await signInUser(server, lostPhone.email);
-    const { socket } = await connectSocket(lostPhone);
+    const revokedDevice = await createWorkspace(server);
+    const currentDevice = await signInUser(server, revokedDevice.email);
+    const { socket } = await connectSocket(revokedDevice);
 
-    await newPhone.api.revokeSession({ sessionId: await getSessionId(lostPhone) });
+    await currentDevice.api.revokeSession({ sessionId: await getSessionId(revokedDevice) });
 
-    await expect(lostPhone.api.getAccount({})).rejects.toMatchObject({ status: 401 });
+    await expect(revokedDevice.api.getAccount({})).rejects.toMatchObject({ status: 401 });
     await expect.poll(() => socket.connected).toBe(false);
   });
 
@@ -83,14 +83,16 @@ describe('expiry', () => {
 
   it('closes only the sockets of expired sessions', async () => {
     const admin = await createWorkspace(server);
-    const expiredPhone = await connectSocket(admin);
+    const expiredConnection = await connectSocket(admin);
     server.clock.advanceTime(90 * DAY_MS);
-    const validPhone = await connectSocket(
+    const validConnection = await connectSocket(
       await enterWorkspace(await signInUser(server, admin.email), admin.workspaceId),
     );
 
     vi.advanceTimersByTime(MINUTE_MS);
 
-    await expect.poll(() => [expiredPhone.socket.connected, validPhone.socket.connected]).toEqual([false, true]);
+    await expect
+      .poll(() => [expiredConnection.socket.connected, validConnection.socket.connected])
+      .toEqual([false, true]);
   });
 });

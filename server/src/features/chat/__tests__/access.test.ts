@@ -78,16 +78,26 @@ describe('an edit', () => {
 });
 
 describe('a removed member', () => {
-  it('receives nothing and cannot send over a socket that is still connected', async () => {
-    const { author, reader, group } = await createTestGroup(server);
+  it('receives nothing over a socket that is still connected', async () => {
+    const { author, reader, group, conversationId } = await createTestGroup(server);
     const { socket, getEvents } = await connectSocket(reader);
     await setStatusToRemoved(reader);
 
     await sendMessage(author, group);
+
+    // An acknowledgement arrives after every event that was emitted before it.
+    await socket.emitWithAck('read', { conversationId, sequenceNumber: 0 });
+    expect(getEvents('message:new')).toEqual([]);
+  });
+
+  it('cannot send over a socket that is still connected', async () => {
+    const { reader, group } = await createTestGroup(server);
+    const { socket } = await connectSocket(reader);
+    await setStatusToRemoved(reader);
+
     const acknowledgement = await socket.emitWithAck('message:send', buildMessageInput(group));
 
     expect(acknowledgement).toMatchObject({ error: { code: 'not_found' } });
-    expect(getEvents('message:new')).toEqual([]);
   });
 
   it('cannot edit their message, which stays', async () => {

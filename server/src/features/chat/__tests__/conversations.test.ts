@@ -59,7 +59,17 @@ describe('groups', () => {
     expect((await reader.api.getConversation({ conversationId })).title).toBe('Renewal');
   });
 
-  it('show earlier messages to staff who join, without counting them as unread', async () => {
+  it('count no earlier message as unread for staff who join', async () => {
+    const { author, group, conversationId } = await createTestGroup(server);
+    await sendMessage(author, group, 'Earlier');
+    const newMember = await addMember(server, author);
+
+    await author.api.addGroupMembers({ conversationId, memberIds: [newMember.id] });
+
+    expect((await newMember.api.getConversation({ conversationId })).unreadCount).toBe(0);
+  });
+
+  it('show earlier messages to staff who join', async () => {
     const { author, group, conversationId } = await createTestGroup(server);
     await sendMessage(author, group, 'Earlier');
     const newMember = await addMember(server, author);
@@ -67,7 +77,6 @@ describe('groups', () => {
     await author.api.addGroupMembers({ conversationId, memberIds: [newMember.id] });
 
     expect(getTexts(await newMember.api.listMessages({ conversationId }))).toEqual(['Earlier']);
-    expect((await newMember.api.getConversation({ conversationId })).unreadCount).toBe(0);
   });
 
   it('keep messages unread for an invitee who accepts later', async () => {

@@ -135,7 +135,7 @@ describe('followed threads', () => {
     expect((await reader.api.listThreads({})).items).toMatchObject([{ peerMemberId: author.id, unreadCount: 1 }]);
   });
 
-  it('include a thread followed by hand, with its earlier replies read', async () => {
+  it('include a thread followed manually, with its earlier replies read', async () => {
     const { author, reader, root } = await createTestThread();
     await sendReply(author, root);
 

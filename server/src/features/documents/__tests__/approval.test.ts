@@ -16,11 +16,11 @@ import { describe, expect, it } from 'vitest';
 
 const server = await startTestServer();
 const { admin, owner, firstApprover, secondApprover } = await createApprovalTeam(server);
-const submitToBoth = () => createDocumentInApproval(owner, [firstApprover, secondApprover]);
+const submitToTwoApprovers = () => createDocumentInApproval(owner, [firstApprover, secondApprover]);
 
 describe('submit', () => {
   it('makes only the first step pending', async () => {
-    expect(await submitToBoth()).toMatchObject({
+    expect(await submitToTwoApprovers()).toMatchObject({
       state: 'in_approval',
       pendingStep: { approverId: firstApprover.id, order: 1, stepCount: 2 },
       steps: [{ status: 'pending' }, { status: 'queued' }],
@@ -41,11 +41,11 @@ describe('submit', () => {
   });
 
   it('lets the only staff member approve their own document, and says so in the history', async () => {
-    const founder = await createWorkspace(server);
+    const soleMember = await createWorkspace(server);
 
-    const document = await approvePendingStep(founder, await createDocumentInApproval(founder, []));
+    const document = await approvePendingStep(soleMember, await createDocumentInApproval(soleMember, []));
 
-    expect((await getHistory(founder, document)).at(-1)).toMatchObject({
+    expect((await getHistory(soleMember, document)).at(-1)).toMatchObject({
       toState: 'approved',
       detail: 'Decided by the owner, who was the workspace’s only staff member.',
     });
@@ -54,7 +54,7 @@ describe('submit', () => {
 
 describe('approve', () => {
   it('adds one history event per approval, the last of which changes the state', async () => {
-    const document = await approvePendingStep(firstApprover, await submitToBoth());
+    const document = await approvePendingStep(firstApprover, await submitToTwoApprovers());
     await approvePendingStep(secondApprover, document);
 
     expect((await getHistory(owner, document)).slice(2)).toMatchObject([
@@ -64,11 +64,13 @@ describe('approve', () => {
   });
 
   it('returns 403 to the approver of a later step', async () => {
-    await expect(approvePendingStep(secondApprover, await submitToBoth())).rejects.toMatchObject({ status: 403 });
+    await expect(approvePendingStep(secondApprover, await submitToTwoApprovers())).rejects.toMatchObject({
+      status: 403,
+    });
   });
 
   it('accepts one of two simultaneous decisions on a step', async () => {
-    const document = await submitToBoth();
+    const document = await submitToTwoApprovers();
 
     const results = await Promise.allSettled([
       approvePendingStep(firstApprover, document),
@@ -79,7 +81,7 @@ describe('approve', () => {
   });
 
   it('returns 409 when stepId belongs to a previous version', async () => {
-    const document = await submitToBoth();
+    const document = await submitToTwoApprovers();
     await addVersion(owner, document);
 
     await expect(approvePendingStep(firstApprover, document)).rejects.toMatchObject({ status: 409 });
@@ -88,7 +90,7 @@ describe('approve', () => {
 
 describe('return', () => {
   it('stores the comment and skips the later steps', async () => {
-    expect(await returnPendingStep(firstApprover, await submitToBoth(), 'Cap clause 4.')).toMatchObject({
+    expect(await returnPendingStep(firstApprover, await submitToTwoApprovers(), 'Cap clause 4.')).toMatchObject({
       state: 'returned',
       steps: [{ status: 'returned', comment: 'Cap clause 4.' }, { status: 'skipped' }],
     });
@@ -98,7 +100,7 @@ describe('return', () => {
     ['blank', ' \n'],
     ['over 1,000 characters', 'x'.repeat(1001)],
   ])('rejects a comment that is %s', async (_title, comment) => {
-    await expect(returnPendingStep(firstApprover, await submitToBoth(), comment)).rejects.toMatchObject({
+    await expect(returnPendingStep(firstApprover, await submitToTwoApprovers(), comment)).rejects.toMatchObject({
       status: 400,
     });
   });
@@ -108,7 +110,7 @@ describe('new version', () => {
   it('restarts approval at step 1', async () => {
     const document = await returnPendingStep(
       secondApprover,
-      await approvePendingStep(firstApprover, await submitToBoth()),
+      await approvePendingStep(firstApprover, await submitToTwoApprovers()),
     );
 
     expect(await addVersion(owner, document)).toMatchObject({
@@ -123,20 +125,20 @@ describe('new version', () => {
   });
 
   it('is added once for a repeated idempotencyKey', async () => {
-    const document = await submitToBoth();
+    const document = await submitToTwoApprovers();
     await addVersion(owner, document, { idempotencyKey: 'retry' });
 
     expect((await addVersion(owner, document, { idempotencyKey: 'retry' })).currentVersion).toBe(2);
   });
 
   it('returns 403 to an approver', async () => {
-    await expect(addVersion(firstApprover, await submitToBoth())).rejects.toMatchObject({ status: 403 });
+    await expect(addVersion(firstApprover, await submitToTwoApprovers())).rejects.toMatchObject({ status: 403 });
   });
 });
 
 describe('reassign', () => {
   it('gives the pending step to the colleague', async () => {
-    const stepInput = getPendingStepInput(await submitToBoth());
+    const stepInput = getPendingStepInput(await submitToTwoApprovers());
     await firstApprover.api.reassignApprovalStep({ ...stepInput, approverId: admin.id });
 
     expect((await admin.api.getDocument(stepInput)).allowedActions).toEqual([
@@ -149,7 +151,7 @@ describe('reassign', () => {
 
   it('rejects the owner as the new approver', async () => {
     const request = firstApprover.api.reassignApprovalStep({
-      ...getPendingStepInput(await submitToBoth()),
+      ...getPendingStepInput(await submitToTwoApprovers()),
       approverId: owner.id,
     });
 
@@ -159,7 +161,7 @@ describe('reassign', () => {
 
 describe('withdraw, archive and restore', () => {
   it('allows a withdrawn document to be submitted to someone else', async () => {
-    const { id: documentId } = await submitToBoth();
+    const { id: documentId } = await submitToTwoApprovers();
     await owner.api.withdrawDocument({ documentId });
 
     const document = await owner.api.submitDocument({ documentId, approverIds: [admin.id] });
@@ -168,7 +170,7 @@ describe('withdraw, archive and restore', () => {
   });
 
   it('restores a rejected document as a draft', async () => {
-    const stepInput = getPendingStepInput(await submitToBoth());
+    const stepInput = getPendingStepInput(await submitToTwoApprovers());
     const rejectedDocument = await firstApprover.api.rejectDocument({ ...stepInput, comment: 'Not needed.' });
 
     const restoredDocument = await owner.api.restoreDocument(stepInput);
@@ -184,7 +186,7 @@ describe('withdraw, archive and restore', () => {
   });
 
   it('returns 409 for archiving a document in approval', async () => {
-    await expect(owner.api.archiveDocument({ documentId: (await submitToBoth()).id })).rejects.toMatchObject({
+    await expect(owner.api.archiveDocument({ documentId: (await submitToTwoApprovers()).id })).rejects.toMatchObject({
       status: 409,
     });
   });

@@ -100,11 +100,11 @@ describe('POST /documents', () => {
 describe('POST /incoming-documents', () => {
   it('numbers simultaneous registrations without gaps, per workspace and year', async () => {
     server.clock.setTime('2027-03-01T09:00:00Z');
-    const clerk = await createWorkspace(server);
-    const input = { ...FIELDS, ownerId: clerk.id, attachmentId: await uploadDocumentFile(clerk) };
+    const registrar = await createWorkspace(server);
+    const input = { ...FIELDS, ownerId: registrar.id, attachmentId: await uploadDocumentFile(registrar) };
 
     const documents = await Promise.all(
-      ['a', 'a', 'b'].map((idempotencyKey) => clerk.api.registerDocument({ ...input, idempotencyKey })),
+      ['a', 'a', 'b'].map((idempotencyKey) => registrar.api.registerDocument({ ...input, idempotencyKey })),
     );
 
     expect(new Set(documents.map((document) => document.registrationNumber))).toEqual(

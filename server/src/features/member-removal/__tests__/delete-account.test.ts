@@ -16,9 +16,9 @@ afterAll(() => calendarServer.close());
 it('ends the session and socket of every device', async () => {
   const admin = await createWorkspace(server);
   const { socket } = await connectSocket(admin);
-  const otherPhone = await signInUser(server, admin.email);
+  const otherDevice = await signInUser(server, admin.email);
 
-  await otherPhone.api.deleteAccount({ email: admin.email });
+  await otherDevice.api.deleteAccount({ email: admin.email });
 
   await expect(admin.api.getAccount({})).rejects.toMatchObject({ status: 401 });
   await expect.poll(() => socket.connected).toBe(false);

@@ -32,7 +32,7 @@ describe('POST /members/:memberId/remove', () => {
     await expect(admin.api.removeMember({ memberId: admin.id })).rejects.toMatchObject({ status: 409 });
   });
 
-  it('requires a successor for a member who has work', async () => {
+  it('counts the work of a member', async () => {
     const { admin, owner } = await createApprovalTeam(server);
     await createDraft(owner);
 
@@ -40,6 +40,12 @@ describe('POST /members/:memberId/remove', () => {
       documentCount: 1,
       approvalStepCount: 0,
     });
+  });
+
+  it('requires a successor for a member who has work', async () => {
+    const { admin, owner } = await createApprovalTeam(server);
+    await createDraft(owner);
+
     await expect(admin.api.removeMember({ memberId: owner.id })).rejects.toMatchObject({
       fieldErrors: { successorId: 'Choose who takes over from Mira Kovač.' },
     });

@@ -34,7 +34,7 @@ describe('tasks of a removed member', () => {
     expect(await manager.api.getTask({ taskId })).toMatchObject({ kind: 'task', assigneeId: manager.id });
   });
 
-  it('rejects to reopen a task whose assignee was removed', async () => {
+  it('rejects reopening a task whose assignee was removed', async () => {
     const { admin, manager, employee } = await createWorkTeam(server);
     const { id: taskId } = await createAssignment(manager, employee);
     await employee.api.completeTask({ taskId });

@@ -4,6 +4,7 @@ import { addVersion } from '@paraph/dev/document-actors';
 import {
   createCounterparty,
   createDrawnMark,
+  declineWithLink,
   getLinkCredentials,
   getSigningToken,
   requestSignatures,
@@ -179,16 +180,19 @@ describe('POST /signing-codes', () => {
 });
 
 describe('POST /signatures/:signatureId/decline', () => {
-  it('records the comment and expires the other requests', async () => {
+  async function declineFirstRequest() {
     const signers = [createCounterparty({ name: 'A' }), createCounterparty({ name: 'B' })];
     const { signature, getSignatures } = await createContractInSigning(server, { signers });
+    await declineWithLink(server, signature, 'Wrong price.');
+    return (await getSignatures()).signatures;
+  }
 
-    await publicApi.declineSignature({ ...(await getLinkCredentials(server, signature)), comment: 'Wrong price.' });
+  it('records the comment', async () => {
+    expect((await declineFirstRequest())[0]).toMatchObject({ status: 'declined', declineComment: 'Wrong price.' });
+  });
 
-    expect((await getSignatures()).signatures).toMatchObject([
-      { status: 'declined', declineComment: 'Wrong price.' },
-      { status: 'expired', expiryReason: 'envelope_closed' },
-    ]);
+  it('expires the other requests', async () => {
+    expect((await declineFirstRequest())[1]).toMatchObject({ status: 'expired', expiryReason: 'envelope_closed' });
   });
 });
 

@@ -54,7 +54,7 @@ describe('PATCH /tasks/:taskId', () => {
     expect(task).toMatchObject({ title: 'Book the audit', dueDate: '2030-03-12' });
   });
 
-  it('rejects to clear the due date of an assignment', async () => {
+  it('rejects clearing the due date of an assignment', async () => {
     const { id: taskId } = await createAssignment(manager, employee);
 
     await expect(manager.api.updateTask({ taskId, dueDate: null })).rejects.toMatchObject({
@@ -88,7 +88,7 @@ describe('POST /tasks/:taskId/reassign', () => {
     await expect.poll(() => getEvents('record:changed')).toContainEqual({ recordType: 'task', recordId: taskId });
   });
 
-  it('rejects to return an assignment to its creator', async () => {
+  it('rejects returning an assignment to its creator', async () => {
     const { id: taskId } = await createAssignment(admin, employee);
 
     await expect(employee.api.reassignTask({ taskId, assigneeId: admin.id })).rejects.toMatchObject({ status: 400 });

@@ -53,10 +53,13 @@ describe('GET /members', () => {
 });
 
 describe('PATCH /profile', () => {
-  it('normalizes white space and removes NUL from displayName', async () => {
+  it.each([
+    ['normalizes white space in', ' Łukasz \n Nowak '],
+    ['removes NUL from', 'Łukasz\0 Nowak'],
+  ])('%s displayName', async (_description, displayName) => {
     const admin = await createWorkspace(server);
 
-    const member = await admin.api.updateProfile({ displayName: ' Łukasz\0 \n Nowak ' });
+    const member = await admin.api.updateProfile({ displayName });
 
     expect(member.displayName).toBe('Łukasz Nowak');
   });

@@ -17,7 +17,7 @@ afterAll(() => s3Server.stop());
 const server = await startTestServer({ environment: s3Server.environment });
 const { DATABASE_URL } = server.services.configuration;
 const secondServer = await startTestServer({ environment: { ...s3Server.environment, DATABASE_URL } });
-const rejectedServer = await startTestServer({
+const unauthorizedServer = await startTestServer({
   environment: { ...s3Server.environment, S3_SECRET_ACCESS_KEY: 'wrong' },
 });
 const { fileStorage } = server.services;
@@ -75,7 +75,7 @@ it('aborts only the incomplete uploads under the prefix', async () => {
   expect(await s3Server.listKeys('test/')).toEqual(['test/ab/original']);
 });
 
-it('tells a stored object from a missing one', async () => {
+it('distinguishes a stored object from a missing one', async () => {
   await fileStorage.writeObject('test/a/original', content);
 
   expect([await fileStorage.hasObject('test/a/original'), await fileStorage.hasObject('test/a/missing')]).toEqual([
@@ -102,7 +102,7 @@ it('serves a range of a file that was uploaded to another server', async () => {
 });
 
 it('answers an upload with 503 when the store rejects the credentials', async () => {
-  const admin = await createWorkspace(rejectedServer);
+  const admin = await createWorkspace(unauthorizedServer);
 
   await expect(uploadFile(admin, 'memo.wav', createWav())).rejects.toMatchObject({ status: 503 });
 });

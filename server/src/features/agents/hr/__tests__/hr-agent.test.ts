@@ -9,7 +9,7 @@ const server = await startTestServer();
 // A Wednesday. The workspace is in Norway.
 beforeEach(() => server.clock.setTime('2027-01-13T20:00:00Z'));
 
-async function askHr(text: string) {
+async function requestLeave(text: string) {
   const team = await createWorkTeam(server);
   const run = await runAgent(server, team.employee, team.chat, text);
   const root = await team.employee.api.getMessage({ messageId: run.triggerMessageId ?? '' });
@@ -18,7 +18,7 @@ async function askHr(text: string) {
 
 describe('the HR agent', () => {
   it('proposes the period with its working days and approver', async () => {
-    const { run, manager } = await askHr('@hr I’m off from 3 to 14 Feb');
+    const { run, manager } = await requestLeave('@hr I’m off from 3 to 14 Feb');
 
     expect(run).toMatchObject({
       text: 'Annual leave, 3–14 February 2027',
@@ -28,7 +28,7 @@ describe('the HR agent', () => {
   });
 
   it('counts a number of days past weekends and public holidays', async () => {
-    const { run } = await askHr('@hr two days from 24 March');
+    const { run } = await requestLeave('@hr two days from 24 March');
 
     expect(run.proposal).toMatchObject({ lastDay: '2027-03-30', workingDayCount: 2 });
   });
@@ -43,7 +43,7 @@ describe('the HR agent', () => {
   });
 
   it('proposes the colleague who covers as the substitute', async () => {
-    const { run, colleague } = await askHr('@hr off next week as agreed with Priya, Tomas will cover');
+    const { run, colleague } = await requestLeave('@hr off next week as agreed with Priya, Tomas will cover');
 
     expect(run.proposal).toMatchObject({ substituteId: colleague.id });
   });
@@ -62,13 +62,13 @@ describe('the HR agent', () => {
     ['@hr from 3 Feb', 'Your leave starts on Wednesday 3 February. When does it end?'],
     ['@hr 14 Feb to 3 Feb', 'The last day can’t be before the first day.'],
   ])('asks a question for "%s"', async (text, expectedQuestion) => {
-    const { run } = await askHr(text);
+    const { run } = await requestLeave(text);
 
     expect(run).toMatchObject({ text: expect.stringContaining(expectedQuestion), proposal: null });
   });
 
   it('takes the next reply as the answer to its question, without a mention', async () => {
-    const { employee, root } = await askHr('@hr unpaid leave from 3 Feb');
+    const { employee, root } = await requestLeave('@hr unpaid leave from 3 Feb');
 
     const run = await runAgent(server, employee, root, 'the 12th');
 
@@ -76,7 +76,7 @@ describe('the HR agent', () => {
   });
 
   it('ignores a reply without a mention once it has made a proposal', async () => {
-    const { employee, root } = await askHr('@hr 3 to 14 Feb');
+    const { employee, root } = await requestLeave('@hr 3 to 14 Feb');
 
     const reply = await sendReply(employee, root, 'See you on Monday');
     await server.runJobs();
@@ -94,7 +94,7 @@ describe('the HR agent', () => {
   });
 
   it('links the run to the request that was sent from it', async () => {
-    const { employee, run, root } = await askHr('@hr 1 to 5 Feb');
+    const { employee, run, root } = await requestLeave('@hr 1 to 5 Feb');
 
     const { documentId } = await startLeave(employee, { messageId: root.id });
 
@@ -102,7 +102,7 @@ describe('the HR agent', () => {
   });
 
   it('carries nothing over from a request that was already sent', async () => {
-    const { employee, root } = await askHr('@hr sick today');
+    const { employee, root } = await requestLeave('@hr sick today');
     await startLeave(employee, { messageId: root.id });
 
     const run = await runAgent(server, employee, root, '@hr 8 to 12 March');

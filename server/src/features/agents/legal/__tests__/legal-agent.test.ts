@@ -92,7 +92,7 @@ describe('a review', () => {
     expect((await requestReview()).text).toMatch(/^No policies are set/);
   });
 
-  it('is rejected when the policies have no rule', async () => {
+  it('reports that the policies have no rule', async () => {
     await createPolicy(team.admin, createPolicyPdf({ Conduct: 'Buyers must be fair.' }));
 
     expect(await requestReview()).toMatchObject({ text: expect.stringContaining('no rules'), attachment: null });

@@ -2,11 +2,11 @@
 export const MIN_SCORE = 10;
 
 /** Values of `maxGap`, in characters. */
-export const ADJACENT = 20;
-export const CLOSE = 35;
-export const NEAR = 60;
-export const FAR = 200;
-export const VERY_FAR = 400;
+export const MIN_GAP = 20;
+export const SHORT_GAP = 35;
+export const DEFAULT_GAP = 60;
+export const LONG_GAP = 200;
+export const MAX_GAP = 400;
 
 /**
  * Phrases are matched as whole words against lower-case text with straight quotes. A phrase has no wildcard between
@@ -17,7 +17,7 @@ export interface Cue {
   weight: number;
   /** All must occur, in this order. */
   phrases: RegExp[];
-  /** The most characters between one phrase and the next. Defaults to `NEAR`. */
+  /** The most characters between one phrase and the next. Defaults to `DEFAULT_GAP`. */
   maxGap?: number;
 }
 

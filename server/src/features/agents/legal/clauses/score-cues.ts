@@ -1,4 +1,4 @@
-import { type Cue, NEAR } from './clause-pattern';
+import { type Cue, DEFAULT_GAP } from './clause-pattern';
 
 const compiledPhrases = new Map<RegExp, RegExp>();
 
@@ -20,7 +20,7 @@ export function scoreCues(text: string, cues: Cue[]): number {
   return cues.reduce((score, cue) => (containsCue(text, cue) ? score + cue.weight : score), 0);
 }
 
-function containsCue(text: string, { phrases, maxGap = NEAR }: Cue): boolean {
+function containsCue(text: string, { phrases, maxGap = DEFAULT_GAP }: Cue): boolean {
   if (!phrases.every((phrase) => containsPhrase(text, phrase))) return false;
 
   let endOffsets: number[] = [];

@@ -121,6 +121,14 @@ describe('registering a proposal', () => {
     const document = await acceptProposal(employee, run, { ownerId: colleague.id });
 
     expect(document).toMatchObject({ state: 'registered', kind: 'invoice', ownerId: colleague.id });
+  });
+
+  it('links the run to the document for its owner', async () => {
+    const { employee, colleague, chat } = await createWorkTeam(server);
+    const run = await proposeForFile(employee, chat);
+
+    const document = await acceptProposal(employee, run, { ownerId: colleague.id });
+
     expect(await readAgentRun(colleague, run)).toMatchObject({ documentId: document.id });
   });
 
@@ -227,6 +235,7 @@ it('returns the registered document for a retry after the message was deleted', 
   const run = await proposeForFile(employee, chat);
   const { id } = await acceptProposal(employee, run);
   await employee.api.deleteMessage({ messageId: run.triggerMessageId ?? '' });
+  await server.runJobs();
 
   expect(await acceptProposal(employee, run)).toMatchObject({ id });
 });

@@ -31,8 +31,8 @@ export async function answerListEvents(context: AnswerContext, request: EventReq
     ...request,
     personName: contactText,
   });
-  const isUnderWay = range.startDate < today && today <= range.endDate;
-  const events = (isSearch || isNextOnly || isUnderWay ? filterUnfinishedEvents(context, matches) : matches).slice(
+  const isInProgress = range.startDate < today && today <= range.endDate;
+  const events = (isSearch || isNextOnly || isInProgress ? filterUnfinishedEvents(context, matches) : matches).slice(
     0,
     QUERY_LIMIT,
   );
@@ -48,7 +48,7 @@ export async function answerListEvents(context: AnswerContext, request: EventReq
   const summary = buildSentence(
     `You have ${spellCount(events.length, 'event')}`,
     filterText,
-    isUnderWay && 'left',
+    isInProgress && 'left',
     rangeText,
   );
   return { text: joinText(summary, describeTruncation(events.length)), results: createReferences('event', events) };

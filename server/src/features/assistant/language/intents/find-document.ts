@@ -27,7 +27,7 @@ const LOOKUP = buildAlternation(
   '(is|are) there',
   '(if|whether) (we|you) have|^got|^any|what happened to',
 );
-const STORED = buildAlternation('saved?|stored?|filed?|put|keep|kept|upload(ed)?|shared?|scanned|attached|signed');
+const STORE_VERB = buildAlternation('saved?|stored?|filed?|put|keep|kept|upload(ed)?|shared?|scanned|attached|signed');
 const NOT_A_QUESTION = `^(?!(${QUESTION_WORD}|${AUXILIARY}|i|you|tell|order|plan|report|record|return) )`;
 
 /** "Who has my leave request?" asks for the status of the user's own request. */
@@ -50,12 +50,12 @@ export const findDocument: IntentDefinition = {
     `${LOOKUP} ... ${POSSIBLE_DOCUMENT}`,
     `${NOT_A_QUESTION}(${WORD} ){0,5}?${POSSIBLE_DOCUMENT}(?=$| (from|for|to|with|by|of|on|about|that|we|i|${ANY_MONTH}|\\w*\\d+)\\b)`,
     `(our|which) ${FEW_WORDS}${POSSIBLE_DOCUMENT}`,
-    `${POSSIBLE_DOCUMENT} ${FEW_WORDS}(${STORED}|sent|wrote|called|named|titled)`,
+    `${POSSIBLE_DOCUMENT} ${FEW_WORDS}(${STORE_VERB}|sent|wrote|called|named|titled)`,
   ],
   hints: [
     `${SEARCH_VERB} (me |for )?(the|that|our|those|anything|everything|something|what|whatever)`,
     `^${SEARCH_VERB} (for )?(?!(me|a|an|my|some|how) )${WORD}( ${WORD}){0,2}$`,
-    `where ... (we|i|${ANYONE}|is|are|did) ... ${STORED}`,
+    `where ... (we|i|${ANYONE}|is|are|did) ... ${STORE_VERB}`,
     'where (is|are) (our|that|those)|on file',
     '(do we have|have we got) (anything|something)|(we have|we got) (on|about)',
     `(what|thing|one) (did |have )?${WORD} (sign|signed|upload|uploaded)`,
@@ -64,7 +64,7 @@ export const findDocument: IntentDefinition = {
   fallbacks: [
     `(where( is| are| did| would)?|open|pull|(show|get|send) me|(point|take) me to|link to|${DESIRE}( to see)?|seen|^got|(we|you) have) (the|our|that)`,
     `${SEARCH_VERB}`,
-    `(the|my|our|that|${STORED}|sent|wrote|was an?) ${FEW_WORDS}${POSSIBLE_DOCUMENT}`,
+    `(the|my|our|that|${STORE_VERB}|sent|wrote|was an?) ${FEW_WORDS}${POSSIBLE_DOCUMENT}`,
   ],
   exclusions: [
     `^(why|what (is|are) an?|how (do|does|can|should|to|long|much))(?! ${FEW_WORDS}(${SEARCH_VERB}|get to|open|the|our))`,

@@ -21,7 +21,7 @@ const DECISION = buildAlternation(
 const DECIDING = buildAlternation('approving|signing|reviewing|authorizing|deciding|okaying');
 const DECIDED = buildAlternation('approved|signed|reviewed|authorized|decided|okayed|actioned');
 const UNDECIDED = buildAlternation('unapproved|unsigned|unreviewed');
-const DELAYING = buildAlternation(
+const DELAY_VERB = buildAlternation(
   `blocking|holding ${FEW_WORDS}(up|back)|sitting on|delaying|stalling|slowing|in the way`,
 );
 const WAITING = buildAlternation(
@@ -29,7 +29,7 @@ const WAITING = buildAlternation(
   'lingering|languishing|gathering dust|riding|depends?|depending',
   'sitting|parked|queued( up)?|(piled|piling|stacked|stacking) up|hanging',
 );
-const NEEDS = buildAlternation(
+const NEED_VERB = buildAlternation(
   'needs?|needing|in need of|requires?|requiring|wants?|missing|(up|ready|due|submitted|sent|in|me) for',
 );
 const ITEM = buildAlternation(ANYTHING, ANY_DOCUMENT, 'requests?|expenses?|submissions?');
@@ -37,7 +37,7 @@ const ITEM = buildAlternation(ANYTHING, ANY_DOCUMENT, 'requests?|expenses?|submi
 /** Wordings in which the user is the one who decides. */
 export const DECISION_BY_USER = buildAlternation(
   `my (final |pending |open |outstanding )?${APPROVAL}`,
-  `(${WAITING}|${NEEDS}|for|on|without|requested) my (final )?(${DECISION}|name|action|response|feedback|input|call|say|eyes)(?! ${ANY_DOCUMENT})`,
+  `(${WAITING}|${NEED_VERB}|for|on|without|requested) my (final )?(${DECISION}|name|action|response|feedback|input|call|say|eyes)(?! ${ANY_DOCUMENT})`,
   `me to ${DECIDE}|me for (a |an )?${DECISION}|${DECISION} ${FEW_WORDS}from me`,
   `i (am |was |have )?(still |also )?${OBLIGATION} (be )?(${DECIDE}|${DECIDING})`,
   `(should|must|can) i (be )?(${DECIDE}|${DECIDING})`,
@@ -50,7 +50,7 @@ export const listApprovals: IntentDefinition = {
     DECISION_BY_USER,
 
     // Something needs a decision: "what needs signing", "contracts to sign".
-    `(${WAITING}|${NEEDS}|open) (for |on )?(a |an )?(${APPROVAL}|reviews?|decisions?|${DECIDING}|to be ${DECIDED})`,
+    `(${WAITING}|${NEED_VERB}|open) (for |on )?(a |an )?(${APPROVAL}|reviews?|decisions?|${DECIDING}|to be ${DECIDED})`,
     `(${ITEM}|left|there|have|got|much|many|more|else) to (${DECIDE}|be ${DECIDED})`,
     `(${ITEM}|any) ... (i|me) ... to ${APPROVE}`,
     `(${ITEM}|any) for (${APPROVAL}|review|${DECIDING})`,
@@ -79,7 +79,7 @@ export const listApprovals: IntentDefinition = {
     'requests ... (not i|i not|i have not)',
 
     // The user delays others: "am I holding anyone up".
-    `(am i|i am) (still |currently |the one )?${DELAYING}`,
+    `(am i|i am) (still |currently |the one )?${DELAY_VERB}`,
     `(am i|i am|me as) ${FEW_WORDS}(bottleneck|blocker|reason|hold ?up|approver|reviewer|signer|signatory)`,
     `keeping ${FEW_WORDS}waiting`,
     `(until|unless) i (have )?(${DECIDE}|${DECIDED}|look|act|say)`,
@@ -99,7 +99,7 @@ export const listApprovals: IntentDefinition = {
   ],
   fallbacks: [
     `(anything|something|stuff|things|items|anyone|anybody|someone) ... (i ${OBLIGATION}|(for|with) me|needs?|submitted)`,
-    `(${NEEDS}|${WAITING}|give|giving) ... ${DECISION}|my (end|side|way|hands|name)$`,
+    `(${NEED_VERB}|${WAITING}|give|giving) ... ${DECISION}|my (end|side|way|hands|name)$`,
     `${DECIDE} ... ${ANYTHING}$`,
     `(${ITEM}|i) ... (${APPROVE}|review|decide)`,
     'decisions?',

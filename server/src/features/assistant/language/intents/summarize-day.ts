@@ -15,7 +15,9 @@ const BRIEFING = buildAlternation(
   'brief|update|sitrep|status|picture|headlines|scoop|skinny|situation|check in|preview',
 );
 const SOURCE = buildAlternation(MAIL, MEETING, TASK, 'calendar|approvals|messages|chats');
-const HAPPENING = buildAlternation('happening|happened|going on|new|changed|up|went (on|down)|cooking|came in|come in');
+const EVENT_VERB = buildAlternation(
+  'happening|happened|going on|new|changed|up|went (on|down)|cooking|came in|come in',
+);
 const ATTEND = buildAlternation(
   'know|focus|prioritize|worry|care|start|tackle|deal|(pay|be paying) attention|be (aware|across|\\w+ing)',
 );
@@ -29,7 +31,7 @@ const ABSENCE = buildAlternation(
 const NO_TOPIC = `( ${FILLER})*($| (for |since |about |of |on )?${PERIOD}| (before|while|since))`;
 
 /** A short question that names no subject at all: "how is everything looking". */
-const OPEN_QUESTION = `^(?!.*\\b(you|it|that|this|they)\\b)(what|how|where|anything|any)( (${STOP_WORD}|${HAPPENING}|word|story|next)){2,6}$`;
+const OPEN_QUESTION = `^(?!.*\\b(you|it|that|this|they)\\b)(what|how|where|anything|any)( (${STOP_WORD}|${EVENT_VERB}|word|story|next)){2,6}$`;
 
 export const summarizeDay: IntentDefinition = {
   intent: 'summarize_day',
@@ -54,14 +56,14 @@ export const summarizeDay: IntentDefinition = {
     `(in store|on deck|on tap|on the docket|ahead of me|lies ahead|is ahead)${NO_TOPIC}`,
 
     // What has changed: "what's new", "where do things stand".
-    `(what|anything) (is |has |all )?(been )?${HAPPENING}${NO_TOPIC}`,
+    `(what|anything) (is |has |all )?(been )?${EVENT_VERB}${NO_TOPIC}`,
     `${ANYTHING} ... ${ABSENCE}`,
     `where (do )?(things|i|we) stand${NO_TOPIC}`,
     'state of (play|things)|lay of the land|how are things looking',
 
     // What matters most: "what should I focus on".
     `(i ${OBLIGATION}|should i) ${ATTEND}( (on|of|about|with|to))?${NO_TOPIC}`,
-    `(anything|what is|what) (most )?${IMPORTANT}( ${HAPPENING}| happen)?${NO_TOPIC}`,
+    `(anything|what is|what) (most )?${IMPORTANT}( ${EVENT_VERB}| happen)?${NO_TOPIC}`,
     `(my|today|top) priorities|priorities (for )?${DAY}|plan for ${DAY}$`,
     'on my (plate|radar)|needs? my attention',
   ],

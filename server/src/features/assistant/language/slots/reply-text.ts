@@ -55,16 +55,19 @@ export function composeReplyText(instruction: Token[], dictation: Token[]): stri
   if (hasMatch(instruction, THANK_VERB)) return formatSentence(`thank you ${text}`.trim(), '.');
   if (!text) return null;
 
-  const isAsking = hasMatch([...instruction, ...(connectorMatch?.groups.connector ?? [])], ASK_VERB);
+  const isQuestion = hasMatch([...instruction, ...(connectorMatch?.groups.connector ?? [])], ASK_VERB);
   const firstWord = content[0]?.word;
-  const rest = joinSource(content.slice(1));
-  if (firstWord === 'to') return isAsking ? formatQuestion(`could you ${rest}`) : formatSentence(`please ${rest}`, '.');
+  const remainingText = joinSource(content.slice(1));
+  if (firstWord === 'to')
+    return isQuestion ? formatQuestion(`could you ${remainingText}`) : formatSentence(`please ${remainingText}`, '.');
   if (firstWord === 'about') {
-    return isAsking ? formatQuestion(`could you update me on ${rest}`) : formatSentence(`I'm writing ${text}`, '.');
+    return isQuestion
+      ? formatQuestion(`could you update me on ${remainingText}`)
+      : formatSentence(`I'm writing ${text}`, '.');
   }
-  if (isAsking && firstWord === 'for') return formatQuestion(`could you send me ${rest}`);
+  if (isQuestion && firstWord === 'for') return formatQuestion(`could you send me ${remainingText}`);
   if (hasMatch(content, DIRECT_QUESTION)) return formatQuestion(text);
-  if (isAsking && hasMatch(content, INDIRECT_QUESTION)) {
+  if (isQuestion && hasMatch(content, INDIRECT_QUESTION)) {
     return formatQuestion(`could you let me know ${convertToSecondPerson(text)}`);
   }
   return formatSentence(/^s?he\b/i.test(text) ? convertToSecondPerson(text) : text, '.');

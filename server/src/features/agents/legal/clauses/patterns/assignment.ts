@@ -1,5 +1,5 @@
 import { AGREEMENT, CONSENT, DEFINITION_CUE, NOTICE, PROHIBITION } from './common';
-import { ADJACENT, buildAlternation, type ClausePattern, FAR } from '../clause-pattern';
+import { MIN_GAP, buildAlternation, type ClausePattern, LONG_GAP } from '../clause-pattern';
 
 const ASSIGN = /assign(?:ed|able|ments?)?/;
 const ASSIGN_OR_TRANSFER = buildAlternation(ASSIGN, /transfer(?:red|r?able)?|delegated?/);
@@ -12,20 +12,20 @@ export const ANTI_ASSIGNMENT: ClausePattern = {
   headingCues: [{ weight: 3, phrases: [/(?:non)?assign[a-z]*|transfer[a-z]*|successors/] }],
   cues: [
     // Assignment is prohibited.
-    { weight: 6, phrases: [PROHIBITION, ASSIGN_OR_TRANSFER, CONTRACT_RIGHTS], maxGap: FAR },
+    { weight: 6, phrases: [PROHIBITION, ASSIGN_OR_TRANSFER, CONTRACT_RIGHTS], maxGap: LONG_GAP },
     { weight: 10, phrases: [CONTRACT_RIGHTS, NOT_ASSIGNABLE] },
     { weight: 4, phrases: [NOT_ASSIGNABLE] },
     { weight: 6, phrases: [/no assignment/] },
-    { weight: 6, phrases: [/neither|no|none/, CONTRACT_RIGHTS, /assign(?:ed|able)|transferred/], maxGap: FAR },
+    { weight: 6, phrases: [/neither|no|none/, CONTRACT_RIGHTS, /assign(?:ed|able)|transferred/], maxGap: LONG_GAP },
     // Assignment needs consent.
-    { weight: 4, phrases: [ASSIGN_OR_TRANSFER, /without|with|subject to|requires?|unless/, CONSENT], maxGap: FAR },
-    { weight: 4, phrases: [/without/, CONSENT, ASSIGN], maxGap: FAR },
+    { weight: 4, phrases: [ASSIGN_OR_TRANSFER, /without|with|subject to|requires?|unless/, CONSENT], maxGap: LONG_GAP },
+    { weight: 4, phrases: [/without/, CONSENT, ASSIGN], maxGap: LONG_GAP },
     { weight: 6, phrases: [/assignment/, /requires?|subject to/, CONSENT] },
     { weight: 3, phrases: [ASSIGN, /only with/, CONSENT] },
-    { weight: 7, phrases: [ASSIGN, /void|invalid|no (?:force or )?effect/], maxGap: FAR },
+    { weight: 7, phrases: [ASSIGN, /void|invalid|no (?:force or )?effect/], maxGap: LONG_GAP },
     // What is assigned is the contract, not staff or a task.
     { weight: 4, phrases: [/assign|assignment of/, CONTRACT_RIGHTS] },
-    { weight: 4, phrases: [AGREEMENT, /assign(?:ed|able)/], maxGap: FAR },
+    { weight: 4, phrases: [AGREEMENT, /assign(?:ed|able)/], maxGap: LONG_GAP },
     // Assignment ends the contract.
     { weight: 10, phrases: [/terminates?/, /(?:in the event of|upon) (?:its|an|any) "?assignment/] },
     DEFINITION_CUE,
@@ -53,9 +53,9 @@ export const CHANGE_OF_CONTROL: ClausePattern = {
     { weight: 3, phrases: [TAKEOVER] },
     { weight: 5, phrases: [/terminat(?:e|es|ed)/] },
     { weight: 2, phrases: [buildAlternation(NOTICE, CONSENT, /informs?/)] },
-    { weight: 6, phrases: [PROHIBITION, /assign(?:ed)?|transfer(?:red)?/, BY_MERGER], maxGap: FAR },
-    { weight: 7, phrases: [/deemed|considered|constitutes?/, /assignment|transfer/], maxGap: ADJACENT },
-    { weight: 2, phrases: [/terminate/, /if|in the event|upon/, TAKEOVER], maxGap: FAR },
+    { weight: 6, phrases: [PROHIBITION, /assign(?:ed)?|transfer(?:red)?/, BY_MERGER], maxGap: LONG_GAP },
+    { weight: 7, phrases: [/deemed|considered|constitutes?/, /assignment|transfer/], maxGap: MIN_GAP },
+    { weight: 2, phrases: [/terminate/, /if|in the event|upon/, TAKEOVER], maxGap: LONG_GAP },
     { weight: 5, phrases: [PROHIBITION, /merge/, /without/, CONSENT] },
     // Assignment to a successor is allowed, so the change gives the other party no right.
     { weight: -4, phrases: [/(?<!(?:neither|no) party )may(?! not)|right to|entitled to/, /assign(?:ed)?/] },

@@ -1,5 +1,5 @@
 import { AMOUNT, DEFINITION_CUE, DURATION, OBLIGATION, PERMISSION } from './common';
-import { ADJACENT, buildAlternation, type ClausePattern, CLOSE, FAR } from '../clause-pattern';
+import { MIN_GAP, buildAlternation, type ClausePattern, SHORT_GAP, LONG_GAP } from '../clause-pattern';
 
 const COVER =
   /insurances?(?! compan| department| law| subsidiar| regulat)|(?<!warranty )coverages?|liability (?:cover|polic(?:y|ies))/;
@@ -10,12 +10,12 @@ export const INSURANCE: ClausePattern = {
   topic: buildAlternation(COVER, /insured?s?/),
   headingCues: [{ weight: 8, phrases: [/insurances?/] }],
   cues: [
-    { weight: 5, phrases: [MAINTAIN, COVER], maxGap: FAR },
+    { weight: 5, phrases: [MAINTAIN, COVER], maxGap: LONG_GAP },
     { weight: 3, phrases: [OBLIGATION, MAINTAIN, COVER] },
     {
       weight: 5,
       phrases: [/maintains?|carr(?:y|ies)|takes? out|procures?/, /insurance(?! compan| department| law)/],
-      maxGap: FAR,
+      maxGap: LONG_GAP,
     },
     {
       weight: 5,
@@ -26,7 +26,7 @@ export const INSURANCE: ClausePattern = {
     { weight: 10, phrases: [/(?:additional|named) insureds?|loss payee/] },
     { weight: 6, phrases: [/certificates? of insurance|insurance certificates?|per (?:occurrence|claim)/] },
     { weight: 6, phrases: [OBLIGATION, /insured|insure (?!that)[a-z]+/] },
-    { weight: 4, phrases: [buildAlternation(COVER, /insured/), AMOUNT], maxGap: FAR },
+    { weight: 4, phrases: [buildAlternation(COVER, /insured/), AMOUNT], maxGap: LONG_GAP },
     { weight: -5, phrases: [/(?:social|health|unemployment|life|deposit) insurance|freight|taxes/] },
     DEFINITION_CUE,
   ],
@@ -42,10 +42,10 @@ export const WARRANTY_DURATION: ClausePattern = {
   headingCues: [{ weight: 3, phrases: [buildAlternation(WARRANT, DEFECT)] }],
   cues: [
     { weight: 5, phrases: [WARRANTY_PERIOD] },
-    { weight: 2, phrases: [/warrants|guarantees/, DEFECT], maxGap: FAR },
-    { weight: 6, phrases: [WARRANT, /for|period|within|during|until|lasts|expires/, DURATION], maxGap: FAR },
-    { weight: 5, phrases: [DURATION, WARRANT], maxGap: FAR },
-    { weight: 5, phrases: [DURATION, /warranty|guarantee/], maxGap: ADJACENT },
+    { weight: 2, phrases: [/warrants|guarantees/, DEFECT], maxGap: LONG_GAP },
+    { weight: 6, phrases: [WARRANT, /for|period|within|during|until|lasts|expires/, DURATION], maxGap: LONG_GAP },
+    { weight: 5, phrases: [DURATION, WARRANT], maxGap: LONG_GAP },
+    { weight: 5, phrases: [DURATION, /warranty|guarantee/], maxGap: MIN_GAP },
     { weight: 3, phrases: [DEFECT] },
     {
       weight: 4,
@@ -55,9 +55,9 @@ export const WARRANTY_DURATION: ClausePattern = {
         /deliver(?:y|ed)|acceptance|shipment|installation|purchase|completion|manufacture|commissioning/,
       ],
     },
-    { weight: 4, phrases: [/warrants|guarantees|warranted|guaranteed/, /for/, DURATION], maxGap: CLOSE },
-    { weight: 4, phrases: [/free (?:from|of)|will (?:perform|conform|operate)/, /for/, DURATION], maxGap: FAR },
-    { weight: 10, phrases: [/(?:warranty|guarantee):/, DURATION], maxGap: ADJACENT },
+    { weight: 4, phrases: [/warrants|guarantees|warranted|guaranteed/, /for/, DURATION], maxGap: SHORT_GAP },
+    { weight: 4, phrases: [/free (?:from|of)|will (?:perform|conform|operate)/, /for/, DURATION], maxGap: LONG_GAP },
+    { weight: 10, phrases: [/(?:warranty|guarantee):/, DURATION], maxGap: MIN_GAP },
     { weight: -5, phrases: [/terminate|invoices?|insurance/] },
   ],
 };
@@ -73,10 +73,10 @@ export const AUDIT_RIGHTS: ClausePattern = {
   topic: buildAlternation(INSPECT, /access|review/),
   headingCues: [{ weight: 3, phrases: [buildAlternation(INSPECT, RECORDS)] }],
   cues: [
-    { weight: 5, phrases: [ALLOW, INSPECT], maxGap: FAR },
+    { weight: 5, phrases: [ALLOW, INSPECT], maxGap: LONG_GAP },
     { weight: 5, phrases: [buildAlternation(INSPECT, /review/), AUDIT_SUBJECT] },
     { weight: 5, phrases: [ALLOW, /audits?/] },
-    { weight: 10, phrases: [AUDIT_SUBJECT, /available|open|subject to|accessible/, INSPECT], maxGap: FAR },
+    { weight: 10, phrases: [AUDIT_SUBJECT, /available|open|subject to|accessible/, INSPECT], maxGap: LONG_GAP },
     { weight: 7, phrases: [buildAlternation(ALLOW, /have/), /access/, RECORDS] },
     {
       weight: 3,

@@ -1,5 +1,5 @@
 import { AGREEMENT } from './common';
-import { ADJACENT, type ClausePattern, FAR } from '../clause-pattern';
+import { MIN_GAP, type ClausePattern, LONG_GAP } from '../clause-pattern';
 
 const LAW = /laws?/;
 const GOVERNED =
@@ -12,12 +12,12 @@ export const GOVERNING_LAW: ClausePattern = {
   topic: LAW,
   headingCues: [{ weight: 5, phrases: [/(?:governing|applicable|choice of|controlling) laws?|law and|jurisdiction/] }],
   cues: [
-    { weight: 7, phrases: [GOVERNED, LAW], maxGap: FAR },
+    { weight: 7, phrases: [GOVERNED, LAW], maxGap: LONG_GAP },
     { weight: 3, phrases: [/governed/, LAW] },
     {
       weight: 7,
       phrases: [NAMED_LAW, /governs?|appl(?:y|ies)|(?:shall|will) control|(?:is|be) applicable/],
-      maxGap: FAR,
+      maxGap: LONG_GAP,
     },
     { weight: 6, phrases: [AGREEMENT, /subject to|(?:made|is) under/, NAMED_LAW] },
     { weight: 10, phrases: [/(?:governing|applicable|proper) law(?::| (?:is|shall be|will be|of this|for this))/] },
@@ -28,7 +28,7 @@ export const GOVERNING_LAW: ClausePattern = {
     {
       weight: -8,
       phrases: [/organi[sz]ed|incorporated|existing|standing|formed|registered/, /under/, LAW],
-      maxGap: ADJACENT,
+      maxGap: MIN_GAP,
     },
     { weight: -4, phrases: [/comply|compliance|invalid|unenforceable|illegal|violates?|infringe/] },
   ],

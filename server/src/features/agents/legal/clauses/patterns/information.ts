@@ -1,5 +1,5 @@
 import { DEFINITION_CUE, DURATION, OBLIGATION, PROHIBITION } from './common';
-import { buildAlternation, type ClausePattern, FAR } from '../clause-pattern';
+import { buildAlternation, type ClausePattern, LONG_GAP } from '../clause-pattern';
 
 const SECRET_INFORMATION =
   /(?:confidential|proprietary|non-public) (?:[a-z]+ )?(?:information|materials?|data)|(?:trade|business) secrets/;
@@ -22,11 +22,11 @@ export const CONFIDENTIALITY: ClausePattern = {
         /keeps?|kept|holds?|held|treat(?:s|ed)?|maintain(?:s|ed)?|remains?/,
         /confiden(?:ce|tially)|confidential(?! information)|the confidentiality|secret/,
       ],
-      maxGap: FAR,
+      maxGap: LONG_GAP,
     },
-    { weight: 4, phrases: [PROHIBITION, DISCLOSE, SECRET_INFORMATION], maxGap: FAR },
-    { weight: 4, phrases: [SECRET_INFORMATION, PROHIBITION, DISCLOSE], maxGap: FAR },
-    { weight: 6, phrases: [PROHIBITION, DISCLOSE], maxGap: FAR },
+    { weight: 4, phrases: [PROHIBITION, DISCLOSE, SECRET_INFORMATION], maxGap: LONG_GAP },
+    { weight: 4, phrases: [SECRET_INFORMATION, PROHIBITION, DISCLOSE], maxGap: LONG_GAP },
+    { weight: 6, phrases: [PROHIBITION, DISCLOSE], maxGap: LONG_GAP },
     { weight: 10, phrases: [OBLIGATION, /protect|safeguard|use/, SECRET_INFORMATION] },
     { weight: 6, phrases: [/(?:is|are) (?:strictly )?confidential|bound (?:to|by) (?:secrecy|confidentiality)/] },
     // How long the duty lasts.
@@ -37,7 +37,7 @@ export const CONFIDENTIALITY: ClausePattern = {
         CONTINUE,
         buildAlternation(DURATION, /indefinitely/),
       ],
-      maxGap: FAR,
+      maxGap: LONG_GAP,
     },
     { weight: 4, phrases: [SECRECY_DUTY] },
     DEFINITION_CUE,

@@ -1,5 +1,5 @@
 import { AMOUNT, DURATION, EXCEPTION, PROHIBITION } from './common';
-import { ADJACENT, buildAlternation, type ClausePattern, CLOSE, FAR, VERY_FAR } from '../clause-pattern';
+import { MIN_GAP, buildAlternation, type ClausePattern, SHORT_GAP, LONG_GAP, MAX_GAP } from '../clause-pattern';
 
 const LIABILITY = /liab(?:le|ility|ilities)/;
 const DENIAL = buildAlternation(PROHIBITION, /(?:is|are) not|no|waives?|disclaims?|excludes?/);
@@ -20,21 +20,21 @@ export const LIABILITY_CAP: ClausePattern = {
   headingCues: [{ weight: 4, phrases: [LIMIT_HEADING] }],
   cues: [
     // A maximum amount.
-    { weight: 10, phrases: [RECOVERY, LIMITED_TO], maxGap: VERY_FAR },
-    { weight: 10, phrases: [buildAlternation(LIABILITY, /damages/), NOT_EXCEED], maxGap: VERY_FAR },
-    { weight: 10, phrases: [PROHIBITION, buildAlternation(LIABILITY, /damages/), EXCEED], maxGap: VERY_FAR },
+    { weight: 10, phrases: [RECOVERY, LIMITED_TO], maxGap: MAX_GAP },
+    { weight: 10, phrases: [buildAlternation(LIABILITY, /damages/), NOT_EXCEED], maxGap: MAX_GAP },
+    { weight: 10, phrases: [PROHIBITION, buildAlternation(LIABILITY, /damages/), EXCEED], maxGap: MAX_GAP },
     { weight: 10, phrases: [/liable/, /up to|maximum|only for direct/] },
-    { weight: 6, phrases: [/aggregate|total|maximum|cumulative|entire/, /liability/], maxGap: ADJACENT },
+    { weight: 6, phrases: [/aggregate|total|maximum|cumulative|entire/, /liability/], maxGap: MIN_GAP },
     { weight: 2, phrases: [/liability/, /is|shall be|amounts to/, AMOUNT] },
     // Excluded kinds of loss.
-    { weight: 10, phrases: [DENIAL, LIABLE_OR_ENTITLED, INDIRECT_LOSS], maxGap: VERY_FAR },
+    { weight: 10, phrases: [DENIAL, LIABLE_OR_ENTITLED, INDIRECT_LOSS], maxGap: MAX_GAP },
     { weight: 10, phrases: [INDIRECT_LOSS, /(?:is|are|be) (?:expressly |hereby )?excluded/] },
     // A time bar on claims.
-    { weight: 10, phrases: [/no (?:action|claim|suit)/, /brought|commenced|bring/, DURATION], maxGap: FAR },
-    { weight: 10, phrases: [/actions?|claims?/, TIME_BAR], maxGap: FAR },
+    { weight: 10, phrases: [/no (?:action|claim|suit)/, /brought|commenced|bring/, DURATION], maxGap: LONG_GAP },
+    { weight: 10, phrases: [/actions?|claims?/, TIME_BAR], maxGap: LONG_GAP },
     // A single remedy.
     { weight: 6, phrases: [SOLE_REMEDY] },
-    { weight: 4, phrases: [SOLE_REMEDY, /refund|credits?|repair|replace(?:ment)?|re-?perform/], maxGap: FAR },
+    { weight: 4, phrases: [SOLE_REMEDY, /refund|credits?|repair|replace(?:ment)?|re-?perform/], maxGap: LONG_GAP },
     { weight: 2, phrases: [AMOUNT] },
     { weight: -6, phrases: [/liability insurance|per occurrence|beyond (?:[a-z']+ ){1,3}control|defen[cs]e of/] },
     { weight: -10, phrases: [/no (?:limit|cap)|(?:is not|not be) (?:limited|capped)(?!,? to)/] },
@@ -57,25 +57,33 @@ export const UNCAPPED_LIABILITY: ClausePattern = {
   headingCues: [{ weight: 4, phrases: [LIMIT_HEADING] }],
   cues: [
     // Liability that is expressly unlimited ranks above a carve-out.
-    { weight: 20, phrases: [UNLIMITED, LIABILITY], maxGap: ADJACENT },
-    { weight: 20, phrases: [/liability/, IS_UNLIMITED], maxGap: FAR },
-    { weight: 20, phrases: [/liable/, /(?<!including,? \(?)without (?:any )?(?:limit|limitation|cap)/], maxGap: CLOSE },
-    { weight: 20, phrases: [/liable/, /without (?:any )?limit(?:ation)?(?:\.$| (?:in|of|as to) amount)/], maxGap: FAR },
+    { weight: 20, phrases: [UNLIMITED, LIABILITY], maxGap: MIN_GAP },
+    { weight: 20, phrases: [/liability/, IS_UNLIMITED], maxGap: LONG_GAP },
+    {
+      weight: 20,
+      phrases: [/liable/, /(?<!including,? \(?)without (?:any )?(?:limit|limitation|cap)/],
+      maxGap: SHORT_GAP,
+    },
+    {
+      weight: 20,
+      phrases: [/liable/, /without (?:any )?limit(?:ation)?(?:\.$| (?:in|of|as to) amount)/],
+      maxGap: LONG_GAP,
+    },
     // Carve-outs from a limitation.
-    { weight: 7, phrases: [/nothing|neither party/, LIMITS, LIABILITY], maxGap: FAR },
-    { weight: 4, phrases: [/nothing|not/, /(?:limit|exclude|restrict)s?/, CARVE_OUT], maxGap: FAR },
+    { weight: 7, phrases: [/nothing|neither party/, LIMITS, LIABILITY], maxGap: LONG_GAP },
+    { weight: 4, phrases: [/nothing|not/, /(?:limit|exclude|restrict)s?/, CARVE_OUT], maxGap: LONG_GAP },
     {
       weight: 7,
       phrases: [buildAlternation(LIMITATION, INDIRECT_LOSS), /not (?:apply|be applicable|limit)/],
-      maxGap: FAR,
+      maxGap: LONG_GAP,
     },
-    { weight: 3, phrases: [/not apply/, CARVE_OUT], maxGap: FAR },
-    { weight: 7, phrases: [EXCEPTION, DENIAL, LIABILITY, buildAlternation(INDIRECT_LOSS, EXCEED)], maxGap: VERY_FAR },
-    { weight: 7, phrases: [EXCEPTION, /liability/, buildAlternation(LIMITED_TO, /not exceed/)], maxGap: FAR },
+    { weight: 3, phrases: [/not apply/, CARVE_OUT], maxGap: LONG_GAP },
+    { weight: 7, phrases: [EXCEPTION, DENIAL, LIABILITY, buildAlternation(INDIRECT_LOSS, EXCEED)], maxGap: MAX_GAP },
+    { weight: 7, phrases: [EXCEPTION, /liability/, buildAlternation(LIMITED_TO, /not exceed/)], maxGap: LONG_GAP },
     {
       weight: 5,
       phrases: [LIABILITY, buildAlternation(INDIRECT_LOSS, EXCEED, LIMITED_TO), EXCEPTION],
-      maxGap: VERY_FAR,
+      maxGap: MAX_GAP,
     },
     {
       weight: 3,

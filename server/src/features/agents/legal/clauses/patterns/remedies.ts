@@ -1,5 +1,5 @@
 import { AMOUNT, DEFINITION_CUE, OBLIGATION, PERCENTAGE } from './common';
-import { ADJACENT, buildAlternation, type ClausePattern, FAR } from '../clause-pattern';
+import { MIN_GAP, buildAlternation, type ClausePattern, LONG_GAP } from '../clause-pattern';
 
 const AGREED_DAMAGES = /liquidated damages?|contractual penalt(?:y|ies)|not (?:as )?a penalty|genuine pre-estimate/;
 const EXIT_FEE = /(?:termination|cancell?ation|break-?up|exit|kill) (?:fee|charge|payment|penalt(?:y|ie))s?/;
@@ -20,7 +20,7 @@ export const LIQUIDATED_DAMAGES: ClausePattern = {
         buildAlternation(PERCENTAGE, /equal to/),
         /remaining|remainder|unexpired/,
       ],
-      maxGap: FAR,
+      maxGap: LONG_GAP,
     },
     { weight: 7, phrases: [/(?:each|every|per) (?:[a-z]+ )?(?:day|week) of (?:the )?delay/] },
     { weight: 2, phrases: [PAY] },
@@ -30,7 +30,7 @@ export const LIQUIDATED_DAMAGES: ClausePattern = {
     {
       weight: -10,
       phrases: [/no|without/, buildAlternation(EXIT_FEE, /penalt(?:y|ies)|liquidated/)],
-      maxGap: ADJACENT,
+      maxGap: MIN_GAP,
     },
     DEFINITION_CUE,
   ],
@@ -40,9 +40,9 @@ export const INDEMNITY: ClausePattern = {
   topic: /indemnif(?:y|ies|ied)|harmless|defends?|compensate|reimburse/,
   headingCues: [{ weight: 3, phrases: [/indemni[a-z]+/] }],
   cues: [
-    { weight: 10, phrases: [OBLIGATION, /indemnify/], maxGap: FAR },
+    { weight: 10, phrases: [OBLIGATION, /indemnify/], maxGap: LONG_GAP },
     { weight: 10, phrases: [/indemnifies|be indemnified/] },
-    { weight: 10, phrases: [/holds?|keeps?|saves?/, /harmless|indemnified against/], maxGap: FAR },
+    { weight: 10, phrases: [/holds?|keeps?|saves?/, /harmless|indemnified against/], maxGap: LONG_GAP },
     { weight: 7, phrases: [OBLIGATION, /defend/, /against/] },
     {
       weight: 10,

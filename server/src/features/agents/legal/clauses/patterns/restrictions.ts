@@ -1,5 +1,5 @@
 import { DEFINITION_CUE, PROHIBITION, RECITAL_CUE, THIRD_PARTY } from './common';
-import { ADJACENT, buildAlternation, type ClausePattern, CLOSE, type Cue, FAR } from '../clause-pattern';
+import { MIN_GAP, buildAlternation, type ClausePattern, SHORT_GAP, type Cue, LONG_GAP } from '../clause-pattern';
 
 const COMPETE = /compet(?:e|es|ing|itors?|ition)|competitive(?! pric| rate| bid)/;
 const NON_COMPETITION = /non-? ?compet[a-z]+|not to compete|restrictive covenants?|restraint of trade/;
@@ -14,7 +14,7 @@ const RESTRICTED_PERIOD =
 const FREEDOM_CUE: Cue = {
   weight: -8,
   phrases: [/nothing|not be (?:construed|deemed)/, /(?:prevent|prohibit|restrict|preclude|limit)(?:s|ing)?/],
-  maxGap: FAR,
+  maxGap: LONG_GAP,
 };
 const SIMILAR_BUSINESS = /similar (?:to|business|products?|services?|goods)/;
 
@@ -26,14 +26,14 @@ export const NON_COMPETE: ClausePattern = {
   ],
   cues: [
     { weight: 10, phrases: [PROHIBITION, /compete/] },
-    { weight: 8, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: FAR },
-    { weight: 5, phrases: [PROHIBITION, TRADE, SIMILAR_BUSINESS], maxGap: FAR },
-    { weight: 3, phrases: [PROHIBITION, TRADE], maxGap: FAR },
+    { weight: 8, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: LONG_GAP },
+    { weight: 5, phrases: [PROHIBITION, TRADE, SIMILAR_BUSINESS], maxGap: LONG_GAP },
+    { weight: 3, phrases: [PROHIBITION, TRADE], maxGap: LONG_GAP },
     { weight: 2, phrases: [/directly or indirectly/] },
     { weight: 5, phrases: [PROHIBITION, /engage|carry on|operate/, /(?:any|the) business/] },
     { weight: 5, phrases: [NON_COMPETITION] },
     { weight: 2, phrases: [RESTRICTED_PERIOD] },
-    { weight: 7, phrases: [PROHIBITION, TRADE, /outside (?:of )?the territory/], maxGap: FAR },
+    { weight: 7, phrases: [PROHIBITION, TRADE, /outside (?:of )?the territory/], maxGap: LONG_GAP },
     { weight: -5, phrases: [/assign|confidential information|reverse engineer|unfair competition|competition laws?/] },
     FREEDOM_CUE,
     DEFINITION_CUE,
@@ -60,25 +60,25 @@ export const EXCLUSIVITY: ClausePattern = {
   topic: buildAlternation(/exclusiv[a-z]+|sole(?:ly)?|only|requirements/, PROHIBITION),
   headingCues: [{ weight: 5, phrases: [/(?<!non-|no )exclusiv(?:e|ity)(?! remed| juris)/] }],
   cues: [
-    { weight: 10, phrases: [buildAlternation(EXCLUSIVE, SOLE), TRADING_ROLE], maxGap: CLOSE },
-    { weight: 7, phrases: [EXCLUSIVE, /rights?(?! and remed| or remed)|(?:sub)?licen[sc]e|basis/], maxGap: FAR },
-    { weight: 4, phrases: [/grants?|granted|appoints?|appointed|gives?/, EXCLUSIVE], maxGap: FAR },
+    { weight: 10, phrases: [buildAlternation(EXCLUSIVE, SOLE), TRADING_ROLE], maxGap: SHORT_GAP },
+    { weight: 7, phrases: [EXCLUSIVE, /rights?(?! and remed| or remed)|(?:sub)?licen[sc]e|basis/], maxGap: LONG_GAP },
+    { weight: 4, phrases: [/grants?|granted|appoints?|appointed|gives?/, EXCLUSIVE], maxGap: LONG_GAP },
     {
       weight: 3,
       phrases: [EXCLUSIVE, /rights?/, buildAlternation(BUY, SELL, /promote|offer|provide|commerciali[sz]e/)],
     },
-    { weight: 10, phrases: [buildAlternation(BUY, SELL, /work|deal|use/), EXCLUSIVELY_WITH], maxGap: FAR },
-    { weight: 10, phrases: [EXCLUSIVELY, buildAlternation(BUY, SELL, /use|promote/)], maxGap: ADJACENT },
+    { weight: 10, phrases: [buildAlternation(BUY, SELL, /work|deal|use/), EXCLUSIVELY_WITH], maxGap: LONG_GAP },
+    { weight: 10, phrases: [EXCLUSIVELY, buildAlternation(BUY, SELL, /use|promote/)], maxGap: MIN_GAP },
     { weight: 10, phrases: [BUY, /(?:only|solely) from/] },
     { weight: 10, phrases: [BUY, /all|100%|entire/, /requirements|needs/, /from/] },
     // A ban on dealing with others.
     { weight: 7, phrases: [PROHIBITION, DEAL_WITH, THIRD_PARTY] },
-    { weight: 3, phrases: [PROHIBITION, buildAlternation(BUY, SELL, /appoint|grant/), IN_TERRITORY], maxGap: FAR },
+    { weight: 3, phrases: [PROHIBITION, buildAlternation(BUY, SELL, /appoint|grant/), IN_TERRITORY], maxGap: LONG_GAP },
     { weight: 3, phrases: [PROHIBITION, buildAlternation(BUY, /appoint/), /any other|another/] },
     { weight: 5, phrases: [/(?<!non-|no )exclusivity/] },
-    { weight: 3, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: FAR },
+    { weight: 3, phrases: [PROHIBITION, TRADE, COMPETE], maxGap: LONG_GAP },
     { weight: 1, phrases: [PROHIBITION, SELL, GOODS, THIRD_PARTY] },
-    { weight: 10, phrases: [/(?:the|its|[a-z]{1,20}'s) only/, TRADING_ROLE], maxGap: ADJACENT },
+    { weight: 10, phrases: [/(?:the|its|[a-z]{1,20}'s) only/, TRADING_ROLE], maxGap: MIN_GAP },
     { weight: -8, phrases: [/not (?:grant|confer|give|create)|nothing/, /exclusiv(?:e|ity)/] },
     { weight: 2, phrases: [RESTRICTED_PERIOD] },
     { weight: -8, phrases: [OTHER_EXCLUSIVE] },
@@ -96,7 +96,7 @@ export const EMPLOYEE_NON_SOLICITATION: ClausePattern = {
   topic: RECRUIT,
   headingCues: [{ weight: 4, phrases: [/(?:non)?solicit[a-z]*|hir(?:e|ing)|poach[a-z]*/] }],
   cues: [
-    { weight: 7, phrases: [PROHIBITION, RECRUIT, STAFF], maxGap: FAR },
+    { weight: 7, phrases: [PROHIBITION, RECRUIT, STAFF], maxGap: LONG_GAP },
     { weight: 3, phrases: [RECRUIT, STAFF] },
     { weight: 3, phrases: [/directly or indirectly|to leave|general (?:advertis|solicit)[a-z]+|entice/] },
     { weight: -8, phrases: [/debarred|child|forced labou?r|discriminat(?:e|ion)/] },
