@@ -29,6 +29,8 @@ export function matchIndexedVector(column: Sql, { terms, tsquery }: SearchQuery)
   return sql`${column} @@ ${buildTsquery(longTerms)} AND (${column} @@ ${buildTsquery(shortTerms)}) IS TRUE`;
 }
 
-function buildTsquery(terms: string[]): Sql {
-  return sql`${terms.map((term) => `'${term}':*`).join(' & ')}::tsquery`;
+/** A row is tested term by term, so the longest terms, which normally exclude the most rows, come first. */
+export function buildTsquery(terms: string[]): Sql {
+  const sortedTerms = terms.toSorted((left, right) => right.length - left.length);
+  return sql`${sortedTerms.map((term) => `'${term}':*`).join(' & ')}::tsquery`;
 }

@@ -66,7 +66,7 @@ describe('message search', () => {
     ]);
   });
 
-  it('pages newest first across periods', async () => {
+  it('pages newest first', async () => {
     const { author, group } = await createTestGroup(server);
     for (const dayCount of [400, 30, 1]) {
       server.clock.setTime(new Date(Date.now() - dayCount * DAY_MS));

@@ -16,10 +16,10 @@ export async function searchMessages(context: MemberContext, request: SearchRequ
   const { database, member } = context;
   const { query, cursor, limit } = request;
   const lastSortKey = decodeCursor(timeAndIdSchema, cursor);
-  const rows = await findNewestMatches(context, request, lastSortKey?.[0], (condition, rowCount) => {
+  const rows = await findNewestMatches(context, request, lastSortKey?.[0], (matches, rowCount) => {
     const sortedMatches = sql`
-      SELECT created_at, id AS message_id FROM messages
-      WHERE ${condition} ${lastSortKey ? sql`AND (created_at, id) < (${join(lastSortKey)})` : empty}
+      SELECT created_at, id AS message_id FROM (${matches}) unsorted
+      ${lastSortKey ? sql`WHERE (created_at, id) < (${join(lastSortKey)})` : empty}
       ORDER BY created_at DESC, id DESC`;
     return database.queryRows<MessageRow>(sql`
       SELECT messages.id, messages.text, ${selectMessageContext(member.id)}
