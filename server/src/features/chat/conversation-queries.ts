@@ -3,6 +3,7 @@ import sql, { empty, join, type Sql } from 'sql-template-tag';
 
 import type { MemberContext } from '#infrastructure/context';
 import { createPage, decodeCursor, timeAndIdSchema } from '#infrastructure/database/pagination';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 import { getMessagesById } from './message-queries';
 import { createConversationNotFoundError } from './participants';
@@ -10,9 +11,11 @@ import { LAST_READ_SEQUENCE_NUMBER, matchUnreadMessage, UNREAD_COUNT_COLUMNS } f
 
 type SummaryRow = Omit<ConversationSummary, 'lastMessage'> & { lastMessageId: string | null };
 
+/** A condition on `viewer`, a row of conversation_members. OFFSET 0 stops the planner from reading every partner. */
 export const PARTNER_CONDITION = sql`EXISTS (
   SELECT FROM conversation_members partner JOIN members ON members.id = partner.member_id
-  WHERE partner.conversation_id = conversations.id AND partner.is_partner AND members.status <> 'removed')`;
+  WHERE partner.conversation_id = viewer.conversation_id AND partner.is_partner AND members.status <> 'removed'
+  OFFSET 0)`;
 
 const VIEWER_MESSAGES = sql`
   visible_messages WHERE viewer_id = viewer.member_id AND conversation_id = viewer.conversation_id`;
@@ -71,7 +74,7 @@ async function querySummaries(
   condition: Sql,
   limit: number,
 ): Promise<ConversationSummary[]> {
-  const rows = await database.queryRows<SummaryRow>(sql`
+  const query = sql`
     SELECT conversations.id, conversations.workspace_id, conversations.type, conversations.title,
       conversations.revision, ${selectPeerMemberId(member.id)} AS peer_member_id, ${PARTNER_CONDITION} AS has_partner,
       viewer.is_muted, page.last_message_at,
@@ -80,15 +83,14 @@ async function querySummaries(
     FROM (
       SELECT viewer.conversation_id, ${LAST_MESSAGE_AT} AS last_message_at
       FROM conversation_members viewer
-      -- The planner removes a LEFT JOIN that no condition uses.
-      LEFT JOIN conversations ON conversations.id = viewer.conversation_id
       WHERE viewer.member_id = ${member.id} AND ${condition}
       ORDER BY last_message_at DESC, viewer.conversation_id DESC
       LIMIT ${limit}
     ) page
     JOIN conversation_members viewer ON viewer.conversation_id = page.conversation_id AND viewer.member_id = ${member.id}
     JOIN conversations ON conversations.id = viewer.conversation_id
-    ORDER BY last_message_at DESC, conversations.id DESC`);
+    ORDER BY last_message_at DESC, conversations.id DESC`;
+  const rows = await database.queryRows<SummaryRow>(prepareStatement(query));
   const messages = await getMessagesById(
     database,
     rows.flatMap((row) => row.lastMessageId ?? []),

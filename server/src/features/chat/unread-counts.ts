@@ -3,6 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { MemberContext } from '#infrastructure/context';
 import type { Queryable } from '#infrastructure/database/database';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 // Counts are derived from read positions on every request, so devices cannot disagree. In the fragments below,
 // `viewer` is a row of conversation_members and `thread` a row of thread_members.
@@ -38,11 +39,14 @@ const UNREAD_REPLIES = sql`
 
 const UNREAD_MENTIONS = sql`${UNREAD_ROOTS} AND ${VIEWER_MENTION_CONDITION} UNION ALL ${UNREAD_REPLIES} AND ${VIEWER_MENTION_CONDITION}`;
 
-/** Selects the conversation_id of each thread in which `memberId` has an unread reply that meets `condition`. */
+/**
+ * Selects the conversation_id of each thread in which `memberId` has an unread reply that meets `condition`. Leaving a
+ * conversation deletes its rows of thread_members, so `viewer` needs only a member_id.
+ */
 function selectUnreadThreads(memberId: string, condition = sql`true`): Sql {
   return sql`
-    SELECT conversation_id FROM thread_members thread JOIN conversation_members viewer USING (conversation_id, member_id)
-    WHERE member_id = ${memberId} AND EXISTS (SELECT FROM messages WHERE ${UNREAD_REPLY_CONDITION} AND ${condition})`;
+    SELECT conversation_id FROM thread_members thread JOIN (SELECT ${memberId}::uuid AS member_id) viewer USING (member_id)
+    WHERE EXISTS (SELECT FROM messages WHERE ${UNREAD_REPLY_CONDITION} AND ${condition})`;
 }
 
 /** Whether `viewer` has an unread message that meets `condition`. Threads are read once for all rows of `memberId`. */
@@ -63,23 +67,25 @@ export const UNREAD_COUNT_COLUMNS = sql`
 
 /** A muted chat counts only while it has an unread mention. */
 export async function countUnreadChats(database: Queryable, memberId: string): Promise<number> {
-  const { count } = await database.queryRow<{ count: number }>(sql`
+  const query = sql`
     SELECT count(*) FROM conversation_members viewer
     WHERE viewer.member_id = ${memberId} AND viewer.is_listed
       AND CASE WHEN viewer.is_muted THEN ${matchUnreadMessage(memberId, VIEWER_MENTION_CONDITION)}
-        ELSE ${matchUnreadMessage(memberId)} END`);
+        ELSE ${matchUnreadMessage(memberId)} END`;
+  const { count } = await database.queryRow<{ count: number }>(prepareStatement(query));
   return count;
 }
 
 async function countUnreadThreads(database: Queryable, memberId: string): Promise<number> {
-  const { count } = await database.queryRow<{ count: number }>(sql`
-    SELECT count(*) FROM (${selectUnreadThreads(memberId)}) threads`);
+  const query = sql`SELECT count(*) FROM (${selectUnreadThreads(memberId)}) threads`;
+  const { count } = await database.queryRow<{ count: number }>(prepareStatement(query));
   return count;
 }
 
 export async function getUnreadCounts({ database, member }: MemberContext): Promise<Output<'getUnreadCounts'>> {
-  return {
-    unreadChatCount: await countUnreadChats(database, member.id),
-    unreadThreadCount: await countUnreadThreads(database, member.id),
-  };
+  const [unreadChatCount, unreadThreadCount] = await Promise.all([
+    countUnreadChats(database, member.id),
+    countUnreadThreads(database, member.id),
+  ]);
+  return { unreadChatCount, unreadThreadCount };
 }
