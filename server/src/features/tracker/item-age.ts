@@ -1,10 +1,12 @@
 import { TRACKER_AGE_LIMIT_DAYS } from '@paraph/api-schema';
 import { DateTime } from 'luxon';
 
+import { DAY_MS, getCalendarDate } from '#infrastructure/clock';
+
 /** Calendar days in `timeZone`, so an item from 23:50 is one day old at 00:10. */
 export function getAgeDays(changedAt: string, currentTime: Date, timeZone: string): number {
-  const age = getLocalDate(currentTime, timeZone).diff(getLocalDate(new Date(changedAt), timeZone), 'days');
-  return Math.max(age.days, 0);
+  const ageMs = getLocalDateMs(currentTime, timeZone) - getLocalDateMs(new Date(changedAt), timeZone);
+  return Math.max(ageMs / DAY_MS, 0);
 }
 
 /** An item that last changed before this instant is older than TRACKER_AGE_LIMIT_DAYS. */
@@ -14,6 +16,6 @@ export function getAgeLimitTime(currentTime: Date, timeZone: string): Date {
 }
 
 /** The local date at midnight UTC, where every day has 24 hours. */
-function getLocalDate(time: Date, timeZone: string): DateTime {
-  return DateTime.fromJSDate(time, { zone: timeZone }).setZone('utc', { keepLocalTime: true }).startOf('day');
+function getLocalDateMs(time: Date, timeZone: string): number {
+  return Date.parse(getCalendarDate(time, timeZone));
 }
