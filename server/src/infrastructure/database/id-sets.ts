@@ -5,8 +5,13 @@ import type { Queryable } from './database';
 // A small set is cheapest to read in full, and a large one to test row by row. The planner estimates neither a
 // visibility view nor a prefix search well enough to choose, so these functions first check the real size.
 
-/** Testing one row against a visibility view takes a lookup in each of its branches. */
-export const MAX_SMALL_SET_SIZES = { visibility: 5000, filter: 1000 };
+export const MAX_SMALL_SET_SIZES = {
+  filter: 1000,
+  /** Testing one row against a visibility view takes a lookup in each of its branches. */
+  visibility: 5000,
+  /** The last resort of a query with a long page and selective conditions, which would test most rows of a table. */
+  fallback: 25_000,
+};
 
 export interface IdSet {
   kind: keyof typeof MAX_SMALL_SET_SIZES;
@@ -16,17 +21,17 @@ export interface IdSet {
 
 /**
  * The condition that `idColumn` is in each of `idSets`. The first small set selects the rows. Without one, the query
- * reads an index in page order until the page is full.
+ * reads an index in page order until the page is full. A set's `query` can occur again with another kind.
  */
 export async function matchIdSets(database: Queryable, idColumn: Sql, idSets: IdSet[]): Promise<Sql> {
-  const conditions = idSets.map((idSet) => lookUpId(idColumn, idSet));
-  for (const [index, idSet] of idSets.entries()) {
+  const conditionsByQuery = new Map(idSets.map((idSet) => [idSet.query, lookUpId(idColumn, idSet)]));
+  for (const idSet of idSets) {
     if (await isSmallSet(database, idSet)) {
-      conditions[index] = sql`${idColumn} = ANY(ARRAY(${idSet.query}))`;
+      conditionsByQuery.set(idSet.query, sql`${idColumn} = ANY(ARRAY(${idSet.query}))`);
       break;
     }
   }
-  return join([sql`true`, ...conditions], ' AND ');
+  return join([sql`true`, ...conditionsByQuery.values()], ' AND ');
 }
 
 /** The condition that `idColumn` is in `idSet`, for a query whose rows another condition selects. */

@@ -30,6 +30,13 @@ describe('matchIdSets', () => {
 
     expect(await listMatchingIds(await matchIdSets(database, sql`records.id`, idSets))).toEqual([6, 12]);
   });
+
+  it('matches the intersection when a large set occurs again as the fallback', async () => {
+    const firstSet = getMultipleSet(2, LARGE_SIZE);
+    const idSets: IdSet[] = [firstSet, getMultipleSet(3, LARGE_SIZE), { ...firstSet, kind: 'fallback' }];
+
+    expect(await listMatchingIds(await matchIdSets(database, sql`records.id`, idSets))).toEqual([6, 12]);
+  });
 });
 
 describe('filterByIdSet', () => {

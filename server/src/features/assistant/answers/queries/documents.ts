@@ -48,10 +48,12 @@ async function queryDocuments(
   textCondition?: Sql,
 ): Promise<DocumentSummary[]> {
   const textSets = textCondition ? [getMatchingDocumentSet(textCondition)] : [];
+  const visibleSet = getVisibleDocumentSet(member.id);
+  const idSets = [visibleSet, ...textSets, { ...visibleSet, kind: 'fallback' as const }];
   return database.queryRows(sql`
     ${selectDocumentSummaries(member.id)}
     LEFT JOIN document_search_entries entry ON entry.document_id = documents.id
-    WHERE ${await matchDocumentSets({ database, member }, [getVisibleDocumentSet(member.id), ...textSets])}
+    WHERE ${await matchDocumentSets({ database, member }, idSets)}
       AND ${matchDateRange(state ? sql`documents.updated_at` : sql`documents.created_at`, dateRange, timeZone)}
       ${kind ? sql`AND documents.kind = ${kind}` : empty}
       ${state ? sql`AND documents.state = ANY(${[state, ...(LATER_STATES[state] ?? [])]}::text[])` : empty}
