@@ -1,6 +1,6 @@
 import type { AssistantAnswer, AssistantCard, AssistantMessage } from '@paraph/api-schema';
 
-import { previewLeavePeriod } from '#features/processes/leave/leave-queries';
+import { listOverlappingLeave } from '#features/processes/leave/leave-queries';
 import type { MemberContext } from '#infrastructure/context';
 
 import type { StoredAnswer, StoredCard } from './answers/answer';
@@ -51,7 +51,7 @@ function hydrateCard(card: StoredCard, { labels }: VisibleRecords): AssistantCar
 async function markRequestedLeave(context: MemberContext, message: StoredMessage): Promise<StoredMessage> {
   const answers = message.answers.map(async (answer): Promise<StoredAnswer> => {
     if (answer.card?.type !== 'request_leave') return answer;
-    const { overlappingLeave } = await previewLeavePeriod(context, answer.card.proposal);
+    const overlappingLeave = await listOverlappingLeave(context, answer.card.proposal);
     const id = overlappingLeave.find(({ createdAt }) => createdAt > message.createdAt)?.documentId;
     if (!id) return answer;
     return { request: answer.request, isExecuted: true, text: 'Leave requested', results: [{ type: 'document', id }] };

@@ -76,12 +76,15 @@ export async function loadVisibleRecords(
   ]);
   const sourceMessageIds = answers.flatMap((answer) => answer.sourceMessageIds ?? []);
 
-  const items = await loadItems(context, results, timeZone);
-  const labels = await loadRecordLabels(context, labelIds);
+  const [items, labels, visibleSourceIds] = await Promise.all([
+    loadItems(context, results, timeZone),
+    loadRecordLabels(context, labelIds),
+    filterVisibleMessageIds(context, sourceMessageIds),
+  ]);
   return {
     items: new Map(items.map((item) => [item.record.id, item])),
     labels: new Map(labels.map((label) => [label.id, label])),
-    sourceMessageIds: new Set(await filterVisibleMessageIds(context, sourceMessageIds)),
+    sourceMessageIds: new Set(visibleSourceIds),
   };
 }
 
@@ -90,12 +93,11 @@ async function loadItems(
   results: RecordReference[],
   timeZone: string,
 ): Promise<AssistantItem[]> {
-  const items: AssistantItem[] = [];
-  for (const [type, loadItemsOfType] of Object.entries(ITEM_LOADERS)) {
+  const itemsOfEachType = Object.entries(ITEM_LOADERS).map(async ([type, loadItemsOfType]) => {
     const ids = results.filter((result) => result.type === type).map(({ id }) => id);
-    if (ids.length > 0) items.push(...(await loadItemsOfType(context, ids, timeZone)));
-  }
-  return items;
+    return ids.length > 0 ? loadItemsOfType(context, ids, timeZone) : [];
+  });
+  return (await Promise.all(itemsOfEachType)).flat();
 }
 
 async function filterVisibleMessageIds({ database, member }: MemberContext, ids: string[]): Promise<string[]> {

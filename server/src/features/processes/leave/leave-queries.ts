@@ -20,7 +20,10 @@ export async function previewLeavePeriod(
 }
 
 /** The member's own requests that share a day with `period` and were not rejected, earliest first. */
-function listOverlappingLeave({ database, member }: ReadContext, period: LeavePeriod): Promise<Process<'hr_leave'>[]> {
+export function listOverlappingLeave(
+  { database, member }: ReadContext,
+  period: LeavePeriod,
+): Promise<Process<'hr_leave'>[]> {
   return database.queryRows(sql`
     ${selectProcesses(member.id)}
     WHERE type = 'hr_leave' AND started_by = ${member.id} AND state <> 'rejected'
