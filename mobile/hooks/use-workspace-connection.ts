@@ -1,10 +1,11 @@
-import type { RecordChange } from '@paraph/api-schema';
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { systemClock } from '@/lib/chat/scheduling';
 import { invalidateRecordTypes } from '@/lib/queries/query-client';
 import { refreshQueries } from '@/lib/queries/refresh-queries';
+import { subscribeToRecordChanges } from '@/lib/realtime/record-changes';
 import { maintainConnection } from '@/lib/realtime/workspace-socket';
 import type { WorkspaceRuntime } from '@/lib/session/workspace-runtime';
 import { reportConnected, reportUnreachable, useConnectionStore } from '@/stores/connection-store';
@@ -36,12 +37,10 @@ export function useWorkspaceConnection({ api, socket, queryClient }: WorkspaceRu
   }, [api, queryClient, session, socket]);
 
   useEffect(() => {
-    function handleRecordChange({ recordType }: RecordChange): void {
+    return subscribeToRecordChanges(socket, systemClock, (recordType) => {
       void invalidateRecordTypes(queryClient, [recordType]);
       if (recordType === 'member') session.refreshAccountInBackground();
-    }
-    socket.on('record:changed', handleRecordChange);
-    return () => void socket.off('record:changed', handleRecordChange);
+    });
   }, [queryClient, session, socket]);
 
   useEffect(() => {
