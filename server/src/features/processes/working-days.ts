@@ -1,5 +1,5 @@
-import type { CountryCode, Holiday, LeavePeriod } from '@paraph/api-schema';
-import { DateTime, Info } from 'luxon';
+import { type CountryCode, getWeekendDays, type Holiday, type LeavePeriod } from '@paraph/api-schema';
+import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 
 import type { Queryable } from '#infrastructure/database/database';
@@ -18,11 +18,6 @@ export async function getWorkspaceCountry(database: Queryable, workspaceId: stri
     sql`SELECT country FROM workspaces WHERE id = ${workspaceId}`,
   );
   return workspace.country;
-}
-
-/** Returns ISO weekday numbers: 1 is Monday. */
-export function getWeekendDays(country: CountryCode): number[] {
-  return Info.getWeekendWeekdays({ locale: `en-${country}` });
 }
 
 /** Lists the days of `period` that are neither a weekend nor a national public holiday in `country`. */
