@@ -1,5 +1,6 @@
+import { enableCaptivePortal } from '../support/airplane-mode';
 import { captureQueryStates } from '../support/common-states';
-import { captureWithText, test } from '../support/screenshot-fixtures';
+import { captureScreen, captureWithText, test } from '../support/screenshot-fixtures';
 
 const QUERY_SCREENS = [
   { screen: 'chat-details', segment: 'details', endpointName: 'getConversation' },
@@ -38,4 +39,16 @@ test('chat screens without access', async ({ demo, createPhone }) => {
     await page.goto(`/chats/${crypto.randomUUID()}/${segment}`);
     await captureWithText(page, 'Not available', screen, 'no-access');
   }
+});
+
+test('behind a captive portal', async ({ demo, openPhone }) => {
+  const page = await openPhone(demo.members.omar, '/chats');
+  await page.getByText('Battery supply deal').waitFor();
+  await enableCaptivePortal(page);
+  await page.getByText('Wi-Fi may need a sign-in').last().waitFor();
+  await captureScreen(page, 'chats', 'captive-portal');
+
+  await page.goto('/settings/devices');
+  await page.getByText(/^Something other than/).waitFor();
+  await captureScreen(page, 'devices', 'captive-portal');
 });

@@ -45,6 +45,10 @@ test('recording', async ({ demo, openPhone }) => {
   await page.evaluate(() => void Object.defineProperty(document, 'hidden', { value: true }));
   await expect(page.getByText(/The recording was interrupted/)).toBeVisible();
   await captureScreen(page, 'voice', 'interrupted');
+
+  await page.reload();
+  await expect(page.getByText(/This voice message hasn’t been sent/)).toBeVisible();
+  await captureScreen(page, 'voice', 'restored');
 });
 
 test('duration limit', async ({ demo, openPhone }) => {

@@ -18,6 +18,12 @@ export async function enableAirplaneMode(page: Page): Promise<void> {
   await page.evaluate(dispatchConnectivityEvents);
 }
 
+/** Cuts WebSocket traffic, and answers every HTTP request to the API with a web page. */
+export async function enableCaptivePortal(page: Page): Promise<void> {
+  await enableAirplaneMode(page);
+  await page.route(isApiUrl, (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' }));
+}
+
 export async function disableAirplaneMode(page: Page): Promise<void> {
   await page.unroute(isApiUrl);
   await page.evaluate((storageKey) => sessionStorage.removeItem(storageKey), STORAGE_KEY);
