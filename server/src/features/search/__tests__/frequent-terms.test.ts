@@ -45,7 +45,8 @@ describe('message search for frequent terms', () => {
   it('pages newest first across periods', async () => {
     const { author, group } = await createTestGroup(server);
     for (const dayCount of [4000, 400, 30, 1]) {
-      server.clock.setTime(new Date(Date.now() - dayCount * DAY_MS));
+      server.clock.resetTime();
+      server.clock.advanceTime(-dayCount * DAY_MS);
       await sendMessage(author, group, `Order ${dayCount}`);
     }
     const input = { query: 'order', type: 'message', limit: 2 } as const;
