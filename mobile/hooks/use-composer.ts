@@ -59,7 +59,7 @@ export function useComposer(address: ChatAddress, onQueued: () => void): Compose
   };
 }
 
-/** An `ApiError` names a missing file. Any other failure is a write that the phone refused. */
+/** An `ApiError` names a missing file. Any other failure is a write that the phone rejected. */
 function showStorageError(error: unknown, summary: string): void {
   showErrorToast(error instanceof ApiError ? error : `${summary} Free up some space on your phone and try again.`);
 }

@@ -31,7 +31,7 @@ it('connects a calendar and shows its empty agenda', async () => {
   expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
 });
 
-it('shows that the password was refused', async () => {
+it('shows that the password was rejected', async () => {
   await renderApp(await createWorkspace(server), '/settings/calendar/connect');
 
   await submitConnectionForm('wrong');

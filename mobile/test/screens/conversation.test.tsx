@@ -7,8 +7,8 @@ import { createChat, openMessageMenu } from '../support/conversation';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { server } from '../support/server';
 
-/** Sends a file that the server never received: its upload stalls, or the server refuses the message. */
-async function renderWithUnsentFile(outcome: 'stalled' | 'refused') {
+/** Sends a file that the server never received: its upload stalls, or the server rejects the message. */
+async function renderWithUnsentFile(outcome: 'stalled' | 'rejected') {
   const { user, chatPath } = await createChat();
   const { appServices, deviceServices } = await renderApp(user, chatPath);
   const uploadFile = jest.spyOn(deviceServices.fileTransfer, 'uploadFile');
@@ -153,8 +153,8 @@ describe('message menu', () => {
 });
 
 describe('outbox', () => {
-  it('removes a refused message', async () => {
-    await renderWithUnsentFile('refused');
+  it('removes a rejected message', async () => {
+    await renderWithUnsentFile('rejected');
 
     await pressControl('Remove');
 

@@ -96,7 +96,7 @@ describe('swipe on an approval', () => {
   ])('does not approve on $swipeName', async ({ event }) => {
     await fireGesture('decision-swipe', [event]);
 
-    // The server refuses this return if an approval has preceded it.
+    // The server rejects this return if an approval has preceded it.
     await fireGesture('decision-swipe', [{ state: State.END, translationX: -60 }]);
     await fillField('Comment', 'Cap the liability.');
     await pressControl('Return to owner');

@@ -130,7 +130,7 @@ describe('attach sheet', () => {
     expect(await screen.findByText('“Scan.pdf” wasn’t added. Files can be up to 100 MB.')).toBeOnTheScreen();
   });
 
-  it('links to the system settings when the camera is refused', async () => {
+  it('links to the system settings when the camera permission is denied', async () => {
     const deviceServices = await openAttachSheet();
     deviceServices.filePicker.results.push({ status: 'denied' });
 

@@ -15,7 +15,7 @@ async function createMailOwner() {
 }
 
 describe('mailbox settings', () => {
-  it('shows a refused password beside its field', async () => {
+  it('shows a rejected password beside its field', async () => {
     await renderApp(await createWorkspace(server), '/mail');
     await pressControl('Connect a mailbox');
     await fillField('E-mail address', DEMO_PEOPLE.omar.email);

@@ -95,7 +95,7 @@ describe('Delete account', () => {
     expect(await screen.findByLabelText('Work e-mail')).toBeOnTheScreen();
   });
 
-  it('shows the refusal of another address to a user without a workspace', async () => {
+  it('shows the rejection of another address to a user without a workspace', async () => {
     const user = await signInUser(server);
     await renderApp(user);
     await pressControl('Delete account');

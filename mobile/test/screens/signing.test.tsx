@@ -133,7 +133,7 @@ describe('Request a signature', () => {
     expect(await screen.findByText('Add at least one signer.')).toHaveStyle({ color: '#b42318' });
   });
 
-  it('keeps the fields after a refusal', async () => {
+  it('keeps the fields after a rejection', async () => {
     const { owner, document } = await createContract();
     await requestSignatures(owner, document, [owner]);
     await renderApp(owner, `/documents/${document.id}`);

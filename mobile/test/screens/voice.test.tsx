@@ -84,7 +84,7 @@ describe('recording', () => {
     expect(screen.getByRole('button', { name: 'Send voice message' })).toBeEnabled();
   });
 
-  it('links to the system settings when the microphone is refused', async () => {
+  it('links to the system settings when the microphone permission is denied', async () => {
     const deviceServices = await openChat();
     deviceServices.voiceRecorder.permissionStatus = 'denied';
 

@@ -169,7 +169,7 @@ describe('Work Tracker', () => {
     expect(await screen.findByText(/^Mira Kovač · With you/)).toBeOnTheScreen();
   });
 
-  it('explains the refusal to an employee', async () => {
+  it('explains the 403 to an employee', async () => {
     const { employee } = await createWorkTeam(server);
 
     await renderApp(employee, '/tracker');

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 
 import type { Database } from './database';
 
-/** Runs every statement in a read-only transaction, so that PostgreSQL refuses a write. */
+/** Runs every statement in a read-only transaction, so that PostgreSQL rejects a write. */
 export function createReadOnlyDatabase(database: Database): Database {
   const runTransaction: Database['runTransaction'] = (work) =>
     database.runTransaction((transaction) => {
