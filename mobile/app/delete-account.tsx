@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/text-field';
 import { useAccount, useAppServices } from '@/hooks/use-app-services';
 import { useValidatedForm } from '@/hooks/use-validated-form';
-import { formatCount, joinDetails } from '@/lib/format/text';
+import { allowAddressBreaks, formatCount, joinDetails } from '@/lib/format/text';
 import { showToast } from '@/stores/toast-store';
 
 export default function DeleteAccountScreen(): ReactNode {
@@ -57,7 +57,7 @@ export default function DeleteAccountScreen(): ReactNode {
         control={form.control}
         name="email"
         label="Type your e-mail to confirm"
-        hint={`You are signed in as ${account.email}.`}
+        hint={`You are signed in as ${allowAddressBreaks(account.email)}.`}
         {...EMAIL_INPUT_PROPS}
       />
     </FormScreen>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { StateMessage } from '@/components/ui/state-message';
+import { allowAddressBreaks } from '@/lib/format/text';
 
 interface NoWorkspaceMessageProps {
   account: Account;
@@ -13,7 +14,7 @@ interface NoWorkspaceMessageProps {
 export function NoWorkspaceMessage({ account, onRefresh }: NoWorkspaceMessageProps): ReactNode {
   const description = account.canCreateWorkspace
     ? 'Create a workspace for your company, or ask its admin to invite you.'
-    : `Ask your company’s admin to invite ${account.email}.`;
+    : `Ask your company’s admin to invite ${allowAddressBreaks(account.email)}.`;
   return (
     <StateMessage icon="domain" title="No workspace yet" description={description}>
       {account.canCreateWorkspace && (
