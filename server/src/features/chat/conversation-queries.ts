@@ -7,7 +7,12 @@ import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 import { getMessagesById } from './message-queries';
 import { createConversationNotFoundError } from './participants';
-import { LAST_READ_SEQUENCE_NUMBER, matchUnreadMessage, UNREAD_COUNT_COLUMNS } from './unread-counts';
+import {
+  LAST_READ_SEQUENCE_NUMBER,
+  matchUnreadMessage,
+  NOT_IDLE_CONDITION,
+  UNREAD_COUNT_COLUMNS,
+} from './unread-counts';
 
 type SummaryRow = Omit<ConversationSummary, 'lastMessage'> & { lastMessageId: string | null };
 
@@ -21,7 +26,8 @@ const VIEWER_MESSAGES = sql`
   visible_messages WHERE viewer_id = viewer.member_id AND conversation_id = viewer.conversation_id`;
 
 /** The sort key of all the viewer's chats. For staff, who see every message, it comes from an index alone. */
-const LAST_MESSAGE_AT = sql`coalesce(
+export const LAST_MESSAGE_AT = sql`coalesce(
+  viewer.idle_since,
   CASE WHEN viewer.is_partner
     THEN (SELECT created_at FROM ${VIEWER_MESSAGES} ORDER BY sequence_number DESC LIMIT 1)
     ELSE (SELECT max(created_at) FROM messages WHERE conversation_id = viewer.conversation_id)
@@ -29,7 +35,8 @@ const LAST_MESSAGE_AT = sql`coalesce(
   viewer.joined_at)`;
 
 function matchFilter(viewerId: string, filter: ConversationFilter): Sql {
-  return { all: sql`true`, unread: matchUnreadMessage(viewerId), partners: PARTNER_CONDITION }[filter];
+  const unreadCondition = sql`${NOT_IDLE_CONDITION} AND ${matchUnreadMessage(viewerId)}`;
+  return { all: sql`true`, unread: unreadCondition, partners: PARTNER_CONDITION }[filter];
 }
 
 /** The other member when the current row of `conversations` is a direct chat, or else NULL. */
@@ -39,6 +46,11 @@ export function selectPeerMemberId(viewerId: string): Sql {
 
 export function selectListedConversationIds(memberId: string): Sql {
   return sql`SELECT conversation_id FROM conversation_members WHERE member_id = ${memberId} AND is_listed`;
+}
+
+/** Leaves out the chats that are known to have no message at or after `startTime`. */
+export function selectRecentConversationIds(memberId: string, startTime: string): Sql {
+  return sql`${selectListedConversationIds(memberId)} AND (idle_since IS NULL OR idle_since >= ${startTime})`;
 }
 
 export async function listConversations(

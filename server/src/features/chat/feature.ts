@@ -2,6 +2,7 @@ import { endpoints, readInputSchema, sendMessageInputSchema, typingInputSchema }
 
 import type { Feature } from '#infrastructure/feature';
 import { defineRoute } from '#infrastructure/http/route';
+import { defineJobHandler } from '#infrastructure/jobs/job';
 import { defineSocketHandler } from '#infrastructure/realtime/socket-handler';
 
 import { getConversation, listConversations } from './conversation-queries';
@@ -10,6 +11,7 @@ import { addGroupMembers, createGroup, removeGroupMember, renameGroup } from './
 import { listChanges } from './list-changes';
 import { getMessage, listMessages } from './list-messages';
 import { listSharedFiles } from './list-shared-files';
+import { markIdleMemberships, markIdleMembershipsJob } from './mark-idle-memberships';
 import { setConversationMuted } from './mute-conversation';
 import { openDirectConversation } from './open-direct-conversation';
 import { listPinnedMessages, setMessagePinned } from './pins';
@@ -52,4 +54,5 @@ export const chatFeature: Feature = {
     defineSocketHandler('typing', typingInputSchema, relayTyping),
     defineSocketHandler('read', readInputSchema, markRead),
   ],
+  jobHandlers: [defineJobHandler(markIdleMembershipsJob, markIdleMemberships)],
 };

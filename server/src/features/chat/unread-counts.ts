@@ -37,6 +37,8 @@ const UNREAD_REPLIES = sql`
   SELECT FROM thread_members thread JOIN messages ON ${UNREAD_REPLY_CONDITION}
   WHERE thread.member_id = viewer.member_id AND thread.conversation_id = viewer.conversation_id`;
 
+export const ALL_READ_CONDITION = sql`NOT EXISTS (${UNREAD_ROOTS}) AND NOT EXISTS (${UNREAD_REPLIES})`;
+
 const UNREAD_MENTIONS = sql`${UNREAD_ROOTS} AND ${VIEWER_MENTION_CONDITION} UNION ALL ${UNREAD_REPLIES} AND ${VIEWER_MENTION_CONDITION}`;
 
 /**
@@ -48,6 +50,9 @@ function selectUnreadThreads(memberId: string, condition = sql`true`): Sql {
     SELECT conversation_id FROM thread_members thread JOIN (SELECT ${memberId}::uuid AS member_id) viewer USING (member_id)
     WHERE EXISTS (SELECT FROM messages WHERE ${UNREAD_REPLY_CONDITION} AND ${condition})`;
 }
+
+/** An idle member has read everything. This condition narrows the scan of conversation_members_listed_idx. */
+export const NOT_IDLE_CONDITION = sql`viewer.idle_since IS NULL`;
 
 /** Whether `viewer` has an unread message that meets `condition`. Threads are read once for all rows of `memberId`. */
 export function matchUnreadMessage(memberId: string, condition = sql`true`): Sql {
@@ -69,7 +74,7 @@ export const UNREAD_COUNT_COLUMNS = sql`
 export async function countUnreadChats(database: Queryable, memberId: string): Promise<number> {
   const query = sql`
     SELECT count(*) FROM conversation_members viewer
-    WHERE viewer.member_id = ${memberId} AND viewer.is_listed
+    WHERE viewer.member_id = ${memberId} AND viewer.is_listed AND ${NOT_IDLE_CONDITION}
       AND CASE WHEN viewer.is_muted THEN ${matchUnreadMessage(memberId, VIEWER_MENTION_CONDITION)}
         ELSE ${matchUnreadMessage(memberId)} END`;
   const { count } = await database.queryRow<{ count: number }>(prepareStatement(query));

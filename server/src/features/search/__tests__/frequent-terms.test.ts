@@ -6,6 +6,7 @@ import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 
 import { addPartner, createTestGroup } from '#features/chat/__tests__/test-group';
+import { markIdleMemberships } from '#features/chat/mark-idle-memberships';
 import { DAY_MS } from '#infrastructure/clock';
 
 import { MAX_RARE_TERM_MESSAGE_COUNT } from '../sources/newest-matches';
@@ -58,6 +59,15 @@ describe('message search for frequent terms', () => {
       'Order 400',
       'Order 4000',
     ]);
+  });
+
+  it('finds the latest message of an idle chat', async () => {
+    const { author, group } = await createTestGroup(server);
+    await sendMessage(author, group, 'Order long ago');
+    server.clock.advanceTime(30 * DAY_MS);
+    await markIdleMemberships(server.services);
+
+    expect(await searchTexts(author, { query: 'order' })).toEqual(['Order long ago']);
   });
 
   it.each([

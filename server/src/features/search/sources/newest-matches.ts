@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 
-import { selectListedConversationIds } from '#features/chat/conversation-queries';
+import { selectListedConversationIds, selectRecentConversationIds } from '#features/chat/conversation-queries';
 import { DAY_MS } from '#infrastructure/clock';
 import type { MemberContext } from '#infrastructure/context';
 
@@ -13,7 +13,7 @@ export const MAX_RARE_TERM_MESSAGE_COUNT = 2000;
 /** The assumed traffic of the viewer's chats, until the first period has shown the real rate of matches. */
 const ASSUMED_MESSAGES_PER_DAY = 50;
 const MIN_PERIOD_DAYS = 7;
-/** Each period costs one index lookup for each of the viewer's chats. The last one has no start. */
+/** Each period costs one index lookup for each chat in use at the time. The last one has no start. */
 const MAX_PERIOD_COUNT = 4;
 /** A later period is longer than the rate of matches suggests, so that it normally fills the page. */
 const PERIOD_MARGIN_FACTOR = 1.5;
@@ -31,13 +31,14 @@ export async function findNewestMatches<TRow>(
   endTime: string | undefined,
   queryMatches: (matches: Sql, rowCount: number) => Promise<TRow[]>,
 ): Promise<TRow[]> {
-  const selectIds = conversationId ? sql`SELECT ${conversationId}::uuid` : selectListedConversationIds(member.id);
+  const selectOnlyId = conversationId ? sql`SELECT ${conversationId}::uuid` : undefined;
   // IS TRUE keeps a condition out of an index scan.
   const textCondition = sql`(search_vector @@ ${query.tsquery}) IS TRUE`;
   const rowCount = limit + 1;
 
   const { term, messageCount, frequency } = await findRarestTerm(database, query.terms);
   if (messageCount <= MAX_RARE_TERM_MESSAGE_COUNT) {
+    const selectIds = selectOnlyId ?? selectListedConversationIds(member.id);
     const matches = sql`${selectTermMatches(term)} AND (conversation_id IN (${selectIds})) IS TRUE AND ${textCondition}`;
     return queryMatches(matches, rowCount);
   }
@@ -50,6 +51,7 @@ export async function findNewestMatches<TRow>(
     const startTimeMs = endTimeMs - ageDays * DAY_MS;
     const isLastPeriod = periodNumber === MAX_PERIOD_COUNT || startTimeMs < 0;
     const periodStart = isLastPeriod ? '-infinity' : new Date(startTimeMs).toISOString();
+    const selectIds = selectOnlyId ?? selectRecentConversationIds(member.id, periodStart);
     const matches = selectPeriodMatches(sql`
       conversation_id = ANY(ARRAY(${selectIds})) AND created_at >= ${periodStart} AND created_at < ${periodEnd}
       AND ${textCondition}`);
