@@ -58,13 +58,13 @@ export async function listTrackerItems(
   const currentTime = clock.getCurrentTime();
   const ageLimitTime = getAgeLimitTime(currentTime, filter.timeZone);
   const sortKey = decodeCursor(sortKeySchema, cursor);
-  const pageIds = sql`
-    SELECT id FROM tracker_items
+  const matches = sql`
+    SELECT id, changed_at FROM tracker_items
     WHERE ${matchFilter(member, filter, ageLimitTime)}
       AND ${selection === 'stale' ? sql`changed_at < ${ageLimitTime}` : sql`state = ${selection}`}
-      ${sortKey ? sql`AND (changed_at, id) > (${join(sortKey)})` : empty}
-    ORDER BY changed_at, id
-    LIMIT ${limit + 1}`;
+      ${sortKey ? sql`AND (changed_at, id) > (${join(sortKey)})` : empty}`;
+  // Without OFFSET 0, the planner avoids the sort by reading all documents in order, although most are finished.
+  const pageIds = sql`SELECT id FROM (${matches} OFFSET 0) matches ORDER BY changed_at, id LIMIT ${limit + 1}`;
   const rows = await database.queryRows<TrackerRow>(sql`
     SELECT ${TRACKER_COLUMNS} FROM tracker_items items WHERE id = ANY(ARRAY(${pageIds})) ORDER BY changed_at, id`);
   const items = rows.map((row) => addAge(row, currentTime, filter.timeZone));
