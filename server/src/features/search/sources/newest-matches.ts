@@ -11,7 +11,7 @@ import { findRarestTerm, selectTermMatches } from './rarest-term';
 export const MAX_RARE_TERM_MESSAGE_COUNT = 2000;
 
 /** The assumed traffic of the viewer's chats, until the first period has shown the real rate of matches. */
-const ASSUMED_MESSAGES_PER_DAY = 50;
+const ASSUMED_MESSAGES_PER_DAY = 100;
 const MIN_PERIOD_DAYS = 7;
 /** Each period costs one index lookup for each chat in use at the time. The last one has no start. */
 const MAX_PERIOD_COUNT = 4;
