@@ -1,6 +1,7 @@
 import sql, { join, type Sql } from 'sql-template-tag';
 
 import type { Queryable } from './database';
+import { prepareStatement } from './prepared-statement';
 
 // A small set is cheapest to read in full, and a large one to test row by row. The planner estimates neither a
 // visibility view nor a prefix search well enough to choose, so these functions first check the real size.
@@ -27,7 +28,7 @@ export async function matchIdSets(database: Queryable, idColumn: Sql, idSets: Id
   const conditionsByQuery = new Map(idSets.map((idSet) => [idSet.query, lookUpId(idColumn, idSet)]));
   for (const idSet of idSets) {
     if (await isSmallSet(database, idSet)) {
-      conditionsByQuery.set(idSet.query, sql`${idColumn} = ANY(ARRAY(${idSet.query}))`);
+      conditionsByQuery.set(idSet.query, matchListedSet(idColumn, idSet));
       break;
     }
   }
@@ -44,7 +45,14 @@ export function lookUpId(id: Sql | string, { query }: IdSet): Sql {
   return sql`EXISTS (SELECT FROM (${query}) id_set (id) WHERE id_set.id = ${id} OFFSET 0)`;
 }
 
+/** A fallback can hold most of the table, so IS TRUE makes it a hashed filter on rows that are read in page order. */
+function matchListedSet(idColumn: Sql, { kind, query }: IdSet): Sql {
+  return kind === 'fallback' ? sql`(${idColumn} IN (${query})) IS TRUE` : sql`${idColumn} = ANY(ARRAY(${query}))`;
+}
+
 async function isSmallSet(database: Queryable, { kind, query }: IdSet): Promise<boolean> {
-  const excessIds = await database.queryColumn(sql`${query} OFFSET ${MAX_SMALL_SET_SIZES[kind]} LIMIT 1`);
+  const excessQuery = sql`${query} OFFSET ${MAX_SMALL_SET_SIZES[kind]} LIMIT 1`;
+  // A visibility view is slow to plan, whereas the plan of a filter depends on its words.
+  const excessIds = await database.queryColumn(kind === 'filter' ? excessQuery : prepareStatement(excessQuery));
   return excessIds.length === 0;
 }
