@@ -32,11 +32,18 @@ UPDATE agent_runs SET source_message_ids = ARRAY(
 FROM messages request
 WHERE request.id = trigger_message_id AND status = 'done';
 
--- A deleted message no longer lists its file, so a run whose file is in no message counts too.
+-- A deleted message no longer lists its file, so a run whose file is in no message counts too, unless the run was in a
+-- document's discussion and read the file as that document's version.
 UPDATE agent_runs SET is_document_only = true
 WHERE EXISTS (SELECT FROM messages WHERE id = ANY (source_message_ids) AND deleted)
   OR (trigger_message_id IS NOT NULL AND attachment_id IS NOT NULL
-    AND NOT EXISTS (SELECT FROM message_attachments WHERE attachment_id = agent_runs.attachment_id));
+    AND NOT EXISTS (SELECT FROM message_attachments WHERE attachment_id = agent_runs.attachment_id)
+    AND NOT EXISTS (
+      SELECT FROM document_versions version
+      JOIN documents ON documents.id = version.document_id
+      JOIN messages request ON request.conversation_id = documents.conversation_id
+      WHERE request.id = agent_runs.trigger_message_id AND version.attachment_id = agent_runs.attachment_id
+        AND version.created_at <= agent_runs.created_at));
 
 UPDATE agent_runs
 SET text = 'This answer was removed because a message that it used was deleted.', findings = '[]', proposal = NULL,
