@@ -9,6 +9,8 @@ import { refreshQueries } from './refresh-queries';
 import { version as appVersion } from '../../package.json';
 
 const CACHE_KEY_PREFIX = 'query';
+/** Increment it when a response changes its shape within one app version. */
+const RESPONSE_FORMAT_VERSION = 1;
 /** Socket events invalidate what changes, so a screen that is opened again within this time sends no request. */
 const STALE_TIME_MS = 10_000;
 
@@ -20,7 +22,7 @@ export function createQueryClient(cache: KeyValueStore): QueryClient {
     deserialize: (query) => query,
     prefix: CACHE_KEY_PREFIX,
     // Another release may expect other fields.
-    buster: appVersion,
+    buster: `${appVersion}/${RESPONSE_FORMAT_VERSION}`,
     maxAge: Infinity,
     refetchOnRestore: 'always',
     filters: { predicate: (query) => query.meta?.isPersisted !== false },
