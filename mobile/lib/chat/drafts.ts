@@ -4,6 +4,7 @@ import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry } from './chat-context';
 import type { OutboxEntry } from './outbox-entry';
 import { coalesceCalls } from './scheduling';
+import { readStoredRows } from './stored-rows';
 import type { Submission } from './submission';
 
 const FORMAT_VERSION = 1;
@@ -115,10 +116,7 @@ export class Drafts {
   private async restoreDrafts(entries: OutboxEntry[]): Promise<void> {
     const { storage, store } = this.context;
     const queuedKeys = entries.map(({ idempotencyKey }) => idempotencyKey);
-    for (const key of await storage.listKeys(KEY_PREFIX)) {
-      const draft = await storage.readValue<StoredDraft>(key);
-      if (draft?.version !== FORMAT_VERSION) continue;
-      const addressKey = key.slice(KEY_PREFIX.length);
+    for (const [addressKey, draft] of await readStoredRows<StoredDraft>(storage, KEY_PREFIX, FORMAT_VERSION)) {
       const { text, submittedTexts = [] } = draft;
       const unqueuedTexts = submittedTexts.filter(({ idempotencyKey }) => !queuedKeys.includes(idempotencyKey));
 

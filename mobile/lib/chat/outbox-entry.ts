@@ -5,6 +5,7 @@ import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { Scopes } from '@/lib/storage/scopes';
 
 import type { ChatAddress } from './chat-address';
+import { readStoredRows } from './stored-rows';
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'outbox/';
@@ -33,13 +34,9 @@ interface StoredEntry {
   entry: OutboxEntry;
 }
 
-/** Leaves rows of another format version untouched, for the app version that wrote them. */
 export async function readOutboxEntries(storage: KeyValueStore): Promise<OutboxEntry[]> {
-  const keys = await storage.listKeys(KEY_PREFIX);
-  const rows = await Promise.all(keys.map((key) => storage.readValue<StoredEntry>(key)));
-  return rows
-    .flatMap((row) => (row?.version === FORMAT_VERSION ? [row.entry] : []))
-    .sort((first, second) => first.queueIndex - second.queueIndex);
+  const rows = await readStoredRows<StoredEntry>(storage, KEY_PREFIX, FORMAT_VERSION);
+  return [...rows.values()].map(({ entry }) => entry).sort((first, second) => first.queueIndex - second.queueIndex);
 }
 
 export function writeOutboxEntry(storage: KeyValueStore, entry: OutboxEntry): Promise<void> {

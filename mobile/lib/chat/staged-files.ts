@@ -6,6 +6,7 @@ import { type ChatAddress, getAddressKey } from './chat-address';
 import { type ChatContext, setStateEntry, type StagedFile } from './chat-context';
 import { isQueuedFile, type OutboxEntry } from './outbox-entry';
 import { coalesceCalls } from './scheduling';
+import { readStoredRows } from './stored-rows';
 import type { Submission } from './submission';
 
 const FORMAT_VERSION = 1;
@@ -107,10 +108,7 @@ export class StagedFiles {
 
   private async restoreRows(entries: OutboxEntry[]): Promise<void> {
     const { fileStore, storage, store } = this.context;
-    for (const key of await storage.listKeys(KEY_PREFIX)) {
-      const row = await storage.readValue<StoredRow>(key);
-      if (row?.version !== FORMAT_VERSION) continue;
-      const addressKey = key.slice(KEY_PREFIX.length);
+    for (const [addressKey, row] of await readStoredRows<StoredRow>(storage, KEY_PREFIX, FORMAT_VERSION)) {
       const files: StagedFile[] = [];
       for (const storedFile of row.files.filter((file) => !isQueuedFile(entries, file))) {
         const localFile = await fileStore.resolveFile(storedFile);

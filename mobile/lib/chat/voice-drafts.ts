@@ -5,6 +5,7 @@ import type { VoiceClip } from '@/lib/voice/voice-clip';
 import { type ChatAddress, isSameAddress } from './chat-address';
 import type { ChatContext } from './chat-context';
 import { isQueuedFile, type OutboxEntry } from './outbox-entry';
+import { readStoredRows } from './stored-rows';
 import type { Submission } from './submission';
 
 const FORMAT_VERSION = 1;
@@ -79,12 +80,11 @@ export class VoiceDrafts {
 
   private async restoreClips(entries: OutboxEntry[]): Promise<void> {
     const { fileStore, storage } = this.context;
-    for (const key of await storage.listKeys(KEY_PREFIX)) {
-      const row = await storage.readValue<StoredClip>(key);
-      if (row?.version !== FORMAT_VERSION) continue;
+    const rows = await readStoredRows<StoredClip>(storage, KEY_PREFIX, FORMAT_VERSION);
+    for (const row of rows.values()) {
       const file = isQueuedFile(entries, row.file) ? null : await fileStore.resolveFile(row.file);
       if (!file) {
-        await storage.deleteValue(key);
+        await storage.deleteValue(getRowKey(row.file));
         continue;
       }
       const clip = { file, durationSec: row.durationSec, waveform: row.waveform };

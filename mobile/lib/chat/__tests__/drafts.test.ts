@@ -34,6 +34,15 @@ it('opens a row without submittedTexts', async () => {
   expect(device.getState().drafts).toEqual({ 'conversation-1': 'Can we' });
 });
 
+it('restores the other drafts when one row cannot be read', async () => {
+  await device.deviceStorage.setItem('data:workspace-1:draft/conversation-0', '{"version":1,');
+  device.engine.drafts.setText(ADDRESS, 'Can we');
+
+  await device.restartApp();
+
+  expect(device.getState().drafts).toEqual({ 'conversation-1': 'Can we' });
+});
+
 it('puts rolled-back text in front of what was typed since', () => {
   device.engine.drafts.setText(ADDRESS, 'First');
   const submission = device.engine.drafts.submitText(ADDRESS, 'key-1');

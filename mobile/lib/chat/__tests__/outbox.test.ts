@@ -80,6 +80,15 @@ describe('text', () => {
     expect(device.getState().outbox.map(({ text }) => text)).toEqual(['A', 'B', 'C', 'D']);
   });
 
+  it('restores the other entries when one row cannot be read', async () => {
+    await device.enqueueMessage('A');
+    await device.deviceStorage.setItem('data:workspace-1:outbox/truncated', '{"version":1,');
+
+    await device.restartApp();
+
+    expect(device.getState().outbox).toMatchObject([{ text: 'A' }]);
+  });
+
   it('neither shows nor sends a queued message in another workspace', async () => {
     await device.enqueueMessage('A');
     await device.takeRequest('sendMessage').reject();
