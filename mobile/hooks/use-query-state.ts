@@ -9,10 +9,12 @@ import type { QueryState } from '@/components/ui/query-view';
  */
 export function useQueryState<TData>(queryKey: QueryKey, result: QueryObserverBaseResult<TData>): QueryState<TData> {
   const { data, error, refetch, isPending, isPlaceholderData } = result;
+  const isLoading = isPending || isPlaceholderData;
   const [failure, setFailure] = useState<{ queryHash: string; error: Error }>();
   if (error && error !== failure?.error) setFailure({ queryHash: hashKey(queryKey), error });
+  if (failure && !error && !isLoading) setFailure(undefined);
 
-  if ((isPending || isPlaceholderData) && failure && failure.queryHash === hashKey(queryKey)) {
+  if (isLoading && failure && failure.queryHash === hashKey(queryKey)) {
     return { data: undefined, error: failure.error, refetch };
   }
   return { data, error, refetch };

@@ -38,6 +38,18 @@ it('clears the error when a refetch succeeds', async () => {
   await waitFor(() => expect(result.current).toMatchObject({ data: 'content', error: null }));
 });
 
+it('has no error while a query that has since succeeded loads again without data', async () => {
+  const { result, queryClient, queryFn } = await renderFailedQuery();
+  queryFn.mockResolvedValueOnce('content');
+  await act(() => result.current.refetch());
+  await waitFor(() => expect(result.current.data).toBe('content'));
+
+  act(() => void queryClient.resetQueries());
+
+  await waitFor(() => expect(result.current.isFetching).toBe(true));
+  expect(result.current.error).toBeNull();
+});
+
 it('has no error while another queryKey loads', async () => {
   const { result, rerender } = await renderFailedQuery();
 
