@@ -81,7 +81,6 @@ export class UnexpectedResponseError extends NetworkError {
 
 /** Returns the JSON body of a successful response. Throws `ApiError` or `UnexpectedResponseError` for any other. */
 export function parseResponse(status: number, responseText: string): unknown {
-  if (status === CAPTIVE_PORTAL_STATUS) throw new UnexpectedResponseError();
   if (status >= 400) throw parseErrorResponse(status, responseText);
   try {
     return JSON.parse(responseText);
@@ -91,7 +90,8 @@ export function parseResponse(status: number, responseText: string): unknown {
 }
 
 /** Converts a response with a status of 400 or above. A reverse proxy's response has no `ErrorBody`. */
-export function parseErrorResponse(status: number, responseText: string): ApiError {
+export function parseErrorResponse(status: number, responseText: string): ApiError | UnexpectedResponseError {
+  if (status === CAPTIVE_PORTAL_STATUS) return new UnexpectedResponseError();
   try {
     return ApiError.fromBody(errorBodySchema.parse(JSON.parse(responseText)));
   } catch {

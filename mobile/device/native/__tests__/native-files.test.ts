@@ -202,6 +202,15 @@ describe('downloadFile', () => {
     expect(await new File(uri).text()).toBe('mock:https://paraph.test/attachments');
   });
 
+  it('rejects with UnexpectedResponseError for the 511 of a captive portal', async () => {
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockRejectedValueOnce(new Error('Unable to download a file: response has status 511'));
+    jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response(PORTAL_PAGE, { status: 511 }));
+
+    await expect(nativeFileTransfer.downloadFile(REQUEST, TARGET)).rejects.toThrow(UnexpectedResponseError);
+  });
+
   it('rejects with the ApiError of an error response', async () => {
     jest
       .spyOn(File, 'downloadFileAsync')
