@@ -15,6 +15,7 @@ import { selectDocumentSummaries } from '#features/documents/document-queries';
 import { MAIL_ITEM_COLUMNS } from '#features/mail/mail-queries';
 import { matchVisibleTask, queryTasks } from '#features/tasks/task-queries';
 import type { MemberContext } from '#infrastructure/context';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 import type { RecordReference, StoredAnswer } from './answers/answer';
 import { loadRecordLabels } from './answers/record-labels';
@@ -32,9 +33,11 @@ const MAX_EXCERPT_LENGTH = 300;
 
 const ITEM_LOADERS: Record<AssistantItem['type'], ItemLoader> = {
   async document({ database, member }, ids) {
-    const documents = await database.queryRows<DocumentSummary>(sql`
+    const documents = await database.queryRows<DocumentSummary>(
+      prepareStatement(sql`
       ${selectDocumentSummaries(member.id)}
-      WHERE documents.id = ANY(${ids}) AND ${matchVisibleDocument(member.id, sql`documents.id`)}`);
+      WHERE documents.id = ANY(${ids}) AND ${matchVisibleDocument(member.id, sql`documents.id`)}`),
+    );
     return documents.map((record) => ({ type: 'document', record }));
   },
   async task({ database, member }, ids) {
@@ -52,13 +55,15 @@ const ITEM_LOADERS: Record<AssistantItem['type'], ItemLoader> = {
     return mailItems.map((record) => ({ type: 'mail', record }));
   },
   async message({ database, member }, ids) {
-    const excerpts = await database.queryRows<MessageExcerpt>(sql`
+    const excerpts = await database.queryRows<MessageExcerpt>(
+      prepareStatement(sql`
       SELECT messages.id, conversation_id, parent_id, author_id, messages.created_at,
         left(text, ${MAX_EXCERPT_LENGTH}) AS text,
         ARRAY(SELECT file_name FROM attachments WHERE id = ANY(attachment_ids) ORDER BY file_name) AS file_names,
         conversations.title AS conversation_title, ${selectPeerMemberId(member.id)} AS peer_member_id
       FROM visible_messages messages JOIN conversations ON conversations.id = conversation_id
-      WHERE viewer_id = ${member.id} AND messages.id = ANY(${ids}) AND NOT deleted`);
+      WHERE viewer_id = ${member.id} AND messages.id = ANY(${ids}) AND NOT deleted`),
+    );
     return excerpts.map((record) => ({ type: 'message', record }));
   },
 };
@@ -102,6 +107,8 @@ async function loadItems(
 
 async function filterVisibleMessageIds({ database, member }: MemberContext, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return [];
-  return database.queryColumn(sql`
-    SELECT id FROM visible_messages WHERE viewer_id = ${member.id} AND id = ANY(${ids}) AND NOT deleted`);
+  return database.queryColumn(
+    prepareStatement(sql`
+    SELECT id FROM visible_messages WHERE viewer_id = ${member.id} AND id = ANY(${ids}) AND NOT deleted`),
+  );
 }

@@ -2,6 +2,7 @@ import { ApiError, type Attachment } from '@paraph/api-schema';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { Queryable } from '#infrastructure/database/database';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 /** An `Attachment` with the columns of its storage. */
 export interface StoredAttachment extends Attachment {
@@ -35,10 +36,11 @@ export async function requireReadableAttachment(
   viewerId: string,
   attachmentId: string,
 ): Promise<StoredAttachment> {
-  const attachment = await database.queryOptionalRow<StoredAttachment>(sql`
+  const query = sql`
     SELECT ${STORED_ATTACHMENT_COLUMNS} FROM attachments
     WHERE id = ${attachmentId}
-      AND EXISTS (SELECT FROM readable_attachments WHERE viewer_id = ${viewerId} AND attachment_id = ${attachmentId})`);
+      AND EXISTS (SELECT FROM readable_attachments WHERE viewer_id = ${viewerId} AND attachment_id = ${attachmentId})`;
+  const attachment = await database.queryOptionalRow<StoredAttachment>(prepareStatement(query));
   if (!attachment) throw new ApiError('not_found', 'This file was deleted, or you can’t see it.');
   return attachment;
 }

@@ -2,6 +2,7 @@ import type { Signature } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { Queryable } from '#infrastructure/database/database';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 /** A `Signature` with the columns that stay on the server. */
 export interface StoredSignature extends Signature {
@@ -24,7 +25,9 @@ export const SIGNATURE_TABLES = sql`
 
 /** Checks no access. */
 export function getSignature(database: Queryable, signatureId: string): Promise<StoredSignature> {
-  return database.queryRow(sql`
+  return database.queryRow(
+    prepareStatement(sql`
     SELECT ${SIGNATURE_COLUMNS}, request.workspace_id, request.envelope_number, request.is_counterparty
-    FROM ${SIGNATURE_TABLES} WHERE request.id = ${signatureId}`);
+    FROM ${SIGNATURE_TABLES} WHERE request.id = ${signatureId}`),
+  );
 }

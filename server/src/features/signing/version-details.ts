@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 
 import { getAttachment, type StoredAttachment } from '#features/attachments/attachment-queries';
 import type { Queryable } from '#infrastructure/database/database';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 interface VersionKey {
   documentId: string;
@@ -27,7 +28,8 @@ export function getVersionDetails(
   database: Queryable,
   key: { documentId: string; envelopeNumber: number },
 ): Promise<VersionDetails> {
-  return database.queryRow(sql`
+  return database.queryRow(
+    prepareStatement(sql`
     SELECT workspaces.name AS workspace_name, workspaces.country AS workspace_country,
       request.document_title, version.number AS version_number,
       version.attachment_id, attachments.file_name, version.sha256 AS file_sha256, sender.id AS sender_id,
@@ -40,7 +42,8 @@ export function getVersionDetails(
     JOIN members sender ON sender.id = documents.owner_id
     JOIN users ON users.id = sender.user_id
     WHERE request.document_id = ${key.documentId} AND request.envelope_number = ${key.envelopeNumber}
-    LIMIT 1`);
+    LIMIT 1`),
+  );
 }
 
 export async function getVersionAttachment(database: Queryable, key: VersionKey): Promise<StoredAttachment> {

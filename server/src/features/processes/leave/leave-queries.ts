@@ -2,6 +2,7 @@ import type { LeavePeriod, Output, Process } from '@paraph/api-schema';
 import sql from 'sql-template-tag';
 
 import type { ReadContext } from '#infrastructure/context';
+import { prepareStatement } from '#infrastructure/database/prepared-statement';
 
 import { selectProcesses } from '../process-queries';
 import { getWorkspaceCountry, listWorkingDays } from '../working-days';
@@ -24,9 +25,11 @@ export function listOverlappingLeave(
   { database, member }: ReadContext,
   period: LeavePeriod,
 ): Promise<Process<'hr_leave'>[]> {
-  return database.queryRows(sql`
+  return database.queryRows(
+    prepareStatement(sql`
     ${selectProcesses(member.id)}
     WHERE type = 'hr_leave' AND started_by = ${member.id} AND state <> 'rejected'
       AND form_data ->> 'lastDay' >= ${period.firstDay} AND form_data ->> 'firstDay' <= ${period.lastDay}
-    ORDER BY form_data ->> 'firstDay'`);
+    ORDER BY form_data ->> 'firstDay'`),
+  );
 }
