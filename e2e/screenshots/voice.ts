@@ -56,9 +56,13 @@ test('duration limit', async ({ demo, openPhone }) => {
   await getRecordButton(page).tap();
   await expect(page.getByRole('button', { name: 'Send voice message' })).toBeEnabled();
 
-  // The preview's recorder measures the duration with performance.now().
+  // The preview's recorder measures the duration with the audio clock, which counts seconds.
   await page.evaluate(() => {
-    performance.now = () => Date.now() - performance.timeOrigin + 300_000;
+    Object.defineProperty(AudioContext.prototype, 'currentTime', {
+      get(this: AudioContext) {
+        return Reflect.get(BaseAudioContext.prototype, 'currentTime', this) + 300;
+      },
+    });
   });
   await expect(page.getByText(/can be up to 5 minutes/)).toBeVisible();
   await captureScreen(page, 'voice', 'limit');
