@@ -21,10 +21,14 @@ export function parseSearchQuery(text: string): SearchQuery | undefined {
   return { terms, tsquery: buildTsquery(terms) };
 }
 
+export function isSelectiveTerm(term: string): boolean {
+  return term.length >= MIN_SELECTIVE_TERM_LENGTH;
+}
+
 /** Equals `column @@ tsquery`, for a column with a GIN index. IS TRUE keeps the short terms out of the index scan. */
 export function matchIndexedVector(column: Sql, { terms, tsquery }: SearchQuery): Sql {
-  const longTerms = terms.filter((term) => term.length >= MIN_SELECTIVE_TERM_LENGTH);
-  const shortTerms = terms.filter((term) => term.length < MIN_SELECTIVE_TERM_LENGTH);
+  const longTerms = terms.filter(isSelectiveTerm);
+  const shortTerms = terms.filter((term) => !isSelectiveTerm(term));
   if (longTerms.length === 0 || shortTerms.length === 0) return sql`${column} @@ ${tsquery}`;
   return sql`${column} @@ ${buildTsquery(longTerms)} AND (${column} @@ ${buildTsquery(shortTerms)}) IS TRUE`;
 }

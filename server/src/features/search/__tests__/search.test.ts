@@ -144,6 +144,10 @@ describe('a word that occurs in every record type', async () => {
     ]);
   });
 
+  it('returns a file for a term too short for the GIN index', async () => {
+    expect(await searchExcerpts(admin, { query: 'ha', type: 'file' })).toEqual(['offer_halden.pdf']);
+  });
+
   it('returns only messages and files of conversationId', async () => {
     const otherGroup = await createGroup(admin, [outsider]);
 

@@ -7,7 +7,7 @@ import { selectListedConversationIds } from '#features/chat/conversation-queries
 import type { MemberContext } from '#infrastructure/context';
 import { createPage, decodeCursor } from '#infrastructure/database/pagination';
 import { highlightText } from '#infrastructure/full-text/highlights';
-import { matchIndexedVector } from '#infrastructure/full-text/search-query';
+import { isSelectiveTerm, matchIndexedVector } from '#infrastructure/full-text/search-query';
 
 import type { SearchRequest } from '../search-source';
 import { joinVisibleMessages, selectMessageContext } from './message-context';
@@ -21,10 +21,14 @@ export async function searchFiles(
   { query, conversationId, cursor, limit }: SearchRequest,
 ): Promise<Page<FileResult>> {
   const lastSortKey = decodeCursor(sortKeySchema, cursor);
+  const selectIds = conversationId ? sql`SELECT ${conversationId}::uuid` : selectListedConversationIds(member.id);
+  // Short terms match much of the server, so the files of each chat are read instead. IS TRUE rules out the GIN index.
+  const condition = query.terms.some(isSelectiveTerm)
+    ? sql`conversation_id IN (${selectIds}) AND ${matchIndexedVector(sql`search_vector`, query)}`
+    : sql`conversation_id = ANY(ARRAY(${selectIds})) AND (search_vector @@ ${query.tsquery}) IS TRUE`;
   const sortedMatches = sql`
     SELECT created_at, message_id, attachment_id FROM message_attachments
-    WHERE conversation_id IN (${conversationId ?? selectListedConversationIds(member.id)})
-      AND ${matchIndexedVector(sql`search_vector`, query)}
+    WHERE ${condition}
       ${lastSortKey ? sql`AND (created_at, message_id, attachment_id) < (${join(lastSortKey)})` : empty}
     ORDER BY created_at DESC, message_id DESC, attachment_id DESC`;
   const rows = await database.queryRows<Omit<FileResult, 'type' | 'id' | 'excerpt'>>(sql`

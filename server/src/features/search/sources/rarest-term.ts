@@ -4,7 +4,7 @@ import type { Database } from '#infrastructure/database/database';
 import { estimateRowCount } from '#infrastructure/database/estimate-row-count';
 import { buildTsquery } from '#infrastructure/full-text/search-query';
 
-export interface TermEstimate {
+interface TermEstimate {
   term: string;
   /** The messages of the whole server that have `term`. */
   messageCount: number;
