@@ -8,14 +8,13 @@ import { Row } from '@/components/ui/row';
 import { useAuthorName } from '@/hooks/use-author-name';
 import { useCurrentMember } from '@/hooks/use-workspace';
 import { formatCount, joinDetails } from '@/lib/format/text';
-import { describeHolders, TRACKER_TYPE_LABELS } from '@/lib/tracker/tracker-labels';
+import { describeHolders, needsOwnerName, TRACKER_TYPE_LABELS } from '@/lib/tracker/tracker-labels';
 
 export function TrackerRow({ item, onPress }: { item: TrackerItem; onPress: (item: TrackerItem) => void }): ReactNode {
   const { type, ageDays, isStale } = item;
   const ownerName = useAuthorName(item.ownerId);
   const holderText = describeHolders(item, useCurrentMember().id);
-  // The title of a leave request names only its dates.
-  const openText = holderText && joinDetails(type === 'leave' && ownerName, holderText);
+  const openText = holderText && joinDetails(needsOwnerName(item) && ownerName, holderText);
   return (
     <Row
       leading={type === 'support' ? <ProcessTypeTile type={type} /> : <DocumentKindTile kind={type} />}

@@ -24,6 +24,11 @@ export function countSelection(groups: TrackerGroup[], selection: TrackerSelecti
   return groups.find(({ state }) => state === selection)?.count ?? 0;
 }
 
+/** The title of a leave request names only its dates, so its row adds the owner unless the owner is the holder. */
+export function needsOwnerName({ type, ownerId, holders }: Pick<TrackerItem, 'type' | 'ownerId' | 'holders'>): boolean {
+  return type === 'leave' && holders.some(({ memberId }) => memberId !== ownerId);
+}
+
 /** "With Priya Nair · step 3 of 3" or "With you +1 · 0 of 2 signed". Empty for a finished item. */
 export function describeHolders(
   { state, holders, progress }: Pick<TrackerItem, 'state' | 'holders' | 'progress'>,

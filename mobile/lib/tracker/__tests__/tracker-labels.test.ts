@@ -1,10 +1,22 @@
 import { describe, expect, it } from 'vitest';
 
-import { describeHolders } from '../tracker-labels';
+import { describeHolders, needsOwnerName } from '../tracker-labels';
 
 const approver = { memberId: 'priya', name: 'Priya Nair' };
 const counterparty = { memberId: null, name: 'Jonas Brandt' };
 const progress = { completedCount: 1, totalCount: 3 };
+
+describe('needsOwnerName', () => {
+  it('is true for a leave request that an approver holds', () => {
+    expect(needsOwnerName({ type: 'leave', ownerId: 'mira', holders: [approver] })).toBe(true);
+  });
+
+  it('is false for a leave request that was returned to its owner', () => {
+    const owner = { memberId: 'mira', name: 'Mira Kovač' };
+
+    expect(needsOwnerName({ type: 'leave', ownerId: 'mira', holders: [owner] })).toBe(false);
+  });
+});
 
 describe('describeHolders', () => {
   it('names the approver and the pending step', () => {
