@@ -28,7 +28,7 @@ export interface FormStatus {
 }
 
 export type ValidatedForm<TInput extends FieldValues, TOutput> = FormStatus &
-  Pick<UseFormReturn<TInput, unknown, TOutput>, 'control' | 'setValue' | 'reset'>;
+  Pick<UseFormReturn<TInput, unknown, TOutput>, 'control' | 'setValue' | 'reset' | 'clearErrors'>;
 
 /** Shows `fieldErrors` from the schema or the server beside their fields. Typed values stay after any failure. */
 export function useValidatedForm<TInput extends FieldValues, TOutput extends FieldValues>({
@@ -36,7 +36,11 @@ export function useValidatedForm<TInput extends FieldValues, TOutput extends Fie
   defaultValues,
   onSubmit,
 }: ValidatedFormOptions<TInput, TOutput>): ValidatedForm<TInput, TOutput> {
-  const { control, getValues, handleSubmit, reset, setError, setValue } = useForm<TInput, unknown, TOutput>({
+  const { clearErrors, control, getValues, handleSubmit, reset, setError, setValue } = useForm<
+    TInput,
+    unknown,
+    TOutput
+  >({
     resolver: zodResolver(schema),
     defaultValues,
   });
@@ -57,6 +61,7 @@ export function useValidatedForm<TInput extends FieldValues, TOutput extends Fie
     control,
     setValue,
     reset,
+    clearErrors,
     submitForm,
     isSubmitting,
     hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,

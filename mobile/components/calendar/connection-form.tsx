@@ -54,9 +54,15 @@ export function ConnectionForm({ connection }: { connection: CalendarConnection 
   });
   const { field: protocolField } = useController({ control: form.control, name: 'protocol' });
 
+  function changeProtocol(protocol: CalendarProtocol): void {
+    protocolField.onChange(protocol);
+    // The errors describe an attempt with the previous protocol.
+    form.clearErrors();
+  }
+
   return (
     <FormScreen title={connection ? 'Reconnect calendar' : 'Connect a calendar'} form={form} submitLabel="Connect">
-      <Segments options={PROTOCOL_OPTIONS} value={protocolField.value} onChange={protocolField.onChange} />
+      <Segments options={PROTOCOL_OPTIONS} value={protocolField.value} onChange={changeProtocol} />
       <FormTextField
         control={form.control}
         name="address"

@@ -39,6 +39,16 @@ it('shows that the password was rejected', async () => {
   expect(await screen.findByText('The calendar server refused this user name or password.')).toBeOnTheScreen();
 });
 
+it('clears the errors of the previous protocol', async () => {
+  await renderApp(await createWorkspace(server), '/settings/calendar/connect');
+  await pressControl('Connect');
+  await screen.findByText(/^Enter an address/);
+
+  await pressControl('ICS link', 'tab');
+
+  expect(screen.queryByText(/^Enter an address/)).not.toBeOnTheScreen();
+});
+
 it('places overlapping events side by side in the day view', async () => {
   await renderWithCalendar('/calendar');
 
