@@ -13,9 +13,9 @@ export function formatNames(addresses: MailAddress[]): string {
   return addresses.map(({ name, address }) => name || address).join(', ');
 }
 
-/** "Mira Kovač <mira@fjord.example>, jonas@brandt.example" */
+/** One line for each entry: "Mira Kovač <mira@fjord.example>", or "jonas@brandt.example" without a name. */
 export function formatAddresses(addresses: MailAddress[]): string {
-  return addresses.map(({ name, address }) => (name && address ? `${name} <${address}>` : name || address)).join(', ');
+  return addresses.map(({ name, address }) => (name && address ? `${name} <${address}>` : name || address)).join('\n');
 }
 
 /** The number of blocks before the quoted thread that ends a reply. A mail that is only a quote counts in full. */
