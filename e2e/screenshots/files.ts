@@ -98,7 +98,7 @@ test('viewer loading and failures', async ({ demo, createPhone }) => {
   await captureScreen(page, 'file', 'failed');
 
   await page.goto(`/files/${crypto.randomUUID()}`);
-  await expect(page.getByText('This file was deleted, or you can’t see it.')).toBeVisible();
+  await expect(page.getByText('This file was deleted, or you don’t have access to it.')).toBeVisible();
   await captureScreen(page, 'file', 'no-access');
 });
 

@@ -87,7 +87,7 @@ describe('viewer', () => {
 
     await renderApp(chat.colleague, `/files/${id}`);
 
-    expect(await screen.findByText('This file was deleted, or you can’t see it.')).toBeOnTheScreen();
+    expect(await screen.findByText('This file was deleted, or you don’t have access to it.')).toBeOnTheScreen();
   });
 });
 

@@ -41,7 +41,7 @@ export async function requireReadableAttachment(
     WHERE id = ${attachmentId}
       AND EXISTS (SELECT FROM readable_attachments WHERE viewer_id = ${viewerId} AND attachment_id = ${attachmentId})`;
   const attachment = await database.queryOptionalRow<StoredAttachment>(prepareStatement(query));
-  if (!attachment) throw new ApiError('not_found', 'This file was deleted, or you can’t see it.');
+  if (!attachment) throw new ApiError('not_found', 'This file was deleted, or you don’t have access to it.');
   return attachment;
 }
 

@@ -27,7 +27,7 @@ export function matchTimeline(conversationId: string, parentId: string | null | 
 }
 
 export function createMessageNotFoundError(): ApiError {
-  return new ApiError('not_found', 'This message doesn’t exist, or you can’t see it.');
+  return new ApiError('not_found', 'This message doesn’t exist, or you don’t have access to it.');
 }
 
 /** The result can be a deleted message. */
