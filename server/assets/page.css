@@ -89,6 +89,8 @@ a {
   text-align: center;
   text-decoration: none;
   cursor: pointer;
+  /* The browser's blue highlight would turn the orange fill brown. */
+  -webkit-tap-highlight-color: transparent;
 }
 
 .button:active {
