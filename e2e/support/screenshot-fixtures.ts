@@ -119,7 +119,8 @@ async function waitUntilIdle(page: Page): Promise<void> {
     const observer = new MutationObserver(() => (idleFrameCount = 0));
     observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
     for (let frameIndex = 0; frameIndex < frameCounts.max && idleFrameCount < frameCounts.idle; frameIndex++) {
-      idleFrameCount++;
+      // Chromium keeps a tapped element in its pressed style for a moment after the touch ends.
+      idleFrameCount = document.querySelector(':active') ? 0 : idleFrameCount + 1;
       await new Promise(requestAnimationFrame);
     }
     observer.disconnect();
