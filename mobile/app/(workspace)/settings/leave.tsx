@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { StackHeader } from '@/components/ui/headers';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { Screen } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { StateMessage } from '@/components/ui/state-message';
 import { useApiQuery } from '@/hooks/use-api';
 
@@ -14,7 +15,7 @@ const TITLE = 'Leave workspace';
 export default function LeaveWorkspaceScreen(): ReactNode {
   const query = useApiQuery('getDeparturePlan', {});
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={TITLE} query={query} skeleton={<RowsSkeleton rowCount={3} />}>
       {(plan) => (plan.position === 'last_admin' ? <LastAdminScreen /> : <LeaveWorkspaceForm plan={plan} />)}
     </QueryScreen>
   );
