@@ -8,7 +8,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { useApiList } from '@/hooks/use-api';
 import { useMemberDirectory } from '@/hooks/use-members';
 import { formatDate, formatDateTime } from '@/lib/format/dates';
-import { joinDetails } from '@/lib/format/text';
+import { joinDetails, preventLineBreaks } from '@/lib/format/text';
 import { formatMemberName } from '@/lib/members/member-directory';
 
 const DECISION_LABELS = { approved: 'You approved it', returned: 'You returned it', rejected: 'You rejected it' };
@@ -41,7 +41,7 @@ export function SentList(): ReactNode {
 
 function describeDecision({ viewerDecision }: DocumentSummary): string {
   if (!viewerDecision) return '';
-  return joinDetails(DECISION_LABELS[viewerDecision.status], formatDate(viewerDecision.decidedAt));
+  return joinDetails(DECISION_LABELS[viewerDecision.status], preventLineBreaks(formatDate(viewerDecision.decidedAt)));
 }
 
 export function DecidedList(): ReactNode {
