@@ -11,7 +11,7 @@ export function SearchButton(): ReactNode {
     <Pressable
       role="button"
       onPress={() => router.push('/search')}
-      className="min-h-11 flex-row items-center gap-2 rounded-field bg-control px-3 active:opacity-60"
+      className="min-h-11 flex-row items-center gap-2 rounded-field bg-control px-3 py-2.5 active:opacity-60"
     >
       <Icon name="search" />
       <Text variant="label" weight="regular" color="muted">

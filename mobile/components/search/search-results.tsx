@@ -45,12 +45,7 @@ export function SearchResults({ query, type, conversationId, onSelectType }: Sea
         separatorInset={ROW_INSETS.tile}
         renderItem={renderItem}
         emptyState={
-          <SearchMessage
-            icon="search-off"
-            tone="neutral"
-            title="No results"
-            description="Check the spelling, or try fewer words."
-          />
+          <SearchMessage icon="search-off" title="No results" description="Check the spelling, or try fewer words." />
         }
       />
     </View>
